@@ -1,0 +1,61 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigation } from './navigation/Navigation';
+import { DeviceProviders } from './platform/DeviceProviders';
+import { queryClient } from './platform/queries';
+import { watchConnection } from './platform/reconnect';
+import { closeAccount, resumeSession } from './platform/session';
+import { ConfirmHost } from './ui/confirm';
+import { Crashed } from './ui/Crashed';
+import { SERIF } from './ui/theme';
+import { ThemeProvider } from './ui/ThemeProvider';
+import { Toasts } from './ui/Toasts';
+
+void SplashScreen.preventAutoHideAsync();
+
+function useStartUp(): boolean {
+  const [started, setStarted] = useState(false);
+  useEffect(() => {
+    const stopWatching = watchConnection();
+    void Promise.allSettled([resumeSession(), loadAsync({ [SERIF]: Fraunces_600SemiBold })]).then(
+      () => {
+        setStarted(true);
+        SplashScreen.hide();
+      },
+    );
+    return (): void => {
+      stopWatching();
+      closeAccount();
+    };
+  }, []);
+  return started;
+}
+
+export function App(): ReactNode {
+  if (!useStartUp()) return null;
+  return (
+    <SafeAreaProvider>
+      <DeviceProviders>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <StatusBar style="auto" />
+            <ErrorBoundary
+              FallbackComponent={Crashed}
+              onReset={() => void queryClient.resetQueries()}
+            >
+              <Navigation />
+            </ErrorBoundary>
+            <ConfirmHost />
+            <Toasts />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </DeviceProviders>
+    </SafeAreaProvider>
+  );
+}

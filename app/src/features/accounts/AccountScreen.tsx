@@ -1,0 +1,91 @@
+import { formatPhone } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Bike from 'lucide-react-native/icons/bike';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import Shield from 'lucide-react-native/icons/shield';
+import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
+import { Avatar } from '../../ui/Avatar';
+import { Card } from '../../ui/Card';
+import { Row, Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { ConfirmEmailInvite } from './ConfirmEmailInvite';
+import { SignOutButton } from './SignOutButton';
+import { t } from './words';
+
+export function AccountScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { name, phone, email, role, hasPassword } = useUser();
+  return (
+    <Screen title={t('account.title')}>
+      <Row gap="lg">
+        <Avatar name={name} size={64} />
+        <Stack gap="xs" grow>
+          <Text variant="title">{name}</Text>
+          <Tag label={t(`role.${role}`)} />
+        </Stack>
+      </Row>
+      <ConfirmEmailInvite />
+      {role === 'baker' && (
+        <Card flush>
+          <ListRow
+            icon={Wallet}
+            title={t('earnings')}
+            onPress={() => navigation.navigate('Earnings')}
+          />
+          <ListRow icon={Bike} title={t('riders')} onPress={() => navigation.navigate('Riders')} />
+        </Card>
+      )}
+      {role === 'delivery' && (
+        <Card flush>
+          <ListRow
+            icon={Store}
+            title={t('myBakers')}
+            onPress={() => navigation.navigate('MyBakers')}
+          />
+        </Card>
+      )}
+      <Card flush>
+        <ListRow
+          icon={UserRound}
+          title={t('details.title')}
+          detail={formatPhone(phone ?? '')}
+          onPress={() => navigation.navigate('EditDetails')}
+        />
+        <ListRow
+          icon={Mail}
+          title={t('email.title')}
+          detail={email}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <ListRow
+          icon={KeyRound}
+          title={t(hasPassword ? 'password.change' : 'password.set')}
+          onPress={() => navigation.navigate('Password')}
+        />
+        <ListRow
+          icon={Bell}
+          title={t('notifications')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <ListRow
+          icon={Shield}
+          title={t('privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </Card>
+      <Stack gap="xs">
+        <SignOutButton kind="secondary" />
+        <SignOutButton kind="quiet" everywhere />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import type { ReactNode } from 'react';
+import { api } from '../../platform/api';
+import { useUser } from '../../platform/currentUser';
+import { useAction, useSite } from '../../platform/queries';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { t } from './words';
+
+export function ConfirmEmailInvite({
+  reason = t('confirm.invite'),
+}: {
+  reason?: string;
+}): ReactNode {
+  const navigation = useNavigation();
+  const site = useSite();
+  const { email, emailConfirmed } = useUser();
+  const send = useAction(async () => {
+    await api.requestCode({ email });
+    navigation.navigate('ConfirmEmail');
+  });
+  if (emailConfirmed || !site?.features.mail) return null;
+  return (
+    <Notice tone="accent" icon={MailCheck} title={t('confirm.title')} text={reason}>
+      <Button
+        small
+        needsConnection
+        label={t('code.send')}
+        busy={send.isPending}
+        onPress={send.mutate}
+      />
+    </Notice>
+  );
+}

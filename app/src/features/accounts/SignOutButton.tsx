@@ -1,0 +1,42 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
+import { outboxAtom } from '../../platform/outbox';
+import { useAction } from '../../platform/queries';
+import { signOut } from '../../platform/session';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { t } from './words';
+
+async function isSure(unsentCount: number, everywhere: boolean): Promise<boolean> {
+  if (unsentCount) {
+    return confirm({
+      title: t('signOut.unsent.title'),
+      body: t('signOut.unsent.body', { count: unsentCount }),
+      confirmLabel: t('signOut.unsent.confirm'),
+      danger: true,
+    });
+  }
+  const title = t('signOut.everywhere');
+  return !everywhere || confirm({ title, body: t('signOut.everywhere.body'), confirmLabel: title });
+}
+
+export function SignOutButton({
+  kind,
+  everywhere = false,
+}: Pick<ButtonProps, 'kind'> & { everywhere?: boolean }): ReactNode {
+  const user = useUser();
+  const unsent = useAtomValue(outboxAtom);
+  const leave = useAction(async () => {
+    if (await isSure(unsent.length, everywhere)) await signOut(user, { everywhere });
+  });
+  return (
+    <Button
+      kind={kind}
+      needsConnection
+      label={t(everywhere ? 'signOut.everywhere' : 'signOut')}
+      busy={leave.isPending}
+      onPress={leave.mutate}
+    />
+  );
+}

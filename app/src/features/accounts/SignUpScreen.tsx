@@ -1,0 +1,51 @@
+import { accountEndpoints, passwordLength, roles } from '@cake-market/contract';
+import Bike from 'lucide-react-native/icons/bike';
+import CakeSlice from 'lucide-react-native/icons/cake-slice';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import type { ReactNode } from 'react';
+import { api } from '../../platform/api';
+import { beginSession } from '../../platform/session';
+import { ChoiceRow } from '../../ui/Choice';
+import { Field } from '../../ui/Form';
+import { Stack } from '../../ui/layout';
+import { Labelled } from '../../ui/TextField';
+import { useForm } from '../../ui/useForm';
+import { VisitorForm } from './VisitorForm';
+import { t } from './words';
+
+const roleIcons = { customer: CakeSlice, baker: ChefHat, delivery: Bike };
+
+export function SignUpScreen(): ReactNode {
+  const form = useForm(
+    accountEndpoints.register.input,
+    { role: 'customer', email: '', password: '' },
+    (account) => api.register(account).then(beginSession),
+  );
+  return (
+    <VisitorForm form={form} title={t('signUp.title')} submitLabel={t('signUp.submit')}>
+      <Labelled label={t('signUp.role')} hint={t('signUp.roleHint')}>
+        <Stack gap="sm" role="radiogroup" aria-label={t('signUp.role')}>
+          {roles.map((role) => (
+            <ChoiceRow
+              key={role}
+              icon={roleIcons[role]}
+              label={t(`role.${role}`)}
+              detail={t(`role.${role}.detail`)}
+              selected={form.watch('role') === role}
+              onPress={() => form.setValue('role', role)}
+            />
+          ))}
+        </Stack>
+      </Labelled>
+      <Field form={form} name="email" kind="email" label={t('email')} />
+      <Field
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t('password')}
+        hint={t('passwordHint', passwordLength)}
+        onSubmitEditing={form.submit}
+      />
+    </VisitorForm>
+  );
+}

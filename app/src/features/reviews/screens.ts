@@ -1,0 +1,9 @@
+import type { AppFeature } from '../../platform/routes';
+
+declare module '../../platform/routes' {
+  interface Routes {
+    Reviews: { bakerId: string };
+  }
+}
+
+export const reviews: AppFeature = { screens: {} };

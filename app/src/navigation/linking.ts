@@ -1,0 +1,26 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { Audience, RouteList } from '../platform/routes';
+import { serverUrl } from '../platform/server';
+import { hasTabs, screensFor } from './features';
+import { tabSets } from './tabSets';
+
+export function linkingFor(audience: Audience): LinkingOptions<RouteList> {
+  const screens = screensFor(audience);
+  const tabs = hasTabs(audience) && tabSets[audience];
+  return {
+    prefixes: [createURL('/'), serverUrl],
+    config: {
+      // A screen opened by its address gets this one under it, so that Back has somewhere to go.
+      initialRouteName: tabs ? 'Home' : screens[0]?.name,
+      screens: {
+        ...(tabs && { Home: { screens: pathsOf(tabs) } }),
+        ...pathsOf(screens),
+      },
+    },
+  };
+}
+
+function pathsOf(routes: { name: string; path: string }[]): Record<string, string> {
+  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+}

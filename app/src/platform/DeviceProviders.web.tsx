@@ -1,0 +1,2 @@
+// A browser handles gestures and makes room for its keyboard by itself.
+export { Fragment as AboveKeyboard, Fragment as DeviceProviders } from 'react';

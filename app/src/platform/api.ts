@@ -1,0 +1,71 @@
+import {
+  ACCOUNT_HEADER,
+  createClient,
+  MINUTE,
+  Refusal,
+  SECOND,
+  type Client,
+  type ClientRequest,
+  type ClientResponse,
+  type Problem,
+} from '@cake-market/contract';
+import { atom } from 'jotai';
+import { setOnline } from './connection';
+import { store, userAtom } from './currentUser';
+import { credentials, serverUrl, sessionToken } from './server';
+
+const ANSWER_TIMEOUT = 20 * SECOND;
+const UPLOAD_TIMEOUT = 3 * MINUTE;
+
+/** Set when the server no longer knows the session. */
+export const sessionEndedAtom = atom(false);
+
+async function exchange(
+  { method, path, headers, body }: ClientRequest,
+  userId?: string,
+): Promise<ClientResponse> {
+  const token = sessionToken();
+  const timeout = new AbortController();
+  const timer = setTimeout(
+    () => timeout.abort(),
+    body instanceof Uint8Array ? UPLOAD_TIMEOUT : ANSWER_TIMEOUT,
+  );
+  try {
+    const response = await fetch(serverUrl + path, {
+      method,
+      body,
+      credentials,
+      signal: timeout.signal,
+      headers: {
+        ...headers,
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(userId && { [ACCOUNT_HEADER]: userId }),
+      },
+    });
+    return { ok: response.ok, json: response.status === 204 ? undefined : await response.json() };
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function send(request: ClientRequest): Promise<ClientResponse> {
+  const userId = store.get(userAtom)?.id;
+  const response = await exchange(request, userId).catch(() => undefined);
+  const refusedAs = (response?.json as { error?: Problem } | undefined)?.error?.code;
+  // An error in any other shape came from a proxy, not from the server.
+  const reached = response !== undefined && (response.ok || refusedAs !== undefined);
+  setOnline(reached);
+  if (!reached) throw new Refusal('unreachable');
+  // An answer for one account must never land in the cache of the next.
+  if (userId && store.get(userAtom)?.id !== userId) throw new Refusal('signed_out');
+  if (userId && refusedAs === 'signed_out') store.set(sessionEndedAtom, true);
+  return response;
+}
+
+export const api: Client = createClient(send);
+
+export function toProblem(error: unknown): Problem {
+  if (error instanceof Refusal) return { code: error.code, params: error.params };
+  console.error(error);
+  return { code: 'server_fault' };
+}

@@ -1,0 +1,62 @@
+import type { Role, User } from '@cake-market/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export type TabName =
+  | 'Design'
+  | 'Bakers'
+  | 'Chats'
+  | 'Orders'
+  | 'Inbox'
+  | 'Board'
+  | 'Profile'
+  | 'Jobs'
+  | 'History'
+  | 'Account';
+
+/** Each feature adds its screens and their parameters, in its `screens.ts`. */
+export interface Routes {
+  Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+}
+
+export type RouteList = { [Name in keyof Routes]: Routes[Name] };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<RouteList, Name>;
+
+/** Decides which screens exist. Until her profile is set up, a user has only its next step. */
+export type Audience = 'visitor' | `needs_${NonNullable<User['needs']>}` | Role;
+
+export function audienceOf(user: User | null): Audience {
+  if (!user) return 'visitor';
+  return user.needs ? `needs_${user.needs}` : user.role;
+}
+
+export interface ScreenEntry<Name extends keyof Routes = keyof Routes> {
+  /** Its address in a browser and in a deep link. */
+  path: string;
+  audience: readonly Audience[];
+  component: ComponentType<ScreenProps<Name>>;
+}
+
+export interface TabEntry {
+  component: ComponentType;
+  /** Drawn over the tab's icon. */
+  Badge?: ComponentType;
+}
+
+/** What a feature hands to the navigation. */
+export interface AppFeature {
+  screens: { [Name in keyof Routes]?: ScreenEntry<Name> };
+  tabs?: Partial<Record<TabName, TabEntry>>;
+  /** Shown in the header of every tab. */
+  HeaderButton?: ComponentType;
+  /** Mounted once for as long as the tabs are, for work that belongs to no screen. */
+  Background?: ComponentType;
+}

@@ -1,0 +1,19 @@
+import * as SecureStore from 'expo-secure-store';
+
+const TOKEN_KEY = 'session';
+
+export const serverUrl: string = process.env.EXPO_PUBLIC_API_URL ?? '';
+export const credentials: RequestCredentials = 'omit';
+
+let token: string | undefined;
+
+export function sessionToken(): string | undefined {
+  return (token ??= SecureStore.getItem(TOKEN_KEY) ?? undefined);
+}
+
+export async function keepSessionToken(newToken: string | undefined): Promise<void> {
+  await (newToken
+    ? SecureStore.setItemAsync(TOKEN_KEY, newToken)
+    : SecureStore.deleteItemAsync(TOKEN_KEY));
+  token = newToken;
+}

@@ -1,0 +1,96 @@
+import type { SignedIn, User } from '@cake-market/contract';
+import { QueryObserver } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { closeAccountStorage, openAccountStorage, wipeAccountStorage } from './accountStorage';
+import { api, sessionEndedAtom } from './api';
+import { store, userAtom } from './currentUser';
+import { startLiveUpdates } from './live';
+import { startOutbox } from './outbox';
+import { queryClient } from './queries';
+import { keepQueriesOnDevice } from './savedQueries';
+import { keepSessionToken } from './server';
+import { storage } from './storage';
+import { toast } from './toast';
+import { t } from './words';
+
+/** Who is signed in. Without it a token counts for nothing: iOS keeps one after an uninstall. */
+const USER_KEY = 'user';
+
+let stops: (() => void)[] = [];
+let signingOut = false;
+
+export function setUser(user: User): void {
+  queryClient.setQueryData(['me'], user);
+}
+
+function followUser(): () => void {
+  const observer = new QueryObserver(queryClient, { queryKey: ['me'], queryFn: () => api.getMe() });
+  return observer.subscribe(({ data: user }) => {
+    if (!user || user === store.get(userAtom)) return;
+    store.set(userAtom, user);
+    void storage.setItem(USER_KEY, JSON.stringify(user));
+  });
+}
+
+/** What the account saved stays on the device, for when it signs in again. */
+function onSessionEnded(): void {
+  if (signingOut) return;
+  toast.info(t('sessionEnded'));
+  void forgetSession();
+}
+
+async function openAccount(user: User): Promise<void> {
+  await openAccountStorage(user.id);
+  const stopSaving = await keepQueriesOnDevice(user.id);
+  setUser(user);
+  store.set(sessionEndedAtom, false);
+  store.set(userAtom, user);
+  stops = [
+    store.sub(sessionEndedAtom, onSessionEnded),
+    followUser(),
+    startLiveUpdates(),
+    startOutbox(),
+    stopSaving,
+    closeAccountStorage,
+  ];
+}
+
+export function closeAccount(): void {
+  store.set(userAtom, null);
+  for (const stop of stops.splice(0)) stop();
+}
+
+async function forgetSession(): Promise<void> {
+  closeAccount();
+  await storage.removeItem(USER_KEY);
+  await keepSessionToken(undefined);
+}
+
+/** Asks nothing of the server, so the app opens offline too. */
+export async function resumeSession(): Promise<void> {
+  const user = await storage.getItem(USER_KEY);
+  if (user) await openAccount(JSON.parse(user) as User);
+}
+
+export async function beginSession({ token, user }: SignedIn): Promise<void> {
+  await keepSessionToken(token);
+  await storage.setItem(USER_KEY, JSON.stringify(user));
+  await openAccount(user);
+}
+
+/** Ends the session on the server, then removes all that the account kept on this device. */
+export async function signOut(user: User, { everywhere }: { everywhere: boolean }): Promise<void> {
+  signingOut = true;
+  try {
+    await api.logout({ everywhere });
+    await forgetSession();
+    await Promise.all([
+      wipeAccountStorage(user.id),
+      Image.clearDiskCache(),
+      Image.clearMemoryCache(),
+    ]);
+  } finally {
+    signingOut = false;
+    store.set(sessionEndedAtom, false);
+  }
+}

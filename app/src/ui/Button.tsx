@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useOnline } from '../platform/connection';
+import { Icon, type Glyph } from './Icon';
+import { Stack } from './layout';
+import { Text } from './Text';
+import { radius, space, TOUCH_SIZE, useColors, type ColorName } from './theme';
+import { Touchable } from './Touchable';
+import { t } from './words';
+
+const looks = {
+  primary: { ink: 'onAccent', ground: 'accent' },
+  secondary: { ink: 'accent', ground: 'accentSoft' },
+  danger: { ink: 'danger', ground: 'dangerSoft' },
+  quiet: { ink: 'accent', ground: undefined },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  /** A screen has one primary button: its next step. */
+  kind?: keyof typeof looks;
+  icon?: Glyph;
+  small?: boolean;
+  /** In a row, takes the width that is left. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Offline, it is disabled and says why. */
+  needsConnection?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  small,
+  grow,
+  busy,
+  disabled,
+  needsConnection,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const cutOff = !useOnline() && needsConnection;
+  const { ink, ground } = looks[kind];
+  return (
+    <Stack gap="xs" grow={grow}>
+      <Touchable
+        onPress={() => void onPress()}
+        disabled={disabled || busy || cutOff}
+        aria-label={label}
+        aria-busy={busy}
+        style={[
+          styles.button,
+          small && styles.small,
+          ground && { backgroundColor: colors[ground] },
+          (disabled || cutOff) && styles.disabled,
+        ]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors[ink]} />
+        ) : (
+          icon && <Icon glyph={icon} color={ink} size={small ? 18 : 20} />
+        )}
+        <Text variant={small ? 'label' : 'strong'} color={ink} center>
+          {label}
+        </Text>
+      </Touchable>
+      {cutOff && (
+        <Text variant="caption" color="muted" center>
+          {t('needsConnection')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'kind' | 'disabled'> {
+  icon: Glyph;
+  color?: ColorName;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  kind,
+  disabled,
+  color = 'text',
+}: IconButtonProps): ReactNode {
+  const colors = useColors();
+  const look = kind && looks[kind];
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => void onPress()}
+      disabled={disabled}
+      style={[
+        styles.round,
+        look?.ground && { backgroundColor: colors[look.ground] },
+        disabled && styles.disabled,
+      ]}
+    >
+      <Icon glyph={icon} size={22} color={look?.ink ?? color} />
+    </Touchable>
+  );
+}
+
+const pill = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.round,
+} as const;
+
+const styles = StyleSheet.create({
+  button: {
+    ...pill,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: 52,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+  },
+  small: { minHeight: TOUCH_SIZE, paddingHorizontal: space.lg },
+  round: { ...pill, width: TOUCH_SIZE, height: TOUCH_SIZE },
+  disabled: { opacity: 0.45 },
+});

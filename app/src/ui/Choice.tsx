@@ -1,0 +1,102 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Stack } from './layout';
+import { Text } from './Text';
+import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
+
+interface ChoiceProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** A radio is one of several. Checkboxes combine. */
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+}
+
+/** The frame and the spoken state of anything that can be chosen. */
+export function Choice({
+  label,
+  selected,
+  role = 'radio',
+  style,
+  children,
+  ...props
+}: PropsWithChildren<ChoiceProps & { style?: StyleProp<ViewStyle> }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...props}
+      role={role}
+      aria-label={label}
+      aria-checked={selected}
+      style={[styles.choice, selected && styles.selected, props.disabled && styles.disabled, style]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+export function Chip(props: ChoiceProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Choice {...props} style={styles.chip}>
+      {props.selected && <Icon glyph={Check} size={16} color="accent" />}
+      <Text variant="label" color={props.selected ? 'accent' : 'text'}>
+        {props.label}
+      </Text>
+    </Choice>
+  );
+}
+
+export function ChoiceRow({
+  icon,
+  detail,
+  ...props
+}: ChoiceProps & { icon?: Glyph; detail?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Choice {...props} style={styles.row}>
+      {icon && <Icon glyph={icon} size={26} color={props.selected ? 'accent' : 'muted'} />}
+      <Stack gap="none" grow>
+        <Text variant="strong">{props.label}</Text>
+        {detail ? (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {props.selected && <Icon glyph={CircleCheck} size={22} color="accent" />}
+    </Choice>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  choice: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius.md,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  disabled: { opacity: 0.4 },
+  chip: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.round,
+  },
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,87 @@
+import { describeProblem } from '@cake-market/contract';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useController, useFormState, type FieldValues, type Path } from 'react-hook-form';
+import { Button, type ButtonProps } from './Button';
+import { confirm } from './confirm';
+import { Stack } from './layout';
+import { Notice } from './Notice';
+import { Screen, type FrameProps } from './Screen';
+import { TextField, type TextFieldProps } from './TextField';
+import type { Form } from './useForm';
+import { t } from './words';
+
+interface Of<Values extends FieldValues> {
+  form: Form<Values>;
+}
+
+/** The keyboard and autofill for each kind of input. */
+const kinds = {
+  email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  password: { secureTextEntry: true, autoComplete: 'current-password', autoCapitalize: 'none' },
+  newPassword: { secureTextEntry: true, autoComplete: 'new-password', autoCapitalize: 'none' },
+  name: { autoComplete: 'name', autoCapitalize: 'words' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
+  amount: { inputMode: 'decimal' },
+} satisfies Record<string, Partial<TextFieldProps>>;
+
+export function Field<Values extends FieldValues>({
+  form,
+  name,
+  kind,
+  ...props
+}: Of<Values> & TextFieldProps & { name: Path<Values>; kind?: keyof typeof kinds }): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <TextField
+      {...(kind && kinds[kind])}
+      {...props}
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+export function SubmitButton<Values extends FieldValues>({
+  form,
+  ...button
+}: Of<Values> & Omit<ButtonProps, 'onPress'>): ReactNode {
+  const { isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      {form.problem && <Notice tone="danger" text={describeProblem(form.problem)} />}
+      <Button needsConnection {...button} busy={isSubmitting} onPress={form.submit} />
+    </>
+  );
+}
+
+/** A screen that is one form. Leaving it asks before dropping what was typed. */
+export function FormScreen<Values extends FieldValues>({
+  form,
+  submitLabel,
+  children,
+  ...frame
+}: PropsWithChildren<Of<Values> & FrameProps & { submitLabel: string }>): ReactNode {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
+    void confirm({
+      title: t('leave.title'),
+      body: t('leave.body'),
+      confirmLabel: t('leave.confirm'),
+      cancelLabel: t('leave.cancel'),
+      danger: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  return (
+    <Screen footer={<SubmitButton form={form} label={submitLabel} />} {...frame}>
+      <Stack gap="lg">{children}</Stack>
+    </Screen>
+  );
+}

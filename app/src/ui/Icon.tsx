@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors, type ColorName } from './theme';
+
+/** Import each from `lucide-react-native/icons/<name>`, so that only those in use are bundled. */
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  color?: ColorName;
+  filled?: boolean;
+}
+
+export function Icon({ glyph: Drawing, size = 20, color = 'text', filled }: IconProps): ReactNode {
+  const ink = useColors()[color];
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.8} />
+    </View>
+  );
+}

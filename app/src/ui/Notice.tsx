@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Icon, type Glyph } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { radius, space, tones, useColors, type Tone } from './theme';
+
+interface NoticeProps {
+  text: string;
+  title?: string;
+  tone?: Tone;
+  icon?: Glyph;
+}
+
+/** Something the user should know, with any buttons as its children. */
+export function Notice({
+  text,
+  title,
+  tone = 'neutral',
+  icon,
+  children,
+}: PropsWithChildren<NoticeProps>): ReactNode {
+  const colors = useColors();
+  const { ink, ground } = tones[tone];
+  const isAlert = tone === 'danger';
+  return (
+    <Row
+      align="flex-start"
+      gap="md"
+      role={isAlert ? 'alert' : undefined}
+      style={{ backgroundColor: colors[ground], borderRadius: radius.md, padding: space.md }}
+    >
+      <Icon glyph={icon ?? (isAlert ? CircleAlert : Info)} color={ink} />
+      <Stack gap="xs" align="flex-start" grow>
+        {title ? (
+          <Text variant="label" color={ink}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="small">{text}</Text>
+        {children ? (
+          <Row wrap style={{ marginTop: space.xs }}>
+            {children}
+          </Row>
+        ) : null}
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,80 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../platform/DeviceProviders';
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+import { radius, space, themedStyles, useIsWide } from './theme';
+import { t } from './words';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** A short task over the screen, shown for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard>
+        <View style={[styles.scrim, isWide && styles.centred, { paddingTop: top + space.xl }]}>
+          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <View
+            style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom + space.lg }]}
+          >
+            <Row style={styles.header}>
+              <Text variant="title" role="heading" aria-level={2} grow>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </View>
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center', paddingBottom: space.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.background,
+  },
+  dialog: { borderRadius: radius.lg },
+  header: { padding: space.sm, paddingTop: space.md, paddingLeft: space.lg },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
+}));

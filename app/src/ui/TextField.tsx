@@ -1,0 +1,118 @@
+import { countCharacters } from '@cake-market/contract';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { IconButton } from './Button';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { radius, SANS, space, TOUCH_SIZE } from './theme';
+import { t } from './words';
+
+interface LabelledProps {
+  label: string;
+  optional?: boolean;
+  hint?: string;
+  error?: string;
+  /** At the end of the label's line. */
+  aside?: ReactNode;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Labelled({
+  label,
+  optional,
+  hint,
+  error,
+  aside,
+  children,
+}: PropsWithChildren<LabelledProps>): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Row>
+        <Text variant="label" grow>
+          {optional ? t('optional', { label }) : label}
+        </Text>
+        {aside}
+      </Row>
+      {children}
+      {error ? (
+        <Text variant="small" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+function Counter({ text, limit }: { text: string; limit: number }): ReactNode {
+  const count = countCharacters(text.trim());
+  return (
+    <Text variant="caption" color={count > limit ? 'danger' : 'muted'}>{`${count}/${limit}`}</Text>
+  );
+}
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'label' | 'error' | 'ref'>, Omit<LabelledProps, 'aside'> {
+  /** Shows a count. Typing goes on past it, so that a pasted text loses nothing. */
+  limit?: number;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+  label,
+  optional,
+  hint,
+  error,
+  limit,
+  secureTextEntry,
+  ref,
+  ...input
+}: TextFieldProps): ReactNode {
+  const [revealed, setRevealed] = useState(false);
+  const counter = limit ? <Counter text={input.value ?? ''} limit={limit} /> : null;
+  return (
+    <Labelled label={label} optional={optional} hint={hint} error={error} aside={counter}>
+      <View>
+        <TextInput
+          {...input}
+          ref={ref as TextInputProps['ref']}
+          mode="outlined"
+          aria-label={label}
+          error={Boolean(error)}
+          secureTextEntry={secureTextEntry && !revealed}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            styles.text,
+            input.multiline && styles.tall,
+            secureTextEntry && styles.besideButton,
+          ]}
+        />
+        {secureTextEntry && (
+          <View style={styles.reveal}>
+            <IconButton
+              icon={revealed ? EyeOff : Eye}
+              color="muted"
+              label={t(revealed ? 'hidePassword' : 'showPassword')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radius.md },
+  text: { fontFamily: SANS },
+  tall: { minHeight: 96, paddingTop: space.md, paddingBottom: space.md },
+  besideButton: { paddingRight: TOUCH_SIZE + space.sm },
+  reveal: { position: 'absolute', top: 0, bottom: 0, right: space.xs, justifyContent: 'center' },
+});

@@ -1,0 +1,25 @@
+import { defineWords } from '@cake-market/contract';
+
+export const t = defineWords('ui', {
+  back: 'Back',
+  close: 'Close',
+  notNow: 'Not now',
+  loading: 'Loading',
+  retry: 'Retry',
+  tryAgain: 'Try again',
+  offline: 'You’re offline. Showing what was saved.',
+  polling: 'Live updates are interrupted. Checking every few seconds.',
+  needsConnection: 'You’re offline. This needs a connection.',
+  'notSaved.title': 'You’re offline',
+  'notSaved.body': 'This will load as soon as you’re connected again.',
+  'failed.title': 'That didn’t load',
+  'crashed.title': 'Something went wrong',
+  'crashed.body': 'Your drafts and unsent messages are safe.',
+  'leave.title': 'Discard your changes?',
+  'leave.body': 'What you typed here hasn’t been saved.',
+  'leave.confirm': 'Discard',
+  'leave.cancel': 'Keep editing',
+  optional: '{{label}} (optional)',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+});

@@ -1,0 +1,66 @@
+import { accountEndpoints, accountProblems } from './accounts';
+import { bakerEndpoints, bakerProblems } from './bakers';
+import { cakeProblems } from './cake';
+import { chatEndpoints, chatNotices, chatProblems } from './chat';
+import { fieldProblems } from './core/fields';
+import { moneyProblems } from './core/money';
+import { generalProblems } from './core/refusal';
+import { timeProblems } from './core/time';
+import { designEndpoints, designProblems } from './designs';
+import { mediaEndpoints, mediaProblems } from './media';
+import { notificationEndpoints } from './notifications';
+import { orderEndpoints, orderNotices, orderProblems } from './orders';
+import { paymentEndpoints, paymentNotices, paymentProblems } from './payments';
+import { placeEndpoints } from './places';
+import { privacyEndpoints, privacyProblems } from './privacy';
+import { quoteEndpoints, quoteNotices, quoteProblems } from './quotes';
+import { reviewEndpoints, reviewNotices, reviewProblems } from './reviews';
+import { siteEndpoints } from './site';
+import { staffEndpoints, staffNotices, staffProblems } from './staff';
+
+export const endpoints = {
+  ...siteEndpoints,
+  ...accountEndpoints,
+  ...mediaEndpoints,
+  ...placeEndpoints,
+  ...notificationEndpoints,
+  ...designEndpoints,
+  ...bakerEndpoints,
+  ...chatEndpoints,
+  ...quoteEndpoints,
+  ...orderEndpoints,
+  ...paymentEndpoints,
+  ...staffEndpoints,
+  ...reviewEndpoints,
+  ...privacyEndpoints,
+};
+
+export const problems = {
+  ...generalProblems,
+  ...fieldProblems,
+  ...moneyProblems,
+  ...timeProblems,
+  ...accountProblems,
+  ...mediaProblems,
+  ...cakeProblems,
+  ...designProblems,
+  ...bakerProblems,
+  ...chatProblems,
+  ...quoteProblems,
+  ...orderProblems,
+  ...paymentProblems,
+  ...staffProblems,
+  ...reviewProblems,
+  ...privacyProblems,
+};
+export type ProblemCode = keyof typeof problems;
+
+export const notices = {
+  ...chatNotices,
+  ...quoteNotices,
+  ...orderNotices,
+  ...paymentNotices,
+  ...staffNotices,
+  ...reviewNotices,
+};
+export type NoticeKind = keyof typeof notices;

@@ -1,0 +1,33 @@
+import { type } from 'arktype';
+import type { EndpointTable } from './core/endpoint';
+import { Id } from './core/fields';
+import type { ProblemTable } from './core/refusal';
+
+export const imageLimits = { bytes: 15 * 1024 * 1024, pixels: 64_000_000, uploadsPerDay: 200 };
+
+/** The longest side of each stored size, in pixels. */
+export const imageSizes = { full: 1600, thumbnail: 480 };
+
+export const mediaProblems = {
+  image_empty: [400, 'The file is empty.'],
+  image_damaged: [400, 'This picture is damaged or incomplete. Try another.'],
+  image_too_many_pixels: [400, 'This picture is over 64 megapixels. Choose a smaller one.'],
+  image_link_invalid: [403, 'This picture’s link is wrong or has expired.'],
+  image_format: [415, 'This file isn’t a JPEG, PNG, WebP or AVIF picture.'],
+  image_heic: [415, 'HEIC pictures can’t be read. Save it as a JPEG first.'],
+} as const satisfies ProblemTable;
+
+/** URLs are relative to the server. A private image's expire, so cache by `id`. */
+export const Image = type({ id: Id, url: 'string', thumbnailUrl: 'string' });
+export type Image = typeof Image.infer;
+
+export const mediaEndpoints = {
+  uploadImage: {
+    summary: 'Upload a picture, to name by its id in another request',
+    method: 'POST',
+    path: '/images',
+    access: ['customer', 'baker'],
+    upload: { maxBytes: imageLimits.bytes },
+    output: Image,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,41 @@
+import { distance } from '@turf/distance';
+import { type } from 'arktype';
+import type { EndpointTable } from './core/endpoint';
+import { text } from './core/fields';
+
+export const MAX_PLACE_MATCHES = 5;
+
+export const Point = type({ lat: '-90 <= number <= 90', lon: '-180 <= number <= 180' });
+export type Point = typeof Point.infer;
+
+/** A locality, named in full: "Bandra West, Mumbai, Maharashtra, India". */
+export const Place = Point.merge({ name: text({ min: 1, max: 160 }) });
+export type Place = typeof Place.infer;
+
+/** "Bandra West, Mumbai" */
+export function shortPlaceName(name: string): string {
+  return name.split(', ').slice(0, 2).join(', ');
+}
+
+export function distanceKm(from: Point, to: Point): number {
+  return distance([from.lon, from.lat], [to.lon, to.lat]);
+}
+
+export const placeEndpoints = {
+  searchPlaces: {
+    summary: 'Look up a locality, a town, a PIN code or a pasted address',
+    method: 'GET',
+    path: '/places',
+    access: 'public',
+    input: type({ q: text({ max: 300 }) }),
+    output: type({ items: Place.array() }),
+  },
+  findNearestPlace: {
+    summary: 'Name the locality around a point',
+    method: 'GET',
+    path: '/places/nearest',
+    access: 'public',
+    input: Point,
+    output: type({ place: Place.or('null') }),
+  },
+} as const satisfies EndpointTable;

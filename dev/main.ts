@@ -1,0 +1,73 @@
+import { networkInterfaces } from 'node:os';
+import { renderUnicodeCompact } from 'uqr';
+import { systemClock } from '../server/src/platform/services';
+import { createServer } from '../server/src/server';
+import { defaultSettings } from '../server/src/settings';
+import { databaseUrl } from './databases';
+import { forwardToExpo, startExpo, untilExpoAnswers } from './expo';
+import { requireDatabase, requireFreePort } from './preflight';
+import { startStandIns } from './stand-ins';
+import { MAILBOX_PATH } from './stand-ins/mailbox';
+
+const EVERY_INTERFACE = '0.0.0.0';
+
+/** The address at which a phone on the same Wi-Fi finds this machine. */
+function localNetworkAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
+}
+
+const { env } = process;
+const host = env.HOST ?? EVERY_INTERFACE;
+const port = Number(env.PORT ?? 4000);
+const expoPort = Number(env.EXPO_PORT ?? port + 1);
+const publicUrl = new URL(
+  env.PUBLIC_URL ?? `http://${host === EVERY_INTERFACE ? localNetworkAddress() : host}:${port}`,
+);
+const localUrl = `http://${host === EVERY_INTERFACE ? 'localhost' : host}:${port}`;
+
+await requireFreePort(host, port, 'PORT');
+await requireFreePort(host, expoPort, 'EXPO_PORT');
+await requireDatabase(databaseUrl);
+
+const standIns = await startStandIns(env.MEDIA_DIR ?? '.data/media');
+const server = await createServer({
+  settings: {
+    ...defaultSettings,
+    databaseUrl,
+    publicUrl: publicUrl.origin,
+    secretKey: env.SECRET_KEY ?? 'a key for development only',
+    logLevel: 'warn',
+    operatorEmail: 'operator@example.com',
+  },
+  providers: standIns.providers,
+  clock: systemClock,
+});
+await server.http.register(standIns.pages);
+await forwardToExpo(server.http, expoPort);
+await server.http.listen({ host, port });
+await server.sweepEveryMinute();
+
+const expo = startExpo(expoPort, publicUrl.origin);
+process.once('exit', () => expo.kill());
+expo.once('exit', (code) => process.exit(code ?? 0));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+await untilExpoAnswers(expoPort);
+
+const phoneUrl = `exp://${publicUrl.hostname}:${expoPort}`;
+console.log(`
+${renderUnicodeCompact(phoneUrl)}
+
+Cake Market is running. Ctrl-C stops it.
+
+  In a browser   ${localUrl}
+  On a phone     ${phoneUrl}
+                 On the same Wi-Fi, scan the code with Expo Go for SDK 57,
+                 or enter the address in a development build.
+  Mail it sends  ${localUrl}${MAILBOX_PATH}
+`);
+// What Expo has said so far names its own port, where the app can't reach the API.
+expo.stdout?.read();
+expo.stdout?.pipe(process.stdout);

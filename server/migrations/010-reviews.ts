@@ -1,0 +1,12 @@
+export default /* sql */ `
+  create table reviews (
+    id uuid primary key default gen_random_uuid(),
+    order_id uuid not null unique references orders,
+    baker_id uuid not null references users,
+    customer_id uuid not null references users,
+    rating smallint not null check (rating between 1 and 5),
+    text text not null,
+    created_at timestamptz not null
+  );
+  create index on reviews (baker_id, created_at, id);
+`;

@@ -1,0 +1,118 @@
+import { HOUR, MINUTE, Refusal, type Role, type SignedIn } from '@cake-market/contract';
+import { hash, verify } from '@node-rs/argon2';
+import { spendTry, type Allowance } from '../../platform/allowance';
+import { violates } from '../../platform/database/sql';
+import type { Served } from '../../platform/http/route';
+import type { Viewer } from '../../platform/http/viewer';
+import type { Services, Tx } from '../../platform/services';
+import { endAllSessions, startSession } from './sessions';
+import { findAccount, lockAccount, readAccount, updateAccount, type Account } from './users';
+
+/** The tight limit is per network address too, so that a stranger can't easily lock someone out. */
+const guessesFromOnePlace: Allowance = { name: 'password', tries: 10, per: 15 * MINUTE };
+const guessesFromAnywhere: Allowance = { name: 'password-anywhere', tries: 100, per: HOUR };
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+export const hashPassword = (password: string): Promise<string> => hash(password);
+
+/** Takes as long without a hash as with one, so that timing doesn't show who has an account. */
+async function matches(
+  password: string,
+  passwordHash: string | null | undefined,
+): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, password);
+  await hashPassword(password);
+  return false;
+}
+
+/** Hashing is too slow to do under a lock, so the lock then checks that nothing changed meanwhile. */
+async function lockUnchanged(tx: Tx, checked: Account): Promise<Account> {
+  const account = await lockAccount(tx, checked.id);
+  if (account.passwordHash !== checked.passwordHash) throw new Refusal('sign_in_wrong');
+  return account;
+}
+
+function refuseTakenEmail(error: unknown): never {
+  throw violates(error, 'unique') ? Refusal.ofField('email', 'email_taken') : error;
+}
+
+export async function register(
+  services: Services,
+  { email, password, role }: Credentials & { role: Role },
+): Promise<Served<SignedIn>> {
+  const passwordHash = await hashPassword(password);
+  return services.transact(async (tx) => {
+    const { id } = await tx.db
+      .insertInto('users')
+      .values({ email, passwordHash, role, createdAt: tx.clock.now() })
+      .returning('id')
+      .executeTakeFirstOrThrow()
+      .catch(refuseTakenEmail);
+    return startSession(tx, await readAccount(tx, id));
+  });
+}
+
+export async function login(
+  services: Services,
+  { email, password }: Credentials,
+  networkAddress: string,
+): Promise<Served<SignedIn>> {
+  const tries = [
+    await spendTry(services, guessesFromOnePlace, `${email} ${networkAddress}`),
+    await spendTry(services, guessesFromAnywhere, email),
+  ];
+  const account = await findAccount(services, email);
+  if (!(await matches(password, account?.passwordHash)) || !account)
+    throw new Refusal('sign_in_wrong');
+  await Promise.all(tries.map((giveBack) => giveBack()));
+  return services.transact(async (tx) => startSession(tx, await lockUnchanged(tx, account)));
+}
+
+/** Runs a sensitive change, with the account locked, once the user has shown her password again. */
+export async function withPassword<Result>(
+  services: Services,
+  userId: string,
+  currentPassword: string,
+  change: (tx: Tx, account: Account) => Promise<Result>,
+): Promise<Result> {
+  const giveBack = await spendTry(services, guessesFromOnePlace, userId);
+  const account = await readAccount(services, userId);
+  if (!(await matches(currentPassword, account.passwordHash))) {
+    throw Refusal.ofField('currentPassword', 'password_wrong');
+  }
+  await giveBack();
+  return services.transact(async (tx) => change(tx, await lockUnchanged(tx, account)));
+}
+
+export async function changePassword(
+  services: Services,
+  viewer: Viewer,
+  { currentPassword = '', password }: { currentPassword?: string; password: string },
+): Promise<Account> {
+  const passwordHash = await hashPassword(password);
+  const change = async (tx: Tx): Promise<Account> => {
+    await endAllSessions(tx, viewer.id, viewer.sessionId);
+    return updateAccount(tx, viewer.id, { passwordHash });
+  };
+  const account = await readAccount(services, viewer.id);
+  if (account.passwordHash) return withPassword(services, viewer.id, currentPassword, change);
+  return services.transact(async (tx) => {
+    await lockUnchanged(tx, account);
+    return change(tx);
+  });
+}
+
+export function changeEmail(
+  services: Services,
+  userId: string,
+  { email, currentPassword }: { email: string; currentPassword: string },
+): Promise<Account> {
+  return withPassword(services, userId, currentPassword, async (tx, account) => {
+    if (account.email === email) return account;
+    return updateAccount(tx, userId, { email, emailConfirmedAt: null }).catch(refuseTakenEmail);
+  });
+}

@@ -1,0 +1,70 @@
+import { hash, randomBytes } from 'node:crypto';
+import { HOUR, later, Refusal, SESSION_IDLE_LIMIT, type SignedIn } from '@cake-market/contract';
+import { prepared } from '../../platform/database/prepared';
+import type { Served } from '../../platform/http/route';
+import type { Viewer } from '../../platform/http/viewer';
+import type { Services, Tx } from '../../platform/services';
+import { presentUser, type Account } from './users';
+
+/** Recording each use would turn every read into a write. */
+const RECORD_USE_EVERY = HOUR;
+
+const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
+
+export async function startSession({ db, clock }: Tx, account: Account): Promise<Served<SignedIn>> {
+  if (account.suspendedAt) throw new Refusal('account_suspended');
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId: account.id, lastUsedAt: clock.now() })
+    .execute();
+  return { token, user: presentUser(account) };
+}
+
+const selectSession = prepared<{ tokenHash: Buffer }>()((db, slot) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'users.role', 'sessions.id as sessionId', 'sessions.lastUsedAt'])
+    .where('sessions.tokenHash', '=', slot('tokenHash'))
+    .where('users.suspendedAt', 'is', null),
+);
+
+export async function findViewer(services: Services, token: string): Promise<Viewer | undefined> {
+  const [session] = await selectSession(services, { tokenHash: hashToken(token) });
+  const now = services.clock.now();
+  if (!session || later(session.lastUsedAt, SESSION_IDLE_LIMIT) <= now) return undefined;
+  if (later(session.lastUsedAt, RECORD_USE_EVERY) <= now) {
+    await services.db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', session.sessionId)
+      .execute();
+  }
+  return session;
+}
+
+export async function endSession(tx: Tx, viewer: Viewer): Promise<void> {
+  await tx.db.deleteFrom('sessions').where('id', '=', viewer.sessionId).execute();
+  tx.hint([viewer.id], ['me']);
+}
+
+export async function endAllSessions(
+  tx: Tx,
+  userId: string,
+  exceptSessionId?: string,
+): Promise<void> {
+  await tx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptSessionId ?? null)
+    .execute();
+  tx.hint([userId], ['me']);
+}
+
+export async function forgetIdleSessions({ db, clock }: Services): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', later(clock.now(), -SESSION_IDLE_LIMIT))
+    .execute();
+}

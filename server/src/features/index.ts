@@ -1,0 +1,33 @@
+import type { Feature } from '../platform/feature';
+import { accounts } from './accounts/routes';
+import { bakers } from './bakers/routes';
+import { chat } from './chat/routes';
+import { designs } from './designs/routes';
+import { media } from './media/routes';
+import { notifications } from './notifications/routes';
+import { orders } from './orders/routes';
+import { payments } from './payments/routes';
+import { places } from './places/routes';
+import { privacy } from './privacy/routes';
+import { quotes } from './quotes/routes';
+import { reviews } from './reviews/routes';
+import { site } from './site/routes';
+import { staff } from './staff/routes';
+
+/** Sweeps run in this order. Media is last, to delete the images that the others release. */
+export const features: Feature[] = [
+  site,
+  accounts,
+  places,
+  notifications,
+  bakers,
+  designs,
+  chat,
+  quotes,
+  payments,
+  orders,
+  staff,
+  reviews,
+  privacy,
+  media,
+];

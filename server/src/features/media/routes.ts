@@ -1,0 +1,45 @@
+import { DAY, imageLimits, mediaEndpoints, notFound, Refusal, SECOND } from '@cake-market/contract';
+import type { FastifyInstance } from 'fastify';
+import { spendTry, type Allowance } from '../../platform/allowance';
+import type { Feature } from '../../platform/feature';
+import { implement } from '../../platform/http/route';
+import type { Services } from '../../platform/services';
+import { deleteUnusedImages, fileKey, storeImage } from './images';
+import { IMAGE_PATH, isGoodLink, NEVER, privateImage } from './links';
+
+const uploads: Allowance = { name: 'upload', tries: imageLimits.uploadsPerDay, per: DAY };
+
+interface FileRequest {
+  Params: { id: string; size: string };
+  Querystring: { expires?: unknown; signature?: unknown };
+}
+
+function serveFiles(http: FastifyInstance, services: Services): void {
+  const options = { schema: { hide: true }, config: { rateLimit: false } } as const;
+  http.get<FileRequest>(`${IMAGE_PATH}/:id/:size`, options, async ({ params, query }, reply) => {
+    const { id, size } = params;
+    if (!isGoodLink(services, id, String(query.expires), String(query.signature))) {
+      throw new Refusal('image_link_invalid');
+    }
+    const bytes =
+      (size === 'full' || size === 'thumbnail') &&
+      (await services.providers.files.read(fileKey(id, size)));
+    if (!bytes) throw notFound();
+    const audience = query.expires === NEVER ? 'public' : 'private';
+    return reply
+      .type('image/webp')
+      .header('cache-control', `${audience}, max-age=${DAY / SECOND}, immutable`)
+      .send(bytes);
+  });
+}
+
+export const media: Feature = {
+  routes: implement(mediaEndpoints, {
+    async uploadImage({ services, viewer, input }) {
+      await spendTry(services, uploads, viewer.id);
+      return privateImage(services, await storeImage(services, viewer.id, input.bytes));
+    },
+  }),
+  rawRoutes: serveFiles,
+  sweeps: [deleteUnusedImages],
+};

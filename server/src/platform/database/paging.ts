@@ -1,0 +1,54 @@
+import { Id, Refusal, type Page, type PageQuery } from '@cake-market/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+/** A row's place in a list: what the list is sorted by, then its id to break ties. */
+export type Position = readonly [sortKey: number | Date, id: string];
+
+/** Takes up to `limit + 1` rows: the extra one shows that there is a next page. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  positionOf: (row: Row) => Position,
+  present: (row: Row) => Item,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  const position = last && positionOf(last);
+  return {
+    items: rows.slice(0, limit).map(present),
+    nextCursor: position ? `${Number(position[0])}_${position[1]}` : null,
+  };
+}
+
+const LARGEST_SORT_KEY = Date.UTC(9999, 0);
+
+export function readCursor(cursor: string): { sortKey: number; id: string } {
+  const [key, id] = cursor.split('_');
+  const sortKey = Number(key);
+  if (sortKey >= 0 && sortKey <= LARGEST_SORT_KEY && Id.allows(id)) return { sortKey, id };
+  throw Refusal.ofField('cursor', 'invalid', { detail: 'must come from the page before' });
+}
+
+interface TimeOrder {
+  time: string;
+  id: string;
+  direction: 'asc' | 'desc';
+}
+
+/** Sorts by a time column, starts after the cursor and fetches the rows that `toPage` needs. */
+export function pagedByTime({ cursor, limit }: PageQuery, { time, id, direction }: TimeOrder) {
+  return <Tables, From extends keyof Tables, Row>(
+    query: SelectQueryBuilder<Tables, From, Row>,
+  ): SelectQueryBuilder<Tables, From, Row> => {
+    const sorted = query
+      .orderBy(sql.ref(time), direction)
+      .orderBy(sql.ref(id), direction)
+      .limit(limit + 1);
+    if (!cursor) return sorted;
+    const last = readCursor(cursor);
+    return sorted.where(
+      sql`(${sql.ref(time)}, ${sql.ref(id)})`,
+      direction === 'asc' ? '>' : '<',
+      sql`(${new Date(last.sortKey)}, ${last.id})`,
+    );
+  };
+}

@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { sql, type Compilable, type RawBuilder } from 'kysely';
+import type pg from 'pg';
+import type { Database } from './connect';
+
+class Slot {
+  constructor(readonly name: string) {}
+}
+
+type SlotOf<Args> = <Name extends keyof Args & string>(name: Name) => RawBuilder<Args[Name]>;
+
+type Prepared<Args, Row> = (on: { db: Database; pool: pg.Pool }, args: Args) => Promise<Row[]>;
+
+interface Statement {
+  name: string;
+  text: string;
+  parameters: readonly unknown[];
+}
+
+function toStatement(query: Compilable): Statement {
+  const { sql: text, parameters } = query.compile();
+  return { name: createHash('sha1').update(text).digest('hex'), text, parameters };
+}
+
+const camelCase = (column: string): string =>
+  column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+
+/**
+ * For the hottest reads, outside transactions. The query is built once instead of per request, and
+ * PostgreSQL plans it once per connection. Name its columns: a prepared `*` breaks on a new one.
+ */
+export function prepared<Args extends object>() {
+  return <Row>(
+    build: (db: Database, slot: SlotOf<Args>) => Compilable<Row>,
+  ): Prepared<Args, Row> => {
+    let statement: Statement | undefined;
+    let keys: string[] | undefined;
+    return async ({ db, pool }, args) => {
+      statement ??= toStatement(build(db, (name) => sql`${new Slot(name)}`));
+      const { name, text, parameters } = statement;
+      const values = parameters.map((value) =>
+        value instanceof Slot ? args[value.name as keyof Args] : value,
+      );
+      const { rows, fields } = await pool.query<unknown[]>({
+        name,
+        text,
+        values,
+        rowMode: 'array',
+      });
+      const columns = (keys ??= fields.map((field) => camelCase(field.name)));
+      return rows.map((cells) => {
+        const row: Record<string, unknown> = {};
+        for (const [index, column] of columns.entries()) row[column] = cells[index];
+        return row as Row;
+      });
+    };
+  };
+}

@@ -1,0 +1,250 @@
+// Made from the migrations by `npm run db:types`.
+
+import type * as contract from "@cake-market/contract";
+import type { ColumnType } from "kysely";
+
+export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
+  ? ColumnType<S, I | undefined, U>
+  : ColumnType<T, T | undefined, T>;
+
+export type MessageType = "design" | "image" | "quote" | "text";
+
+export type OrderStatus = "baking" | "cancelled" | "confirmed" | "delivered" | "pending_payment" | "picked_up" | "ready";
+
+export type QuoteStatus = "accepted" | "declined" | "expired" | "open";
+
+export type Role = "baker" | "customer" | "delivery";
+
+export interface Bakers {
+  address: string;
+  /**
+   * Bakery["basePrices"]
+   */
+  basePrices: Generated<contract.Bakery["basePrices"]>;
+  bio: string;
+  businessName: string;
+  dietaryBits: number;
+  lat: number;
+  localityName: string;
+  lon: number;
+  pickupLat: number;
+  pickupLon: number;
+  radiusKm: number;
+  ratingCount: Generated<number>;
+  ratingSum: Generated<number>;
+  userId: string;
+}
+
+export interface Conversations {
+  bakerId: string;
+  customerId: string;
+  designId: string | null;
+  id: Generated<string>;
+  lastMessageAt: Date;
+  lastNumber: Generated<number>;
+}
+
+export interface DeletedImages {
+  id: string;
+}
+
+export interface DesignCopies {
+  /**
+   * Cake
+   */
+  cake: contract.Cake;
+  createdAt: Date;
+  designId: string;
+  id: Generated<string>;
+  previewImageId: string | null;
+}
+
+export interface Designs {
+  /**
+   * Cake
+   */
+  cake: contract.Cake;
+  customerId: string;
+  hidden: Generated<boolean>;
+  id: string;
+  revision: string;
+  updatedAt: Date;
+}
+
+export interface EmailCodes {
+  codeHash: string;
+  expiresAt: Date;
+  userId: string;
+}
+
+export interface Images {
+  collectAt: Date | null;
+  createdAt: Date;
+  id: string;
+  ownerId: string;
+}
+
+export interface Messages {
+  body: Generated<string>;
+  conversationId: string;
+  designCopyId: string | null;
+  id: string;
+  imageId: string | null;
+  number: number;
+  quoteId: string | null;
+  readAt: Date | null;
+  senderId: string;
+  sentAt: Date;
+  type: MessageType;
+  wantedAt: Date | null;
+  /**
+   * Place
+   */
+  wantedIn: contract.Place | null | null;
+}
+
+export interface Notifications {
+  actorId: string | null;
+  amountMinor: number | null;
+  conversationId: string | null;
+  createdAt: Date;
+  id: Generated<string>;
+  /**
+   * NoticeKind
+   */
+  kind: contract.NoticeKind;
+  orderId: string | null;
+  readAt: Date | null;
+  userId: string;
+}
+
+export interface Orders {
+  /**
+   * Address
+   */
+  address: contract.Address | null | null;
+  bakerId: string;
+  cancelReason: string | null;
+  closedAt: Date | null;
+  conversationId: string;
+  createdAt: Date;
+  customerId: string;
+  deliveredAt: Date | null;
+  deliveryAt: Date;
+  deliveryFeeMinor: number;
+  designCopyId: string | null;
+  designId: string | null;
+  id: Generated<string>;
+  number: string;
+  priceMinor: number;
+  /**
+   * Place
+   */
+  quotedLocality: contract.Place | null | null;
+  quoteId: string;
+  refunded: Generated<boolean>;
+  riderId: string | null;
+  status: Generated<OrderStatus>;
+  totalMinor: Generated<number>;
+}
+
+export interface Parties {
+  id: string | null;
+  name: string | null;
+}
+
+export interface PaymentAttempts {
+  createdAt: Date;
+  id: Generated<string>;
+  orderId: string;
+}
+
+export interface PortfolioItems {
+  bakerId: string;
+  caption: string;
+  createdAt: Date;
+  imageId: string;
+}
+
+export interface Quotes {
+  conversationId: string;
+  deliveryAt: Date;
+  deliveryFeeMinor: number;
+  designCopyId: string | null;
+  expiresAt: Date;
+  id: string;
+  /**
+   * Place
+   */
+  locality: contract.Place | null | null;
+  priceMinor: number;
+  sentAt: Date;
+  status: Generated<QuoteStatus>;
+}
+
+export interface RateLimits {
+  expire: number | null;
+  key: string;
+  points: Generated<number>;
+}
+
+export interface Reviews {
+  bakerId: string;
+  createdAt: Date;
+  customerId: string;
+  id: Generated<string>;
+  orderId: string;
+  rating: number;
+  text: string;
+}
+
+export interface RiderLinks {
+  away: Generated<boolean>;
+  bakerId: string;
+  createdAt: Date;
+  riderId: string;
+}
+
+export interface Sessions {
+  id: Generated<string>;
+  lastUsedAt: Date;
+  tokenHash: Buffer;
+  userId: string;
+}
+
+export interface Users {
+  createdAt: Date;
+  deletionRequestedAt: Date | null;
+  email: string | null;
+  emailConfirmedAt: Date | null;
+  erasedAt: Date | null;
+  id: Generated<string>;
+  name: string | null;
+  passwordHash: string | null;
+  phone: string | null;
+  role: Role;
+  suspendedAt: Date | null;
+  takesNewBusiness: Generated<boolean>;
+}
+
+export interface DB {
+  bakers: Bakers;
+  conversations: Conversations;
+  deletedImages: DeletedImages;
+  designCopies: DesignCopies;
+  designs: Designs;
+  emailCodes: EmailCodes;
+  images: Images;
+  messages: Messages;
+  notifications: Notifications;
+  orders: Orders;
+  parties: Parties;
+  paymentAttempts: PaymentAttempts;
+  portfolioItems: PortfolioItems;
+  quotes: Quotes;
+  rateLimits: RateLimits;
+  reviews: Reviews;
+  riderLinks: RiderLinks;
+  sessions: Sessions;
+  users: Users;
+}

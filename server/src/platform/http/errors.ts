@@ -1,0 +1,34 @@
+import { describeProblem, problems, Refusal, type Problem } from '@cake-market/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+const KIB = 1024;
+
+function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) {
+    const kib = request.routeOptions.bodyLimit / KIB;
+    return new Refusal('request_too_large', { limit: kib < KIB ? `${kib} kB` : `${kib / KIB} MB` });
+  }
+  if (error.statusCode && error.statusCode < 500) return new Refusal('unreadable_request');
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  return new Refusal('server_fault');
+}
+
+function worded(problem: Problem): Problem & { message: string } {
+  return { code: problem.code, message: describeProblem(problem), params: problem.params };
+}
+
+export function sendError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = toRefusal(error, request);
+  const fields =
+    refusal.fields &&
+    Object.fromEntries(
+      Object.entries(refusal.fields).map(([name, field]) => [name, worded(field)]),
+    );
+  const [status] = problems[refusal.code];
+  void reply.code(status).send({ error: { ...worded(refusal), fields } });
+}

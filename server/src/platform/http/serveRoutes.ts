@@ -1,0 +1,83 @@
+import { API_PREFIX } from '@cake-market/contract';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { Services } from '../services';
+import { inputReader } from './input';
+import { toJsonSchema } from './jsonSchema';
+import type { Route } from './route';
+import { admit, type FindViewer, type Viewer } from './viewer';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | undefined;
+  }
+}
+
+function describe({ name, endpoint }: Route): FastifySchema {
+  const { summary, method, access, input, output, upload } = endpoint;
+  return {
+    operationId: name,
+    summary,
+    ...(access !== 'public' && {
+      description: `For: ${access.join(', ')}.`,
+      security: [{ session: [] }],
+    }),
+    ...(input && { [method === 'GET' ? 'querystring' : 'body']: toJsonSchema(input) }),
+    ...(upload && {
+      consumes: ['application/octet-stream'],
+      body: { type: 'string', format: 'binary' },
+    }),
+    response: output ? { 200: toJsonSchema(output) } : { 204: { type: 'null' } },
+  };
+}
+
+/** Has every body in this scope arrive as bytes, whatever it claims to be. */
+export function acceptBytes(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+}
+
+export function serveRoutes(
+  http: FastifyInstance,
+  routes: Route[],
+  services: Services,
+  findViewer: FindViewer,
+): void {
+  function serve(scope: FastifyInstance, route: Route): void {
+    const { method, path, access, output, upload } = route.endpoint;
+    const readInput = inputReader(route.endpoint);
+    scope.route({
+      method,
+      url: API_PREFIX + path,
+      bodyLimit: upload?.maxBytes,
+      schema: describe(route),
+      // The contract's own schemas validate. Fastify's only describe and serialise.
+      validatorCompiler: () => () => true,
+      // Before the body is read, so that a stranger can't make the server take an upload.
+      async onRequest(request) {
+        if (access !== 'public')
+          request.viewer = await admit(request, access, services, findViewer);
+      },
+      async handler(request, reply) {
+        const { viewer } = request;
+        const result = await route.handle({
+          services,
+          viewer,
+          input: readInput(request),
+          request,
+          reply,
+        });
+        reply.header('cache-control', 'no-store');
+        return output ? result : reply.code(204).send();
+      },
+    });
+  }
+
+  http.decorateRequest('viewer');
+  for (const route of routes.filter(({ endpoint }) => !endpoint.upload)) serve(http, route);
+  void http.register(async (scope) => {
+    acceptBytes(scope);
+    for (const route of routes.filter(({ endpoint }) => endpoint.upload)) serve(scope, route);
+  });
+}

@@ -1,0 +1,75 @@
+import type { Hint } from '@cake-market/contract';
+import type { Transaction } from 'kysely';
+import type pg from 'pg';
+import { pino, type Logger } from 'pino';
+import type { Providers } from '../providers';
+import type { Settings } from '../settings';
+import { createDatabase, createPool, type Database } from './database/connect';
+import type { DB } from './database/tables';
+import { createPublisher, type Delivery } from './live/publisher';
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export interface Installation {
+  settings: Settings;
+  providers: Providers;
+  clock: Clock;
+}
+
+/** What a read needs. Both `Services` and `Tx` are one. */
+export interface Reader {
+  db: Database;
+  settings: Settings;
+  clock: Clock;
+}
+
+/** An open transaction. It has no providers, because none may be called while locks are held. */
+export interface Tx extends Reader {
+  db: Transaction<DB>;
+  /** After the commit, tells these users' open apps what changed. */
+  hint(userIds: readonly (string | null)[], ...hints: Hint[]): void;
+}
+
+export interface Services extends Reader, Installation {
+  pool: pg.Pool;
+  log: Logger;
+  transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Leaves out the other fields of an error: PostgreSQL's quote the values of the row. */
+function describeError(error: unknown): unknown {
+  if (!(error instanceof Error)) return error;
+  return { type: error.name, stack: error.stack, cause: describeError(error.cause) };
+}
+
+export function createServices(installation: Installation): Services {
+  const { settings, clock } = installation;
+  const log = pino({ level: settings.logLevel, serializers: { err: describeError } });
+  const pool = createPool(settings.databaseUrl, log);
+  const db = createDatabase(pool);
+  const publisher = createPublisher(pool, log);
+
+  async function transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const deliveries: Delivery[] = [];
+    const hint: Tx['hint'] = (userIds, ...hints) => {
+      for (const userId of userIds) if (userId) deliveries.push([userId, hints]);
+    };
+    const result = await db
+      .transaction()
+      .execute((open) => work({ db: open, settings, clock, hint }));
+    publisher.publish(deliveries);
+    return result;
+  }
+
+  async function close(): Promise<void> {
+    await publisher.drained();
+    await pool.end();
+  }
+
+  return { ...installation, db, pool, log, transact, close };
+}

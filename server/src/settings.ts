@@ -1,0 +1,35 @@
+import type { Site } from '@cake-market/contract';
+import type { LevelWithSilent } from 'pino';
+
+export interface Settings {
+  databaseUrl: string;
+  /** Where people reach the server, with no slash at the end. */
+  publicUrl: string;
+  secretKey: string;
+  logLevel: LevelWithSilent;
+  /** The folder of the exported web app, when this server serves it. */
+  webRoot: string | null;
+  /** Addresses or ranges of proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
+  /** For one account, or one address when signed out, in one process. */
+  requestsPerMinute: number;
+  /** Calls to the image generator for the whole site, failed ones too. */
+  previewCallsPerDay: number;
+  commissionPercent: number;
+  operatorEmail: string | null;
+  mapTiles: Site['mapTiles'];
+}
+
+export const defaultSettings = {
+  logLevel: 'info',
+  webRoot: null,
+  trustedProxies: [],
+  requestsPerMinute: 3000,
+  previewCallsPerDay: 500,
+  commissionPercent: 10,
+  operatorEmail: null,
+  mapTiles: {
+    url: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+    attribution: '© OpenStreetMap contributors',
+  },
+} satisfies Partial<Settings>;

@@ -1,0 +1,13 @@
+const { fork } = require('node:child_process');
+const events = require('node:events');
+
+/** The real server runs in a process of its own, out of reach of React Native's mocks. */
+module.exports = async () => {
+  globalThis.server = fork(require.resolve('./serve.ts'), { execArgv: ['--import', 'tsx'] });
+  const [url] = await Promise.race([
+    events.once(globalThis.server, 'message'),
+    events.once(globalThis.server, 'exit'),
+  ]);
+  if (typeof url !== 'string') throw new Error('The server did not start.');
+  process.env.EXPO_PUBLIC_API_URL = url;
+};

@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { LIVE_PATH, type Hint, type ProblemCode } from '@cake-market/contract';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { WebSocket } from 'ws';
+import { startMarket, type Market, type MarketOptions } from './market';
+
+/** A server for one test file. */
+export async function marketForFile(options?: MarketOptions) {
+  const market = await startMarket(options);
+  afterAll(() => market.close());
+  return market;
+}
+
+export function expectRefusal(call: Promise<unknown>, code: ProblemCode) {
+  return expect(call).rejects.toMatchObject({ code });
+}
+
+export function expectFieldRefusal(call: Promise<unknown>, field: string, code: ProblemCode) {
+  return expect(call).rejects.toMatchObject({ fields: { [field]: { code } } });
+}
+
+/** Opens a person's socket and collects the hints that arrive on it. */
+export async function listenAs(market: Market, { token }: { token: string }) {
+  const socket = new WebSocket(market.url + LIVE_PATH);
+  onTestFinished(() => socket.terminate());
+  const hints: Hint[] = [];
+  socket.on('message', (data: Buffer) => hints.push(...(JSON.parse(data.toString()).hints ?? [])));
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'hello', token }));
+  await once(socket, 'message');
+  return { socket, hints };
+}
