@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { text, typedField } from './core/fields';
+import { defineEnumSet, text, typedField } from './core/fields';
 import { Refusal, type ProblemTable } from './core/refusal';
 
 /** The bottom tier's width in inches. */
@@ -11,6 +11,32 @@ export type Shape = (typeof shapes)[number];
 
 export const dietaryFlags = ['eggless', 'sugar_free', 'low_calorie', 'gluten_free'] as const;
 export type DietaryFlag = (typeof dietaryFlags)[number];
+
+export const frostings = ['whipped_cream', 'buttercream', 'ganache', 'fondant'] as const;
+export type Frosting = (typeof frostings)[number];
+
+export const decorations = [
+  'drip',
+  'flowers',
+  'fruit',
+  'sprinkles',
+  'pearls',
+  'macarons',
+  'gold_leaf',
+  'candles',
+] as const;
+export type Decoration = (typeof decorations)[number];
+
+export const allergens = [
+  'peanuts',
+  'tree_nuts',
+  'milk',
+  'egg',
+  'gluten',
+  'soy',
+  'sesame',
+] as const;
+export type Allergen = (typeof allergens)[number];
 
 /** What the builder offers. A customer may also type a flavor of her own. */
 export const suggestedFlavors = [
@@ -34,6 +60,7 @@ export const cakeLimits = {
   customShape: 60,
   theme: 120,
   message: 40,
+  notes: 500,
 } as const;
 
 export const cakeProblems = {
@@ -67,11 +94,7 @@ export const HexColor = typedField((typed) => {
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 });
 
-export const Dietary = type
-  .enumerated(...dietaryFlags)
-  .array()
-  .atMostLength(dietaryFlags.length)
-  .pipe((chosen) => dietaryFlags.filter((flag) => chosen.includes(flag)));
+export const Dietary = defineEnumSet(dietaryFlags);
 
 /** What the builder asks. A draft may leave any of it open. */
 export const Cake = type({
@@ -84,6 +107,11 @@ export const Cake = type({
   theme: text({ max: cakeLimits.theme }),
   dietary: Dietary,
   message: text({ max: cakeLimits.message }),
+  frosting: type.enumerated(...frostings).or('null'),
+  decorations: defineEnumSet(decorations),
+  /** Allergens that the cake must not contain. */
+  allergens: defineEnumSet(allergens),
+  notes: text({ max: cakeLimits.notes, multiline: true }),
 });
 export type Cake = typeof Cake.infer;
 
@@ -97,6 +125,10 @@ export const blankCake: Cake = {
   theme: '',
   dietary: [],
   message: '',
+  frosting: null,
+  decorations: [],
+  allergens: [],
+  notes: '',
 };
 
 /** What must still be chosen before a cake can be previewed or shared. */

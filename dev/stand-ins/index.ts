@@ -2,6 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { diskFileStore } from '../../server/adapters/disk';
 import { smtpMailer } from '../../server/adapters/smtp';
 import type { Providers } from '../../server/src/providers';
+import { sketchImageGenerator } from './imageGenerator';
 import { startMailbox, type Mailbox } from './mailbox';
 
 export interface StandIns {
@@ -17,6 +18,7 @@ export async function startStandIns(mediaDir: string): Promise<StandIns> {
   return {
     providers: {
       files: diskFileStore(mediaDir),
+      imageGenerator: sketchImageGenerator,
       mailer: smtpMailer({ url: mailbox.smtpUrl, from: 'Cake Market <hello@example.com>' }),
     },
     mailbox,

@@ -65,6 +65,18 @@ export function toLatinDigits(typed: string): string {
 
 export const Id = type(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/).describe('a UUID');
 
+/** Schema for a subset of `values`. The output is deduplicated and in the order of `values`. */
+export function defineEnumSet<Value extends string>(
+  values: readonly Value[],
+): Type<(selected: Value[]) => Out<Value[]>> {
+  const schema = type
+    .enumerated<readonly string[]>(...values)
+    .array()
+    .atMostLength(values.length)
+    .pipe((selected) => values.filter((value) => selected.includes(value)));
+  return schema as unknown as Type<(selected: Value[]) => Out<Value[]>>;
+}
+
 function problemOf(error: ArkError): Problem {
   if (error.meta?.refusal) return error.meta.refusal;
   if (error.code === 'required' || error.data == null) return { code: 'required' };

@@ -9,7 +9,7 @@ export interface Notice {
   amountMinor?: number;
 }
 
-export async function notify(tx: Tx, userId: string, notice: Notice): Promise<void> {
+export async function notifyUser(tx: Tx, userId: string, notice: Notice): Promise<void> {
   await tx.db
     .insertInto('notifications')
     .values({ ...notice, userId, createdAt: tx.clock.now() })

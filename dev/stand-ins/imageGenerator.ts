@@ -1,0 +1,11 @@
+import { renderCakeSvg } from '@cake-market/sketch';
+import sharp from 'sharp';
+import type { ImageGenerator } from '../../server/src/providers';
+
+/** Renders variations of the cake sketch instead of calling an image model. */
+export const sketchImageGenerator: ImageGenerator = {
+  generate({ cake }, imageCount) {
+    const svgs = Array.from({ length: imageCount }, (_, seed) => renderCakeSvg(cake, { seed }));
+    return Promise.all(svgs.map((svg) => sharp(Buffer.from(svg)).png().toBuffer()));
+  },
+};
