@@ -5,6 +5,7 @@ export const Site = type({
   /** A feature is off while its provider isn't set up. */
   features: { payments: 'boolean', previews: 'boolean', mail: 'boolean', push: 'boolean' },
   commissionPercent: 'number',
+  requireFssai: 'boolean',
   /** For the map in a browser. */
   mapTiles: type({ url: 'string', attribution: 'string' }).or('null'),
 });

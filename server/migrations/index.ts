@@ -4,11 +4,11 @@ import bakers from './003-bakers';
 import designs from './004-designs';
 import chat from './005-chat';
 import quotes from './006-quotes';
-import staff from './007-staff';
 import orders from './008-orders';
 import payments from './009-payments';
 import reviews from './010-reviews';
 import notifications from './011-notifications';
+import staff from './012-staff';
 
 /** Run in order of name. A column's comment names its type in the contract. */
 export const migrations: Record<string, string> = {
@@ -18,9 +18,9 @@ export const migrations: Record<string, string> = {
   '004-designs': designs,
   '005-chat': chat,
   '006-quotes': quotes,
-  '007-staff': staff,
   '008-orders': orders,
   '009-payments': payments,
   '010-reviews': reviews,
   '011-notifications': notifications,
+  '012-staff': staff,
 };

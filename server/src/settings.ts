@@ -16,6 +16,8 @@ export interface Settings {
   /** Calls to the image generator for the whole site, failed ones too. */
   previewCallsPerDay: number;
   commissionPercent: number;
+  /** When true, search lists only bakers who have entered an FSSAI number. */
+  requireFssai: boolean;
   operatorEmail: string | null;
   mapTiles: Site['mapTiles'];
 }
@@ -27,6 +29,7 @@ export const defaultSettings = {
   requestsPerMinute: 3000,
   previewCallsPerDay: 500,
   commissionPercent: 10,
+  requireFssai: false,
   operatorEmail: null,
   mapTiles: {
     url: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',

@@ -11,6 +11,9 @@ export interface Job<Payload> {
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 
+/** Identifies a job that a higher-level feature implements. */
+export type JobReference = Pick<Job<never>, 'name' | 'maxAttempts'> & { run?: never };
+
 /** Finds in the rows whatever is overdue or owed. It must be safe to run twice at once. */
 export type Sweep = (services: Services) => Promise<void>;
 
@@ -23,7 +26,7 @@ interface Timing {
 
 export async function enqueue<Payload>(
   { db }: Tx,
-  job: Job<Payload>,
+  job: Job<Payload> | JobReference,
   payload: Payload,
   { delay = 0, key }: Timing = {},
 ): Promise<void> {

@@ -12,6 +12,7 @@ export const site: Feature = {
         push: Boolean(providers.push),
       },
       commissionPercent: settings.commissionPercent,
+      requireFssai: settings.requireFssai,
       mapTiles: settings.mapTiles,
     }),
   }),
