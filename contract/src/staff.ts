@@ -1,13 +1,17 @@
 import { type } from 'arktype';
 import { Party } from './accounts';
 import type { EndpointTable } from './core/endpoint';
-import { Id, text } from './core/fields';
-import type { ProblemTable } from './core/refusal';
-import { Instant } from './core/time';
+import { defineEnumSet, text, toLatinDigits, typedField } from './core/fields';
+import { Refusal, type ProblemTable } from './core/refusal';
+import { HOUR, Instant } from './core/time';
 import type { NoticeTable } from './notifications';
-import { Order } from './orders';
+
+export const LINK_CODE_LENGTH = 6;
+export const LINK_CODE_TTL = 24 * HOUR;
+export const MAX_HANDLING_NOTE_LENGTH = 200;
 
 export const staffProblems = {
+  link_code_malformed: [400, 'A code has {{length}} letters and digits.'],
   link_code_wrong: [400, 'That code is wrong or has expired. Ask the baker for a new one.'],
 } as const satisfies ProblemTable;
 
@@ -15,28 +19,53 @@ export const staffNotices = {
   rider_joined: ['orders', '{{name}} joined you as a rider'],
 } as const satisfies NoticeTable;
 
+export const LinkCode = type({ code: 'string', expiresAt: Instant });
+export type LinkCode = typeof LinkCode.infer;
+
+/** Ignores case, whitespace and punctuation, including the asterisks of WhatsApp's bold markup. */
+const TypedLinkCode = typedField((typed) => {
+  const code = toLatinDigits(typed)
+    .replace(/[\s\p{P}\p{Cf}]/gu, '')
+    .toUpperCase();
+  if (!code) return new Refusal('required');
+  const isWellFormed = code.length === LINK_CODE_LENGTH && /^[A-Z\d]+$/.test(code);
+  return isWellFormed ? code : new Refusal('link_code_malformed', { length: LINK_CODE_LENGTH });
+});
+
+export const JoinRequest = type({ code: TypedLinkCode });
+
+export const handlingInstructions = ['keep_level', 'keep_cool', 'fragile', 'car_only'] as const;
+export type HandlingInstruction = (typeof handlingInstructions)[number];
+
+export const HandlingNotes = type({
+  instructions: defineEnumSet(handlingInstructions),
+  note: text({ max: MAX_HANDLING_NOTE_LENGTH }),
+});
+export type HandlingNotes = typeof HandlingNotes.infer;
+
+export const deliveryFailureReasons = [
+  'no_answer',
+  'address_not_found',
+  'refused',
+  'cake_damaged',
+  'vehicle_problem',
+] as const;
+export type DeliveryFailureReason = (typeof deliveryFailureReasons)[number];
+
 export const staffEndpoints = {
   createLinkCode: {
-    summary: 'Make a code for riders to join with, replacing the last one',
+    summary: 'Create a link code for riders, replacing the previous one',
     method: 'POST',
     path: '/link-code',
     access: ['baker'],
-    output: type({ code: 'string', expiresAt: Instant }),
+    output: LinkCode,
   },
   joinBaker: {
-    summary: 'Join a baker with her code',
+    summary: 'Link to a baker by link code',
     method: 'POST',
     path: '/links',
     access: ['delivery'],
-    input: type({ code: text({ min: 1, max: 20 }) }),
+    input: JoinRequest,
     output: Party,
-  },
-  assignRider: {
-    summary: 'Give an order to a linked rider, or to nobody',
-    method: 'PUT',
-    path: '/orders/:orderId/rider',
-    access: ['baker'],
-    input: type({ riderId: Id.or('null') }),
-    output: Order,
   },
 } as const satisfies EndpointTable;

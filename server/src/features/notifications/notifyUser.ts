@@ -1,4 +1,5 @@
 import type { NoticeKind } from '@cake-market/contract';
+import { sql } from 'kysely';
 import type { Tx } from '../../platform/services';
 
 export interface Notice {
@@ -9,10 +10,40 @@ export interface Notice {
   amountMinor?: number;
 }
 
+/**
+ * Stores a notification and schedules its delivery. A conversation has one `message_received` row
+ * per user: a message is a no-op while that row is unread, and otherwise resets it to unread.
+ */
 export async function notifyUser(tx: Tx, userId: string, notice: Notice): Promise<void> {
-  await tx.db
+  const unreadState = { createdAt: tx.clock.now(), readAt: null, pendingChannel: 'push' } as const;
+  const stored = await tx.db
     .insertInto('notifications')
-    .values({ ...notice, userId, createdAt: tx.clock.now() })
-    .execute();
-  tx.hint([userId], ['notifications']);
+    .values({ ...notice, ...unreadState, userId })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'conversationId'])
+        .where('kind', '=', sql.lit('message_received'))
+        .doUpdateSet(unreadState)
+        .where('notifications.readAt', 'is not', null),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  if (stored) tx.hint([userId], ['notifications']);
+}
+
+/** Marks the notifications that open this conversation. Those with an `orderId` open the order. */
+export async function markConversationNotificationsRead(
+  tx: Tx,
+  userId: string,
+  conversationId: string,
+): Promise<void> {
+  const { numUpdatedRows } = await tx.db
+    .updateTable('notifications')
+    .set({ readAt: tx.clock.now() })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .where('conversationId', '=', conversationId)
+    .where('orderId', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows) tx.hint([userId], ['notifications']);
 }

@@ -3,6 +3,8 @@
 import type * as contract from "@cake-market/contract";
 import type { ColumnType } from "kysely";
 
+export type DeliveryChannel = "email" | "push";
+
 export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
   ? ColumnType<S, I | undefined, U>
   : ColumnType<T, T | undefined, T>;
@@ -48,6 +50,15 @@ export interface DeletedImages {
   id: string;
 }
 
+export interface DeliveryFailures {
+  orderId: string;
+  /**
+   * DeliveryFailureReason
+   */
+  reason: contract.DeliveryFailureReason;
+  reportedAt: Date;
+}
+
 export interface DesignCopies {
   /**
    * Cake
@@ -77,11 +88,26 @@ export interface EmailCodes {
   userId: string;
 }
 
+export interface HandlingNotes {
+  /**
+   * HandlingNotes["instructions"]
+   */
+  instructions: contract.HandlingNotes["instructions"];
+  note: string;
+  orderId: string;
+}
+
 export interface Images {
   collectAt: Date | null;
   createdAt: Date;
   id: string;
   ownerId: string;
+}
+
+export interface LinkCodes {
+  bakerId: string;
+  code: string;
+  expiresAt: Date;
 }
 
 export interface Messages {
@@ -114,7 +140,16 @@ export interface Notifications {
    */
   kind: contract.NoticeKind;
   orderId: string | null;
+  pendingChannel: DeliveryChannel | null;
   readAt: Date | null;
+  userId: string;
+}
+
+export interface NotificationSettings {
+  messages: Generated<boolean>;
+  orders: Generated<boolean>;
+  quotes: Generated<boolean>;
+  reminders: Generated<boolean>;
   userId: string;
 }
 
@@ -164,6 +199,17 @@ export interface PortfolioItems {
   caption: string;
   createdAt: Date;
   imageId: string;
+}
+
+export interface PushTickets {
+  createdAt: Date;
+  receiptId: string;
+  token: string;
+}
+
+export interface PushTokens {
+  sessionId: string;
+  token: string;
 }
 
 export interface Quotes {
@@ -231,16 +277,22 @@ export interface DB {
   bakers: Bakers;
   conversations: Conversations;
   deletedImages: DeletedImages;
+  deliveryFailures: DeliveryFailures;
   designCopies: DesignCopies;
   designs: Designs;
   emailCodes: EmailCodes;
+  handlingNotes: HandlingNotes;
   images: Images;
+  linkCodes: LinkCodes;
   messages: Messages;
   notifications: Notifications;
+  notificationSettings: NotificationSettings;
   orders: Orders;
   parties: Parties;
   paymentAttempts: PaymentAttempts;
   portfolioItems: PortfolioItems;
+  pushTickets: PushTickets;
+  pushTokens: PushTokens;
   quotes: Quotes;
   rateLimits: RateLimits;
   reviews: Reviews;
