@@ -13,11 +13,11 @@ export const Place = Point.merge({ name: text({ min: 1, max: 160 }) });
 export type Place = typeof Place.infer;
 
 /** "Bandra West, Mumbai" */
-export function shortPlaceName(name: string): string {
+export function formatShortPlaceName(name: string): string {
   return name.split(', ').slice(0, 2).join(', ');
 }
 
-export function distanceKm(from: Point, to: Point): number {
+export function getDistanceKm(from: Point, to: Point): number {
   return distance([from.lon, from.lat], [to.lon, to.lat]);
 }
 

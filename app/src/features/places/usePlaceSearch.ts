@@ -1,0 +1,38 @@
+import type { Place } from '@cake-market/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { api } from '../../platform/api';
+
+const DEBOUNCE_MS = 200;
+
+interface PlaceSearch {
+  /** While `isLoading`, these are the matches of the previous query. */
+  matches: Place[];
+  isLoading: boolean;
+  error: Error | null;
+  retrySearch: () => unknown;
+}
+
+export function usePlaceSearch(query: string): PlaceSearch {
+  const [debouncedQuery, setDebouncedQuery] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+
+  const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
+    queryKey: ['places', debouncedQuery],
+    queryFn: () => api.searchPlaces({ q: debouncedQuery }),
+    enabled: debouncedQuery !== '',
+    placeholderData: keepPreviousData,
+    refetchInterval: false,
+    // Keeps typed addresses out of the persisted query cache.
+    gcTime: 0,
+  });
+  return {
+    matches: data?.items ?? [],
+    isLoading: query !== debouncedQuery || isPending || isPlaceholderData,
+    error,
+    retrySearch: refetch,
+  };
+}

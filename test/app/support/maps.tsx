@@ -1,0 +1,39 @@
+// Jest stand-ins for react-native-maps and expo-location.
+
+const DEFAULT_LOCATION = {
+  /** 'unanswered' leaves the permission prompt open. */
+  permission: 'denied' as 'granted' | 'denied' | 'unanswered',
+  /** Null simulates disabled location services. */
+  point: { lat: 19.0596, lon: 72.8295 } as { lat: number; lon: number } | null,
+};
+const mockLocation = { ...DEFAULT_LOCATION };
+
+/** Applies until the end of the current test. */
+export function setDeviceLocation(overrides: Partial<typeof DEFAULT_LOCATION>) {
+  Object.assign(mockLocation, overrides);
+}
+
+beforeEach(() => setDeviceLocation(DEFAULT_LOCATION));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  requestForegroundPermissionsAsync: async () => {
+    if (mockLocation.permission === 'unanswered') return new Promise(() => {});
+    return { status: mockLocation.permission, granted: mockLocation.permission === 'granted' };
+  },
+  getLastKnownPositionAsync: async () => null,
+  getCurrentPositionAsync: async () => {
+    if (!mockLocation.point) throw new Error('Location services are disabled');
+    return { coords: { latitude: mockLocation.point.lat, longitude: mockLocation.point.lon } };
+  },
+}));
+
+// The map is a view with testID "map". Each marker is a button named by its label.
+jest.mock('react-native-maps', () => {
+  const { Pressable, View } = require('react-native');
+  return {
+    __esModule: true,
+    default: (props) => <View {...props} testID="map" />,
+    Marker: (props) => <Pressable {...props} role="button" />,
+  };
+});
