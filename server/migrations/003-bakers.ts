@@ -1,7 +1,23 @@
 export default /* sql */ `
+  -- 6371.0088 km is the Earth radius that @turf/distance uses, so SQL and the contract agree.
+  create function haversine_km(lat1 float8, lon1 float8, lat2 float8, lon2 float8)
+    returns float8 language sql immutable parallel safe
+    return 2 * 6371.0088 * asin(least(1, sqrt(
+      sin(radians(lat2 - lat1) / 2) ^ 2
+      + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lon2 - lon1) / 2) ^ 2
+    )));
+
+  -- Removes letter case, Latin accents, whitespace, apostrophes, periods and hyphens.
+  create function to_search_name(name text) returns text language sql immutable parallel safe
+    return lower(regexp_replace(normalize(name, nfkd), '[\\u0300-\\u036f\\s''‘’.-]', '', 'g'));
+
+  create function get_lowest_price(base_prices jsonb) returns integer language sql immutable
+    return (select min((price ->> 'priceMinor')::integer) from jsonb_array_elements(base_prices) price);
+
   create table bakers (
     user_id uuid primary key references users,
     business_name text not null,
+    search_name text not null generated always as (to_search_name(business_name)) stored,
     bio text not null,
     locality_name text not null,
     lat double precision not null,
@@ -11,14 +27,18 @@ export default /* sql */ `
     address text not null,
     pickup_lat double precision not null,
     pickup_lon double precision not null,
+    fssai_number text check (fssai_number ~ '^[0-9]{14}$'),
     base_prices jsonb not null default '[]',
+    from_price_minor integer generated always as (get_lowest_price(base_prices)) stored,
     rating_sum integer not null default 0,
     rating_count integer not null default 0
   );
   comment on column bakers.base_prices is 'Bakery["basePrices"]';
-  create index on bakers (lat, lon) include (radius_km, dietary_bits, user_id);
+  -- Covers the nearby search's filters and sort keys, so that it is an index-only scan.
+  create index bakers_search_index on bakers (lat, lon)
+    include (radius_km, dietary_bits, user_id, rating_sum, rating_count, from_price_minor);
 
-  -- How a person appears to others.
+  -- Display names: the business name for a baker, otherwise the user's name.
   create view parties as
     select users.id, coalesce(bakers.business_name, users.name) as name
     from users left join bakers on bakers.user_id = users.id;

@@ -6,7 +6,11 @@ export default /* sql */ `
     customer_id uuid not null references users,
     rating smallint not null check (rating between 1 and 5),
     text text not null,
+    image_id uuid references images on delete set null,
+    reply text,
     created_at timestamptz not null
   );
   create index on reviews (baker_id, created_at, id);
+  create index on reviews (customer_id);
+  create index on reviews (image_id) where image_id is not null;
 `;

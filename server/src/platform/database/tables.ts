@@ -26,6 +26,8 @@ export interface Bakers {
   bio: string;
   businessName: string;
   dietaryBits: number;
+  fromPriceMinor: Generated<number | null>;
+  fssaiNumber: string | null;
   lat: number;
   localityName: string;
   lon: number;
@@ -34,6 +36,7 @@ export interface Bakers {
   radiusKm: number;
   ratingCount: Generated<number>;
   ratingSum: Generated<number>;
+  searchName: Generated<string>;
   userId: string;
 }
 
@@ -239,8 +242,10 @@ export interface Reviews {
   createdAt: Date;
   customerId: string;
   id: Generated<string>;
+  imageId: string | null;
   orderId: string;
   rating: number;
+  reply: string | null;
   text: string;
 }
 
