@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { EndpointTable } from './core/endpoint';
+import { roles, type EndpointTable } from './core/endpoint';
 import { Id } from './core/fields';
 import type { ProblemTable } from './core/refusal';
 
@@ -26,7 +26,7 @@ export const mediaEndpoints = {
     summary: 'Upload a picture, to name by its id in another request',
     method: 'POST',
     path: '/images',
-    access: ['customer', 'baker'],
+    access: roles,
     upload: { maxBytes: imageLimits.bytes },
     output: Image,
   },

@@ -14,41 +14,59 @@ export type OrderStatus = (typeof orderStatuses)[number];
 export const actors = [...roles, 'system', 'operator'] as const;
 export type Actor = (typeof actors)[number];
 
-export const orderActions = ['pay', 'assign', 'refund', 'review', 'ask_again'] as const;
+export const orderActions = [
+  'pay',
+  'assign',
+  'refund',
+  'review',
+  'request_quote',
+  'add_photo',
+] as const;
 export type OrderAction = (typeof orderActions)[number];
 
-export interface OrderFacts {
+export interface OrderState {
   status: OrderStatus;
   /** Not delivered, cancelled or fully refunded. */
   isOpen: boolean;
+  isCollection: boolean;
+  /** The baker has a linked rider who is not marked away. */
   bakerHasRider: boolean;
 }
 
 interface Transition {
   from: OrderStatus;
   to: OrderStatus;
-  by: Actor[];
-  when?: (order: OrderFacts) => boolean;
+  actors: Actor[];
+  guard?: (order: OrderState) => boolean;
 }
 
 export const orderTransitions: readonly Transition[] = [
-  { from: 'pending_payment', to: 'confirmed', by: ['system'] },
-  { from: 'pending_payment', to: 'cancelled', by: ['customer', 'system'] },
-  { from: 'confirmed', to: 'baking', by: ['baker'] },
-  { from: 'confirmed', to: 'cancelled', by: ['customer', 'baker'] },
-  { from: 'baking', to: 'ready', by: ['baker'] },
-  { from: 'ready', to: 'picked_up', by: ['delivery'] },
-  { from: 'ready', to: 'delivered', by: ['baker'], when: (order) => !order.bakerHasRider },
-  { from: 'ready', to: 'delivered', by: ['operator'] },
-  { from: 'picked_up', to: 'delivered', by: ['delivery', 'operator'] },
+  { from: 'pending_payment', to: 'confirmed', actors: ['system'] },
+  { from: 'pending_payment', to: 'cancelled', actors: ['customer', 'system'] },
+  { from: 'confirmed', to: 'baking', actors: ['baker'] },
+  { from: 'confirmed', to: 'cancelled', actors: ['customer', 'baker'] },
+  { from: 'baking', to: 'ready', actors: ['baker'] },
+  { from: 'ready', to: 'picked_up', actors: ['delivery'] },
+  {
+    from: 'ready',
+    to: 'delivered',
+    actors: ['baker'],
+    guard: (order) => order.isCollection || !order.bakerHasRider,
+  },
+  { from: 'ready', to: 'delivered', actors: ['operator'] },
+  { from: 'picked_up', to: 'delivered', actors: ['delivery', 'operator'] },
 ];
 
-export function allowedMoves(order: OrderFacts, actor: Actor): OrderStatus[] {
+/** Returns the target statuses that `actor` may request for `order`. */
+export function getAllowedTransitions(order: OrderState, actor: Actor): OrderStatus[] {
   if (!order.isOpen) return [];
   return orderTransitions
-    .filter(
-      ({ from, by, when }) =>
-        from === order.status && by.includes(actor) && (when?.(order) ?? true),
-    )
-    .map(({ to }) => to);
+    .filter((transition) => transition.from === order.status && transition.actors.includes(actor))
+    .filter((transition) => transition.guard?.(order) ?? true)
+    .map((transition) => transition.to);
+}
+
+/** False for `cancelled` too, since a cancellation refunds any payment. */
+export function isPaidStatus(status: OrderStatus): boolean {
+  return status !== 'pending_payment' && status !== 'cancelled';
 }

@@ -1,0 +1,28 @@
+import { isPaidStatus, orderActions, type OrderAction, type Role } from '@cake-market/contract';
+import { isInRiderGracePeriod, type VisibilityInput } from './visibility';
+
+interface ActionInput extends VisibilityInput {
+  refunded: boolean;
+  isReviewable: boolean;
+}
+
+/** Returns the operations, other than transitions, that `role` may perform on `order`. */
+export function getAllowedActions(order: ActionInput, role: Role, now: Date): OrderAction[] {
+  const { status } = order;
+  const isOpen = !order.closedAt;
+  const rules: Record<Role, Partial<Record<OrderAction, boolean>>> = {
+    customer: {
+      pay: isOpen && status === 'pending_payment',
+      review: order.isReviewable,
+      request_quote: status === 'cancelled',
+    },
+    baker: {
+      assign: isOpen && isPaidStatus(status) && !order.isCollection,
+      refund: isPaidStatus(status) && !order.refunded,
+      // Includes `picked_up`, because the rider may leave while the upload is in progress.
+      add_photo: isOpen && (status === 'ready' || status === 'picked_up'),
+    },
+    delivery: { add_photo: isInRiderGracePeriod(order, now) },
+  };
+  return orderActions.filter((action) => rules[role][action]);
+}
