@@ -1,0 +1,116 @@
+import {
+  getAllowedTransitions,
+  type Cake,
+  type DesignCopy,
+  type OrderSummary,
+  type Role,
+} from '@cake-market/contract';
+import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../platform/database/connect';
+import type { DB, DesignCopies } from '../../platform/database/tables';
+import type { Served } from '../../platform/http/route';
+import type { Reader } from '../../platform/services';
+import { privateImage } from '../media/links';
+import { getAllowedActions } from './actions';
+import type { OrderRow } from './lifecycle';
+import { getVisibility, type Visibility } from './visibility';
+
+const summaryColumns = [
+  'id',
+  'number',
+  'status',
+  'refunded',
+  'isCollection',
+  'customerId',
+  'bakerId',
+  'riderId',
+  'designId',
+  'designCopyId',
+  'totalMinor',
+  'deliveryAt',
+  'createdAt',
+  'closedAt',
+  'sortKey',
+] as const;
+
+export interface SummaryRow extends Pick<OrderRow, (typeof summaryColumns)[number]> {
+  cake: Cake | null;
+  previewImageId: string | null;
+  customerName: string | null;
+  bakerName: string | null;
+  riderName: string | null;
+  localityName: string | null;
+  riderDeliveredAt: Date | null;
+  bakerHasRider: boolean;
+  isReviewable: boolean;
+}
+
+type SummaryQuery = SelectQueryBuilder<
+  DB & { copy: Nullable<DesignCopies> },
+  'orders' | 'copy',
+  SummaryRow
+>;
+
+/** Each status condition skips its subquery for the rows where the result is irrelevant. */
+export function selectSummaries(db: Database): SummaryQuery {
+  return db
+    .selectFrom('orders')
+    .leftJoin('designCopies as copy', 'copy.id', 'orders.designCopyId')
+    .select(summaryColumns.map((column) => `orders.${column}` as const))
+    .select([
+      'copy.cake',
+      'copy.previewImageId',
+      sql<string | null>`(select name from users where id = orders.customer_id)`.as('customerName'),
+      sql<string | null>`(select name from parties where id = orders.baker_id)`.as('bakerName'),
+      sql<string | null>`(select name from users where id = orders.rider_id)`.as('riderName'),
+      sql<string | null>`coalesce(address -> 'locality', quoted_locality) ->> 'name'`.as('localityName'),
+      sql<Date | null>`(
+        select created_at from order_history
+        where orders.status = 'delivered'
+          and order_id = orders.id and status = 'delivered' and actor = 'delivery'
+      )`.as('riderDeliveredAt'),
+      sql<boolean>`orders.status = 'ready' and exists (
+        select from rider_links where baker_id = orders.baker_id and not away
+      )`.as('bakerHasRider'),
+      sql<boolean>`orders.status = 'delivered' and (
+        select id from reviews where order_id = orders.id
+      ) is null`.as('isReviewable'),
+    ]);
+}
+
+function toDesignCopy(reader: Reader, row: SummaryRow, visibility: Visibility): DesignCopy | null {
+  const { designCopyId, designId, cake, previewImageId } = row;
+  if (!designCopyId || !designId || !cake) return null;
+  return {
+    id: designCopyId,
+    designId,
+    cake: visibility.terms ? cake : { ...cake, notes: '' },
+    preview: previewImageId ? privateImage(reader, previewImageId) : null,
+  };
+}
+
+export function toOrderSummary(reader: Reader, row: SummaryRow, role: Role): Served<OrderSummary> {
+  const now = reader.clock.now();
+  const visibility = getVisibility(row, role, now);
+  const { status, isCollection, bakerHasRider } = row;
+  const isOpen = !row.closedAt;
+  return {
+    id: row.id,
+    number: row.number,
+    status,
+    isOpen,
+    refunded: row.refunded,
+    isCollection,
+    design: toDesignCopy(reader, row, visibility),
+    deliveryAt: row.deliveryAt,
+    customer: { id: row.customerId, name: row.customerName },
+    baker: { id: row.bakerId, name: row.bakerName },
+    rider: row.riderId ? { id: row.riderId, name: row.riderName } : null,
+    localityName: row.localityName,
+    totalMinor: visibility.terms ? row.totalMinor : null,
+    transitions: getAllowedTransitions({ status, isOpen, isCollection, bakerHasRider }, role),
+    actions: getAllowedActions(row, role, now),
+    createdAt: row.createdAt,
+    closedAt: row.closedAt,
+  };
+}

@@ -1,0 +1,106 @@
+import {
+  atBusinessHour,
+  businessDay,
+  businessHour,
+  DAY,
+  defineWords,
+  formatWindow,
+  later,
+  WINDOW_LENGTH,
+  type NoticeKind,
+} from '@cake-market/contract';
+import { eachInTurn, enqueue, type Job } from '../../platform/jobs';
+import type { Services, Tx } from '../../platform/services';
+import { notifyUser } from '../notifications/notifyUser';
+import type { OrderRow } from './lifecycle';
+
+/** Business hour before which no reminder is sent, so that none arrives at midnight. */
+const REMINDER_START_HOUR = 8;
+
+const t = defineWords('overdueOrderMail', {
+  subject: 'Order {{number}} is overdue',
+  text: 'Order {{number}} was due on {{window}} and is still open. Its status is {{status}}.',
+});
+
+export const mailOverdueAlert: Job<{ orderId: string }> = {
+  name: 'mail-overdue-alert',
+  maxAttempts: 10,
+  async run({ db, providers, settings }, { orderId }) {
+    if (!settings.operatorEmail) return;
+    const { number, status, deliveryAt } = await db
+      .selectFrom('orders')
+      .select(['number', 'status', 'deliveryAt'])
+      .where('id', '=', orderId)
+      .executeTakeFirstOrThrow();
+    const params = { number, status, window: formatWindow(deliveryAt) };
+    await providers.mailer?.send({
+      to: settings.operatorEmail,
+      subject: t('subject', params),
+      text: t('text', params),
+    });
+  },
+};
+
+/** Sets `column` if it is null on an open order. Only one of several concurrent sweeps gets the row. */
+function claimNotification(
+  { db, clock }: Tx,
+  orderId: string,
+  column: 'dueReminderSentAt' | 'overdueAlertSentAt',
+): Promise<OrderRow | undefined> {
+  return db
+    .updateTable('orders')
+    .set(column, clock.now())
+    .where('id', '=', orderId)
+    .where('closedAt', 'is', null)
+    .where(column, 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+async function notifyCustomerAndBaker(tx: Tx, order: OrderRow, kind: NoticeKind): Promise<void> {
+  await notifyUser(tx, order.customerId, { kind, orderId: order.id });
+  await notifyUser(tx, order.bakerId, { kind, orderId: order.id });
+}
+
+export async function sendDueReminders(services: Services): Promise<void> {
+  const now = services.clock.now();
+  if (businessHour(now) < REMINDER_START_HOUR) return;
+  const endOfTomorrow = atBusinessHour(businessDay(later(now, DAY)), 24);
+  const dueOrders = await services.db
+    .selectFrom('orders')
+    .select('id')
+    .where('closedAt', 'is', null)
+    .where('status', '!=', 'pending_payment')
+    .where('dueReminderSentAt', 'is', null)
+    .where('deliveryAt', '>', now)
+    .where('deliveryAt', '<', endOfTomorrow)
+    .execute();
+  await eachInTurn(services, dueOrders, ({ id }) =>
+    services.transact(async (tx) => {
+      const order = await claimNotification(tx, id, 'dueReminderSentAt');
+      if (!order) return;
+      // After downtime the reminder can fall on the delivery day itself.
+      const isDueToday = businessDay(order.deliveryAt) === businessDay(now);
+      await notifyCustomerAndBaker(tx, order, isDueToday ? 'order_due_today' : 'order_due_tomorrow');
+    }),
+  );
+}
+
+export async function sendOverdueAlerts(services: Services): Promise<void> {
+  const overdueOrders = await services.db
+    .selectFrom('orders')
+    .select('id')
+    .where('closedAt', 'is', null)
+    .where('status', '!=', 'pending_payment')
+    .where('overdueAlertSentAt', 'is', null)
+    .where('deliveryAt', '<=', later(services.clock.now(), -(WINDOW_LENGTH + DAY)))
+    .execute();
+  await eachInTurn(services, overdueOrders, ({ id }) =>
+    services.transact(async (tx) => {
+      const order = await claimNotification(tx, id, 'overdueAlertSentAt');
+      if (!order) return;
+      await notifyCustomerAndBaker(tx, order, 'order_overdue');
+      await enqueue(tx, mailOverdueAlert, { orderId: id });
+    }),
+  );
+}
