@@ -1,4 +1,4 @@
-import { distanceKm, Refusal, type Address, type Point } from '@cake-market/contract';
+import { getDistanceKm, Refusal, type Address, type Point } from '@cake-market/contract';
 import { sql } from 'kysely';
 import type { Reader, Tx } from '../../platform/services';
 import { updateOrder, type OrderRow } from './lifecycle';
@@ -8,14 +8,14 @@ const MAX_RECENT_ADDRESSES = 10;
 
 async function assertInDeliveryRange({ db }: Tx, order: OrderRow, pin: Point): Promise<void> {
   const { quotedLocality } = order;
-  if (quotedLocality && distanceKm(quotedLocality, pin) <= QUOTED_LOCALITY_RADIUS_KM) return;
+  if (quotedLocality && getDistanceKm(quotedLocality, pin) <= QUOTED_LOCALITY_RADIUS_KM) return;
 
   const baker = await db
     .selectFrom('bakers')
     .select(['lat', 'lon', 'radiusKm'])
     .where('userId', '=', order.bakerId)
     .executeTakeFirstOrThrow();
-  const distance = distanceKm(baker, pin);
+  const distance = getDistanceKm(baker, pin);
   if (distance <= baker.radiusKm) return;
   throw Refusal.ofField('locality', 'address_out_of_range', {
     // Rounded up, so that the reported distance always exceeds the radius.

@@ -36,7 +36,11 @@ export function lockOrder({ db }: Tx, orderId: string): Promise<OrderRow> {
 }
 
 /** Throws `not_found` unless `viewer` is the order's customer, baker or assigned rider. */
-export async function lockOwnOrder(tx: Tx, viewer: OrderViewer, orderId: string): Promise<OrderRow> {
+export async function lockOwnOrder(
+  tx: Tx,
+  viewer: OrderViewer,
+  orderId: string,
+): Promise<OrderRow> {
   const order = await lockOrder(tx, orderId);
   if (order[participantColumns[viewer.role]] !== viewer.id) throw notFound();
   return order;
@@ -127,7 +131,11 @@ export async function transitionOrder(
     throw Refusal.ofField('reason', 'required');
   }
 
-  const updated = await updateOrder(tx, order, getTransitionChanges(order, request, tx.clock.now()));
+  const updated = await updateOrder(
+    tx,
+    order,
+    getTransitionChanges(order, request, tx.clock.now()),
+  );
   await insertHistoryEntry(tx, order.id, request);
   await notifyParticipants(tx, updated, actorId);
   if (status === 'cancelled') {

@@ -26,7 +26,9 @@ function mutateOwnOrder(
 export const orders: Feature = {
   routes: implement(orderEndpoints, {
     listOrders: ({ services, viewer, input }) => listOrders(services, viewer, input),
-    countOrders: async ({ services, viewer }) => ({ items: await countOrders(services, viewer.id) }),
+    countOrders: async ({ services, viewer }) => ({
+      items: await countOrders(services, viewer.id),
+    }),
     getOrder: ({ services, viewer, input }) => getOrder(services, viewer, input.id),
     listAddresses: async ({ services, viewer }) => ({
       items: await listRecentAddresses(services, viewer.id),
@@ -38,7 +40,9 @@ export const orders: Feature = {
         transitionOrder(tx, order, { status, reason, actor: viewer.role, actorId: viewer.id }),
       ),
     setOrderPhoto: ({ services, viewer, input: { id, imageId } }) =>
-      mutateOwnOrder(services, viewer, id, (tx, order) => setOrderPhoto(tx, viewer, order, imageId)),
+      mutateOwnOrder(services, viewer, id, (tx, order) =>
+        setOrderPhoto(tx, viewer, order, imageId),
+      ),
   }),
   jobs: [mailOverdueAlert],
   sweeps: [sendDueReminders, sendOverdueAlerts],

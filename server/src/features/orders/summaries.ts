@@ -63,7 +63,9 @@ export function selectSummaries(db: Database): SummaryQuery {
       sql<string | null>`(select name from users where id = orders.customer_id)`.as('customerName'),
       sql<string | null>`(select name from parties where id = orders.baker_id)`.as('bakerName'),
       sql<string | null>`(select name from users where id = orders.rider_id)`.as('riderName'),
-      sql<string | null>`coalesce(address -> 'locality', quoted_locality) ->> 'name'`.as('localityName'),
+      sql<string | null>`coalesce(address -> 'locality', quoted_locality) ->> 'name'`.as(
+        'localityName',
+      ),
       sql<Date | null>`(
         select created_at from order_history
         where orders.status = 'delivered'

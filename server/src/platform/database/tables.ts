@@ -11,6 +11,8 @@ export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
 
 export type MessageType = "design" | "image" | "quote" | "text";
 
+export type OrderActor = "baker" | "customer" | "delivery" | "operator" | "system";
+
 export type OrderStatus = "baking" | "cancelled" | "confirmed" | "delivered" | "pending_payment" | "picked_up" | "ready";
 
 export type QuoteStatus = "accepted" | "declined" | "expired" | "open";
@@ -156,6 +158,14 @@ export interface NotificationSettings {
   userId: string;
 }
 
+export interface OrderHistory {
+  actor: OrderActor;
+  actorId: string | null;
+  createdAt: Date;
+  orderId: string;
+  status: OrderStatus;
+}
+
 export interface Orders {
   /**
    * Address
@@ -164,24 +174,32 @@ export interface Orders {
   bakerId: string;
   cancelReason: string | null;
   closedAt: Date | null;
+  commissionMinor: number;
   conversationId: string;
   createdAt: Date;
   customerId: string;
   deliveredAt: Date | null;
   deliveryAt: Date;
   deliveryFeeMinor: number;
+  deliveryPhotoId: string | null;
   designCopyId: string | null;
   designId: string | null;
+  dueReminderSentAt: Date | null;
   id: Generated<string>;
-  number: string;
+  isCollection: Generated<boolean>;
+  listStatus: Generated<OrderStatus>;
+  number: Generated<string>;
+  overdueAlertSentAt: Date | null;
   priceMinor: number;
   /**
    * Place
    */
   quotedLocality: contract.Place | null | null;
   quoteId: string;
+  readyPhotoId: string | null;
   refunded: Generated<boolean>;
   riderId: string | null;
+  sortKey: Generated<number>;
   status: Generated<OrderStatus>;
   totalMinor: Generated<number>;
 }
@@ -292,6 +310,7 @@ export interface DB {
   messages: Messages;
   notifications: Notifications;
   notificationSettings: NotificationSettings;
+  orderHistory: OrderHistory;
   orders: Orders;
   parties: Parties;
   paymentAttempts: PaymentAttempts;
