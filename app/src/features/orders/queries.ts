@@ -1,0 +1,21 @@
+import type { Order, OrderCount, OrderFilter, OrderSummary } from '@cake-market/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { api } from '../../platform/api';
+import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+
+export function useOrder(id: string): UseQueryResult<Order> {
+  return useLiveQuery({ queryKey: ['orders', id], queryFn: () => api.getOrder({ id }) });
+}
+
+export function useOrders(filter: OrderFilter = {}): PagedQuery<OrderSummary> {
+  return usePagedQuery(['orders', 'list', filter], (page) =>
+    api.listOrders({ ...filter, ...page }),
+  );
+}
+
+export function useOrderCounts(): UseQueryResult<{ items: OrderCount[] }> {
+  return useLiveQuery({ queryKey: ['orders', 'counts'], queryFn: () => api.countOrders() });
+}
+
+export const transitionOrder = changing([['orders'], ['designs']], api.moveOrder);
+export const setOrderPhoto = changing([['orders']], api.setOrderPhoto);
