@@ -38,7 +38,7 @@ export const allergens = [
 ] as const;
 export type Allergen = (typeof allergens)[number];
 
-/** What the builder offers. A customer may also type a flavor of her own. */
+/** Presets for the builder. `Cake.flavor` is free text. */
 export const suggestedFlavors = [
   'Chocolate',
   'Vanilla',
@@ -61,6 +61,7 @@ export const cakeLimits = {
   theme: 120,
   message: 40,
   notes: 500,
+  referencePhotos: 3,
 } as const;
 
 export const cakeProblems = {
@@ -70,33 +71,32 @@ export const cakeProblems = {
 } as const satisfies ProblemTable;
 
 const TIER_STEP_INCHES = 2;
-const NARROWEST_TIER_INCHES = 4;
+const MIN_TIER_INCHES = 4;
 
-/** In inches, bottom first. */
-export function tierWidths(size: Size, tiers: number): number[] {
-  return Array.from({ length: tiers }, (_, tier) => Number(size) - tier * TIER_STEP_INCHES);
+/** Returns widths in inches, bottom tier first. */
+export function getTierWidths(size: Size, tiers: number): number[] {
+  return Array.from({ length: tiers }, (_, index) => Number(size) - index * TIER_STEP_INCHES);
 }
 
-export function maxTiers(size: Size): number {
-  return tierWidths(size, cakeLimits.tiers).filter((width) => width >= NARROWEST_TIER_INCHES)
-    .length;
+export function getMaxTiers(size: Size): number {
+  return getTierWidths(size, cakeLimits.tiers).filter((width) => width >= MIN_TIER_INCHES).length;
 }
 
-export const Size = typedField((typed) => {
-  const inches = /^(\d+)[ -]?(?:in|inch|inches|["”″])?$/i.exec(typed.trim())?.[1];
+export const Size = typedField((input) => {
+  const inches = /^(\d+)[ -]?(?:in|inch|inches|["”″])?$/i.exec(input.trim())?.[1];
   return sizes.find((size) => size === inches) ?? new Refusal('size_unknown');
 });
 
-/** Gives lower-case #rrggbb. */
-export const HexColor = typedField((typed) => {
-  const digits = /^#?([\da-f]{3}|[\da-f]{6})$/.exec(typed.trim().toLowerCase())?.[1];
+/** Normalizes to lower-case #rrggbb. */
+export const HexColor = typedField((input) => {
+  const digits = /^#?([\da-f]{3}|[\da-f]{6})$/.exec(input.trim().toLowerCase())?.[1];
   if (!digits) return new Refusal('color_invalid');
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 });
 
 export const Dietary = defineEnumSet(dietaryFlags);
 
-/** What the builder asks. A draft may leave any of it open. */
+/** The cake specification. In a draft, any field may be empty. */
 export const Cake = type({
   size: Size.or('null'),
   tiers: type('number.integer >= 1').atMost(cakeLimits.tiers),
@@ -131,9 +131,9 @@ export const blankCake: Cake = {
   notes: '',
 };
 
-/** What must still be chosen before a cake can be previewed or shared. */
-export function missingChoices(cake: Cake): (keyof Cake)[] {
-  const needed: (keyof Cake)[] = ['size', 'shape', 'flavor'];
-  if (cake.shape === 'custom') needed.push('customShape');
-  return needed.filter((field) => !cake[field]);
+/** Returns the empty fields of `cake` that previewing and sharing require. */
+export function getMissingFields(cake: Cake): (keyof Cake)[] {
+  const requiredFields: (keyof Cake)[] = ['size', 'shape', 'flavor'];
+  if (cake.shape === 'custom') requiredFields.push('customShape');
+  return requiredFields.filter((field) => !cake[field]);
 }

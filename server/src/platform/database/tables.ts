@@ -5,9 +5,13 @@ import type { ColumnType } from "kysely";
 
 export type DeliveryChannel = "email" | "push";
 
+export type DesignImageKind = "preview" | "reference";
+
 export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
   ? ColumnType<S, I | undefined, U>
   : ColumnType<T, T | undefined, T>;
+
+export type GenerationState = "done" | "failed" | "refused" | "running" | "timed_out";
 
 export type MessageType = "design" | "image" | "quote" | "text";
 
@@ -75,6 +79,24 @@ export interface DesignCopies {
   previewImageId: string | null;
 }
 
+export interface DesignCopyPhotos {
+  designCopyId: string;
+  imageId: string;
+  position: number;
+}
+
+export interface DesignImages {
+  designId: string;
+  imageId: string;
+  kind: DesignImageKind;
+  position: number;
+}
+
+export interface DesignRevisions {
+  designId: string;
+  revision: string;
+}
+
 export interface Designs {
   /**
    * Cake
@@ -84,6 +106,7 @@ export interface Designs {
   hidden: Generated<boolean>;
   id: string;
   revision: string;
+  selectedPreview: number | null;
   updatedAt: Date;
 }
 
@@ -222,6 +245,15 @@ export interface PortfolioItems {
   imageId: string;
 }
 
+export interface PreviewGenerations {
+  businessDay: string;
+  customerId: string;
+  designId: string | null;
+  id: Generated<number>;
+  startedAt: Date;
+  state: Generated<GenerationState>;
+}
+
 export interface PushTickets {
   createdAt: Date;
   receiptId: string;
@@ -302,6 +334,9 @@ export interface DB {
   deletedImages: DeletedImages;
   deliveryFailures: DeliveryFailures;
   designCopies: DesignCopies;
+  designCopyPhotos: DesignCopyPhotos;
+  designImages: DesignImages;
+  designRevisions: DesignRevisions;
   designs: Designs;
   emailCodes: EmailCodes;
   handlingNotes: HandlingNotes;
@@ -315,6 +350,7 @@ export interface DB {
   parties: Parties;
   paymentAttempts: PaymentAttempts;
   portfolioItems: PortfolioItems;
+  previewGenerations: PreviewGenerations;
   pushTickets: PushTickets;
   pushTokens: PushTokens;
   quotes: Quotes;
