@@ -1,6 +1,8 @@
 import type { NoticeKind } from '@cake-market/contract';
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/services';
+import { scheduleDispatch } from './dispatch';
+import { selectPendingIds } from './pending';
 
 export interface Notice {
   kind: NoticeKind;
@@ -26,9 +28,12 @@ export async function notifyUser(tx: Tx, userId: string, notice: Notice): Promis
         .doUpdateSet(unreadState)
         .where('notifications.readAt', 'is not', null),
     )
-    .returning('id')
+    // The subquery uses the statement's snapshot, so it excludes the row being written.
+    .returning((eb) => eb.exists(selectPendingIds(tx, 'push')).as('isDispatchScheduled'))
     .executeTakeFirst();
-  if (stored) tx.hint([userId], ['notifications']);
+  if (!stored) return;
+  if (!stored.isDispatchScheduled) await scheduleDispatch(tx);
+  tx.hint([userId], ['notifications']);
 }
 
 /** Marks the notifications that open this conversation. Those with an `orderId` open the order. */

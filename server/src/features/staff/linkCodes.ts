@@ -11,7 +11,7 @@ import {
 import { spendTry, type Allowance } from '../../platform/allowance';
 import { violates } from '../../platform/database/sql';
 import type { Served } from '../../platform/http/route';
-import type { Services } from '../../platform/services';
+import type { Reader, Services } from '../../platform/services';
 import { createLink } from './links';
 
 /** Omits 0, O, Q, 1, I and L, and the letters B, G, S, U and Z, which resemble 8, 6, 5, V and 2. */
@@ -24,6 +24,19 @@ const GUESSES_PER_IP_ADDRESS: Allowance = { name: 'link_code_ip', tries: 100, pe
 function generateCode(): string {
   const pickCharacter = (): string => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
   return Array.from({ length: LINK_CODE_LENGTH }, pickCharacter).join('');
+}
+
+export async function getLinkCode(
+  { db, clock }: Reader,
+  bakerId: string,
+): Promise<Served<LinkCode> | null> {
+  const linkCode = await db
+    .selectFrom('linkCodes')
+    .select(['code', 'expiresAt'])
+    .where('bakerId', '=', bakerId)
+    .where('expiresAt', '>', clock.now())
+    .executeTakeFirst();
+  return linkCode ?? null;
 }
 
 export async function createLinkCode(
