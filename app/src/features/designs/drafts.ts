@@ -1,0 +1,71 @@
+import { blankCake, Cake, isRefusal, type Design } from '@cake-market/contract';
+import { api } from '../../platform/api';
+import { store } from '../../platform/currentUser';
+import { newId } from '../../platform/ids';
+import { defineOutboxKind, outboxAtom } from '../../platform/outbox';
+import { evictDesign, getCachedDesign } from './designCache';
+import {
+  draftOutbox,
+  getDraftEntries,
+  removeDraftEntries,
+  type DesignContent,
+  type DraftEntry,
+} from './draftOutbox';
+import { selectedDesignIdAtom } from './selection';
+
+export interface DesignChanges {
+  cake?: Partial<Cake>;
+  referencePhotos?: DesignContent['referencePhotos'];
+}
+
+const CakeFields = Cake.onUndeclaredKey('delete');
+
+function toContent(design: Design | undefined): DesignContent {
+  if (!design) return { cake: blankCake, referencePhotos: [] };
+  return { cake: CakeFields.assert(design), referencePhotos: design.referencePhotos };
+}
+
+/** An entry with a successor is kept, because the successor may be a message that shares it. */
+function isReplaceable(entry: DraftEntry): boolean {
+  return !entry.payload.isSubmitted && entry === store.get(outboxAtom).at(-1);
+}
+
+/** Applies `changes` to the design's latest version, or to a blank cake, and queues the save. */
+export function editDesign(designId: string, changes: DesignChanges): void {
+  const savedDesign = getCachedDesign(designId);
+  const previousEntry = getDraftEntries(designId).at(-1);
+  const content = previousEntry?.payload ?? toContent(savedDesign);
+  const supersededEntries = previousEntry && isReplaceable(previousEntry) ? [previousEntry] : [];
+  void draftOutbox.add(newId(), {
+    designId,
+    baseRevision: previousEntry ? previousEntry.payload.baseRevision : savedDesign?.revision,
+    cake: { ...content.cake, ...changes.cake },
+    referencePhotos: changes.referencePhotos ?? content.referencePhotos,
+  });
+  removeDraftEntries(supersededEntries);
+}
+
+/** Returns the new design's id. */
+export function createDraft(changes: DesignChanges): string {
+  const designId = newId();
+  editDesign(designId, changes);
+  return designId;
+}
+
+export function discardDraft(designId: string): void {
+  removeDraftEntries(getDraftEntries(designId));
+}
+
+/** A deletion is queued behind the design's saves, so that none of them can recreate it. */
+export const deletionOutbox = defineOutboxKind<null>('design_deletion', async (_, designId) => {
+  await api.deleteDesign({ id: designId }).catch((error: unknown) => {
+    if (!isRefusal(error, 'not_found')) throw error;
+  });
+  discardDraft(designId);
+  await evictDesign(designId);
+});
+
+export function deleteDesign(designId: string): void {
+  if (store.get(selectedDesignIdAtom) === designId) store.set(selectedDesignIdAtom, null);
+  void deletionOutbox.add(designId, null);
+}
