@@ -4,6 +4,7 @@ import { Id, text } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import type { ProblemTable } from './core/refusal';
 import { Instant } from './core/time';
+import { Image } from './media';
 import type { NoticeTable } from './notifications';
 
 export const MAX_REVIEW_LENGTH = 300;
@@ -14,27 +15,47 @@ export const reviewProblems = {
 
 export const reviewNotices = {
   review_received: ['orders', '{{name}} reviewed order {{order}}'],
+  review_replied: ['orders', '{{name}} replied to your review of order {{order}}'],
 } as const satisfies NoticeTable;
 
 export const Review = type({
   id: Id,
   rating: 'number.integer',
   text: 'string',
+  photo: Image.or('null'),
+  /** The first name only. Null once the author is erased. */
   authorName: 'string | null',
+  reply: 'string | null',
   createdAt: Instant,
 });
 export type Review = typeof Review.infer;
 
 export const reviewEndpoints = {
   reviewOrder: {
-    summary: 'Review a delivered order, once',
+    summary: 'Review a delivered order. A repeated request returns the stored review',
     method: 'PUT',
     path: '/orders/:orderId/review',
     access: ['customer'],
     input: type({
       rating: '1 <= number.integer <= 5',
       'text?': text({ max: MAX_REVIEW_LENGTH, multiline: true }),
+      'imageId?': Id,
     }),
+    output: Review,
+  },
+  getOrderReview: {
+    summary: 'The review of one of my orders, if it has one',
+    method: 'GET',
+    path: '/orders/:orderId/review',
+    access: ['customer', 'baker'],
+    output: type({ review: Review.or('null') }),
+  },
+  replyToReview: {
+    summary: 'Reply to a review of my bakery. A repeated request returns the stored reply',
+    method: 'PUT',
+    path: '/reviews/:id/reply',
+    access: ['baker'],
+    input: type({ reply: text({ min: 1, max: MAX_REVIEW_LENGTH, multiline: true }) }),
     output: Review,
   },
   listReviews: {

@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../platform/routes';
+import { ReviewsScreen } from './ReviewsScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
@@ -6,4 +7,12 @@ declare module '../../platform/routes' {
   }
 }
 
-export const reviews: AppFeature = { screens: {} };
+export const reviews: AppFeature = {
+  screens: {
+    Reviews: {
+      path: 'bakers/:bakerId/reviews',
+      audience: ['customer', 'baker'],
+      component: ReviewsScreen,
+    },
+  },
+};

@@ -1,0 +1,74 @@
+import { displayName, formatDate, type Image, type Review } from '@cake-market/contract';
+import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../ui/Avatar';
+import { Card } from '../../ui/Card';
+import { Row, Stack } from '../../ui/layout';
+import { PhotoViewer } from '../../ui/PhotoViewer';
+import { Picture } from '../../ui/Picture';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { ReplyButton } from './ReplyButton';
+import { Stars } from './Stars';
+import { t } from './words';
+
+function ReviewPhoto({ image, label }: { image: Image; label: string }): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Row>
+      <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={styles.photo}>
+        <Picture image={image} description="" style={styles.photo} />
+      </Touchable>
+      <PhotoViewer
+        photos={[{ image }]}
+        index={isOpen ? 0 : null}
+        onClose={() => setIsOpen(false)}
+      />
+    </Row>
+  );
+}
+
+export function ReviewCard({
+  review,
+  canReply,
+}: {
+  review: Review;
+  canReply?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const name = displayName(review.authorName);
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={review.authorName} size={40} />
+        <Stack gap="none" grow>
+          <Text variant="strong" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="small" color="muted">
+            {formatDate(review.createdAt)}
+          </Text>
+        </Stack>
+        <Stars rating={review.rating} />
+      </Row>
+      {review.text ? <Text>{review.text}</Text> : null}
+      {review.photo && <ReviewPhoto image={review.photo} label={t('openPhoto', { name })} />}
+      {review.reply ? (
+        <Stack gap="xs" style={styles.reply}>
+          <Text variant="caption" color="muted">
+            {t('reply.heading')}
+          </Text>
+          <Text variant="small">{review.reply}</Text>
+        </Stack>
+      ) : null}
+      {/* The key resets the draft reply when FlashList recycles this card. */}
+      {canReply && review.reply === null && <ReplyButton key={review.id} review={review} />}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  photo: { width: 112, height: 112, borderRadius: radius.md },
+  reply: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.sunken },
+}));
