@@ -1,0 +1,36 @@
+import { isWithinRadius, type Entry } from '../../server/src/features/places/gazetteer';
+import { groupBy } from './collections';
+
+const DUPLICATE_RADIUS_KM = 5;
+/** GeoNames points are more reliable than post office points, so a town absorbs a wider area. */
+const TOWN_DUPLICATE_RADIUS_KM = 15;
+
+function isSameRegion({ region: first }: Entry, { region: second }: Entry): boolean {
+  return first.city === second.city && first.state === second.state;
+}
+
+function isDuplicate(kept: Entry, entry: Entry): boolean {
+  const radiusKm = kept.population > 0 ? TOWN_DUPLICATE_RADIUS_KM : DUPLICATE_RADIUS_KM;
+  return isWithinRadius(kept, entry, radiusKm);
+}
+
+/** Merges entries for one place into the heaviest, and appends the PIN to namesakes in a region. */
+export function mergeDuplicates(entries: Entry[]): Entry[] {
+  return [...groupBy(entries, ({ key }) => key).values()].flatMap((namesakes) => {
+    const merged: Entry[] = [];
+    for (const entry of namesakes.toSorted((first, second) => second.weight - first.weight)) {
+      const original = merged.find((kept) => isDuplicate(kept, entry));
+      if (!original) {
+        const isAmbiguous = entry.pin > 0 && merged.some((kept) => isSameRegion(kept, entry));
+        merged.push({ ...entry, name: isAmbiguous ? `${entry.name} ${entry.pin}` : entry.name });
+      } else if (original.pin === 0) {
+        original.pin = entry.pin;
+        original.population ||= entry.population;
+      } else if (entry.pin > 0 && entry.pin !== original.pin) {
+        // A second row keeps the place searchable by this PIN too.
+        merged.push({ ...original, pin: entry.pin });
+      }
+    }
+    return merged;
+  });
+}

@@ -1,0 +1,134 @@
+import { readFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { getDistanceKm, type Place, type Point } from '@cake-market/contract';
+
+/** Relative to the repository root, which is the server's working directory. */
+export const GAZETTEER_PATH = 'server/data/gazetteer.json.gz';
+
+/** At this population, a city's centre is too imprecise to stand for an address in it. */
+export const LARGE_CITY_POPULATION = 1_000_000;
+
+/** A lower bound across India, for both latitude and longitude. */
+const MIN_KM_PER_DEGREE = 88;
+
+export interface Region {
+  /** The district for a rural entry, and empty for a town that is not part of a city. */
+  city: string;
+  cityKey: string;
+  state: string;
+  stateKey: string;
+}
+
+/** One searchable name. A town has one entry for each of its alternate names. */
+export interface Entry extends Point {
+  key: string;
+  name: string;
+  region: Region;
+  /** 0 when unknown. */
+  pin: number;
+  /** 0 unless the entry is a town. */
+  population: number;
+  /** Prominence, on the scale of log10(population). */
+  weight: number;
+}
+
+/** Stored by column, which takes less memory than an object per entry. Sorted by `key`. */
+export interface Gazetteer {
+  regions: Region[];
+  columns: { [Field in keyof Omit<Entry, 'region'>]: Entry[Field][] } & { regionIndex: number[] };
+}
+
+async function readGazetteer(): Promise<Gazetteer> {
+  const json = await promisify(gunzip)(await readFile(GAZETTEER_PATH));
+  return JSON.parse(json.toString()) as Gazetteer;
+}
+
+let cachedGazetteer: Promise<Gazetteer> | undefined;
+
+/** Reads the file on first use, once per process. */
+export function loadGazetteer(): Promise<Gazetteer> {
+  return (cachedGazetteer ??= readGazetteer());
+}
+
+function getEntry({ columns, regions }: Gazetteer, index: number): Entry {
+  return {
+    key: columns.key[index],
+    name: columns.name[index],
+    region: regions[columns.regionIndex[index] as number],
+    lat: columns.lat[index],
+    lon: columns.lon[index],
+    pin: columns.pin[index],
+    population: columns.population[index],
+    weight: columns.weight[index],
+  } as Entry;
+}
+
+function scanEntries(
+  gazetteer: Gazetteer,
+  isMatch: (index: number) => boolean,
+  startIndex = 0,
+  endIndex = gazetteer.columns.key.length,
+): Entry[] {
+  const entries: Entry[] = [];
+  for (let index = startIndex; index < endIndex; index++)
+    if (isMatch(index)) entries.push(getEntry(gazetteer, index));
+  return entries;
+}
+
+/** Returns the index of the first key that is not less than `target`. */
+function findLowerBound(sortedKeys: string[], target: string): number {
+  let low = 0;
+  let high = sortedKeys.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((sortedKeys[middle] as string) < target) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function findByKey(gazetteer: Gazetteer, key: string): Entry[] {
+  const keys = gazetteer.columns.key;
+  const entries: Entry[] = [];
+  for (let index = findLowerBound(keys, key); keys[index] === key; index++)
+    entries.push(getEntry(gazetteer, index));
+  return entries;
+}
+
+export function findByPrefix(gazetteer: Gazetteer, prefix: string, minWeight: number): Entry[] {
+  const { key: keys, weight: weights } = gazetteer.columns;
+  return scanEntries(
+    gazetteer,
+    (index) => (weights[index] as number) >= minWeight,
+    findLowerBound(keys, prefix),
+    findLowerBound(keys, `${prefix}\uffff`),
+  );
+}
+
+export function findByPin(gazetteer: Gazetteer, pin: number): Entry[] {
+  const pins = gazetteer.columns.pin;
+  return scanEntries(gazetteer, (index) => pins[index] === pin);
+}
+
+/** Compares degrees first, which rejects most points without trigonometry. */
+export function isWithinRadius(point: Point, center: Point, radiusKm: number): boolean {
+  const maxDegrees = radiusKm / MIN_KM_PER_DEGREE;
+  return (
+    Math.abs(point.lat - center.lat) <= maxDegrees &&
+    Math.abs(point.lon - center.lon) <= maxDegrees &&
+    getDistanceKm(point, center) <= radiusKm
+  );
+}
+
+export function findWithinRadius(gazetteer: Gazetteer, center: Point, radiusKm: number): Entry[] {
+  const { lat, lon } = gazetteer.columns;
+  return scanEntries(gazetteer, (index) =>
+    isWithinRadius({ lat: lat[index], lon: lon[index] } as Point, center, radiusKm),
+  );
+}
+
+export function toPlace({ name, region, lat, lon }: Entry): Place {
+  const nameParts = new Set([name, region.city, region.state, 'India'].filter(Boolean));
+  return { name: [...nameParts].join(', '), lat, lon };
+}
