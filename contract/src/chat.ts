@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { Party } from './accounts';
 import type { EndpointTable } from './core/endpoint';
 import { Id, text } from './core/fields';
+import { paise, priceRange } from './core/money';
 import { pageOf, PageQuery } from './core/paging';
 import type { ProblemTable } from './core/refusal';
 import { Instant, WindowStart } from './core/time';
@@ -11,6 +12,7 @@ import type { NoticeTable } from './notifications';
 import { Place } from './places';
 
 export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_CHAT_SEARCH_LENGTH = 80;
 
 export const chatProblems = {
   chat_closed: [409, 'This person can no longer be reached here.'],
@@ -20,48 +22,79 @@ export const chatNotices = {
   message_received: ['messages', 'New message from {{name}}'],
 } as const satisfies NoticeTable;
 
-export const Message = type({
+/** Sequence number within a conversation, bounded by PostgreSQL's `integer`. The first is 1. */
+export const MessageNumber = type('0 <= number.integer <= 2147483647');
+
+/** The content of a design message. */
+export const CakeRequest = type({
+  design: DesignCopy.or('null'),
+  requestedDeliveryAt: Instant.or('null'),
+  requestedLocality: Place.or('null'),
+  budgetMinor: 'number.integer | null',
+});
+export type CakeRequest = typeof CakeRequest.infer;
+
+export const Message = CakeRequest.merge({
   id: Id,
   conversationId: Id,
-  /** Counts up from 1 in each conversation. */
-  number: 'number.integer',
+  number: MessageNumber,
   senderId: Id,
-  type: "'text' | 'image' | 'design' | 'quote'",
+  type: type.enumerated(
+    'text',
+    'image',
+    'design',
+    'quote',
+    'quote_requested',
+    'quote_declined',
+    'request_rejected',
+  ),
   body: 'string',
   image: Image.or('null'),
-  design: DesignCopy.or('null'),
-  wantedAt: Instant.or('null'),
-  wantedIn: Place.or('null'),
   quoteId: Id.or('null'),
   sentAt: Instant,
   readAt: Instant.or('null'),
 });
 export type Message = typeof Message.infer;
 
+export const MessageBody = text({ min: 1, max: MAX_MESSAGE_LENGTH, multiline: true });
+
 export const NewMessage = type.or(
-  { type: "'text'", body: text({ min: 1, max: MAX_MESSAGE_LENGTH, multiline: true }) },
+  { type: "'text'", body: MessageBody },
   { type: "'image'", imageId: Id },
-  { type: "'design'", designId: Id, 'wantedAt?': WindowStart, 'wantedIn?': Place },
+  {
+    type: "'design'",
+    designId: Id,
+    'requestedDeliveryAt?': WindowStart,
+    'requestedLocality?': Place,
+    'budgetMinor?': paise(priceRange),
+  },
 );
 export type NewMessage = typeof NewMessage.infer;
+export type NewDesignMessage = Extract<NewMessage, { type: 'design' }>;
 
-export const Conversation = type({
+/** Its `CakeRequest` fields are those of the latest design message. */
+export const Conversation = CakeRequest.merge({
   id: Id,
   other: Party,
-  /** The copy shared last. */
-  design: DesignCopy.or('null'),
+  /** The other party is erased or suspended, and receives no messages. */
+  isClosed: 'boolean',
+  requestStatus: "'none' | 'pending' | 'quoted' | 'rejected'",
   lastMessage: Message.pick('number', 'senderId', 'type', 'body', 'sentAt').or('null'),
   unreadCount: 'number.integer',
+  /** The other party has read the viewer's messages up to this number. */
+  otherReadNumber: MessageNumber,
 });
 export type Conversation = typeof Conversation.infer;
 
+const access = ['customer', 'baker'] as const;
+
 export const chatEndpoints = {
   listConversations: {
-    summary: 'My chats, latest message first',
+    summary: 'My chats, latest message first. A baker gets those that await her before the rest',
     method: 'GET',
     path: '/conversations',
-    access: ['customer', 'baker'],
-    input: PageQuery,
+    access,
+    input: PageQuery.merge({ 'q?': text({ max: MAX_CHAT_SEARCH_LENGTH }) }),
     output: pageOf(Conversation),
   },
   openConversation: {
@@ -76,23 +109,37 @@ export const chatEndpoints = {
     summary: 'One of my chats',
     method: 'GET',
     path: '/conversations/:id',
-    access: ['customer', 'baker'],
+    access,
     output: Conversation,
   },
   listMessages: {
-    summary: 'A chat’s messages, newest first',
+    summary: 'A chat’s messages, newest first, optionally only those numbered above `after`',
     method: 'GET',
     path: '/conversations/:conversationId/messages',
-    access: ['customer', 'baker'],
-    input: PageQuery,
+    access,
+    input: PageQuery.merge({ 'after?': MessageNumber }),
     output: pageOf(Message),
   },
   sendMessage: {
-    summary: 'Send a message. Sending the same id again gives the stored one',
+    summary: 'Send a message, idempotently by id. A design is stored in that design’s chat',
     method: 'PUT',
     path: '/conversations/:conversationId/messages/:id',
-    access: ['customer', 'baker'],
+    access,
     input: NewMessage,
     output: Message,
+  },
+  markMessagesRead: {
+    summary: 'Mark the messages I received as read, up to a number',
+    method: 'POST',
+    path: '/conversations/:conversationId/read',
+    access,
+    input: type({ throughNumber: MessageNumber }),
+  },
+  countUnreadMessages: {
+    summary: 'The number of unread messages in all my chats',
+    method: 'GET',
+    path: '/messages/unread-count',
+    access,
+    output: type({ count: 'number.integer' }),
   },
 } as const satisfies EndpointTable;

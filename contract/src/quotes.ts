@@ -1,65 +1,118 @@
 import { type } from 'arktype';
 import type { EndpointTable } from './core/endpoint';
-import { Id } from './core/fields';
+import { Id, text, toLatinDigits, typedField } from './core/fields';
 import { feeRange, paise, priceRange } from './core/money';
-import type { ProblemTable } from './core/refusal';
+import { Refusal, type ProblemTable } from './core/refusal';
 import { HOUR, Instant, later, WindowStart, type Moment } from './core/time';
+import { DesignCopy } from './designs';
 import type { NoticeTable } from './notifications';
 import { Order } from './orders';
 import { Place } from './places';
 
-export const MIN_NOTICE = 24 * HOUR;
-const QUOTE_LIFETIME = 48 * HOUR;
-const TIME_TO_BAKE = 12 * HOUR;
+const MIN_QUOTE_LEAD_TIME = 24 * HOUR;
+const MIN_ACCEPTANCE_LEAD_TIME = 12 * HOUR;
+const QUOTE_TTL = 48 * HOUR;
 
-export function quoteDeadline(sentAt: Moment, deliveryAt: Moment): Date {
-  const byAge = later(sentAt, QUOTE_LIFETIME);
-  const byWindow = later(deliveryAt, -TIME_TO_BAKE);
+export const quoteLimits = { description: 500, reason: 300 };
+const weightRangeKg = { min: 0.1, max: 100 };
+
+export function getEarliestDelivery(now: Moment): Date {
+  return later(now, MIN_QUOTE_LEAD_TIME);
+}
+
+export function calculateQuoteDeadline(sentAt: Moment, deliveryAt: Moment): Date {
+  const byAge = later(sentAt, QUOTE_TTL);
+  const byWindow = later(deliveryAt, -MIN_ACCEPTANCE_LEAD_TIME);
   return byAge < byWindow ? byAge : byWindow;
 }
 
 export const quoteProblems = {
   delivery_too_soon: [400, 'Delivery must be at least 24 hours from now.'],
-  quote_expired: [409, 'This quote has expired. Ask the baker for a fresh one.'],
+  weight_invalid: [400, 'Enter kilograms from {{min}} to {{max}}, such as 1.5.'],
+  quote_needs_design: [409, 'A quote needs a design that was shared in this chat.'],
+  quote_expired: [409, 'This quote has expired.'],
+  quote_is_withdrawn: [409, 'This quote was withdrawn.'],
+  quote_is_declined: [409, 'This quote was declined.'],
+  quote_is_accepted: [409, 'This quote has already been accepted.'],
+  request_already_quoted: [409, 'You have already quoted for this request.'],
 } as const satisfies ProblemTable;
 
 export const quoteNotices = {
   quote_received: ['quotes', '{{name}} sent you a quote for {{amount}}'],
+  quote_accepted: ['quotes', '{{name}} accepted your quote for {{amount}}'],
+  quote_declined: ['quotes', '{{name}} declined your quote for {{amount}}'],
+  quote_withdrawn: ['quotes', '{{name}} withdrew the quote for {{amount}}'],
+  quote_expired: ['quotes', 'The quote for {{amount}} in your chat with {{name}} has expired'],
+  quote_expiring: ['reminders', 'The quote for {{amount}} from {{name}} expires soon'],
+  quote_requested: ['quotes', '{{name}} asked for a fresh quote'],
+  request_rejected: ['quotes', '{{name}} can’t take your request'],
 } as const satisfies NoticeTable;
+
+/** Form field for an optional weight. Accepts "1.5", "1.5 kg" and "500 g", and outputs kilograms. */
+export const WeightInput = typedField((typed) => {
+  const input = toLatinDigits(typed).trim();
+  if (!input) return null;
+  const [, amount, gramUnit] = /^(\d*\.?\d{1,3})\s*(?:kgs?|(g|gms?|grams?))?$/i.exec(input) ?? [];
+  const weightKg = gramUnit ? Number(amount) / 1000 : Number(amount);
+  const isInRange = weightKg >= weightRangeKg.min && weightKg <= weightRangeKg.max;
+  return isInRange ? weightKg : new Refusal('weight_invalid', weightRangeKg);
+});
+
+export const QuoteDescription = text({ max: quoteLimits.description, multiline: true });
+
+export const NewQuote = type({
+  designCopyId: Id,
+  priceMinor: paise(priceRange),
+  deliveryFeeMinor: paise(feeRange),
+  deliveryAt: WindowStart,
+  'description?': QuoteDescription,
+  'weightKg?': type.number.atLeast(weightRangeKg.min).atMost(weightRangeKg.max).or('null'),
+  /** Defaults to the locality requested with the design copy. */
+  'locality?': Place,
+});
+export type NewQuote = typeof NewQuote.infer;
 
 export const Quote = type({
   id: Id,
   conversationId: Id,
-  designCopyId: Id.or('null'),
+  design: DesignCopy.or('null'),
+  description: 'string',
+  weightKg: 'number | null',
   priceMinor: 'number.integer',
   deliveryFeeMinor: 'number.integer',
   totalMinor: 'number.integer',
   currency: "'INR'",
   deliveryAt: Instant,
-  /** Where the customer said the cake is wanted. */
+  /** The locality that the delivery fee covers. */
   locality: Place.or('null'),
-  status: "'open' | 'accepted' | 'declined' | 'expired'",
+  status: "'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn'",
   expiresAt: Instant,
   orderId: Id.or('null'),
 });
 export type Quote = typeof Quote.infer;
 
+export const DeclineReason = type({
+  'reason?': text({ max: quoteLimits.reason, multiline: true }),
+});
+
 export const quoteEndpoints = {
   sendQuote: {
-    summary: 'Quote for a shared design, which expires the open quote',
+    summary: 'Quote for a shared design, idempotently by id. Expires the chat’s open quote',
     method: 'PUT',
     path: '/conversations/:conversationId/quotes/:id',
     access: ['baker'],
-    input: type({
-      designCopyId: Id,
-      priceMinor: paise(priceRange),
-      deliveryFeeMinor: paise(feeRange),
-      deliveryAt: WindowStart,
-    }),
+    input: NewQuote,
+    output: Quote,
+  },
+  getQuote: {
+    summary: 'A quote in one of my chats',
+    method: 'GET',
+    path: '/quotes/:id',
+    access: ['customer', 'baker'],
     output: Quote,
   },
   acceptQuote: {
-    summary: 'Accept a quote, which makes the order. Accepting again gives the same order',
+    summary: 'Accept a quote, which creates the order. Accepting again returns the same order',
     method: 'POST',
     path: '/quotes/:id/acceptance',
     access: ['customer'],
@@ -67,10 +120,31 @@ export const quoteEndpoints = {
     output: Order,
   },
   declineQuote: {
-    summary: 'Decline a quote',
+    summary: 'Decline a quote. A reason asks the baker for a revised one',
     method: 'POST',
     path: '/quotes/:id/decline',
     access: ['customer'],
+    input: DeclineReason,
     output: Quote,
+  },
+  withdrawQuote: {
+    summary: 'Withdraw my open quote',
+    method: 'POST',
+    path: '/quotes/:id/withdrawal',
+    access: ['baker'],
+    output: Quote,
+  },
+  requestFreshQuote: {
+    summary: 'Ask for a new quote. Does nothing while a request is pending or a quote is open',
+    method: 'POST',
+    path: '/conversations/:conversationId/request',
+    access: ['customer'],
+  },
+  rejectRequest: {
+    summary: 'Reject the pending request for a quote',
+    method: 'POST',
+    path: '/conversations/:conversationId/request/rejection',
+    access: ['baker'],
+    input: DeclineReason,
   },
 } as const satisfies EndpointTable;

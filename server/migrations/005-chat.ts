@@ -1,30 +1,53 @@
 export default /* sql */ `
+  create type request_status as enum ('none', 'pending', 'quoted', 'rejected');
+
   create table conversations (
     id uuid primary key default gen_random_uuid(),
     customer_id uuid not null references users,
     baker_id uuid not null references users,
     design_id uuid references designs on delete set null,
-    last_number integer not null default 0,
-    last_message_at timestamptz not null
+    -- No design was ever attached. Unlike a null design_id, it stays unique when designs are deleted.
+    is_general boolean not null,
+    request_status request_status not null default 'none',
+    awaits_baker boolean not null default false,
+    last_message_number integer not null default 0,
+    last_message_at timestamptz not null,
+    unique (design_id, baker_id)
   );
+  create unique index one_general_conversation on conversations (customer_id, baker_id)
+    where is_general;
+  create index on conversations (customer_id, last_message_at, id);
+  create index on conversations (baker_id, awaits_baker, last_message_at, id);
 
-  create type message_type as enum ('text', 'image', 'design', 'quote');
+  create type message_type as enum (
+    'text', 'image', 'design', 'quote', 'quote_requested', 'quote_declined', 'request_rejected'
+  );
 
   create table messages (
     id uuid primary key,
     conversation_id uuid not null references conversations,
     number integer not null,
     sender_id uuid not null references users,
+    -- Denormalized from the conversation, for the unread index.
+    recipient_id uuid not null,
     type message_type not null,
     body text not null default '',
     image_id uuid references images,
     design_copy_id uuid references design_copies on delete set null,
-    wanted_at timestamptz,
-    wanted_in jsonb,
+    requested_delivery_at timestamptz,
+    requested_locality jsonb,
+    budget_minor integer,
     quote_id uuid,
     sent_at timestamptz not null,
     read_at timestamptz,
     unique (conversation_id, number)
   );
-  comment on column messages.wanted_in is 'Place';
+  comment on column messages.requested_locality is 'Place';
+  create index unread_messages on messages (recipient_id, conversation_id, number)
+    where read_at is null;
+  create index design_messages on messages (conversation_id, number)
+    where design_copy_id is not null;
+  create index on messages (sender_id);
+  create index on messages (image_id) where image_id is not null;
+  create index on messages (design_copy_id) where design_copy_id is not null;
 `;

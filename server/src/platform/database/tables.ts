@@ -13,13 +13,15 @@ export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
 
 export type GenerationState = "done" | "failed" | "refused" | "running" | "timed_out";
 
-export type MessageType = "design" | "image" | "quote" | "text";
+export type MessageType = "design" | "image" | "quote" | "quote_declined" | "quote_requested" | "request_rejected" | "text";
 
 export type OrderActor = "baker" | "customer" | "delivery" | "operator" | "system";
 
 export type OrderStatus = "baking" | "cancelled" | "confirmed" | "delivered" | "pending_payment" | "picked_up" | "ready";
 
-export type QuoteStatus = "accepted" | "declined" | "expired" | "open";
+export type QuoteStatus = "accepted" | "declined" | "expired" | "open" | "withdrawn";
+
+export type RequestStatus = "none" | "pending" | "quoted" | "rejected";
 
 export type Role = "baker" | "customer" | "delivery";
 
@@ -47,12 +49,15 @@ export interface Bakers {
 }
 
 export interface Conversations {
+  awaitsBaker: Generated<boolean>;
   bakerId: string;
   customerId: string;
   designId: string | null;
   id: Generated<string>;
+  isGeneral: boolean;
   lastMessageAt: Date;
-  lastNumber: Generated<number>;
+  lastMessageNumber: Generated<number>;
+  requestStatus: Generated<RequestStatus>;
 }
 
 export interface DeletedImages {
@@ -140,6 +145,7 @@ export interface LinkCodes {
 
 export interface Messages {
   body: Generated<string>;
+  budgetMinor: number | null;
   conversationId: string;
   designCopyId: string | null;
   id: string;
@@ -147,14 +153,15 @@ export interface Messages {
   number: number;
   quoteId: string | null;
   readAt: Date | null;
-  senderId: string;
-  sentAt: Date;
-  type: MessageType;
-  wantedAt: Date | null;
+  recipientId: string;
+  requestedDeliveryAt: Date | null;
   /**
    * Place
    */
-  wantedIn: contract.Place | null | null;
+  requestedLocality: contract.Place | null | null;
+  senderId: string;
+  sentAt: Date;
+  type: MessageType;
 }
 
 export interface Notifications {
@@ -269,6 +276,7 @@ export interface Quotes {
   conversationId: string;
   deliveryAt: Date;
   deliveryFeeMinor: number;
+  description: Generated<string>;
   designCopyId: string | null;
   expiresAt: Date;
   id: string;
@@ -277,8 +285,11 @@ export interface Quotes {
    */
   locality: contract.Place | null | null;
   priceMinor: number;
+  remindedAt: Date | null;
   sentAt: Date;
   status: Generated<QuoteStatus>;
+  totalMinor: Generated<number>;
+  weightKg: number | null;
 }
 
 export interface RateLimits {

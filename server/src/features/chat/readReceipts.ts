@@ -1,0 +1,37 @@
+import type { Reader, Tx } from '../../platform/services';
+import { markConversationNotificationsRead } from '../notifications/notifyUser';
+import { lockConversation } from './conversations';
+
+export async function markMessagesRead(
+  tx: Tx,
+  userId: string,
+  { conversationId, throughNumber }: { conversationId: string; throughNumber: number },
+): Promise<void> {
+  const conversation = await lockConversation(tx, userId, conversationId);
+  const { numUpdatedRows } = await tx.db
+    .updateTable('messages')
+    .set({ readAt: tx.clock.now() })
+    .where((eb) => eb.and({ recipientId: userId, conversationId, readAt: null }))
+    .where('number', '<=', throughNumber)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows) tx.hint([conversation.customerId, conversation.bakerId], ['conversations']);
+  if (throughNumber < conversation.lastMessageNumber) return;
+
+  await markConversationNotificationsRead(tx, userId, conversationId);
+  // A pending request needs the baker's reply. Any other message only needs to be read.
+  if (userId === conversation.bakerId && conversation.requestStatus !== 'pending') {
+    await tx.db
+      .updateTable('conversations')
+      .set({ awaitsBaker: false })
+      .where((eb) => eb.and({ id: conversationId, awaitsBaker: true }))
+      .execute();
+  }
+}
+
+export function countUnreadMessages({ db }: Reader, userId: string): Promise<{ count: number }> {
+  return db
+    .selectFrom('messages')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where((eb) => eb.and({ recipientId: userId, readAt: null }))
+    .executeTakeFirstOrThrow();
+}

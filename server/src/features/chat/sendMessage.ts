@@ -1,0 +1,82 @@
+import {
+  Refusal,
+  type Message,
+  type NewDesignMessage,
+  type NewMessage,
+  type Place,
+} from '@cake-market/contract';
+import { violates } from '../../platform/database/sql';
+import type { Served } from '../../platform/http/route';
+import type { Services, Tx } from '../../platform/services';
+import { requireOpenForBusiness } from '../accounts/users';
+import { createDesignCopy } from '../designs/copies';
+import { requireOwnImage } from '../media/images';
+import { appendMessage, appendStandaloneMessage } from './appendMessage';
+import { requireConversation, resolveDesignConversation } from './conversations';
+import { getSentMessage, isMessageStored, toMessage } from './messages';
+
+interface Envelope {
+  id: string;
+  conversationId: string;
+  senderId: string;
+}
+
+async function appendImageMessage(
+  tx: Tx,
+  message: Extract<NewMessage, { type: 'image' }> & Envelope,
+): Promise<void> {
+  await requireConversation(tx, message.senderId, message.conversationId);
+  await requireOwnImage(tx, message.senderId, message.imageId);
+  await appendMessage(tx, message);
+}
+
+/** Rounds to about 1 km: `place` may be a device's exact position, which the baker must not see. */
+function roundCoordinates(place: Place): Place {
+  return { ...place, lat: Number(place.lat.toFixed(2)), lon: Number(place.lon.toFixed(2)) };
+}
+
+async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope): Promise<void> {
+  const { senderId, designId, requestedDeliveryAt, requestedLocality } = message;
+  const source = await requireConversation(tx, senderId, message.conversationId);
+  await requireOpenForBusiness(tx, senderId, source.bakerId);
+  const designCopyId = await createDesignCopy(tx, senderId, designId);
+  await appendMessage(tx, {
+    ...message,
+    designCopyId,
+    conversationId: await resolveDesignConversation(tx, source, designId),
+    requestedDeliveryAt: requestedDeliveryAt ? new Date(requestedDeliveryAt) : null,
+    requestedLocality: requestedLocality ? roundCoordinates(requestedLocality) : null,
+    requestStatus: 'pending',
+  });
+}
+
+async function storeMessage(
+  services: Services,
+  message: NewMessage & Envelope,
+): Promise<Served<Message>> {
+  const { id, senderId, conversationId } = message;
+  if (message.type === 'text') {
+    const row = await appendStandaloneMessage(services, message);
+    if (row) return toMessage(services, { ...row, design: null });
+    await requireConversation(services, senderId, conversationId);
+    throw new Refusal('chat_closed');
+  }
+  await services.transact((tx) =>
+    message.type === 'design' ? appendDesignMessage(tx, message) : appendImageMessage(tx, message),
+  );
+  return getSentMessage(services, senderId, id);
+}
+
+/** Idempotent by `message.id`. A retry is detected after the insert fails, to keep first sends fast. */
+export async function sendMessage(
+  services: Services,
+  message: NewMessage & Envelope,
+): Promise<Served<Message>> {
+  try {
+    return await storeMessage(services, message);
+  } catch (error) {
+    const isRejected = error instanceof Refusal || violates(error, 'unique');
+    if (!isRejected || !(await isMessageStored(services, message.id))) throw error;
+    return getSentMessage(services, message.senderId, message.id);
+  }
+}

@@ -1,0 +1,69 @@
+import {
+  calculateQuoteDeadline,
+  getEarliestDelivery,
+  notFound,
+  Refusal,
+  type NewQuote,
+} from '@cake-market/contract';
+import type { Tx } from '../../platform/services';
+import { requireOpenForBusiness } from '../accounts/users';
+import { appendMessage } from '../chat/appendMessage';
+import { lockConversation, requireConversation } from '../chat/conversations';
+import { expireQuote } from './expiry';
+import { selectOpenQuotes } from './quotes';
+
+type QuoteInput = NewQuote & { id: string; conversationId: string };
+
+async function replaceOpenQuote(tx: Tx, input: QuoteInput): Promise<{ totalMinor: number }> {
+  const { conversationId, designCopyId } = input;
+  const deliveryAt = new Date(input.deliveryAt);
+  const sentAt = tx.clock.now();
+  if (deliveryAt < getEarliestDelivery(sentAt)) {
+    throw Refusal.ofField('deliveryAt', 'delivery_too_soon');
+  }
+  const { requestedLocality } = await tx.db
+    .selectFrom('messages')
+    .select('requestedLocality')
+    .where((eb) => eb.and({ conversationId, designCopyId }))
+    .executeTakeFirstOrThrow(() => new Refusal('quote_needs_design'));
+
+  const previous = await selectOpenQuotes(tx)
+    .where('conversationId', '=', conversationId)
+    .executeTakeFirst();
+  if (previous) await expireQuote(tx, previous);
+
+  return tx.db
+    .insertInto('quotes')
+    .values({
+      locality: requestedLocality,
+      ...input,
+      deliveryAt,
+      sentAt,
+      expiresAt: calculateQuoteDeadline(sentAt, deliveryAt),
+    })
+    .returning('totalMinor')
+    .executeTakeFirstOrThrow();
+}
+
+/** Idempotent by `input.id`. */
+export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Promise<void> {
+  const { id, conversationId } = input;
+  const { customerId } = await requireConversation(tx, bakerId, conversationId);
+  await requireOpenForBusiness(tx, bakerId, customerId);
+  await lockConversation(tx, bakerId, conversationId);
+
+  const stored = await tx.db
+    .selectFrom('quotes')
+    .select('conversationId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (stored?.conversationId === conversationId) return;
+  if (stored) throw notFound();
+
+  const { totalMinor } = await replaceOpenQuote(tx, input);
+  await appendMessage(
+    tx,
+    { conversationId, senderId: bakerId, type: 'quote', quoteId: id, requestStatus: 'quoted' },
+    { kind: 'quote_received', amountMinor: totalMinor },
+  );
+}

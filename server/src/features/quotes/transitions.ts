@@ -1,0 +1,64 @@
+import { Refusal } from '@cake-market/contract';
+import type { Tx } from '../../platform/services';
+import { requireOpenForBusiness } from '../accounts/users';
+import { appendMessage } from '../chat/appendMessage';
+import { lockDesign } from '../designs/designs';
+import { createOrder } from '../orders/createOrder';
+import { notifyQuoteParty } from './notices';
+import { closeQuote, getQuote, lockQuote, requireQuote } from './quotes';
+
+/** Returns the order's id, which is the same on every repeat. */
+export async function acceptQuote(
+  tx: Tx,
+  customerId: string,
+  { id, dropUnpaidOrder }: { id: string; dropUnpaidOrder: boolean },
+): Promise<string> {
+  const { bakerId, designId, designCopyId } = await requireQuote(tx, customerId, id);
+  await requireOpenForBusiness(tx, customerId, bakerId);
+  if (!designId || !designCopyId) throw new Refusal('quote_needs_design');
+  await lockDesign(tx, customerId, designId);
+  const quote = await lockQuote(tx, customerId, id);
+
+  const { orderId } = await getQuote(tx, customerId, id);
+  if (orderId) return orderId;
+
+  await closeQuote(tx, quote, 'accepted');
+  await notifyQuoteParty(tx, quote, 'baker', 'quote_accepted');
+  return createOrder(tx, {
+    ...quote,
+    quoteId: id,
+    designId,
+    designCopyId,
+    quotedLocality: quote.locality,
+    dropUnpaidOrder,
+  });
+}
+
+/** A `reason` says what to change, so it reopens the request. */
+export async function declineQuote(
+  tx: Tx,
+  customerId: string,
+  { id, reason = '' }: { id: string; reason?: string },
+): Promise<void> {
+  const quote = await lockQuote(tx, customerId, id);
+  if (quote.status === 'declined') return;
+  await closeQuote(tx, quote, 'declined');
+  await appendMessage(
+    tx,
+    {
+      conversationId: quote.conversationId,
+      senderId: customerId,
+      type: 'quote_declined',
+      body: reason,
+      requestStatus: reason ? 'pending' : null,
+    },
+    { kind: 'quote_declined', amountMinor: quote.totalMinor },
+  );
+}
+
+export async function withdrawQuote(tx: Tx, bakerId: string, id: string): Promise<void> {
+  const quote = await lockQuote(tx, bakerId, id);
+  if (quote.status === 'withdrawn') return;
+  await closeQuote(tx, quote, 'withdrawn');
+  await notifyQuoteParty(tx, quote, 'customer', 'quote_withdrawn');
+}
