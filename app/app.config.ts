@@ -1,6 +1,12 @@
+import appLinks from '@cake-market/contract/appLinks.json';
 import type { ExpoConfig } from 'expo/config';
 
 const mapsKey: string | undefined = process.env.GOOGLE_MAPS_API_KEY;
+const appId: string = process.env.APP_ID ?? 'app.cakemarket';
+const apiUrl: string | undefined = process.env.EXPO_PUBLIC_API_URL;
+
+// iOS and Android verify app links only over HTTPS.
+const appLinkHosts = apiUrl?.startsWith('https:') ? [new URL(apiUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Cake Market',
@@ -8,13 +14,28 @@ const config: ExpoConfig = {
   scheme: 'cakemarket',
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.cakemarket', supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
+  },
   android: {
-    package: 'app.cakemarket',
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+    intentFilters: appLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: appLinks.pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
   },
   web: { output: 'single' },
-  extra: { hasMapsKey: Boolean(mapsKey) },
+  extra: { hasMapsKey: Boolean(mapsKey), eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false }],
     [

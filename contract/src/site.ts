@@ -6,6 +6,12 @@ export const Site = type({
   features: { payments: 'boolean', previews: 'boolean', mail: 'boolean', push: 'boolean' },
   commissionPercent: 'number',
   requireFssai: 'boolean',
+  about: {
+    operatorName: 'string | null',
+    grievanceContact: 'string | null',
+    termsUrl: 'string | null',
+    privacyUrl: 'string | null',
+  },
   /** For the map in a browser. */
   mapTiles: type({ url: 'string', attribution: 'string' }).or('null'),
 });

@@ -19,6 +19,7 @@ export interface Settings {
   /** When true, search lists only bakers who have entered an FSSAI number. */
   requireFssai: boolean;
   operatorEmail: string | null;
+  about: Site['about'];
   mapTiles: Site['mapTiles'];
 }
 
@@ -31,6 +32,7 @@ export const defaultSettings = {
   commissionPercent: 10,
   requireFssai: false,
   operatorEmail: null,
+  about: { operatorName: null, grievanceContact: null, termsUrl: null, privacyUrl: null },
   mapTiles: {
     url: 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
     attribution: '© OpenStreetMap contributors',

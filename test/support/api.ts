@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { LIVE_PATH, type Hint, type ProblemCode } from '@cake-market/contract';
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { startMarket, type Market, type MarketOptions } from './market';
+import { startMarket, type MarketOptions } from './market';
 
 /** A server for one test file. */
 export async function marketForFile(options?: MarketOptions) {
@@ -20,7 +20,7 @@ export function expectFieldRefusal(call: Promise<unknown>, field: string, code: 
 }
 
 /** Opens a person's socket and collects the hints that arrive on it. */
-export async function listenAs(market: Market, { token }: { token: string }) {
+export async function listenAs(market: { url: string }, { token }: { token: string }) {
   const socket = new WebSocket(market.url + LIVE_PATH);
   onTestFinished(() => socket.terminate());
   const hints: Hint[] = [];

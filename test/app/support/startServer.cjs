@@ -10,4 +10,6 @@ module.exports = async () => {
   ]);
   if (typeof url !== 'string') throw new Error('The server did not start.');
   process.env.EXPO_PUBLIC_API_URL = url;
+  // expo/fetch is a native module. This keeps Node's global fetch, which msw intercepts.
+  process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 };

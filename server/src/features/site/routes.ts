@@ -13,6 +13,7 @@ export const site: Feature = {
       },
       commissionPercent: settings.commissionPercent,
       requireFssai: settings.requireFssai,
+      about: settings.about,
       mapTiles: settings.mapTiles,
     }),
   }),
