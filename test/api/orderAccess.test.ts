@@ -4,7 +4,7 @@ import { lockOrder, transitionOrder } from '../../server/src/features/orders/lif
 import { expectRefusal, marketForFile } from '../support/api';
 import { answerPayPage, orderIn, sampleAddress } from '../support/journey';
 import { createCollectionOrder, markRefunded } from '../support/orders';
-import { bandra, newBaker, newCustomer, newRider, northOf } from '../support/people';
+import { bandra, newBaker, newCustomer, newRider } from '../support/people';
 import { samplePhoto } from '../support/pictures';
 
 const market = await marketForFile();
@@ -122,7 +122,10 @@ describe('the assigned rider', () => {
   test('loses the contact details when the operator completes the delivery', async () => {
     const { rider, order } = await orderIn(market, 'picked_up');
     await market.services.transact(async (tx) =>
-      transitionOrder(tx, await lockOrder(tx, order.id), { status: 'delivered', actor: 'operator' }),
+      transitionOrder(tx, await lockOrder(tx, order.id), {
+        status: 'delivered',
+        actor: 'operator',
+      }),
     );
     expect(await rider.getOrder({ id: order.id })).toMatchObject(noContactDetails);
   });

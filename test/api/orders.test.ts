@@ -122,7 +122,10 @@ describe('transitions', () => {
     await markRefunded(market, order.id);
     const refunded = await baker.getOrder({ id: order.id });
     expect(refunded).toMatchObject({ status: 'baking', refunded: true, isOpen: false });
-    await expectRefusal(baker.moveOrder({ id: order.id, status: 'ready' }), 'order_status_conflict');
+    await expectRefusal(
+      baker.moveOrder({ id: order.id, status: 'ready' }),
+      'order_status_conflict',
+    );
   });
 });
 

@@ -13,7 +13,9 @@ export async function createCollectionOrder(market: Market, given: Given = {}) {
 }
 
 export function markRefunded(market: Market, orderId: string) {
-  return market.services.transact(async (tx) => markOrderRefunded(tx, await lockOrder(tx, orderId)));
+  return market.services.transact(async (tx) =>
+    markOrderRefunded(tx, await lockOrder(tx, orderId)),
+  );
 }
 
 /** The kinds of `person`'s order notifications for `orderId`, oldest first. */

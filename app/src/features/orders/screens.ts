@@ -1,4 +1,7 @@
 import type { AppFeature } from '../../platform/routes';
+import { BoardScreen } from './BoardScreen';
+import { OrderScreen } from './OrderScreen';
+import { OrdersScreen } from './OrdersScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
@@ -6,4 +9,9 @@ declare module '../../platform/routes' {
   }
 }
 
-export const orders: AppFeature = { screens: {} };
+export const orders: AppFeature = {
+  screens: {
+    Order: { path: 'orders/:orderId', audience: ['customer', 'baker'], component: OrderScreen },
+  },
+  tabs: { Orders: { component: OrdersScreen }, Board: { component: BoardScreen } },
+};

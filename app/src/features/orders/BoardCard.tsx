@@ -1,0 +1,102 @@
+import {
+  displayName,
+  formatShortPlaceName,
+  formatWindow,
+  type OrderSummary,
+} from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import Bike from 'lucide-react-native/icons/bike';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CakePicture } from '../../ui/CakePicture';
+import { Card } from '../../ui/Card';
+import { Icon, type Glyph } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { DietaryTags } from '../designs/DietaryTags';
+import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
+import { getDisplayStatus } from './displayStatus';
+import { formatOrderTitle } from './formatOrderTitle';
+import { OrderStatusTag } from './OrderStatusTag';
+import { useUrgency } from './urgency';
+import { t } from './words';
+
+const urgencyTones = { late: 'danger', due_soon: 'warning' } as const;
+
+function IconLabel({ icon, label }: { icon: Glyph; label: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="xs" style={styles.iconLabel}>
+      <Icon glyph={icon} size={16} color="muted" />
+      <Text variant="small" color="muted" numberOfLines={1}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+function DeliverySummary({ order }: { order: OrderSummary }): ReactNode {
+  const { isCollection, localityName, rider, actions } = order;
+  if (isCollection) return <IconLabel icon={Store} label={t('card.collection')} />;
+  return (
+    <Row wrap>
+      {localityName && <IconLabel icon={MapPin} label={formatShortPlaceName(localityName)} />}
+      {rider && <IconLabel icon={Bike} label={displayName(rider.name)} />}
+      {!rider && actions.includes('assign') && <IconLabel icon={Bike} label={t('card.noRider')} />}
+    </Row>
+  );
+}
+
+export function BoardCard({ order }: { order: OrderSummary }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const urgency = useUrgency(order);
+  const { number, design, customer } = order;
+  return (
+    <Card flush testID={`order-${number}`} style={urgency && styles[urgency]}>
+      <Touchable
+        style={styles.body}
+        onPress={() => navigation.navigate('Order', { orderId: order.id })}
+      >
+        <Row gap="md">
+          <CakePicture design={design} size={80} />
+          <Stack gap="none" grow>
+            {urgency && (
+              <Tag icon={Clock} tone={urgencyTones[urgency]} label={t(`urgency.${urgency}`)} />
+            )}
+            {getDisplayStatus(order) !== order.status && <OrderStatusTag order={order} />}
+            <Text variant="heading">{formatWindow(order.deliveryAt)}</Text>
+            <Text variant="label">{formatOrderTitle(order)}</Text>
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {t('card.reference', { number, name: displayName(customer.name) })}
+            </Text>
+          </Stack>
+        </Row>
+        {design?.cake.message ? (
+          <Text variant="strong">{t('card.message', { message: design.cake.message })}</Text>
+        ) : null}
+        {design && <DietaryTags cake={design.cake} />}
+        <DeliverySummary order={order} />
+      </Touchable>
+      {getAdvanceStatus(order) && (
+        <View style={styles.footer}>
+          <AdvanceButton order={order} kind={urgency ? 'primary' : 'secondary'} small />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  body: { gap: space.sm, padding: space.md },
+  footer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  iconLabel: { maxWidth: '100%' },
+  late: { borderColor: colors.danger },
+  due_soon: { borderColor: colors.warning },
+}));

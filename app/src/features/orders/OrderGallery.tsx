@@ -1,0 +1,59 @@
+import type { Order } from '@cake-market/contract';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CakePicture } from '../../ui/CakePicture';
+import { Row, Stack } from '../../ui/layout';
+import { PhotoViewer } from '../../ui/PhotoViewer';
+import { Picture } from '../../ui/Picture';
+import { Text } from '../../ui/Text';
+import { radius } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { t } from './words';
+
+function Figure({ caption, children }: PropsWithChildren<{ caption?: string }>): ReactNode {
+  return (
+    <Stack gap="xs" grow style={styles.figure}>
+      {children}
+      {caption && (
+        <Text variant="caption" color="muted" center>
+          {caption}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** The design, followed by the baker's and the rider's photos. */
+export function OrderGallery({ order }: { order: Order }): ReactNode {
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const { design, readyPhoto, deliveryPhoto } = order;
+  const photos = [
+    readyPhoto && { image: readyPhoto, caption: t('photo.ready') },
+    deliveryPhoto && { image: deliveryPhoto, caption: t('photo.delivery') },
+  ].filter((photo) => photo !== null);
+  const sketchCaption = photos.length ? t('photo.design') : undefined;
+
+  return (
+    <Row align="flex-start" justify="center">
+      <Figure caption={design?.preview ? t('photo.preview') : sketchCaption}>
+        <CakePicture design={design} />
+      </Figure>
+      {photos.map(({ image, caption }, index) => (
+        <Figure key={image.id} caption={caption}>
+          <Touchable
+            aria-label={t('photo.open', { caption })}
+            onPress={() => setViewerIndex(index)}
+          >
+            <Picture image={image} description="" style={styles.photo} />
+          </Touchable>
+        </Figure>
+      ))}
+      <PhotoViewer photos={photos} index={viewerIndex} onClose={() => setViewerIndex(null)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: 200 },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radius.lg },
+});

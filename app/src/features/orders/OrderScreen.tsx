@@ -1,0 +1,46 @@
+import { formatWindow, type Order } from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
+import type { ScreenProps } from '../../platform/routes';
+import { Button } from '../../ui/Button';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
+import { getDisplayStatus } from './displayStatus';
+import { OrderDetails } from './OrderDetails';
+import { OrderTracking } from './OrderTracking';
+import { useOrder } from './queries';
+import { t } from './words';
+
+function formatSubtitle(order: Order): string {
+  const status = t(`status.${getDisplayStatus(order)}`);
+  return t('subtitle', { status, window: formatWindow(order.deliveryAt) });
+}
+
+export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactNode {
+  const { orderId } = route.params;
+  const isBaker = useUser().role === 'baker';
+  const query = useOrder(orderId);
+  const order = query.data;
+  const Content = isBaker ? OrderDetails : OrderTracking;
+
+  function renderPrimaryAction(): ReactNode {
+    if (!order) return null;
+    if (getAdvanceStatus(order)) return <AdvanceButton order={order} />;
+    if (order.actions.includes('pay')) {
+      const openCheckout = (): void => navigation.navigate('Checkout', { orderId });
+      return <Button label={t('payNow')} needsConnection onPress={openCheckout} />;
+    }
+    return null;
+  }
+
+  return (
+    <Screen
+      title={order ? t('orderNumber', { number: order.number }) : t('order')}
+      subtitle={order && isBaker ? formatSubtitle(order) : undefined}
+      footer={renderPrimaryAction()}
+    >
+      <Loaded query={query}>{(loadedOrder) => <Content order={loadedOrder} />}</Loaded>
+    </Screen>
+  );
+}

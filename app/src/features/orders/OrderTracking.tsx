@@ -1,0 +1,72 @@
+import { displayName, formatTime, type Order } from '@cake-market/contract';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useStartDesign } from '../designs/useStartDesign';
+import { CakeSection } from './CakeSection';
+import { CancelOrderButton } from './CancelOrderButton';
+import { ContactCard } from './ContactCard';
+import { DeliverySection } from './DeliverySection';
+import { getDisplayStatus } from './displayStatus';
+import { OrderGallery } from './OrderGallery';
+import { OrderNotice } from './OrderNotice';
+import { ProgressCard } from './ProgressCard';
+import { t } from './words';
+
+function Headline({ order }: { order: Order }): ReactNode {
+  const status = getDisplayStatus(order);
+  const isReadyToCollect = status === 'ready' && order.isCollection;
+  return (
+    <Stack gap="xs" aria-live="polite">
+      <Text variant="title" role="heading" aria-level={2} center>
+        {t(`headline.${status}`)}
+      </Text>
+      <Text color="muted" center>
+        {t(isReadyToCollect ? 'next.readyToCollect' : `next.${status}`, {
+          baker: displayName(order.baker.name),
+          deadline: order.paymentDeadline ? formatTime(order.paymentDeadline) : '',
+        })}
+      </Text>
+    </Stack>
+  );
+}
+
+function OrderAgainButton({ order: { design, isOpen } }: { order: Order }): ReactNode {
+  const startDesign = useStartDesign();
+  if (isOpen || !design) return null;
+  return (
+    <Button
+      kind="secondary"
+      icon={RotateCcw}
+      label={t('orderAgain')}
+      onPress={() => startDesign({ ...design.cake, referencePhotos: design.referencePhotos })}
+    />
+  );
+}
+
+/** The customer's view of an order. */
+export function OrderTracking({ order }: { order: Order }): ReactNode {
+  return (
+    <>
+      <Stack gap="lg">
+        <OrderGallery order={order} />
+        <Headline order={order} />
+        <OrderNotice order={order} />
+      </Stack>
+      <Stack>
+        <ProgressCard order={order} />
+        <ContactCard
+          party={order.baker}
+          phone={order.bakerPhone}
+          conversationId={order.conversationId}
+        />
+      </Stack>
+      <DeliverySection order={order} />
+      <CakeSection order={order} />
+      <CancelOrderButton order={order} />
+      <OrderAgainButton order={order} />
+    </>
+  );
+}
