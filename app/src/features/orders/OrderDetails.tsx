@@ -1,6 +1,7 @@
 import type { Order } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout';
+import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
 import { ContactCard } from './ContactCard';
@@ -19,6 +20,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
         <OrderGallery order={order} />
         <OrderPhotoButton order={order} />
       </Stack>
+      <OrderReviewSection order={order} />
       <CakeSection order={order} />
       <DeliverySection order={order} />
       <Stack>

@@ -5,6 +5,7 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useStartDesign } from '../designs/useStartDesign';
+import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
 import { ContactCard } from './ContactCard';
@@ -55,6 +56,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
         <Headline order={order} />
         <OrderNotice order={order} />
       </Stack>
+      <OrderReviewSection order={order} />
       <Stack>
         <ProgressCard order={order} />
         <ContactCard

@@ -1,6 +1,7 @@
 import { displayName, formatRupees, formatWindow, type OrderSummary } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { CakePicture } from '../../ui/CakePicture';
@@ -9,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Row, Section, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { formatOrderTitle } from './formatOrderTitle';
 import { OrderStatusTag } from './OrderStatusTag';
@@ -37,6 +39,9 @@ function OrderCard({ order }: { order: OrderSummary }): ReactNode {
               {t('card.reference', { number: order.number, name: displayName(order.baker.name) })}
             </Text>
           </Stack>
+          {order.actions.includes('review') && (
+            <Tag icon={Star} tone="accent" label={t('card.review')} />
+          )}
         </Stack>
       </Row>
     </Card>

@@ -40,6 +40,7 @@ export const t = defineWords('orders', {
 
   'card.reference': '#{{number}} · {{name}}',
   'card.message': '“{{message}}”',
+  'card.review': 'Rate this cake',
   'card.collection': 'Customer collects',
   'card.noRider': 'No rider assigned',
 

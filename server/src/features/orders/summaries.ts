@@ -1,19 +1,13 @@
-import {
-  getAllowedTransitions,
-  type Cake,
-  type DesignCopy,
-  type OrderSummary,
-  type Role,
-} from '@cake-market/contract';
-import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
+import { getAllowedTransitions, type OrderSummary, type Role } from '@cake-market/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connect';
-import type { DB, DesignCopies } from '../../platform/database/tables';
+import type { DB } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
-import { privateImage } from '../media/links';
+import { selectDesignCopy, toDesignCopy, type DesignCopyRow } from '../designs/copies';
 import { getAllowedActions } from './actions';
 import type { OrderRow } from './lifecycle';
-import { getVisibility, type Visibility } from './visibility';
+import { getVisibility } from './visibility';
 
 const summaryColumns = [
   'id',
@@ -24,8 +18,6 @@ const summaryColumns = [
   'customerId',
   'bakerId',
   'riderId',
-  'designId',
-  'designCopyId',
   'totalMinor',
   'deliveryAt',
   'createdAt',
@@ -34,8 +26,7 @@ const summaryColumns = [
 ] as const;
 
 export interface SummaryRow extends Pick<OrderRow, (typeof summaryColumns)[number]> {
-  cake: Cake | null;
-  previewImageId: string | null;
+  design: DesignCopyRow | null;
   customerName: string | null;
   bakerName: string | null;
   riderName: string | null;
@@ -45,21 +36,13 @@ export interface SummaryRow extends Pick<OrderRow, (typeof summaryColumns)[numbe
   isReviewable: boolean;
 }
 
-type SummaryQuery = SelectQueryBuilder<
-  DB & { copy: Nullable<DesignCopies> },
-  'orders' | 'copy',
-  SummaryRow
->;
-
 /** Each status condition skips its subquery for the rows where the result is irrelevant. */
-export function selectSummaries(db: Database): SummaryQuery {
+export function selectSummaries(db: Database): SelectQueryBuilder<DB, 'orders', SummaryRow> {
   return db
     .selectFrom('orders')
-    .leftJoin('designCopies as copy', 'copy.id', 'orders.designCopyId')
     .select(summaryColumns.map((column) => `orders.${column}` as const))
-    .select([
-      'copy.cake',
-      'copy.previewImageId',
+    .select((eb) => [
+      selectDesignCopy(eb.ref('orders.designCopyId')).as('design'),
       sql<string | null>`(select name from users where id = orders.customer_id)`.as('customerName'),
       sql<string | null>`(select name from parties where id = orders.baker_id)`.as('bakerName'),
       sql<string | null>`(select name from users where id = orders.rider_id)`.as('riderName'),
@@ -80,15 +63,8 @@ export function selectSummaries(db: Database): SummaryQuery {
     ]);
 }
 
-function toDesignCopy(reader: Reader, row: SummaryRow, visibility: Visibility): DesignCopy | null {
-  const { designCopyId, designId, cake, previewImageId } = row;
-  if (!designCopyId || !designId || !cake) return null;
-  return {
-    id: designCopyId,
-    designId,
-    cake: visibility.terms ? cake : { ...cake, notes: '' },
-    preview: previewImageId ? privateImage(reader, previewImageId) : null,
-  };
+function redactDesign(design: DesignCopyRow | null): DesignCopyRow | null {
+  return design && { ...design, cake: { ...design.cake, notes: '' }, referencePhotoIds: [] };
 }
 
 export function toOrderSummary(reader: Reader, row: SummaryRow, role: Role): Served<OrderSummary> {
@@ -103,7 +79,7 @@ export function toOrderSummary(reader: Reader, row: SummaryRow, role: Role): Ser
     isOpen,
     refunded: row.refunded,
     isCollection,
-    design: toDesignCopy(reader, row, visibility),
+    design: toDesignCopy(reader, visibility.terms ? row.design : redactDesign(row.design)),
     deliveryAt: row.deliveryAt,
     customer: { id: row.customerId, name: row.customerName },
     baker: { id: row.bakerId, name: row.bakerName },
