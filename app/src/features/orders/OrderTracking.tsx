@@ -42,7 +42,7 @@ function OrderAgainButton({ order: { design, isOpen } }: { order: Order }): Reac
       kind="secondary"
       icon={RotateCcw}
       label={t('orderAgain')}
-      onPress={() => startDesign({ ...design.cake, referencePhotos: design.referencePhotos })}
+      onPress={() => startDesign({ cake: design.cake, referencePhotos: design.referencePhotos })}
     />
   );
 }
