@@ -4,7 +4,7 @@ import type pg from 'pg';
 import { pino, type Logger } from 'pino';
 import type { Providers } from '../providers';
 import type { Settings } from '../settings';
-import { createDatabase, createPool, type Database } from './database/connect';
+import { createDatabase, createPool, runTransaction, type Database } from './database/connect';
 import type { DB } from './database/tables';
 import { createPublisher, type Delivery } from './live/publisher';
 
@@ -23,6 +23,8 @@ export interface Installation {
 /** What a read needs. Both `Services` and `Tx` are one. */
 export interface Reader {
   db: Database;
+  /** Runs prepared statements: the pool, or the client of the open transaction. */
+  connection: Pick<pg.Pool, 'query'>;
   settings: Settings;
   clock: Clock;
 }
@@ -59,9 +61,9 @@ export function createServices(installation: Installation): Services {
     const hint: Tx['hint'] = (userIds, ...hints) => {
       for (const userId of userIds) if (userId) deliveries.push([userId, hints]);
     };
-    const result = await db
-      .transaction()
-      .execute((open) => work({ db: open, settings, clock, hint }));
+    const result = await runTransaction(pool, (transaction, connection) =>
+      work({ db: transaction, connection, settings, clock, hint }),
+    );
     publisher.publish(deliveries);
     return result;
   }
@@ -71,5 +73,5 @@ export function createServices(installation: Installation): Services {
     await pool.end();
   }
 
-  return { ...installation, db, pool, log, transact, close };
+  return { ...installation, db, pool, connection: pool, log, transact, close };
 }

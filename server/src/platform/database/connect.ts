@@ -1,5 +1,11 @@
 import { SECOND } from '@cake-market/contract';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type Transaction,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './tables';
@@ -21,9 +27,19 @@ export function createPool(connectionString: string, log: Pick<Logger, 'warn'>, 
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+export function createDatabase(pool: PostgresPool): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [camelCasePlugin] });
+}
+
+/** Also passes the transaction's pg client to `work`, because Kysely can't run named statements. */
+export async function runTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: Transaction<DB>, client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  // Kysely releases the client when the transaction ends.
+  const db = createDatabase({ connect: async () => client, end: async () => {} });
+  return db.transaction().execute((transaction) => work(transaction, client));
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { sql, type Compilable, type RawBuilder } from 'kysely';
-import type pg from 'pg';
+import type { Reader } from '../services';
 import type { Database } from './connect';
 
 class Slot {
@@ -9,7 +9,7 @@ class Slot {
 
 type SlotOf<Args> = <Name extends keyof Args & string>(name: Name) => RawBuilder<Args[Name]>;
 
-type Prepared<Args, Row> = (on: { db: Database; pool: pg.Pool }, args: Args) => Promise<Row[]>;
+type Prepared<Args, Row> = (reader: Reader, args: Args) => Promise<Row[]>;
 
 interface Statement {
   name: string;
@@ -26,7 +26,7 @@ const camelCase = (column: string): string =>
   column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 
 /**
- * For the hottest reads, outside transactions. The query is built once instead of per request, and
+ * For the most frequent queries. The query is built once instead of per request, and
  * PostgreSQL plans it once per connection. Name its columns: a prepared `*` breaks on a new one.
  */
 export function prepared<Args extends object>() {
@@ -35,13 +35,13 @@ export function prepared<Args extends object>() {
   ): Prepared<Args, Row> => {
     let statement: Statement | undefined;
     let keys: string[] | undefined;
-    return async ({ db, pool }, args) => {
+    return async ({ db, connection }, args) => {
       statement ??= toStatement(build(db, (name) => sql`${new Slot(name)}`));
       const { name, text, parameters } = statement;
       const values = parameters.map((value) =>
         value instanceof Slot ? args[value.name as keyof Args] : value,
       );
-      const { rows, fields } = await pool.query<unknown[]>({
+      const { rows, fields } = await connection.query<unknown[]>({
         name,
         text,
         values,
