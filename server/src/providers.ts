@@ -27,48 +27,65 @@ export interface Mailer {
 }
 
 export interface PaymentRequest {
-  /** Asking again with the same id gives the same payment. */
+  /** Idempotency key: repeating it returns the same link. */
   attemptId: string;
   orderNumber: string;
   amountMinor: number;
-  payBy: Date;
+  expiresAt: Date;
   returnUrl: string;
 }
 
-/** Money that the provider has taken from the customer. */
+export interface PaymentLink {
+  ref: string;
+  url: string;
+}
+
+/** An amount that the provider has charged the customer. */
 export interface Capture {
   ref: string;
   amountMinor: number;
   feeMinor: number;
 }
 
+export interface PaymentState {
+  /** Whether the link still accepts a payment. */
+  isOpen: boolean;
+  captures: Capture[];
+}
+
 export interface RefundRequest {
-  /** Asking again with the same id gives the same refund. */
+  /** Idempotency key: repeating it returns the same refund. */
   attemptId: string;
   captureRef: string;
   amountMinor: number;
 }
 
-/** `failed` is certain. When the outcome is unknown, the call throws instead. */
-export type RefundState = 'pending' | 'done' | 'failed';
+/** `failed` is definite. If the outcome is unknown, the call throws instead. */
+export type RefundState = 'pending' | 'completed' | 'failed';
 
-/** A webhook only says what to ask the provider about. */
-export interface PaymentNews {
+export interface RefundResult {
+  /** Null if the provider rejected the request without creating a refund. */
+  ref: string | null;
+  state: RefundState;
+}
+
+/** Identifies what to verify. The state reported in a webhook is never used. */
+export interface WebhookEvent {
   paymentRef?: string;
   refundRef?: string;
 }
 
 export interface PaymentProvider {
-  createPayment(request: PaymentRequest): Promise<{ ref: string; url: string }>;
-  /** Finds a payment whose creation was never answered, without making one. */
-  findPayment(attemptId: string): Promise<{ ref: string; url: string } | null>;
-  verify(ref: string): Promise<{ isOpen: boolean; captures: Capture[] }>;
-  /** Stops further tries. Cancelling one that is already paid or closed succeeds. */
-  cancel(ref: string): Promise<void>;
-  refund(request: RefundRequest): Promise<{ ref: string | null; state: RefundState }>;
+  createPayment(request: PaymentRequest): Promise<PaymentLink>;
+  /** Looks up the link of an attempt whose `createPayment` response was lost. */
+  findPayment(attemptId: string): Promise<PaymentLink | null>;
+  verifyPayment(ref: string): Promise<PaymentState>;
+  /** Also succeeds if the link is already paid or closed. */
+  cancelPayment(ref: string): Promise<void>;
+  createRefund(request: RefundRequest): Promise<RefundResult>;
   verifyRefund(ref: string): Promise<RefundState>;
-  /** Null unless the provider signed it. */
-  readWebhook(body: Buffer, headers: Record<string, unknown>): PaymentNews | null;
+  /** Returns null if the signature is invalid. */
+  parseWebhook(body: Buffer, headers: Record<string, unknown>): WebhookEvent | null;
 }
 
 export interface CakePrompt {

@@ -1,0 +1,52 @@
+import type { LedgerAccount, LedgerEntryKind } from '../../platform/database/tables';
+import type { Reader, Tx } from '../../platform/services';
+
+interface Posting {
+  kind: LedgerEntryKind;
+  /** The id of the capture, refund, chargeback or payout. With `kind`, the idempotency key. */
+  sourceId: string;
+  orderId?: string;
+  /** Required if `amounts` includes the `baker` account. */
+  bakerId?: string;
+  /** Paise by account: credits positive, debits negative. The database rejects a nonzero sum. */
+  amounts: Partial<Record<LedgerAccount, number>>;
+}
+
+export async function insertPosting(
+  { db, clock }: Tx,
+  { kind, sourceId, orderId, bakerId, amounts }: Posting,
+): Promise<void> {
+  const createdAt = clock.now();
+  const entries = Object.entries(amounts)
+    .filter(([, amountMinor]) => amountMinor !== 0)
+    .map(([account, amountMinor]) => ({
+      kind,
+      sourceId,
+      orderId,
+      account: account as LedgerAccount,
+      bakerId: account === 'baker' ? bakerId : null,
+      amountMinor,
+      createdAt,
+    }));
+  if (entries.length === 0) return;
+  await db
+    .insertInto('ledgerEntries')
+    .values(entries)
+    .onConflict((conflict) => conflict.columns(['sourceId', 'kind', 'account']).doNothing())
+    .execute();
+}
+
+/** Paise owed to the baker, in total or for `orderId` alone. Payouts affect only the total. */
+export async function getBakerBalance(
+  { db }: Reader,
+  bakerId: string,
+  orderId?: string,
+): Promise<number> {
+  let query = db
+    .selectFrom('ledgerEntries')
+    .select(({ fn }) => fn.sum<string | null>('amountMinor').as('balanceMinor'))
+    .where('bakerId', '=', bakerId);
+  if (orderId) query = query.where('orderId', '=', orderId);
+  const { balanceMinor } = await query.executeTakeFirstOrThrow();
+  return Number(balanceMinor ?? 0);
+}

@@ -1,0 +1,74 @@
+import {
+  DAY,
+  later,
+  OVERDUE_REFUND_DAYS,
+  WINDOW_LENGTH,
+  type OrderStatus,
+} from '@cake-market/contract';
+import { eachInTurn, type Job } from '../../platform/jobs';
+import type { Reader, Services, Tx } from '../../platform/services';
+import { lockOrder, ORDER_CANCELLED_JOB } from '../orders/lifecycle';
+import { findAppliedCapture, refundOrder } from './refunds';
+import { verifyOrderAttempts } from './verification';
+
+const statusesBeforePickup: OrderStatus[] = ['confirmed', 'baking', 'ready'];
+
+/** An order whose `deliveryAt` is at or before the cutoff is overdue. */
+function getOverdueCutoff({ clock }: Reader): Date {
+  return later(clock.now(), -(WINDOW_LENGTH + OVERDUE_REFUND_DAYS * DAY));
+}
+
+async function refundOrderIfOwed(tx: Tx, orderId: string): Promise<void> {
+  const order = await lockOrder(tx, orderId);
+  const capture = await findAppliedCapture(tx, orderId);
+  if (!capture?.refundableMinor) return;
+  const isOverdue =
+    statusesBeforePickup.includes(order.status) && order.deliveryAt <= getOverdueCutoff(tx);
+  if (order.status === 'cancelled') await refundOrder(tx, order, { reason: 'cancellation' });
+  else if (isOverdue) await refundOrder(tx, order, { reason: 'overdue' });
+}
+
+/** Refunds and cancels links without delay. The sweeps do the same if this job is lost. */
+export const orderCancelledJob: Job<{ orderId: string }> = {
+  name: ORDER_CANCELLED_JOB,
+  maxAttempts: 1,
+  async run(services, { orderId }) {
+    await services.transact((tx) => refundOrderIfOwed(tx, orderId));
+    await verifyOrderAttempts(services, orderId);
+  },
+};
+
+async function clearAwaitingDeliveryFlags({ db }: Services): Promise<void> {
+  await db
+    .updateTable('paymentCaptures')
+    .from('orders')
+    .set({ isAwaitingDelivery: false })
+    .whereRef('orders.id', '=', 'paymentCaptures.orderId')
+    .where('isAwaitingDelivery', '=', true)
+    .where((eb) => eb.or([eb('refundableMinor', '=', 0), eb('orders.status', '=', 'delivered')]))
+    .execute();
+}
+
+/** Refunds paid orders that were cancelled, or are overdue and never left the baker. */
+export async function refundUndeliveredOrders(services: Services): Promise<void> {
+  await clearAwaitingDeliveryFlags(services);
+  const owedOrders = await services.db
+    .selectFrom('paymentCaptures')
+    .innerJoin('orders', 'orders.id', 'paymentCaptures.orderId')
+    .select('orders.id')
+    .where('isAwaitingDelivery', '=', true)
+    .where((eb) =>
+      eb.or([
+        eb('status', '=', 'cancelled'),
+        eb('status', 'in', statusesBeforePickup).and(
+          'deliveryAt',
+          '<=',
+          getOverdueCutoff(services),
+        ),
+      ]),
+    )
+    .execute();
+  await eachInTurn(services, owedOrders, ({ id }) =>
+    services.transact((tx) => refundOrderIfOwed(tx, id)),
+  );
+}

@@ -1,0 +1,33 @@
+import type { Tx } from '../../platform/services';
+import type { Capture } from '../../providers';
+import { postCapture } from '../ledger/postings';
+import { lockOrder, transitionOrder } from '../orders/lifecycle';
+import type { AttemptRow } from './attempts';
+import { insertRefund } from './refunds';
+
+/** Confirms the order with `capture`, or refunds `capture` if it can't be applied. Idempotent. */
+export async function recordCapture(tx: Tx, attempt: AttemptRow, capture: Capture): Promise<void> {
+  const { ref, amountMinor, feeMinor } = capture;
+  const order = await lockOrder(tx, attempt.orderId);
+  const isApplied = order.status === 'pending_payment' && amountMinor === order.totalMinor;
+  const inserted = await tx.db
+    .insertInto('paymentCaptures')
+    .values({
+      attemptId: attempt.id,
+      orderId: order.id,
+      providerRef: ref,
+      amountMinor,
+      refundableMinor: amountMinor,
+      isApplied,
+      isAwaitingDelivery: isApplied,
+      createdAt: tx.clock.now(),
+    })
+    .onConflict((conflict) => conflict.column('providerRef').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!inserted) return;
+
+  await postCapture(tx, order, { id: inserted.id, amountMinor, feeMinor, isApplied });
+  if (isApplied) await transitionOrder(tx, order, { status: 'confirmed', actor: 'system' });
+  else await insertRefund(tx, order, inserted, { reason: 'unapplied_payment' });
+}
