@@ -10,12 +10,14 @@ interface PayPageRequest {
   Body: Buffer | undefined;
 }
 
-function renderPayForm({ orderNumber, amountMinor, isOpen, returnUrl }: StoredPayment): string {
+export const PAY_FORM_HTML = `<form method="post">
+  <button name="outcome" value="succeed">Succeed</button>
+  <button name="outcome" value="fail">Fail</button>
+</form>`;
+
+function renderPayment({ orderNumber, amountMinor, isOpen, returnUrl }: StoredPayment): string {
   const controls = isOpen
-    ? `<form method="post">
-        <button name="outcome" value="succeed">Succeed</button>
-        <button name="outcome" value="fail">Fail</button>
-      </form>`
+    ? PAY_FORM_HTML
     : `<p>This payment link is closed. <a href="${escapeHtml(returnUrl)}">Back to Cake Market</a></p>`;
   return `<article>
     <h2>Pay ${formatRupees(amountMinor)}</h2>
@@ -31,7 +33,7 @@ export function createPaymentPages(standIn: PaymentStandIn): FastifyPluginAsync 
   return async (http) => {
     acceptBytes(http);
     http.get<PayPageRequest>(path, options, ({ params }, reply) =>
-      sendPage(reply, 'Stand-in payment', renderPayForm(standIn.getPayment(params.ref))),
+      sendPage(reply, 'Stand-in payment', renderPayment(standIn.getPayment(params.ref))),
     );
     http.post<PayPageRequest>(path, options, ({ params, body }, reply) => {
       const payment = standIn.getPayment(params.ref);

@@ -13,6 +13,10 @@ export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
 
 export type GenerationState = "done" | "failed" | "refused" | "running" | "timed_out";
 
+export type LedgerAccount = "baker" | "bank" | "chargeback_losses" | "commission" | "gateway" | "gateway_fees" | "refunds_payable";
+
+export type LedgerEntryKind = "capture" | "chargeback" | "commission" | "commission_reversal" | "gateway_fee" | "payout" | "refund" | "refund_settlement";
+
 export type MessageType = "design" | "image" | "quote" | "quote_declined" | "quote_requested" | "request_rejected" | "text";
 
 export type OrderActor = "baker" | "customer" | "delivery" | "operator" | "system";
@@ -20,6 +24,8 @@ export type OrderActor = "baker" | "customer" | "delivery" | "operator" | "syste
 export type OrderStatus = "baking" | "cancelled" | "confirmed" | "delivered" | "pending_payment" | "picked_up" | "ready";
 
 export type QuoteStatus = "accepted" | "declined" | "expired" | "open" | "withdrawn";
+
+export type RefundReason = "baker" | "cancellation" | "operator" | "overdue" | "unapplied_payment";
 
 export type RequestStatus = "none" | "pending" | "quoted" | "rejected";
 
@@ -46,6 +52,14 @@ export interface Bakers {
   ratingSum: Generated<number>;
   searchName: Generated<string>;
   userId: string;
+}
+
+export interface Chargebacks {
+  amountMinor: number;
+  createdAt: Date;
+  disputeRef: string;
+  id: Generated<string>;
+  orderId: string;
 }
 
 export interface Conversations {
@@ -135,6 +149,17 @@ export interface Images {
   createdAt: Date;
   id: string;
   ownerId: string;
+}
+
+export interface LedgerEntries {
+  account: LedgerAccount;
+  amountMinor: number;
+  bakerId: string | null;
+  createdAt: Date;
+  id: Generated<number>;
+  kind: LedgerEntryKind;
+  orderId: string | null;
+  sourceId: string;
 }
 
 export interface LinkCodes {
@@ -242,7 +267,24 @@ export interface Parties {
 export interface PaymentAttempts {
   createdAt: Date;
   id: Generated<string>;
+  isOpen: Generated<boolean>;
+  nextCheckAt: Date | null;
   orderId: string;
+  providerRef: string | null;
+  returnUrl: string;
+  url: string | null;
+}
+
+export interface PaymentCaptures {
+  amountMinor: number;
+  attemptId: string;
+  createdAt: Date;
+  id: Generated<string>;
+  isApplied: boolean;
+  isAwaitingDelivery: boolean;
+  orderId: string;
+  providerRef: string;
+  refundableMinor: number;
 }
 
 export interface PortfolioItems {
@@ -298,6 +340,21 @@ export interface RateLimits {
   points: Generated<number>;
 }
 
+export interface Refunds {
+  amountMinor: number;
+  attemptId: string | null;
+  bankReference: string | null;
+  captureId: string;
+  completedAt: Date | null;
+  createdAt: Date;
+  failureCount: Generated<number>;
+  id: Generated<string>;
+  nextCheckAt: Date;
+  orderId: string;
+  providerRef: string | null;
+  reason: RefundReason;
+}
+
 export interface Reviews {
   bakerId: string;
   createdAt: Date;
@@ -341,6 +398,7 @@ export interface Users {
 
 export interface DB {
   bakers: Bakers;
+  chargebacks: Chargebacks;
   conversations: Conversations;
   deletedImages: DeletedImages;
   deliveryFailures: DeliveryFailures;
@@ -352,6 +410,7 @@ export interface DB {
   emailCodes: EmailCodes;
   handlingNotes: HandlingNotes;
   images: Images;
+  ledgerEntries: LedgerEntries;
   linkCodes: LinkCodes;
   messages: Messages;
   notifications: Notifications;
@@ -360,12 +419,14 @@ export interface DB {
   orders: Orders;
   parties: Parties;
   paymentAttempts: PaymentAttempts;
+  paymentCaptures: PaymentCaptures;
   portfolioItems: PortfolioItems;
   previewGenerations: PreviewGenerations;
   pushTickets: PushTickets;
   pushTokens: PushTokens;
   quotes: Quotes;
   rateLimits: RateLimits;
+  refunds: Refunds;
   reviews: Reviews;
   riderLinks: RiderLinks;
   sessions: Sessions;
