@@ -1,11 +1,12 @@
 import type { Cake } from '@cake-market/contract';
+import { createSketch, type SketchOptions } from './createSketch';
+import { serializeSketch } from './serialize';
 
-export interface RenderOptions {
-  /** Selects one of the deterministic variations of the same design. */
-  seed?: number;
-}
+export { createSketch };
+export type { MessageLayout } from './plaque';
+export { CANVAS_SIZE, type SvgNode, type SvgTag } from './svg';
 
-export function renderCakeSvg(cake: Cake, { seed = 0 }: RenderOptions = {}): string {
-  const color = cake.colors[seed % cake.colors.length] ?? '#fff4e0';
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 400"><rect x="80" y="160" width="240" height="140" fill="${color}"/></svg>`;
+/** Returns a standalone SVG document. The same arguments always give the same output. */
+export function renderCakeSvg(cake: Cake, options?: SketchOptions): string {
+  return serializeSketch(createSketch(cake, options));
 }
