@@ -8,7 +8,10 @@ import { fillPath, strokePath, translateNode, type SvgNode } from './svg';
 const PORCELAIN = '#f3e4d6';
 
 function addShadowGradient({ definitions }: Scene): string {
-  return definitions.addGradient('radialGradient', {}, [[0.6, SHADOW, 0.3], [1, SHADOW, 0]]);
+  return definitions.addGradient('radialGradient', {}, [
+    [0.6, SHADOW, 0.3],
+    [1, SHADOW, 0],
+  ]);
 }
 
 /** The paths have their origin at the lowest point of the board's front edge. */
@@ -22,7 +25,10 @@ function drawPedestal(scene: Scene): SvgNode[] {
   ]);
   const nodes = [
     fillPath(toEllipsePath(5, 35, 92, 19), addShadowGradient(scene)),
-    fillPath('M-24-10C-16 16-36 20-58 25Q-68 28-66 32C-56 48 56 48 66 32Q68 28 58 25C36 20 16 16 24-10Z', glaze),
+    fillPath(
+      'M-24-10C-16 16-36 20-58 25Q-68 28-66 32C-56 48 56 48 66 32Q68 28 58 25C36 20 16 16 24-10Z',
+      glaze,
+    ),
     fillPath('M-24-10H24L22.5 5Q0 10-22.5 5Z', SHADOW, 0.12),
     strokePath('M-66 32C-56 48 56 48 66 32', GOLD, 2.4),
   ];
@@ -32,7 +38,9 @@ function drawPedestal(scene: Scene): SvgNode[] {
 
 function drawTableShadow({ board }: Scene): SvgNode[] {
   const footprint = toPolygonPath(projectOutline(board, 0.98));
-  return [20, 13, 6].map((width) => translateNode(strokePath(footprint, SHADOW, width, 0.05), 2, board.height + 2));
+  return [20, 13, 6].map((width) =>
+    translateNode(strokePath(footprint, SHADOW, width, 0.05), 2, board.height + 2),
+  );
 }
 
 export function drawBoard(scene: Scene): SvgNode[] {

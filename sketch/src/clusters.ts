@@ -37,7 +37,12 @@ const clusterSlots = {
   ],
 } satisfies Record<string, Slot[]>;
 
-export function arrangeCluster(size: keyof typeof clusterSlots, sets: ToppingSet[], origin: Point, clusterScale: number): SpriteInstance[] {
+export function arrangeCluster(
+  size: keyof typeof clusterSlots,
+  sets: ToppingSet[],
+  origin: Point,
+  clusterScale: number,
+): SpriteInstance[] {
   return clusterSlots[size].map(({ role, x, y, scale, rotation, elevation }, index) => ({
     sprite: getCyclic(sets, index)[role],
     position: translatePoint(origin, x * clusterScale, y * clusterScale),
@@ -51,7 +56,11 @@ export function getDecorationSets({ cake, palette }: Scene): ToppingSet[] {
   const sets: Partial<Record<Decoration, ToppingSet>> = {
     flowers: { rear: leaves, main: createRose(palette.accentColor), front: createRose('#ffe6d8') },
     fruit: { rear: orangeSlice, main: strawberry, front: blueberries },
-    macarons: { rear: createMacaron('#f8dc8c'), main: createMacaron(palette.accentColor), front: createMacaron('#b7d9a0') },
+    macarons: {
+      rear: createMacaron('#f8dc8c'),
+      main: createMacaron(palette.accentColor),
+      front: createMacaron('#b7d9a0'),
+    },
   };
   return cake.decorations.flatMap((decoration) => sets[decoration] ?? []);
 }

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 
 export const WHITE = '#ffffff';
-export const CREAM = '#fff8ec';
+export const CREAM = '#fff6e4';
 export const GOLD = '#e0b04f';
 export const CHOCOLATE = '#4d2719';
 export const SHADOW = '#35160c';
@@ -10,8 +10,12 @@ export const SHADOW = '#35160c';
 export function shadeColor(color: string, amount: number): string {
   const { r, g, b } = colord(color).toRgb();
   const shadeChannel = (value: number, absorption: number): number =>
-    255 * (value / 255) ** (1 + 0.6 * amount) * (1 - absorption * amount);
-  return colord({ r: shadeChannel(r, 0.3), g: shadeChannel(g, 0.39), b: shadeChannel(b, 0.42) }).toHex();
+    255 * (value / 255) ** (1 + 0.9 * amount) * (1 - absorption * amount);
+  return colord({
+    r: shadeChannel(r, 0.25),
+    g: shadeChannel(g, 0.36),
+    b: shadeChannel(b, 0.4),
+  }).toHex();
 }
 
 /** Mixes with white by `amount` (0 to 1). Dark colors are also brightened, which keeps their hue. */
@@ -27,8 +31,13 @@ export function tintColor(color: string, amount: number): string {
 /** Compresses pure white and black to ivory and charcoal, which leaves range for shading. */
 export function toFrostingColor(color: string): string {
   const { r, g, b } = colord(color).toRgb();
-  const compressChannel = (value: number, min: number, max: number): number => min + (value / 255) * (max - min);
-  return colord({ r: compressChannel(r, 28, 254), g: compressChannel(g, 23, 250), b: compressChannel(b, 24, 245) }).toHex();
+  const compressChannel = (value: number, min: number, max: number): number =>
+    min + (value / 255) * (max - min);
+  return colord({
+    r: compressChannel(r, 28, 254),
+    g: compressChannel(g, 23, 250),
+    b: compressChannel(b, 24, 245),
+  }).toHex();
 }
 
 /** True for colors against which `CREAM` is hard to see. */

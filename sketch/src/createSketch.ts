@@ -5,7 +5,13 @@ import { Definitions } from './definitions';
 import { getFlavorStyle } from './flavors';
 import { createLayout, type Clearance } from './layout';
 import { createPalette } from './palette';
-import { TOPPER_ELEVATION, drawPlaque, measurePlaque, type MessageLayout, type Plaque } from './plaque';
+import {
+  TOPPER_ELEVATION,
+  drawPlaque,
+  measurePlaque,
+  type MessageLayout,
+  type Plaque,
+} from './plaque';
 import { hashText } from './random';
 import type { Scene } from './scene';
 import type { SvgNode } from './svg';
@@ -34,16 +40,29 @@ export interface Sketch {
 
 function getClearance({ decorations }: Cake, plaque: Plaque | null): Clearance {
   if (plaque?.isTopper) return { scaled: TOPPER_ELEVATION, fixed: 2 * plaque.halfHeight };
-  return { scaled: decorations.includes('candles') ? CANDLE_CLEARANCE : TOPPING_CLEARANCE, fixed: 0 };
+  return {
+    scaled: decorations.includes('candles') ? CANDLE_CLEARANCE : TOPPING_CLEARANCE,
+    fixed: 0,
+  };
 }
 
 export function createSketch(cake: Cake, options: SketchOptions = {}): Sketch {
   const { seed = 0, hasBackdrop = false, isThumbnail = false } = options;
-  const definitions = new Definitions(options.idPrefix ?? `cake${hashText(JSON.stringify([cake, options]))}`);
+  const definitions = new Definitions(
+    options.idPrefix ?? `cake${hashText(JSON.stringify([cake, options]))}`,
+  );
   const flavor = getFlavorStyle(cake.flavor);
   const plaque = measurePlaque(cake);
   const layout = createLayout(cake, getClearance(cake, plaque));
-  const scene: Scene = { ...layout, cake, flavor, palette: createPalette(cake, flavor), definitions, seed, isThumbnail };
+  const scene: Scene = {
+    ...layout,
+    cake,
+    flavor,
+    palette: createPalette(cake, flavor),
+    definitions,
+    seed,
+    isThumbnail,
+  };
 
   const drawnPlaque = plaque && drawPlaque(scene, plaque);
   const toppingNodes = drawToppings(scene);

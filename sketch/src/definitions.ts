@@ -25,8 +25,14 @@ export class Definitions {
   }
 
   /** Returns a paint for `fill` or `stroke`. */
-  addGradient(tag: 'linearGradient' | 'radialGradient', attributes: SvgAttributes, stops: GradientStop[]): string {
-    const stopNodes = stops.map(([offset, stopColor, stopOpacity = 1]) => createNode('stop', { offset, stopColor, stopOpacity }));
+  addGradient(
+    tag: 'linearGradient' | 'radialGradient',
+    attributes: SvgAttributes,
+    stops: GradientStop[],
+  ): string {
+    const stopNodes = stops.map(([offset, stopColor, stopOpacity = 1]) =>
+      createNode('stop', { offset, stopColor, stopOpacity }),
+    );
     const key = JSON.stringify([tag, attributes, stops]);
     return `url(${this.addNode(key, () => createNode(tag, attributes, stopNodes))})`;
   }

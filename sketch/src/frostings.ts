@@ -8,7 +8,10 @@ import { getWallLine, getWallPoint, toWallBandPath, type Prism } from './prism';
 import type { Scene } from './scene';
 import { fillPath, strokePath, translateNode, type SvgNode } from './svg';
 
-export interface TierColors {
+/** As a fraction of the wall's height. */
+const COMB_SPACING = 0.16;
+
+interface TierColors {
   wall: string;
   piping: string;
 }
@@ -22,8 +25,14 @@ interface FrostingStyle {
 }
 
 function drawCombLines({ detailScale }: Scene, tier: Prism, { wall }: TierColors): SvgNode[] {
-  const d = createArray(5, (index) => toPolylinePath(getWallLine(tier, (index + 1) / 6.2).slice(2, -2))).join('');
+  const d = createArray(5, (index) =>
+    toPolylinePath(getWallLine(tier, (index + 1) * COMB_SPACING).slice(2, -2)),
+  ).join('');
+  const ombre = [3, 4, 5].map((line) =>
+    fillPath(toWallBandPath(tier, line * COMB_SPACING, 1), shadeColor(wall, 0.8), 0.07),
+  );
   return [
+    ...ombre,
     strokePath(d, shadeColor(wall, 0.6), 3.5 * detailScale, 0.13),
     translateNode(strokePath(d, tintColor(wall, 0.5), 2 * detailScale, 0.3), 0, 3 * detailScale),
   ];
@@ -33,7 +42,8 @@ function drawFlutes({ detailScale }: Scene, tier: Prism, { wall }: TierColors): 
   const fluteCount = Math.round(tier.wallLength / (17 * detailScale));
   const toFlutesPath = (start: number, width: number): string =>
     createArray(fluteCount, (index) => {
-      const formatAt = (offset: number, v: number): string => formatPoints(getWallPoint(tier, (index + start + offset) / fluteCount, v));
+      const formatAt = (offset: number, v: number): string =>
+        formatPoints(getWallPoint(tier, (index + start + offset) / fluteCount, v));
       return `M${formatAt(0, 0.02)}C${formatAt(width, 0.1)} ${formatAt(width, 0.9)} ${formatAt(0, 1)}Z`;
     }).join('');
   return [
@@ -47,7 +57,13 @@ function drawSwags({ detailScale }: Scene, tier: Prism, { piping }: TierColors):
   const swagCount = Math.max(3, Math.round(tier.wallLength / (64 * detailScale)));
   const swags = createArray(swagCount, (index) =>
     [0.2, 0.33].map((depth) =>
-      createArray(11, (step) => getWallPoint(tier, (index + step / 10) / swagCount, 0.2 + depth * Math.sin((Math.PI * step) / 10) ** 0.8)),
+      createArray(11, (step) =>
+        getWallPoint(
+          tier,
+          (index + step / 10) / swagCount,
+          0.2 + depth * Math.sin((Math.PI * step) / 10) ** 0.8,
+        ),
+      ),
     ),
   );
   return drawPiping(swags.flat().map(toPolylinePath).join(''), piping, 3.4 * detailScale);
@@ -75,7 +91,13 @@ function drawQuilting(scene: Scene, tier: Prism, { wall, piping }: TierColors): 
   const columnCount = Math.round(tier.wallLength / (18 * detailScale));
   // Adjacent zigzags are in antiphase, so together they form diamonds.
   const zigzags = createArray(rowCount, (row) =>
-    createArray(columnCount - 1, (column) => getWallPoint(tier, (column + 1) / columnCount, ((row + ((row + column) % 2)) / rowCount) * ribbonV)),
+    createArray(columnCount - 1, (column) =>
+      getWallPoint(
+        tier,
+        (column + 1) / columnCount,
+        ((row + ((row + column) % 2)) / rowCount) * ribbonV,
+      ),
+    ),
   );
   const seams = zigzags.map(toPolylinePath).join('');
   return [
@@ -88,13 +110,38 @@ function drawQuilting(scene: Scene, tier: Prism, { wall, piping }: TierColors): 
 }
 
 const frostingStyles: Record<Frosting, FrostingStyle> = {
-  whipped_cream: { drawTexture: drawFlutes, borderStyles: ['rosettes', 'shells', 'rope'], hasTopBorder: true, hasSwirls: true },
-  buttercream: { drawTexture: drawSwags, borderStyles: ['shells', 'rope', 'rosettes'], hasTopBorder: true, hasSwirls: true },
-  ganache: { drawTexture: drawGloss, borderStyles: ['beads', 'rope', 'shells'], hasTopBorder: false, hasSwirls: true },
-  fondant: { drawTexture: drawQuilting, borderStyles: ['beads', 'rope'], hasTopBorder: false, hasSwirls: false },
+  whipped_cream: {
+    drawTexture: drawFlutes,
+    borderStyles: ['rosettes', 'shells', 'rope'],
+    hasTopBorder: true,
+    hasSwirls: true,
+  },
+  buttercream: {
+    drawTexture: drawSwags,
+    borderStyles: ['shells', 'rope', 'rosettes'],
+    hasTopBorder: true,
+    hasSwirls: true,
+  },
+  ganache: {
+    drawTexture: drawGloss,
+    borderStyles: ['beads', 'rope', 'shells'],
+    hasTopBorder: false,
+    hasSwirls: true,
+  },
+  fondant: {
+    drawTexture: drawQuilting,
+    borderStyles: ['beads', 'rope'],
+    hasTopBorder: false,
+    hasSwirls: false,
+  },
 };
 
-const defaultStyle: FrostingStyle = { drawTexture: drawCombLines, borderStyles: ['shells', 'beads', 'rope', 'rosettes'], hasTopBorder: false, hasSwirls: true };
+const defaultStyle: FrostingStyle = {
+  drawTexture: drawCombLines,
+  borderStyles: ['shells', 'beads', 'rope', 'rosettes'],
+  hasTopBorder: false,
+  hasSwirls: true,
+};
 
 export function getFrostingStyle(frosting: Frosting | null): FrostingStyle {
   return frosting ? frostingStyles[frosting] : defaultStyle;

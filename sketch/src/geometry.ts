@@ -6,7 +6,7 @@ export interface Point {
   y: number;
 }
 
-export interface Bounds {
+interface Bounds {
   left: number;
   right: number;
   top: number;
@@ -16,10 +16,15 @@ export interface Bounds {
 export function getBounds(points: Point[]): Bounds {
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);
-  return { left: Math.min(...xValues), right: Math.max(...xValues), top: Math.min(...yValues), bottom: Math.max(...yValues) };
+  return {
+    left: Math.min(...xValues),
+    right: Math.max(...xValues),
+    top: Math.min(...yValues),
+    bottom: Math.max(...yValues),
+  };
 }
 
-export function getDistance(from: Point, to: Point): number {
+function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
@@ -56,7 +61,8 @@ export function resamplePolyline(polyline: Point[], segmentCount: number): Point
   let offset = 0;
   for (const [start, end] of getSegments(polyline)) {
     const length = getDistance(start, end);
-    for (; offset < length; offset += spacing) points.push(interpolatePoint(start, end, offset / length));
+    for (; offset < length; offset += spacing)
+      points.push(interpolatePoint(start, end, offset / length));
     offset -= length;
   }
   return [...points.slice(0, segmentCount), getCyclic(polyline, -1)];

@@ -30,8 +30,17 @@ export function addWallGradient(definitions: Definitions, prism: Prism, color: s
       if (!previous || !next) return true;
       return step !== previous.step || Math.abs(next.angle - angle) > STOP_ANGLE / 2;
     })
-    .map(({ angle, offset }): GradientStop => [Number(offset.toFixed(3)), getLitColor(color, angle)]);
-  const axis = { gradientUnits: 'userSpaceOnUse', x1: roundLength(left), x2: roundLength(right), y1: 0, y2: 0 };
+    .map(({ angle, offset }): GradientStop => [
+      Number(offset.toFixed(3)),
+      getLitColor(color, angle),
+    ]);
+  const axis = {
+    gradientUnits: 'userSpaceOnUse',
+    x1: roundLength(left),
+    x2: roundLength(right),
+    y1: 0,
+    y2: 0,
+  };
   return definitions.addGradient('linearGradient', axis, stops);
 }
 
@@ -46,6 +55,10 @@ export function addTopGradient(definitions: Definitions, color: string): string 
 export function drawContactShadow(tier: Prism, detailScale: number): SvgNode[] {
   const footprint = toPolygonPath(projectOutline(tier));
   return [30, 22, 14].map((width) =>
-    translateNode(strokePath(footprint, SHADOW, width * detailScale * 0.7, 0.06), 4 * detailScale, tier.height),
+    translateNode(
+      strokePath(footprint, SHADOW, width * detailScale * 0.7, 0.06),
+      4 * detailScale,
+      tier.height,
+    ),
   );
 }

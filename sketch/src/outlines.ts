@@ -1,5 +1,13 @@
 import type { Shape } from '@cake-market/contract';
-import { closePolyline, createCircle, getPolarPoint, getSegments, interpolatePoint, resamplePolyline, type Point } from './geometry';
+import {
+  closePolyline,
+  createCircle,
+  getPolarPoint,
+  getSegments,
+  interpolatePoint,
+  resamplePolyline,
+  type Point,
+} from './geometry';
 
 const POINT_COUNT = 96;
 
@@ -19,11 +27,19 @@ function resamplePolygon(polygon: Point[]): Point[] {
 function createOutline(polygon: Point[], degrees: number): Point[] {
   const { x: cosine, y: sine } = getPolarPoint(degrees / 360, 1);
   const rounded = cutCorners(cutCorners(resamplePolygon(polygon), 0.45), 0.3);
-  return resamplePolygon(rounded).map(({ x, y }) => ({ x: x * cosine - y * sine, y: x * sine + y * cosine }));
+  return resamplePolygon(rounded).map(({ x, y }) => ({
+    x: x * cosine - y * sine,
+    y: x * sine + y * cosine,
+  }));
 }
 
 function createRectangle(halfDepth: number): Point[] {
-  const corners = [{ x: 1, y: -halfDepth }, { x: 1, y: halfDepth }, { x: -1, y: halfDepth }, { x: -1, y: -halfDepth }];
+  const corners = [
+    { x: 1, y: -halfDepth },
+    { x: 1, y: halfDepth },
+    { x: -1, y: halfDepth },
+    { x: -1, y: -halfDepth },
+  ];
   return cutCorners(corners, 0.04);
 }
 

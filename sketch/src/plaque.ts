@@ -62,18 +62,26 @@ function toLabelPath(halfWidth: number, halfHeight: number): string {
   ].join('');
 }
 
-export function drawPlaque(scene: Scene, { text, halfWidth, halfHeight, isTopper }: Plaque): DrawnPlaque {
+export function drawPlaque(
+  scene: Scene,
+  { text, halfWidth, halfHeight, isTopper }: Plaque,
+): DrawnPlaque {
   const { tiers, topTier, palette, detailScale } = scene;
   const bottomTier = getCyclic(tiers, 0);
   const stickHeight = Math.round(TOPPER_ELEVATION * detailScale);
-  const bottomY = isTopper ? topTier.center.y - stickHeight : getBounds(bottomTier.frontEdge).bottom + bottomTier.height + 4;
+  const bottomY = isTopper
+    ? topTier.center.y - stickHeight
+    : getBounds(bottomTier.frontEdge).bottom + bottomTier.height + 4;
   const centerY = bottomY - halfHeight;
-  const [plaqueColor, textColor] = isNearWhite(getCyclic(palette.tierColors, 0)) ? [CHOCOLATE, CREAM] : [CREAM, CHOCOLATE];
+  const [plaqueColor, textColor] = isNearWhite(getCyclic(palette.tierColors, 0))
+    ? [CHOCOLATE, CREAM]
+    : [CREAM, CHOCOLATE];
 
   const label = toLabelPath(halfWidth, halfHeight);
+  const stickX = Math.round(halfWidth * 0.68);
   const stickLength = halfHeight + stickHeight - 8;
   const support = isTopper
-    ? strokePath(`M${-halfWidth / 2.5} 0v${stickLength}M${halfWidth / 2.5} 0v${stickLength}`, GOLD, 2.6)
+    ? strokePath(`M${-stickX} 0v${stickLength}M${stickX} 0v${stickLength}`, GOLD, 2.6)
     : fillPath(label, SHADOW, 0.18);
   const face = createNode('g', {}, [
     translateNode(fillPath(label, shadeColor(plaqueColor, 0.45)), 1, 2),

@@ -1,5 +1,12 @@
 import { getCyclic } from './arrays';
-import { getBounds, getLength, interpolatePoint, toPolygonPath, translatePoint, type Point } from './geometry';
+import {
+  getBounds,
+  getLength,
+  interpolatePoint,
+  toPolygonPath,
+  translatePoint,
+  type Point,
+} from './geometry';
 
 interface PrismDimensions {
   /** One of `outlines`. */
@@ -20,7 +27,10 @@ export interface Prism extends PrismDimensions {
 }
 
 /** Projects `point`, in the coordinates of `outline`, onto the top face. */
-export function projectPoint({ center, radius, foreshortening }: PrismDimensions, point: Point): Point {
+export function projectPoint(
+  { center, radius, foreshortening }: PrismDimensions,
+  point: Point,
+): Point {
   return translatePoint(center, point.x * radius, point.y * radius * foreshortening);
 }
 
@@ -43,7 +53,11 @@ export function createPrism(dimensions: PrismDimensions): Prism {
 export function getWallPoint({ frontEdge, height }: Prism, u: number, v: number): Point {
   const position = Math.min(Math.max(u, 0), 1) * (frontEdge.length - 1);
   const index = Math.floor(position);
-  const edgePoint = interpolatePoint(getCyclic(frontEdge, index), getCyclic(frontEdge, index + 1), position - index);
+  const edgePoint = interpolatePoint(
+    getCyclic(frontEdge, index),
+    getCyclic(frontEdge, index + 1),
+    position - index,
+  );
   return translatePoint(edgePoint, 0, v * height);
 }
 

@@ -19,7 +19,9 @@ function toXmlName(name: string): string {
 }
 
 function serializeElement(tag: string, attributes: SvgAttributes, content: string): string {
-  const pairs = Object.entries(attributes).map(([name, value]) => ` ${toXmlName(name)}="${escapeXml(String(value))}"`);
+  const pairs = Object.entries(attributes).map(
+    ([name, value]) => ` ${toXmlName(name)}="${escapeXml(String(value))}"`,
+  );
   return `<${tag}${pairs.join('')}>${content}</${tag}>`;
 }
 
@@ -44,6 +46,9 @@ function serializeMessage({ lines, top, fontSize, lineHeight, color }: MessageLa
 
 export function serializeSketch({ nodes, message }: Sketch): string {
   const elements = [...nodes.map(serializeNode), ...(message ? serializeMessage(message) : [])];
-  const attributes = { xmlns: 'http://www.w3.org/2000/svg', viewBox: `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}` };
+  const attributes = {
+    xmlns: 'http://www.w3.org/2000/svg',
+    viewBox: `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`,
+  };
   return serializeElement('svg', attributes, elements.join(''));
 }

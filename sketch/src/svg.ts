@@ -12,7 +12,11 @@ export interface SvgNode {
   children: SvgNode[];
 }
 
-export function createNode(tag: SvgTag, attributes: SvgAttributes, children: SvgNode[] = []): SvgNode {
+export function createNode(
+  tag: SvgTag,
+  attributes: SvgAttributes,
+  children: SvgNode[] = [],
+): SvgNode {
   return { tag, attributes, children };
 }
 
@@ -22,7 +26,15 @@ export function fillPath(d: string, fill: string, fillOpacity = 1): SvgNode {
 }
 
 export function strokePath(d: string, stroke: string, width: number, strokeOpacity = 1): SvgNode {
-  return createNode('path', { d, fill: 'none', stroke, strokeWidth: roundLength(width), strokeOpacity, strokeLinecap: 'round', strokeLinejoin: 'round' });
+  return createNode('path', {
+    d,
+    fill: 'none',
+    stroke,
+    strokeWidth: roundLength(width),
+    strokeOpacity,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  });
 }
 
 /** Replaces any `transform` that `node` already has. */

@@ -32,7 +32,11 @@ export interface FittedText {
 
 function estimateWidth(text: string): number {
   return Array.from(text)
-    .map((character) => characterWidths.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH)
+    .map(
+      (character) =>
+        characterWidths.find(([pattern]) => pattern.test(character))?.[1] ??
+        DEFAULT_CHARACTER_WIDTH,
+    )
     .reduce((sum, width) => sum + width, 0);
 }
 
@@ -51,11 +55,17 @@ function splitTokens(text: string): Token[] {
 
 /** Balances the lines by assigning each token to the line that contains its midpoint. */
 function wrapTokens(tokens: Token[], lineCount: number): string[] {
-  const totalWidth = Math.max(1, tokens.reduce((sum, { width }) => sum + width, 0));
+  const totalWidth = Math.max(
+    1,
+    tokens.reduce((sum, { width }) => sum + width, 0),
+  );
   const lines = new Map<number, string>();
   let offset = 0;
   for (const { text, width } of tokens) {
-    const lineIndex = Math.min(lineCount - 1, Math.floor(((offset + width / 2) / totalWidth) * lineCount));
+    const lineIndex = Math.min(
+      lineCount - 1,
+      Math.floor(((offset + width / 2) / totalWidth) * lineCount),
+    );
     lines.set(lineIndex, (lines.get(lineIndex) ?? '') + text);
     offset += width;
   }
@@ -68,8 +78,14 @@ export function fitText(text: string, maxWidth: number, maxHeight: number): Fitt
   const candidates = createArray(MAX_LINE_COUNT, (index) => {
     const lines = wrapTokens(tokens, index + 1);
     const widthInEm = Math.max(1, ...lines.map(estimateWidth));
-    const fontSize = Math.min(MAX_FONT_SIZE, maxWidth / widthInEm, maxHeight / (lines.length * LINE_HEIGHT_RATIO));
+    const fontSize = Math.min(
+      MAX_FONT_SIZE,
+      maxWidth / widthInEm,
+      maxHeight / (lines.length * LINE_HEIGHT_RATIO),
+    );
     return { lines, fontSize, width: widthInEm * fontSize };
   });
-  return candidates.reduce((best, candidate) => (candidate.fontSize > best.fontSize ? candidate : best));
+  return candidates.reduce((best, candidate) =>
+    candidate.fontSize > best.fontSize ? candidate : best,
+  );
 }

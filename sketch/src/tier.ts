@@ -11,7 +11,11 @@ import type { Scene } from './scene';
 import { fillPath, strokePath, type SvgNode } from './svg';
 
 function drawTopFace({ definitions, detailScale }: Scene, tier: Prism, color: string): SvgNode[] {
-  const edgeHighlight = definitions.addGradient('linearGradient', {}, [[0, WHITE, 0], [0.25, WHITE, 0.55], [0.8, WHITE, 0]]);
+  const edgeHighlight = definitions.addGradient('linearGradient', {}, [
+    [0, WHITE, 0],
+    [0.25, WHITE, 0.55],
+    [0.8, WHITE, 0],
+  ]);
   return [
     fillPath(toWallBandPath(tier, -0.01, 0.035), tintColor(color, 0.15), 0.55),
     fillPath(toPolygonPath(projectOutline(tier)), addTopGradient(definitions, color)),
@@ -22,7 +26,10 @@ function drawTopFace({ definitions, detailScale }: Scene, tier: Prism, color: st
 export function drawTier(scene: Scene, tier: Prism, tierIndex: number): SvgNode[] {
   const { cake, definitions, detailScale, palette, seed } = scene;
   const { drawTexture, borderStyles, hasTopBorder } = getFrostingStyle(cake.frosting);
-  const colors = { wall: getCyclic(palette.tierColors, tierIndex), piping: getCyclic(palette.pipingColors, tierIndex) };
+  const colors = {
+    wall: getCyclic(palette.tierColors, tierIndex),
+    piping: getCyclic(palette.pipingColors, tierIndex),
+  };
   const borderStyle = getCyclic(borderStyles, seed);
   const hasDrip = cake.decorations.includes('drip');
   // A border emphasizes the cleft of a heart, whatever the frosting.

@@ -9,33 +9,42 @@ import { createCandle, createSwirl } from './sprites/confections';
 import { drawSprites, type SpriteInstance } from './sprites/sprite';
 import type { SvgNode } from './svg';
 
-const SWIRL_SPACING = 70;
-const SWIRL_INSET = 29;
+const SWIRL_SPACING = 56;
+const SWIRL_INSET = 23;
 const CANDLE_SPACING = 27;
-/** A narrower top tier, measured in units of `detailScale`, has no room for a ring of swirls. */
-const MIN_RING_RADIUS = 108;
 
 /** `clusterX` is a fraction of the top tier's radius. The seed selects one. */
 const arrangements = [
-  { hasRing: true, isRingGarnished: true, clusterX: 0 },
-  { hasRing: false, isRingGarnished: false, clusterX: -0.22 },
   { hasRing: true, isRingGarnished: false, clusterX: 0 },
+  { hasRing: false, isRingGarnished: false, clusterX: -0.22 },
+  { hasRing: true, isRingGarnished: true, clusterX: 0 },
   { hasRing: false, isRingGarnished: false, clusterX: 0.18 },
 ];
 
 function getRingPositions({ topTier, detailScale }: Scene): Point[] {
   const ringScale = 1 - (SWIRL_INSET * detailScale) / topTier.radius;
-  const ring = closePolyline(topTier.outline).map(({ x, y }) => ({ x: x * ringScale, y: y * ringScale }));
+  const ring = closePolyline(topTier.outline).map(({ x, y }) => ({
+    x: x * ringScale,
+    y: y * ringScale,
+  }));
   const swirlCount = Math.round((getLength(ring) * topTier.radius) / (SWIRL_SPACING * detailScale));
-  return resamplePolyline(ring, swirlCount).slice(1).map((point) => projectPoint(topTier, point));
+  return resamplePolyline(ring, swirlCount)
+    .slice(1)
+    .map((point) => projectPoint(topTier, point));
 }
 
 function arrangeRing(scene: Scene, isGarnished: boolean): SpriteInstance[] {
   const { cake, detailScale, flavor, palette } = scene;
   const swirl = createSwirl(getCyclic(palette.pipingColors, cake.tiers - 1));
   return getRingPositions(scene).flatMap((position, index) => {
-    const base = { sprite: swirl, position, scale: 1.05 * detailScale };
-    const garnish = { sprite: flavor.toppings.main, position, scale: 0.8 * detailScale, rotation: getCyclic([-10, 6, 14], index), elevation: 14 * detailScale };
+    const base = { sprite: swirl, position, scale: 0.92 * detailScale };
+    const garnish = {
+      sprite: flavor.toppings.main,
+      position,
+      scale: 0.72 * detailScale,
+      rotation: getCyclic([-10, 6, 14], index),
+      elevation: 12 * detailScale,
+    };
     return isGarnished ? [base, garnish] : [base];
   });
 }
@@ -45,7 +54,11 @@ function arrangeCandles({ topTier, detailScale, palette }: Scene): SpriteInstanc
   const candleCount = topTier.radius / detailScale > 100 ? 5 : 3;
   return createArray(candleCount, (index) => {
     const offset = index - (candleCount - 1) / 2;
-    const position = translatePoint(topTier.center, offset * CANDLE_SPACING * detailScale, (2 * offset ** 2 - 11) * detailScale);
+    const position = translatePoint(
+      topTier.center,
+      offset * CANDLE_SPACING * detailScale,
+      (2 * offset ** 2 - 11) * detailScale,
+    );
     return { sprite: getCyclic(sprites, index), position, scale: 1.25 * detailScale };
   });
 }
@@ -54,7 +67,7 @@ function arrangeCandles({ topTier, detailScale, palette }: Scene): SpriteInstanc
 function arrangeBaseClusters(scene: Scene, sets: ToppingSet[]): SpriteInstance[] {
   const { tiers, seed, detailScale } = scene;
   return tiers.flatMap((tier, index) => {
-    const origin = getWallPoint(tier, getCyclic([0.8, 0.2], index + seed), 1.03);
+    const origin = getWallPoint(tier, getCyclic([0.77, 0.23], index + seed), 1.03);
     return arrangeCluster('small', sets, origin, detailScale * 1.15);
   });
 }
@@ -66,14 +79,29 @@ export function drawToppings(scene: Scene): SvgNode[] {
   const isDecorated = decorationSets.length > 0;
   // Toppings must not hide the cleft of a heart.
   const isHeart = cake.shape === 'heart';
-  const hasRing = arrangement.hasRing && !isHeart && getFrostingStyle(cake.frosting).hasSwirls && topTier.radius / detailScale >= MIN_RING_RADIUS;
-  const clusterOrigin = projectPoint(topTier, { x: arrangement.clusterX, y: isHeart ? 0.24 : 0.05 });
-  const clusterScale = Math.min(detailScale * (hasRing ? 1.1 : 1.4), topTier.radius / (isHeart ? 100 : 66));
+  const hasRing =
+    arrangement.hasRing &&
+    !isHeart &&
+    getFrostingStyle(cake.frosting).hasSwirls &&
+    cake.tiers === 1;
+  const clusterOrigin = projectPoint(topTier, {
+    x: arrangement.clusterX,
+    y: isHeart ? 0.24 : 0.05,
+  });
+  const clusterScale = Math.min(
+    detailScale * (hasRing ? 1.2 : 1.4),
+    topTier.radius / (isHeart || hasRing ? 96 : 66),
+  );
   const isGarnished = hasRing && arrangement.isRingGarnished && !isDecorated;
   const baseSets = isDecorated ? decorationSets : [flavor.toppings];
   return drawSprites(definitions, [
     ...(hasRing ? arrangeRing(scene, isGarnished) : []),
-    ...arrangeCluster(isGarnished ? 'small' : 'large', [...decorationSets, flavor.toppings], clusterOrigin, clusterScale),
+    ...arrangeCluster(
+      isGarnished ? 'small' : 'large',
+      [...decorationSets, flavor.toppings],
+      clusterOrigin,
+      clusterScale,
+    ),
     ...(isDecorated || !hasRing ? arrangeBaseClusters(scene, baseSets) : []),
     ...(cake.decorations.includes('candles') ? arrangeCandles(scene) : []),
   ]);

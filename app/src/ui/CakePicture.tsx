@@ -1,4 +1,4 @@
-import type { Cake, Image } from '@cake-market/contract';
+import { describeCake, type Cake, type Image } from '@cake-market/contract';
 import CakeIcon from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ function Content({ design, size }: CakePictureProps): ReactNode {
   return (
     <Picture
       image={preview}
-      description={cake.flavor}
+      description={describeCake(cake)}
       full={!isThumbnail(size)}
       style={StyleSheet.absoluteFill}
     />

@@ -1,8 +1,63 @@
-import type { Cake } from '@cake-market/contract';
-import { renderCakeSvg } from '@cake-market/sketch';
-import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { describeCake, type Cake } from '@cake-market/contract';
+import {
+  CANVAS_SIZE,
+  createSketch,
+  type MessageLayout,
+  type SvgNode,
+  type SvgTag,
+} from '@cake-market/sketch';
+import { createElement, useId, useMemo, useState, type ElementType, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Defs, G, LinearGradient, Path, RadialGradient, Stop, Svg, Use } from 'react-native-svg';
+import { SERIF } from './theme';
+
+/** Below this `size`, in points, fine detail is omitted. */
+const MIN_DETAILED_SIZE = 120;
+
+const components: Record<SvgTag, ElementType> = {
+  defs: Defs,
+  g: G,
+  path: Path,
+  use: Use,
+  linearGradient: LinearGradient,
+  radialGradient: RadialGradient,
+  stop: Stop,
+};
+
+function renderNodes(nodes: SvgNode[]): ReactNode[] {
+  return nodes.map(({ tag, attributes, children }, index) => {
+    // On iOS a reused element keeps its matrix when `transform` is removed, so it must remount.
+    const key = 'transform' in attributes ? `${index}-transformed` : index;
+    return createElement(components[tag], { ...attributes, key }, ...renderNodes(children));
+  });
+}
+
+/**
+ * Uses native text, because on Android react-native-svg draws text one glyph at a time, which
+ * breaks the shaping of Urdu and Indic scripts.
+ */
+function Message({ layout, scale }: { layout: MessageLayout; scale: number }): ReactNode {
+  const { lines, top, width, fontSize, lineHeight, color } = layout;
+  const lineStyle = { color, fontSize: fontSize * scale };
+  return (
+    <View aria-hidden style={[styles.message, { top: top * scale, width: width * scale }]}>
+      {lines.map((line, index) => (
+        // The box is three lines high, so that tall scripts are centered and not clipped.
+        <View
+          key={index}
+          style={[
+            styles.lineBox,
+            { top: (index - 1) * lineHeight * scale, height: 3 * lineHeight * scale },
+          ]}
+        >
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.line, lineStyle]}>
+            {line}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 interface CakeSketchProps {
   cake: Cake;
@@ -13,15 +68,33 @@ interface CakeSketchProps {
 }
 
 export function CakeSketch({ cake, size, label }: CakeSketchProps): ReactNode {
-  const svg = useMemo(() => renderCakeSvg(cake), [cake]);
+  const idPrefix = useId();
+  const [measuredSize, setMeasuredSize] = useState(size ?? 0);
+  const isThumbnail = size !== undefined && size < MIN_DETAILED_SIZE;
+  const { drawing, message } = useMemo(() => {
+    const sketch = createSketch(cake, { idPrefix, isThumbnail });
+    return { drawing: renderNodes(sketch.nodes), message: sketch.message };
+  }, [cake, idPrefix, isThumbnail]);
+  const scale = (size ?? measuredSize) / CANVAS_SIZE;
   return (
     <View
       accessible
       role="img"
-      aria-label={label ?? cake.flavor}
-      style={{ width: size ?? '100%', aspectRatio: 1 }}
+      aria-label={label ?? describeCake(cake)}
+      onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout.width)}
+      style={[styles.canvas, { width: size ?? '100%' }]}
     >
-      <SvgXml xml={svg} width="100%" height="100%" />
+      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
+        {drawing}
+      </Svg>
+      {message && scale > 0 && <Message layout={message} scale={scale} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  canvas: { aspectRatio: 1 },
+  message: { position: 'absolute', alignSelf: 'center' },
+  lineBox: { position: 'absolute', width: '100%', justifyContent: 'center' },
+  line: { fontFamily: SERIF, textAlign: 'center' },
+});

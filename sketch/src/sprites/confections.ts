@@ -5,8 +5,15 @@ import type { Sprite } from './sprite';
 
 export function createSwirl(color: string): Sprite {
   return (definitions) => [
-    fillPath('M-19-4C-22-13-13-19-7-22C-3-24 0-27 1-31C6-27 8-23 13-20C20-15 22-8 18-2Q15 3 9 3Q4 7-3 4Q-10 6-13 1Q-18 0-19-4Z', definitions.addConvexGradient(color)),
-    fillPath('M1-29C-1-19-18-15-13 1C-12-12 1-17 1-29ZM2-28C4-17-8-11-3 4C-2-8 7-16 2-28ZM3-28C10-17 5-8 9 3C11-7 13-17 3-28ZM6-25C15-16 15-10 16 0C20-10 16-18 6-25Z', shadeColor(color, 0.55), 0.6),
+    fillPath(
+      'M-19-4C-22-13-13-19-7-22C-3-24 0-27 1-31C6-27 8-23 13-20C20-15 22-8 18-2Q15 3 9 3Q4 7-3 4Q-10 6-13 1Q-18 0-19-4Z',
+      definitions.addConvexGradient(color),
+    ),
+    fillPath(
+      'M1-29C-1-19-18-15-13 1C-12-12 1-17 1-29ZM2-28C4-17-8-11-3 4C-2-8 7-16 2-28ZM3-28C10-17 5-8 9 3C11-7 13-17 3-28ZM6-25C15-16 15-10 16 0C20-10 16-18 6-25Z',
+      shadeColor(color, 0.55),
+      0.6,
+    ),
     strokePath('M-8-19Q-17-13-17-6M-2-16Q-9-8-9-1M5-14Q2-7 2 0', tintColor(color, 0.55), 1.8, 0.8),
   ];
 }
@@ -28,7 +35,10 @@ export function createShard(color: string): Sprite {
 
 export function createCube(color: string): Sprite {
   return (definitions) => [
-    fillPath('M-13-19L0-24Q2-25 4-24L13-20Q14-19 14-17V-6Q14-4 12-3L1 2H-2L-12-3Q-14-4-14-6V-17Z', definitions.addConvexGradient(color)),
+    fillPath(
+      'M-13-19L0-24Q2-25 4-24L13-20Q14-19 14-17V-6Q14-4 12-3L1 2H-2L-12-3Q-14-4-14-6V-17Z',
+      definitions.addConvexGradient(color),
+    ),
     fillPath('M-13-19L2-24.5 13-20-1-14Z', tintColor(color, 0.4)),
     fillPath('M-1-14L14-19V-5L0 2Z', shadeColor(color, 0.5), 0.45),
     strokePath('M-10-17.5L-1-14V-7', WHITE, 1.3, 0.65),
@@ -47,7 +57,13 @@ export function createMacaron(color: string): Sprite {
 
 export function createCandle(color: string): Sprite {
   return (definitions) => [
-    fillPath(toEllipsePath(0, -72, 16), definitions.addGradient('radialGradient', {}, [[0, '#ffd166', 0.6], [1, '#ffd166', 0]])),
+    fillPath(
+      toEllipsePath(0, -72, 16),
+      definitions.addGradient('radialGradient', {}, [
+        [0, '#ffd166', 0.6],
+        [1, '#ffd166', 0],
+      ]),
+    ),
     fillPath('M-3.5 0V-58Q0-60 3.5-58V0Q0 2-3.5 0Z', definitions.addConvexGradient(color)),
     strokePath('M-2.5-6l5-4M-2.5-17l5-4M-2.5-28l5-4M-2.5-39l5-4M-2.5-50l5-4', CREAM, 2.2),
     fillPath('M0-62C-8-64-4-74 1-82C2-75 9-65 0-62Z', '#ffa62b'),
@@ -58,8 +74,15 @@ export function createCandle(color: string): Sprite {
 
 export const chocolateBar: Sprite = (definitions) => [
   fillPath('M-13 1V-42L14-38V1Z', shadeColor(CHOCOLATE, 0.2)),
-  fillPath('M-11-38h10v11h-10ZM2-37h10v10h-10ZM-11-25h10v11h-10ZM2-25h10v11h-10ZM-11-12h10v11h-10ZM2-12h10v11h-10Z', definitions.addConvexGradient('#6d3b25')),
-  strokePath('M-11-28v-10h9M2-28v-9h9M-11-15v-10h9M2-15v-10h9M-11-2v-10h9M2-2v-10h9', '#a9714f', 0.9),
+  fillPath(
+    'M-11-38h10v11h-10ZM2-37h10v10h-10ZM-11-25h10v11h-10ZM2-25h10v11h-10ZM-11-12h10v11h-10ZM2-12h10v11h-10Z',
+    definitions.addConvexGradient('#6d3b25'),
+  ),
+  strokePath(
+    'M-11-28v-10h9M2-28v-9h9M-11-15v-10h9M2-15v-10h9M-11-2v-10h9M2-2v-10h9',
+    '#a9714f',
+    0.9,
+  ),
 ];
 
 export const waferRoll: Sprite = (definitions) => [
@@ -75,7 +98,7 @@ export const coffeeBean: Sprite = (definitions) => [
 ];
 
 export const sugarHeart: Sprite = (definitions) => [
-  fillPath('M0 1C-24-14-13-35 0-23C13-35 24-14 0 1Z', definitions.addConvexGradient('#c81d3e')),
+  fillPath('M0 1C-24-14-13-35 0-23C13-35 24-14 0 1Z', definitions.addConvexGradient('#f6758f')),
   strokePath('M-11-17Q-11-23-6-23', WHITE, 2, 0.55),
 ];
 

@@ -11,7 +11,11 @@ function toPetalsPath(petalCount: number, radius: number, centerY: number, phase
     const { x, y } = getPolarPoint((petalIndex + phase) / petalCount, distance * radius);
     return { x, y: centerY + y * 0.86 };
   };
-  const petals = createArray(petalCount, (index) => `C${formatPoints(getPoint(index + 0.08, 1.2), getPoint(index + 0.92, 1.2), getPoint(index + 1, 0.7))}`);
+  const petals = createArray(
+    petalCount,
+    (index) =>
+      `C${formatPoints(getPoint(index + 0.08, 1.2), getPoint(index + 0.92, 1.2), getPoint(index + 1, 0.7))}`,
+  );
   return `M${formatPoints(getPoint(0, 0.7))}${petals.join('')}Z`;
 }
 
@@ -38,11 +42,20 @@ export function createRose(color: string): Sprite {
 
 export const blossom: Sprite = (definitions) => [
   fillPath(toPetalsPath(5, 14.5, -10, 0.25), '#e3c9b4'),
-  fillPath(toPetalsPath(5, 14, -11, 0.25), definitions.addGradient('radialGradient', {}, [[0.1, '#f9d9a6'], [0.7, '#fffdf8']])),
+  fillPath(
+    toPetalsPath(5, 14, -11, 0.25),
+    definitions.addGradient('radialGradient', {}, [
+      [0.1, '#f9d9a6'],
+      [0.7, '#fffdf8'],
+    ]),
+  ),
   strokePath('M0-11h.1M-3-12h.1M3-12h.1M0-14h.1M-2-9h.1M2-9h.1', GOLD, 2.4),
 ];
 
 export const leaves: Sprite = (definitions) => [
-  fillPath('M0 0C-14 0-23-12-23-26C-9-25 1-15 0 0ZM0 0C-3-16 7-29 21-32C24-17 15-3 0 0Z', definitions.addConvexGradient('#68a459')),
+  fillPath(
+    'M0 0C-14 0-23-12-23-26C-9-25 1-15 0 0ZM0 0C-3-16 7-29 21-32C24-17 15-3 0 0Z',
+    definitions.addConvexGradient('#68a459'),
+  ),
   strokePath('M-1-2Q-9-13-18-21M1-2Q8-16 17-26', '#cde8b5', 1, 0.8),
 ];

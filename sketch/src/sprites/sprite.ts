@@ -22,7 +22,10 @@ export function drawSprites(definitions: Definitions, instances: SpriteInstance[
     .sort((first, second) => first.position.y - second.position.y)
     .map(({ sprite, position, scale, rotation = 0, elevation = 0 }) => {
       const href = definitions.addNode(sprite, () =>
-        createNode('g', {}, [fillPath(toEllipsePath(2, 0, 14, 4.5), SHADOW, 0.15), ...sprite(definitions)]),
+        createNode('g', {}, [
+          fillPath(toEllipsePath(2, 0, 14, 4.5), SHADOW, 0.15),
+          ...sprite(definitions),
+        ]),
       );
       const origin = formatPoints({ x: position.x, y: position.y - elevation });
       const transform = `translate(${origin}) rotate(${Math.round(rotation)}) scale(${scale.toFixed(2)})`;

@@ -4,6 +4,7 @@ export const t = defineWords('accounts', {
   brand: 'Cake Market',
   'welcome.title': 'The cake you imagine, from a baker nearby',
   'welcome.body': 'Design it, agree a price in chat, and follow it to the door.',
+  'welcome.cakes': 'Three cakes: mango, tiered strawberry with roses, and chocolate',
   'welcome.start': 'Get started',
   'welcome.signIn': 'I already have an account',
   email: 'E-mail',
