@@ -3,7 +3,6 @@ import type { Viewer } from '../../platform/http/viewer';
 import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
 import { lockOwnOrder, setOrderRider, type OrderRow } from '../orders/lifecycle';
-import { clearDeliveryFailure } from './deliveryDetails';
 
 export interface LinkKey {
   bakerId: string;
@@ -32,7 +31,7 @@ export async function changeRider(
   const previousRiderId = order.riderId;
   if (riderId === previousRiderId) return;
   await setOrderRider(tx, order, riderId);
-  await clearDeliveryFailure(tx, order);
+  await tx.db.deleteFrom('deliveryFailures').where('orderId', '=', order.id).execute();
 
   const notice = { actorId, orderId: order.id };
   if (riderId) await notifyUser(tx, riderId, { ...notice, kind: 'job_assigned' });

@@ -10,12 +10,8 @@ import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader, Services, Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
-import { lockOwnOrder, type OrderRow } from '../orders/lifecycle';
+import { lockOwnOrder, publishOrderChange } from '../orders/lifecycle';
 import { participantColumns } from '../orders/visibility';
-
-function publishDetailsChange(tx: Tx, order: OrderRow): void {
-  tx.hint([order.customerId, order.bakerId, order.riderId], ['staff', order.id]);
-}
 
 export async function getDeliveryDetails(
   { db }: Reader,
@@ -52,7 +48,7 @@ export async function setHandlingNotes(
     .values({ ...notes, orderId })
     .onConflict((conflict) => conflict.column('orderId').doUpdateSet(notes))
     .execute();
-  publishDetailsChange(tx, order);
+  publishOrderChange(tx, order);
 }
 
 /** Leaves the order's status unchanged. Repeating the same `reason` notifies nobody again. */
@@ -81,12 +77,7 @@ export async function reportDeliveryFailure(
   for (const userId of [order.bakerId, order.customerId]) {
     await notifyUser(tx, userId, { kind: 'delivery_failed', actorId: rider.id, orderId });
   }
-  publishDetailsChange(tx, order);
-}
-
-export async function clearDeliveryFailure(tx: Tx, order: OrderRow): Promise<void> {
-  await tx.db.deleteFrom('deliveryFailures').where('orderId', '=', order.id).execute();
-  publishDetailsChange(tx, order);
+  publishOrderChange(tx, order);
 }
 
 /** A note can contain personal data, such as a gate code, so it does not outlive its order. */

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useMarkVisibleOrderRead, useNotificationToasts } from './useNotificationToasts';
+import { usePushPrompt, usePushRegistration, usePushTaps } from './usePush';
+
+export function NotificationListener(): ReactNode {
+  useNotificationToasts();
+  useMarkVisibleOrderRead();
+  usePushRegistration();
+  usePushPrompt();
+  usePushTaps();
+  return null;
+}

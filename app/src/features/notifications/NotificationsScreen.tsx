@@ -1,0 +1,109 @@
+import {
+  describeNotice,
+  formatMoment,
+  notices,
+  type NoticeGroup,
+  type Notification,
+} from '@cake-market/contract';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOnline } from '../../platform/connection';
+import { useAction } from '../../platform/queries';
+import type { ScreenProps } from '../../platform/routes';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Icon, type Glyph } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { radius, themedStyles } from '../../ui/theme';
+import { markNotificationsRead, useNotifications, useUnreadNotifications } from './queries';
+import { useOpenNotification } from './useOpenNotification';
+import { t } from './words';
+
+const groupIcons: Record<NoticeGroup, Glyph> = {
+  orders: ShoppingBag,
+  quotes: IndianRupee,
+  messages: MessageCircle,
+  reminders: AlarmClock,
+};
+
+function NotificationRow({ notification }: { notification: Notification }): ReactNode {
+  const styles = useStyles();
+  const openNotification = useOpenNotification();
+  // A newer server can send a kind that this build does not know.
+  const group = notices[notification.kind]?.[0] ?? 'orders';
+  const text = describeNotice(notification);
+  const isUnread = !notification.readAt;
+  return (
+    <Card
+      aria-label={isUnread ? t('unreadItem', { text }) : undefined}
+      onPress={() => openNotification(notification)}
+    >
+      <Row gap="md">
+        <Icon glyph={groupIcons[group]} size={24} color={isUnread ? 'accent' : 'muted'} />
+        <Stack gap="none" grow>
+          <Text variant={isUnread ? 'strong' : 'body'}>{text}</Text>
+          <Text variant="small" color="muted">
+            {formatMoment(notification.createdAt)}
+          </Text>
+        </Stack>
+        {isUnread && <View style={styles.unreadDot} />}
+      </Row>
+    </Card>
+  );
+}
+
+function MarkAllReadButton(): ReactNode {
+  const isOnline = useOnline();
+  const unreadCount = useUnreadNotifications().data?.count;
+  const markRead = useAction(markNotificationsRead);
+  if (!unreadCount) return null;
+  return (
+    <IconButton
+      icon={CheckCheck}
+      label={t('markAllRead')}
+      disabled={!isOnline || markRead.isPending}
+      onPress={() => markRead.mutate({})}
+    />
+  );
+}
+
+export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
+  const notifications = useNotifications();
+  return (
+    <Screen
+      title={t('title')}
+      fixed
+      actions={
+        <>
+          <MarkAllReadButton />
+          <IconButton
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={notifications}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={<EmptyState icon={Bell} title={t('empty.title')} body={t('empty.body')} />}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  unreadDot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,97 @@
+import {
+  handlingInstructions,
+  HandlingNotes,
+  MAX_HANDLING_NOTE_LENGTH,
+  type HandlingInstruction,
+} from '@cake-market/contract';
+import Package from 'lucide-react-native/icons/package';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Choice';
+import { Field, SubmitButton } from '../../ui/Form';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { useForm, type Form } from '../../ui/useForm';
+import { formatHandlingNotes } from './formatHandlingNotes';
+import { setHandlingNotes, useDeliveryDetails } from './queries';
+import { t } from './words';
+
+function InstructionChips({ form }: { form: Form<HandlingNotes> }): ReactNode {
+  const { field } = useController({ control: form.control, name: 'instructions' });
+
+  function toggleInstruction(instruction: HandlingInstruction): void {
+    const others = field.value.filter((selected) => selected !== instruction);
+    field.onChange(field.value.includes(instruction) ? others : [...others, instruction]);
+  }
+
+  return (
+    <Row wrap>
+      {handlingInstructions.map((instruction) => (
+        <Chip
+          key={instruction}
+          role="checkbox"
+          label={t(`handling.${instruction}`)}
+          selected={field.value.includes(instruction)}
+          onPress={() => toggleInstruction(instruction)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** The form's state lives outside the sheet, so closing the sheet keeps unsaved input. */
+function HandlingNotesForm({
+  orderId,
+  saved,
+}: {
+  orderId: string;
+  saved: HandlingNotes;
+}): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useForm(HandlingNotes, saved, async (notes) => {
+    await setHandlingNotes({ orderId, ...notes });
+    form.reset(notes);
+    setIsOpen(false);
+  });
+  const { isDirty } = form.formState;
+
+  function openSheet(): void {
+    if (!isDirty) form.reset(saved);
+    setIsOpen(true);
+  }
+
+  return (
+    <Card flush>
+      <ListRow
+        icon={Package}
+        title={t('handling.title')}
+        detail={formatHandlingNotes(saved) || t('handling.empty')}
+        onPress={openSheet}
+      />
+      {isOpen && (
+        <Sheet
+          title={t('handling.title')}
+          onClose={() => setIsOpen(false)}
+          footer={<SubmitButton form={form} label={t('handling.save')} />}
+        >
+          <InstructionChips form={form} />
+          <Field
+            form={form}
+            name="note"
+            label={t('handling.note')}
+            limit={MAX_HANDLING_NOTE_LENGTH}
+            optional
+            multiline
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+export function HandlingNotesEditor({ orderId }: { orderId: string }): ReactNode {
+  const handling = useDeliveryDetails(orderId).data?.handling;
+  return handling && <HandlingNotesForm key={orderId} orderId={orderId} saved={handling} />;
+}

@@ -1,0 +1,89 @@
+import { displayName, formatPhone, type Address, type Point } from '@cake-market/contract';
+import Gift from 'lucide-react-native/icons/gift';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Row, Section, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { AddressText } from '../orders/AddressText';
+import { CallButton } from '../orders/CallButton';
+import type { MapMarker } from '../places/mapTypes';
+import { openDirections } from '../places/openDirections';
+import { PlaceMap } from '../places/PlaceMap';
+import type { Job } from './queries';
+import { t } from './words';
+
+interface StopCardProps {
+  title: string;
+  point: Point;
+  phone: string | null;
+}
+
+function StopCard({ title, point, phone, children }: PropsWithChildren<StopCardProps>): ReactNode {
+  return (
+    <Card>
+      <Section title={title}>
+        {children}
+        {phone ? (
+          <Text variant="strong" selectable>
+            {formatPhone(phone)}
+          </Text>
+        ) : null}
+        <Row role="group" aria-label={title}>
+          {phone ? <CallButton phone={phone} /> : null}
+          <Button
+            grow
+            kind="secondary"
+            icon={Navigation}
+            label={t('job.navigate')}
+            onPress={() => openDirections(point)}
+          />
+        </Row>
+      </Section>
+    </Card>
+  );
+}
+
+function DropOffCard({ job, address }: { job: Job; address: Address }): ReactNode {
+  return (
+    <StopCard title={t('job.dropOff')} point={address.locality} phone={address.recipientPhone}>
+      <AddressText address={address} />
+      {address.isSurprise && (
+        <Notice
+          tone="accent"
+          icon={Gift}
+          title={t('job.surprise.title')}
+          text={t('job.surprise.body', { name: displayName(job.customer.name) })}
+        />
+      )}
+    </StopCard>
+  );
+}
+
+/** The map and both stops of a job. The next stop comes first. */
+export function JobRoute({ job }: { job: Job }): ReactNode {
+  const { pickup, address } = job;
+  if (!pickup || !address) return <Notice text={t('job.detailsRemoved')} />;
+
+  const isPickedUp = job.status === 'picked_up' || job.status === 'delivered';
+  const markers: MapMarker[] = [
+    { ...pickup, id: 'pickup', kind: 'baker', label: t('job.pickup') },
+    { ...address.locality, id: 'dropOff', kind: 'destination', label: t('job.dropOff') },
+  ];
+  const dropOffCard = <DropOffCard job={job} address={address} />;
+  return (
+    <Stack>
+      <PlaceMap markers={markers} height={180} />
+      {isPickedUp && dropOffCard}
+      <StopCard title={t('job.pickup')} point={pickup} phone={job.bakerPhone}>
+        <Stack gap="none">
+          <Text variant="strong">{displayName(job.baker.name)}</Text>
+          <Text>{pickup.address}</Text>
+        </Stack>
+      </StopCard>
+      {!isPickedUp && dropOffCard}
+    </Stack>
+  );
+}

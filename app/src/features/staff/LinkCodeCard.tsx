@@ -1,0 +1,81 @@
+import { formatMoment, type LinkCode } from '@cake-market/contract';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useAction } from '../../platform/queries';
+import { serverUrl } from '../../platform/server';
+import { toast } from '../../platform/toast';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Row, Section, Stack } from '../../ui/layout';
+import { Loaded } from '../../ui/Loaded';
+import { Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { createLinkCode, useLinkCode } from './queries';
+import { shareInvitation } from './shareInvitation';
+import { t } from './words';
+
+function ActiveCode({ code, expiresAt }: LinkCode): ReactNode {
+  const styles = useStyles();
+  const time = formatMoment(expiresAt);
+
+  async function copyCode(): Promise<void> {
+    await setStringAsync(code);
+    toast.success(t('code.copied'));
+  }
+
+  return (
+    <Stack>
+      <Stack gap="xs" style={styles.panel}>
+        <Text variant="display" center selectable style={styles.code}>
+          {code}
+        </Text>
+        <Text variant="small" color="muted" center>
+          {t('code.expiry', { time })}
+        </Text>
+      </Stack>
+      <Row>
+        <Button grow kind="secondary" icon={Copy} label={t('code.copy')} onPress={copyCode} />
+        <Button
+          grow
+          icon={Share2}
+          label={t('code.share')}
+          onPress={() => shareInvitation(t('code.invitation', { url: serverUrl, code, time }))}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+export function LinkCodeCard(): ReactNode {
+  const query = useLinkCode();
+  const creation = useAction(createLinkCode);
+  return (
+    <Card>
+      <Section title={t('code.title')}>
+        <Text color="muted">{t('code.instructions')}</Text>
+        <Loaded query={query}>
+          {({ linkCode }) => (
+            <Stack gap="xs">
+              {linkCode && <ActiveCode {...linkCode} />}
+              <Button
+                kind={linkCode ? 'quiet' : 'primary'}
+                small={linkCode !== null}
+                label={t(linkCode ? 'code.replace' : 'code.create')}
+                needsConnection
+                busy={creation.isPending}
+                onPress={() => creation.mutate()}
+              />
+            </Stack>
+          )}
+        </Loaded>
+      </Section>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: { padding: space.lg, borderRadius: radius.md, backgroundColor: colors.sunken },
+  code: { letterSpacing: 6 },
+}));

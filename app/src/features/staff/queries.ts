@@ -1,0 +1,71 @@
+import {
+  MINUTE,
+  type DeliveryDetails,
+  type LinkCode,
+  type Order,
+  type RiderLink,
+} from '@cake-market/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { api } from '../../platform/api';
+import {
+  changing,
+  queryClient,
+  useLiveQuery,
+  usePagedQuery,
+  type PagedQuery,
+} from '../../platform/queries';
+
+/** An order as its rider sees it. */
+export type Job = Order & DeliveryDetails;
+
+const JOB_KEY_PREFIX = ['orders', 'job'] as const;
+/** Longer than the default, because every open job is observed for as long as the app is open. */
+const JOB_REFETCH_INTERVAL = 5 * MINUTE;
+
+async function fetchJob(orderId: string): Promise<Job> {
+  const [order, details] = await Promise.all([
+    api.getOrder({ id: orderId }),
+    api.getDeliveryDetails({ orderId }),
+  ]);
+  return { ...order, ...details };
+}
+
+export function useJob(orderId: string): UseQueryResult<Job> {
+  return useLiveQuery({
+    queryKey: [...JOB_KEY_PREFIX, orderId],
+    queryFn: () => fetchJob(orderId),
+    refetchInterval: JOB_REFETCH_INTERVAL,
+  });
+}
+
+/** Removes every other job from the persisted cache, unless it is on screen. */
+export function evictJobsExcept(orderIds: string[]): void {
+  queryClient.removeQueries({
+    queryKey: JOB_KEY_PREFIX,
+    type: 'inactive',
+    predicate: ({ queryKey }) => !orderIds.some((orderId) => queryKey.includes(orderId)),
+  });
+}
+
+export function useDeliveryDetails(orderId: string): UseQueryResult<DeliveryDetails> {
+  return useLiveQuery({
+    queryKey: ['orders', orderId, 'delivery'],
+    queryFn: () => api.getDeliveryDetails({ orderId }),
+  });
+}
+
+export function useLinkCode(): UseQueryResult<{ linkCode: LinkCode | null }> {
+  return useLiveQuery({ queryKey: ['staff', 'code'], queryFn: () => api.getLinkCode() });
+}
+
+export function useLinks(): PagedQuery<RiderLink> {
+  return usePagedQuery(['staff', 'links'], api.listLinks);
+}
+
+export const createLinkCode = changing<void, LinkCode>([['staff']], () => api.createLinkCode());
+export const joinBaker = changing([['staff']], api.joinBaker);
+export const setRiderAway = changing([['staff'], ['orders']], api.setRiderAway);
+export const deleteLink = changing([['staff'], ['orders']], api.deleteLink);
+export const assignRider = changing([['orders']], api.assignRider);
+export const setHandlingNotes = changing([['orders']], api.setHandlingNotes);
+export const reportDeliveryFailure = changing([['orders']], api.reportDeliveryFailure);

@@ -1,0 +1,9 @@
+import { setStringAsync } from 'expo-clipboard';
+import { toast } from '../../platform/toast';
+import { t } from './words';
+
+/** Copies `message`, because many desktop browsers have no share sheet. */
+export async function shareInvitation(message: string): Promise<void> {
+  await setStringAsync(message);
+  toast.success(t('code.invitationCopied'));
+}
