@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useMarkVisibleOrderRead, useNotificationToasts } from './useNotificationToasts';
+import { useMarkVisibleOrderRead } from './useMarkVisibleOrderRead';
+import { useNotificationToasts } from './useNotificationToasts';
 import { usePushPrompt, usePushRegistration, usePushTaps } from './usePush';
 
 export function NotificationListener(): ReactNode {

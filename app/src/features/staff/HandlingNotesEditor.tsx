@@ -52,15 +52,8 @@ function HandlingNotesForm({
   const [isOpen, setIsOpen] = useState(false);
   const form = useForm(HandlingNotes, saved, async (notes) => {
     await setHandlingNotes({ orderId, ...notes });
-    form.reset(notes);
     setIsOpen(false);
   });
-  const { isDirty } = form.formState;
-
-  function openSheet(): void {
-    if (!isDirty) form.reset(saved);
-    setIsOpen(true);
-  }
 
   return (
     <Card flush>
@@ -68,7 +61,7 @@ function HandlingNotesForm({
         icon={Package}
         title={t('handling.title')}
         detail={formatHandlingNotes(saved) || t('handling.empty')}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet
@@ -93,5 +86,13 @@ function HandlingNotesForm({
 
 export function HandlingNotesEditor({ orderId }: { orderId: string }): ReactNode {
   const handling = useDeliveryDetails(orderId).data?.handling;
-  return handling && <HandlingNotesForm key={orderId} orderId={orderId} saved={handling} />;
+  if (!handling) return null;
+  // The key resets the form whenever the saved notes change.
+  return (
+    <HandlingNotesForm
+      key={JSON.stringify([orderId, handling])}
+      orderId={orderId}
+      saved={handling}
+    />
+  );
 }
