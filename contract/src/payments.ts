@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { EndpointTable } from './core/endpoint';
 import { Id } from './core/fields';
-import { feeRange, paise, priceRange, type AmountRange } from './core/money';
+import { feeRange, paise, priceRange, rupees, type AmountRange } from './core/money';
 import type { ProblemTable } from './core/refusal';
 import { Instant } from './core/time';
 import type { NoticeTable } from './notifications';
@@ -9,7 +9,7 @@ import { Order } from './orders';
 
 /** Payment providers reject a refund below ₹1. */
 export const MIN_REFUND_MINOR = 100;
-export const refundRange: AmountRange = {
+const refundRange: AmountRange = {
   min: MIN_REFUND_MINOR,
   max: priceRange.max + feeRange.max,
 };
@@ -69,6 +69,9 @@ export const Refund = type({
   completedAt: Instant.or('null'),
 });
 export type Refund = typeof Refund.infer;
+
+/** Parses the amount that a baker types in rupees. */
+export const RefundForm = type({ amountMinor: rupees(refundRange) });
 
 export const OrderPayment = type({
   /** The capture that paid for the order. `ref` is the provider's id for it. */

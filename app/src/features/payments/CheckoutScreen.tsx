@@ -1,0 +1,74 @@
+import { useEffect, type ReactNode } from 'react';
+import { useAction, useIsOnScreen } from '../../platform/queries';
+import type { ScreenProps } from '../../platform/routes';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { confirm } from '../../ui/confirm';
+import { Section } from '../../ui/layout';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { transitionOrder, useOrder } from '../orders/queries';
+import { getPriceLines } from './amountLines';
+import { AmountTable } from './AmountTable';
+import { CheckoutFooter } from './CheckoutFooter';
+import { CheckoutSummary } from './CheckoutSummary';
+import { DeliverySection } from './DeliverySection';
+import { RefundTerms } from './RefundTerms';
+import { t } from './words';
+
+async function confirmCancellation(orderId: string): Promise<void> {
+  const isConfirmed = await confirm({
+    title: t('cancel.title'),
+    body: t('cancel.body'),
+    confirmLabel: t('cancel.confirm'),
+    cancelLabel: t('cancel.dismiss'),
+    danger: true,
+  });
+  if (isConfirmed) await transitionOrder({ id: orderId, status: 'cancelled' });
+}
+
+export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): ReactNode {
+  const { orderId, from } = route.params;
+  const orderQuery = useOrder(orderId);
+  const cancelAction = useAction(() => confirmCancellation(orderId));
+  const isOnScreen = useIsOnScreen();
+  const isFinished = orderQuery.data !== undefined && orderQuery.data.status !== 'pending_payment';
+
+  useEffect(() => {
+    // `popTo` replaces this screen if no Order screen is below it.
+    if (isFinished && isOnScreen) navigation.popTo('Order', { orderId });
+  }, [isFinished, isOnScreen, navigation, orderId]);
+
+  const footer = orderQuery.data && (
+    <CheckoutFooter
+      order={orderQuery.data}
+      hasReturned={from === 'payment'}
+      onReturn={() => navigation.setParams({ from: 'payment' })}
+    />
+  );
+  return (
+    <Screen title={t('checkout')} footer={footer}>
+      <Loaded query={orderQuery}>
+        {(order) => (
+          <>
+            <CheckoutSummary order={order} />
+            <DeliverySection order={order} />
+            <Section title={t('bill')}>
+              <Card>
+                <AmountTable lines={getPriceLines(order)} />
+              </Card>
+            </Section>
+            <RefundTerms />
+            <Button
+              needsConnection
+              kind="quiet"
+              label={t('cancel')}
+              busy={cancelAction.isPending}
+              onPress={cancelAction.mutate}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

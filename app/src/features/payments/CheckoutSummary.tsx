@@ -1,0 +1,50 @@
+import {
+  displayName,
+  formatCakeSize,
+  formatCakeTitle,
+  formatWindow,
+  type Order,
+} from '@cake-market/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { CakePicture } from '../../ui/CakePicture';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { DietaryTags } from '../designs/DietaryTags';
+import { t as designWords } from '../designs/words';
+import { t } from './words';
+
+const PICTURE_SIZE = 112;
+
+export function CheckoutSummary({ order }: { order: Order }): ReactNode {
+  const { design, baker, deliveryAt } = order;
+  return (
+    <Card>
+      <Row gap="md">
+        <CakePicture design={design} size={PICTURE_SIZE} />
+        <Stack gap="xs" grow>
+          {design && <Text variant="heading">{formatCakeTitle(design.cake)}</Text>}
+          {design && <Text variant="small">{formatCakeSize(design.cake)}</Text>}
+          <Text variant="small" color="muted">
+            {t('fromBaker', { baker: displayName(baker.name) })}
+          </Text>
+          <Row gap="xs">
+            <Icon glyph={CalendarClock} size={16} color="accent" />
+            <Text variant="label">{formatWindow(deliveryAt)}</Text>
+          </Row>
+        </Stack>
+      </Row>
+      {design?.cake.message ? (
+        <Text variant="small">{t('cakeMessage', { message: design.cake.message })}</Text>
+      ) : null}
+      {design && <DietaryTags cake={design.cake} />}
+      {design?.preview && (
+        <Text variant="caption" color="muted">
+          {designWords('preview.disclaimer')}
+        </Text>
+      )}
+    </Card>
+  );
+}

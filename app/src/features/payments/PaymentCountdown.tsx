@@ -1,0 +1,31 @@
+import { formatTime, MINUTE, PAYMENT_TIMEOUT, SECOND, type Instant } from '@cake-market/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { t } from './words';
+
+const UPDATE_INTERVAL = 5 * SECOND;
+const WARNING_THRESHOLD = 5 * MINUTE;
+
+/** Display only: the device clock may be wrong, so the server enforces `deadline`. */
+export function PaymentCountdown({ deadline }: { deadline: Instant }): ReactNode {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), UPDATE_INTERVAL);
+    return (): void => clearInterval(timer);
+  }, []);
+
+  const remainingTime = Math.min(Date.parse(deadline) - now, PAYMENT_TIMEOUT);
+  const params = { minutes: Math.ceil(remainingTime / MINUTE), time: formatTime(deadline) };
+  const color = remainingTime <= WARNING_THRESHOLD ? 'danger' : 'muted';
+  return (
+    <Row gap="xs" justify="center">
+      <Icon glyph={Clock} size={16} color={color} />
+      <Text variant="small" color={color}>
+        {t(remainingTime > 0 ? 'timeLeft' : 'timeExpired', params)}
+      </Text>
+    </Row>
+  );
+}
