@@ -2,8 +2,8 @@ import { MINUTE } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { lockOrder, transitionOrder } from '../../server/src/features/orders/lifecycle';
 import { expectRefusal, marketForFile } from '../support/api';
-import { answerPayPage, orderIn, sampleAddress } from '../support/journey';
-import { createCollectionOrder, markRefunded } from '../support/orders';
+import { orderIn, sampleAddress } from '../support/journey';
+import { createCollectionOrder, markRefunded, payOrder } from '../support/orders';
 import { bandra, newBaker, newCustomer, newRider } from '../support/people';
 import { samplePhoto } from '../support/pictures';
 
@@ -141,8 +141,7 @@ describe('the assigned rider', () => {
   test('gets the phone of the buyer, not the recipient, for a surprise', async () => {
     const { customer, baker, rider, order } = await createAssignedOrder('pending_payment');
     await customer.setOrderAddress({ id: order.id, ...sampleAddress, isSurprise: true });
-    await answerPayPage((await customer.startPayment({ orderId: order.id })).url, 'succeed');
-    await customer.checkPayment({ orderId: order.id });
+    await payOrder(customer, order.id);
     await baker.assignRider({ orderId: order.id, riderId: rider.id });
     const job = await rider.getOrder({ id: order.id });
     expect(job.address).toMatchObject({ isSurprise: true, recipientPhone: PROFILE_PHONE });

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
 import { openQuote, orderIn, sampleAddress, type Given } from '../support/journey';
+import { createCollectionOrder } from '../support/orders';
 import { bandra, newBaker, newCustomer, northOf } from '../support/people';
 
 const market = await marketForFile();
@@ -42,9 +43,9 @@ test('an address over 5 km from the quoted locality is rejected', async () => {
 });
 
 test('a collection order takes no address', async () => {
-  const terms = { isCollection: true, deliveryFeeMinor: 0 };
-  const { setAddress } = await createUnpaidOrder({ terms });
-  await expectRefusal(setAddress(), 'order_is_collection');
+  const { customer, order } = await createCollectionOrder(market);
+  const request = customer.setOrderAddress({ id: order.id, ...sampleAddress });
+  await expectRefusal(request, 'order_is_collection');
 });
 
 test('the address cannot change after payment', async () => {

@@ -1,15 +1,34 @@
+import { createOrder } from '../../server/src/features/orders/createOrder';
 import { lockOrder, markOrderRefunded } from '../../server/src/features/orders/lifecycle';
-import { answerPayPage, openQuote, type Given } from './journey';
+import { answerPayPage, openQuote } from './journey';
 import type { Market } from './market';
 import type { Person } from './people';
 
-/** A paid order that the customer collects. */
-export async function createCollectionOrder(market: Market, given: Given = {}) {
-  const terms = { isCollection: true, deliveryFeeMinor: 0 };
-  const { customer, baker, quote } = await openQuote(market, { ...given, terms });
-  const { id: orderId } = await customer.acceptQuote({ id: quote.id });
+export async function payOrder(customer: Person, orderId: string) {
   await answerPayPage((await customer.startPayment({ orderId })).url, 'succeed');
-  return { customer, baker, order: await customer.checkPayment({ orderId }) };
+  return customer.checkPayment({ orderId });
+}
+
+/** A paid order that the customer collects. */
+export async function createCollectionOrder(market: Market) {
+  const { customer, baker, design, copy, conversationId, quote } = await openQuote(market);
+  const orderId = await market.services.transact((tx) =>
+    createOrder(tx, {
+      quoteId: quote.id,
+      conversationId,
+      customerId: customer.id,
+      bakerId: baker.id,
+      designId: design.id,
+      designCopyId: copy.id,
+      priceMinor: quote.priceMinor,
+      deliveryFeeMinor: 0,
+      deliveryAt: new Date(quote.deliveryAt),
+      quotedLocality: null,
+      isCollection: true,
+      dropUnpaidOrder: false,
+    }),
+  );
+  return { customer, baker, order: await payOrder(customer, orderId) };
 }
 
 export function markRefunded(market: Market, orderId: string) {
