@@ -1,6 +1,7 @@
 import { defineWords } from './words';
 
-const swatches = {
+/** The builder's palette. */
+export const swatches = {
   white: '#ffffff',
   cream: '#fff4e0',
   blush: '#fbd9df',
@@ -17,17 +18,17 @@ const swatches = {
   blue: '#3b72d0',
   lavender: '#cdb8ea',
   purple: '#7a4bb0',
+  caramel: '#b5743a',
   brown: '#5c3524',
+  silver: '#c4c6ca',
   black: '#231f20',
 };
 
 /** The extra entries only serve to name colors that are entered as hex. */
 const namedColors = {
   ...swatches,
-  silver: '#c4c6ca',
   grey: '#808080',
   beige: '#dcc5a1',
-  caramel: '#b5743a',
   maroon: '#7a1626',
   coral: '#f9796b',
   hot_pink: '#ff5fae',
@@ -41,6 +42,7 @@ const namedColors = {
   turquoise: '#35d8d8',
   royal_blue: '#1c2fe0',
   navy: '#17235e',
+  plum: '#701a6b',
 };
 
 type ColorName = keyof typeof namedColors;
@@ -81,10 +83,8 @@ const t = defineWords<ColorName>('cakeColors', {
   turquoise: 'Turquoise',
   royal_blue: 'Royal blue',
   navy: 'Navy',
+  plum: 'Plum',
 });
-
-/** The builder's palette, as #rrggbb. */
-export const swatchColors: string[] = Object.values(swatches);
 
 /** Squared RGB distance, with the channels weighted to approximate perception. */
 function getColorDistance(firstHex: string, secondHex: string): number {

@@ -6,13 +6,13 @@ import {
   getFrostingLabel,
   getShapeLabel,
   type Cake,
-  type DesignCopy,
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { ColorDot } from './ColorDot';
+import type { DesignView } from './designView';
 import { DietaryTags } from './DietaryTags';
 import { ReferencePhotos } from './ReferencePhotos';
 import { t } from './words';
@@ -55,7 +55,8 @@ function formatShape({ shape, customShape }: Cake): string | null {
 }
 
 interface CakeDetailsProps {
-  design: Pick<DesignCopy, 'cake' | 'preview' | 'referencePhotos'>;
+  /** A `DesignCopy` or a design in the builder. */
+  design: Pick<DesignView, 'cake' | 'preview' | 'referencePhotos'>;
 }
 
 /** The cake's full specification. The caller renders the picture and title above it. */

@@ -1,24 +1,46 @@
-import type { Image } from '@cake-market/contract';
-import type { ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../ui/layout';
+import { IconButton } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
+import { PhotoViewer } from '../../ui/PhotoViewer';
 import { Picture } from '../../ui/Picture';
 import { radius } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { getPhotoSource, type ReferencePhoto } from './localPhotos';
 import { t } from './words';
 
-export function ReferencePhotos({ photos }: { photos: Image[] }): ReactNode {
+interface ReferencePhotosProps {
+  photos: ReferencePhoto[];
+  onRemove?: (photoId: string) => void;
+}
+
+export function ReferencePhotos({ photos, onRemove }: ReferencePhotosProps): ReactNode {
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const items = photos.map((photo) => ({ id: photo.id, image: getPhotoSource(photo) }));
   return (
     <Row wrap>
-      {photos.map((photo, index) => (
-        <Picture
-          key={photo.id}
-          image={photo}
-          description={t('photos.item', { number: index + 1 })}
-          style={styles.thumbnail}
-        />
+      {items.map(({ id, image }, index) => (
+        <Stack key={id} gap="none" align="center">
+          <Touchable
+            aria-label={t('photos.item', { number: index + 1 })}
+            onPress={() => setViewerIndex(index)}
+          >
+            <Picture image={image} description="" style={styles.thumbnail} />
+          </Touchable>
+          {onRemove && (
+            <IconButton
+              icon={X}
+              color="muted"
+              label={t('photos.remove', { number: index + 1 })}
+              onPress={() => onRemove(id)}
+            />
+          )}
+        </Stack>
       ))}
+      <PhotoViewer photos={items} index={viewerIndex} onClose={() => setViewerIndex(null)} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 64, height: 64, borderRadius: radius.sm } });
+const styles = StyleSheet.create({ thumbnail: { width: 68, height: 68, borderRadius: radius.sm } });

@@ -32,7 +32,7 @@ export function toDesignView(id: string, saved?: Design, draft?: DraftEntry): De
   };
 }
 
-function getSelectedPreview(design?: Design): Image | null {
+export function getSelectedPreview(design?: Design): Image | null {
   return design?.previews.find((_, index) => index === design.selectedPreview) ?? null;
 }
 
@@ -42,8 +42,11 @@ export function getFieldProblems(cake: Cake): Partial<Record<keyof Cake, Problem
   return result instanceof Refusal ? (result.fields ?? {}) : {};
 }
 
+export function getInvalidFields(cake: Cake): (keyof Cake)[] {
+  return Object.keys(getFieldProblems(cake)) as (keyof Cake)[];
+}
+
 /** True when the design is complete and valid, and its latest save was not rejected. */
 export function isShareable({ cake, draft }: DesignView): boolean {
-  const hasInvalidField = Object.keys(getFieldProblems(cake)).length > 0;
-  return !getMissingFields(cake).length && !hasInvalidField && !draft?.problem;
+  return !getMissingFields(cake).length && !getInvalidFields(cake).length && !draft?.problem;
 }

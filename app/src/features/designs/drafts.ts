@@ -1,4 +1,4 @@
-import { blankCake, Cake, isRefusal, type Design } from '@cake-market/contract';
+import { blankCake, Cake, isRefusal } from '@cake-market/contract';
 import { api } from '../../platform/api';
 import { store } from '../../platform/currentUser';
 import { newId } from '../../platform/ids';
@@ -20,7 +20,11 @@ export interface DesignChanges {
 
 const CakeFields = Cake.onUndeclaredKey('delete');
 
-function toContent(design: Design | undefined): DesignContent {
+/** Returns the latest unsent draft, else the cached design, else a blank cake. */
+export function getLatestContent(designId: string): DesignContent {
+  const entry = getDraftEntries(designId).at(-1);
+  if (entry) return entry.payload;
+  const design = getCachedDesign(designId);
   if (!design) return { cake: blankCake, referencePhotos: [] };
   return { cake: CakeFields.assert(design), referencePhotos: design.referencePhotos };
 }
@@ -30,11 +34,11 @@ function isReplaceable(entry: DraftEntry): boolean {
   return !entry.payload.isSubmitted && entry === store.get(outboxAtom).at(-1);
 }
 
-/** Applies `changes` to the design's latest version, or to a blank cake, and queues the save. */
+/** Applies `changes` to the design's latest content and queues the save. */
 export function editDesign(designId: string, changes: DesignChanges): void {
   const savedDesign = getCachedDesign(designId);
   const previousEntry = getDraftEntries(designId).at(-1);
-  const content = previousEntry?.payload ?? toContent(savedDesign);
+  const content = getLatestContent(designId);
   const supersededEntries = previousEntry && isReplaceable(previousEntry) ? [previousEntry] : [];
   void draftOutbox.add(newId(), {
     designId,

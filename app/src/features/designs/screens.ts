@@ -1,9 +1,16 @@
 import type { AppFeature } from '../../platform/routes';
+import { BuilderScreen } from './builder/BuilderScreen';
+import { DesignsScreen } from './DesignsScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
-    Builder: { designId: string };
+    Builder: { designId: string; step?: string };
   }
 }
 
-export const designs: AppFeature = { screens: {} };
+export const designs: AppFeature = {
+  screens: {
+    Builder: { path: 'designs/:designId', audience: ['customer'], component: BuilderScreen },
+  },
+  tabs: { Design: { component: DesignsScreen } },
+};

@@ -73,9 +73,9 @@ export const t = defineWords('designs', {
   'step.flavor': 'Flavor',
   'step.frosting': 'Frosting',
   'step.colors': 'Colours',
-  'step.theme': 'Theme and message',
+  'step.theme': 'Theme',
   'step.dietary': 'Dietary',
-  'step.notes': 'Photos and notes',
+  'step.notes': 'Extras',
   'step.preview': 'Preview',
 
   'sync.saved': 'Saved',
@@ -84,6 +84,8 @@ export const t = defineWords('designs', {
   'sync.rejected': 'Not saved',
   'sync.empty': 'Saves as you go',
   'sync.rejected.title': 'Your latest changes aren’t saved',
+  'sync.invalid': 'Some text is too long.',
+  'sync.invalid.open': 'Shorten it',
   'sync.retry': 'Try again',
   'sync.discard': 'Discard changes',
   'sync.discard.title': 'Discard your changes?',
@@ -103,9 +105,10 @@ export const t = defineWords('designs', {
   'size.tiers_other': '{{count}} tiers',
   'size.option': '{{name}}. {{servings}}',
 
+  'flavor.suggestions': 'Popular flavors',
+
   'colors.help': 'Choose up to {{max}}. The first is the main colour.',
   'colors.full': 'That’s {{max}} colours. Remove one to add another.',
-  'colors.custom': '{{name}} {{hex}}',
   'colors.hex': 'Hex colour',
   'colors.add': 'Add colour',
 
@@ -131,7 +134,7 @@ export const t = defineWords('designs', {
   'preview.timed_out': 'The preview took too long.',
   'preview.refunded': 'That one didn’t count. You can still share your design as text.',
   'preview.item': 'Preview {{number}}',
-  'preview.sketch': 'Use the sketch instead',
+  'preview.sketch': 'Use the sketch',
   'preview.unselected':
     'Bakers will see the sketch. Pick a preview if it still matches your design.',
   'preview.badge': 'AI illustration',

@@ -7,7 +7,7 @@ const blockedWords = new Set(
   sex sexual porn porno pornographic pornography nsfw nudes nudity topless erotic hentai fetish
   bdsm orgy orgasm blowjob dildo penis vagina genitals boob boobs tits nipple nipples rape rapist
   incest pedophile paedophile
-  gore beheading beheaded decapitated dismembered mutilated massacre torture suicide terrorist
+  beheading beheaded decapitated dismembered mutilated massacre torture suicide terrorist
   terrorism nazi nazis hitler kkk
   cocaine meth
   fuck fucks fucked fucker fucking motherfucker cunt whore slut nigger faggot

@@ -1,0 +1,62 @@
+import type { Design } from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../../platform/connection';
+import { useAction } from '../../../platform/queries';
+import { Button } from '../../../ui/Button';
+import { Choice } from '../../../ui/Choice';
+import { Row, Stack } from '../../../ui/layout';
+import { Picture } from '../../../ui/Picture';
+import { Text } from '../../../ui/Text';
+import { radius, space } from '../../../ui/theme';
+import { getSelectedPreview } from '../designView';
+import { selectPreview } from '../queries';
+import { t } from '../words';
+
+export function PreviewPicker({ design }: { design: Design }): ReactNode {
+  const isOnline = useOnline();
+  const selection = useAction(selectPreview);
+  const selectedId = selection.isPending
+    ? selection.variables.imageId
+    : getSelectedPreview(design)?.id;
+  const selectImage = (imageId: string | null): void =>
+    selection.mutate({ id: design.id, imageId });
+  return (
+    <Stack gap="xs">
+      <Row role="radiogroup" aria-label={t('preview.heading')}>
+        {design.previews.map((image, index) => (
+          <Choice
+            key={image.id}
+            label={t('preview.item', { number: index + 1 })}
+            selected={image.id === selectedId}
+            disabled={!isOnline}
+            onPress={() => selectImage(image.id)}
+            style={styles.option}
+          >
+            <Picture image={image} description="" style={styles.thumbnail} />
+          </Choice>
+        ))}
+      </Row>
+      <Row>
+        <Text variant="caption" color="muted" grow>
+          {t('preview.disclaimer')}
+        </Text>
+        {selectedId && (
+          <Button
+            small
+            kind="quiet"
+            label={t('preview.sketch')}
+            disabled={!isOnline}
+            onPress={() => selectImage(null)}
+          />
+        )}
+      </Row>
+      {!selectedId && <Text variant="small">{t('preview.unselected')}</Text>}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flex: 1, maxWidth: 160, padding: space.xs },
+  thumbnail: { width: '100%', aspectRatio: 1, borderRadius: radius.sm },
+});

@@ -1,0 +1,71 @@
+import { blankCake, swatches, type Cake } from '@cake-market/contract';
+import { t } from './words';
+
+const starterPresets = {
+  birthday: {
+    size: '8',
+    shape: 'round',
+    flavor: 'Chocolate',
+    frosting: 'ganache',
+    colors: [swatches.brown, swatches.cream],
+    decorations: ['drip', 'sprinkles', 'candles'],
+  },
+  kids: {
+    size: '8',
+    tiers: 2,
+    shape: 'round',
+    flavor: 'Vanilla',
+    frosting: 'buttercream',
+    colors: [swatches.sky_blue, swatches.yellow, swatches.pink],
+    decorations: ['drip', 'sprinkles', 'macarons'],
+  },
+  anniversary: {
+    size: '8',
+    shape: 'heart',
+    flavor: 'Red velvet',
+    frosting: 'whipped_cream',
+    colors: [swatches.raspberry, swatches.blush],
+    decorations: ['flowers', 'pearls'],
+  },
+  wedding: {
+    size: '10',
+    tiers: 3,
+    shape: 'round',
+    flavor: 'Vanilla',
+    frosting: 'fondant',
+    colors: [swatches.white, swatches.blush, swatches.gold],
+    decorations: ['flowers', 'pearls', 'gold_leaf'],
+  },
+  diwali: {
+    size: '8',
+    shape: 'square',
+    flavor: 'Rasmalai',
+    frosting: 'whipped_cream',
+    colors: [swatches.yellow, swatches.orange],
+    decorations: ['flowers', 'gold_leaf'],
+    dietary: ['eggless'],
+  },
+  babyShower: {
+    size: '8',
+    shape: 'round',
+    flavor: 'Strawberry',
+    frosting: 'buttercream',
+    colors: [swatches.mint, swatches.white, swatches.lavender],
+    decorations: ['pearls', 'macarons'],
+  },
+} satisfies Record<string, Partial<Cake>>;
+
+type Occasion = keyof typeof starterPresets;
+
+/** Returns one complete cake per occasion. */
+export function listStarters(): { label: string; cake: Cake }[] {
+  return (Object.keys(starterPresets) as Occasion[]).map((occasion) => ({
+    label: t(`starter.${occasion}`),
+    cake: {
+      ...blankCake,
+      ...starterPresets[occasion],
+      theme: t(`starter.${occasion}.theme`),
+      message: t(`starter.${occasion}.message`),
+    },
+  }));
+}

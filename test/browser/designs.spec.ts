@@ -1,0 +1,218 @@
+import { randomUUID } from 'node:crypto';
+import { GENERATIONS_PER_DAY } from '@cake-market/contract';
+import type { Page } from '@playwright/test';
+import { sampleCake } from '../support/journey';
+import { newCustomer, newEmail, PASSWORD } from '../support/people';
+import { samplePhoto } from '../support/pictures';
+import { runGeneration } from '../support/previews';
+import { test as base, button, expect, field, shown, tab } from './support/fixtures';
+
+const SAVE_URL = /\/api\/v1\/designs\/[\w-]+$/;
+
+const test = base.extend({
+  /** Saves `sampleCake` for a new customer, and opens it in the builder at `step`. */
+  openBuilder: async ({ market, openApp }, provide) => {
+    await provide(async (step: string) => {
+      const customer = await newCustomer(market);
+      const { id } = await customer.saveDesign({ id: randomUUID(), ...sampleCake });
+      const page = await openApp({ as: customer, path: `/designs/${id}?step=${step}` });
+      await waitUntilSaved(page);
+      return { customer, id, page };
+    });
+  },
+
+  /** Replaces the image generator with one that counts its calls and returns `result`. */
+  imageGenerator: async ({ market }, provide) => {
+    const { providers } = market.services;
+    const originalGenerator = providers.imageGenerator;
+    const generator = {
+      callCount: 0,
+      result: [await samplePhoto()],
+      async generate() {
+        generator.callCount += 1;
+        return generator.result;
+      },
+    };
+    providers.imageGenerator = generator;
+    await provide(generator);
+    providers.imageGenerator = originalGenerator;
+  },
+});
+
+const getRadio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
+const waitUntilSaved = (page: Page) => expect(shown(page, /^Saved$/)).toBeVisible();
+
+/** Intercepts the next save only. */
+async function interceptSave(page: Page, handleRoute) {
+  let isIntercepted = false;
+  await page.route(SAVE_URL, (route) => {
+    if (isIntercepted || route.request().method() !== 'PUT') return route.fallback();
+    isIntercepted = true;
+    return handleRoute(route);
+  });
+}
+
+function recordSuccessfulSaves(page: Page) {
+  const saves = [];
+  page.on('response', (response) => {
+    if (response.request().method() === 'PUT' && SAVE_URL.test(response.url()))
+      saves.push(response);
+  });
+  return saves;
+}
+
+test('acceptance 1: a new customer sees the empty Design tab', async ({ openApp }) => {
+  const page = await openApp();
+  await button(page, 'Get started').click();
+  await getRadio(page, 'Customer').click();
+  await field(page, 'E-mail').fill(newEmail());
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await field(page, 'Your name').fill('Sample Customer');
+  await field(page, 'Phone').fill('98765 43210');
+  await button(page, 'Continue').click();
+  await expect(shown(page, 'No designs yet — start one')).toBeVisible();
+});
+
+test('acceptance 2: generated previews appear and are saved to the design', async ({
+  openApp,
+  market,
+}) => {
+  const customer = await newCustomer(market);
+  const page = await openApp({ as: customer });
+  await button(page, 'Start a design').click();
+  await field(page, 'How many guests?').fill('20');
+  await button(page, 'Next').click();
+  await getRadio(page, 'Heart').click();
+  await button(page, 'Next').click();
+  await getRadio(page, 'Mango').click();
+  await tab(page, 'Preview').click();
+  await button(page, 'Generate preview').click();
+
+  await expect(getRadio(page, /^Preview \d$/)).toHaveCount(4);
+  await expect(shown(page, 'AI illustration. The real cake may differ.')).toBeVisible();
+  await expect(shown(page, '9 of 10 left today')).toBeVisible();
+  const { items } = await customer.listDesigns({});
+  expect(items).toMatchObject([{ size: '12', shape: 'heart', flavor: 'Mango' }]);
+  expect(items[0].previews).toHaveLength(4);
+});
+
+test('acceptance 3: after ten generations a limit message appears and no call is made', async ({
+  openBuilder,
+  imageGenerator,
+}) => {
+  const { customer, id, page } = await openBuilder('preview');
+  for (let count = 0; count < GENERATIONS_PER_DAY; count++) await runGeneration(customer, id);
+  await button(page, 'Generate preview').click();
+  await expect(shown(page, 'You’ve used today’s 10 previews.')).toBeVisible();
+  expect(imageGenerator.callCount).toBe(GENERATIONS_PER_DAY);
+});
+
+test('a failed generation can be retried', async ({ openBuilder, imageGenerator }) => {
+  const { page } = await openBuilder('preview');
+  imageGenerator.result = [];
+  await button(page, 'Generate preview').click();
+  await expect(shown(page, 'You can still share your design as text.')).toBeVisible();
+  imageGenerator.result = [await samplePhoto()];
+  await button(page, 'Try again').click();
+  await expect(getRadio(page, 'Preview 1')).toBeChecked();
+});
+
+test('an offline draft with a photo survives a reload and syncs once', async ({
+  openApp,
+  market,
+}) => {
+  const customer = await newCustomer(market);
+  const page = await openApp({ as: customer });
+  const saves = recordSuccessfulSaves(page);
+  // Only the API is blocked: a phone loads the app itself without a network.
+  await page.route('**/api/**', (route) => route.abort());
+  await button(page, 'Birthday').click();
+  await tab(page, 'Extras').click();
+  await field(page, 'Notes for the baker').pressSequentially('Less sugar');
+  const fileChooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photos').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'cake.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
+  await expect(button(page, 'Reference photo 1')).toBeVisible();
+  await expect(shown(page, 'Saved on this device').first()).toBeVisible();
+
+  await page.reload();
+  await expect(field(page, 'Notes for the baker')).toHaveValue('Less sugar');
+  await page.unroute('**/api/**');
+  await waitUntilSaved(page);
+  expect((await customer.listDesigns({})).items).toMatchObject([
+    { notes: 'Less sugar', referencePhotos: [expect.anything()] },
+  ]);
+  expect(
+    saves.filter((save) => save.request().postDataJSON().referencePhotoIds.length),
+  ).toHaveLength(1);
+});
+
+test('autosave keeps a trailing space in the field', async ({ openBuilder }) => {
+  const { customer, id, page } = await openBuilder('theme');
+  await field(page, 'Theme').fill('Jungle ');
+  await expect.poll(async () => (await customer.getDesign({ id })).theme).toBe('Jungle');
+  await waitUntilSaved(page);
+  await expect(field(page, 'Theme')).toHaveValue('Jungle ');
+});
+
+test('over-long text is kept and shows its limit beside the field', async ({ openBuilder }) => {
+  const { page } = await openBuilder('theme');
+  const message = 'a'.repeat(41);
+  await field(page, 'Message on the cake').fill(message);
+  await expect(shown(page, /^Not saved$/)).toBeVisible();
+  await page.reload();
+  await expect(field(page, 'Message on the cake')).toHaveValue(message);
+  await expect(shown(page, 'Use at most 40 characters.')).toBeVisible();
+});
+
+test('an edit after a lost response creates no copy', async ({ openBuilder }) => {
+  const { customer, id, page } = await openBuilder('flavor');
+  await interceptSave(page, async (route) => {
+    await route.fetch();
+    await getRadio(page, 'Coffee').click();
+    await route.abort();
+  });
+  await getRadio(page, 'Mango').click();
+  await expect(getRadio(page, 'Coffee')).toBeChecked();
+  await waitUntilSaved(page);
+  expect((await customer.listDesigns({})).items).toMatchObject([{ id, flavor: 'Coffee' }]);
+});
+
+test('after a conflict the builder continues in the copy', async ({ openBuilder }) => {
+  const { customer, id, page } = await openBuilder('flavor');
+  await interceptSave(page, async (route) => {
+    await customer.saveDesign({ id, ...sampleCake, flavor: 'Vanilla' });
+    await route.continue();
+  });
+  await getRadio(page, 'Mango').click();
+  await expect(shown(page, 'Yours is saved as a copy.')).toBeVisible();
+  await getRadio(page, 'Coffee').click();
+  await waitUntilSaved(page);
+  expect((await customer.listDesigns({})).items).toMatchObject([
+    { flavor: 'Coffee' },
+    { id, flavor: 'Vanilla' },
+  ]);
+});
+
+test('a rejected draft shows the reason and can be retried', async ({ openBuilder }) => {
+  const { customer, id, page } = await openBuilder('flavor');
+  const error = { code: 'too_many_tries', params: { minutes: 1 } };
+  await interceptSave(page, (route) => route.fulfill({ status: 429, json: { error } }));
+  await getRadio(page, 'Mango').click();
+  await expect(shown(page, 'Too many tries.')).toBeVisible();
+  await button(page, 'Try again').click();
+  await waitUntilSaved(page);
+  expect((await customer.getDesign({ id })).flavor).toBe('Mango');
+});
+
+test('a deleted design leaves the list and the server', async ({ openBuilder }) => {
+  const { customer, page } = await openBuilder('size');
+  await button(page, 'Back').click();
+  await button(page, 'Delete Chocolate cake').click();
+  await button(page, 'Delete design').click();
+  await expect(shown(page, 'No designs yet — start one')).toBeVisible();
+  await expect.poll(async () => (await customer.listDesigns({})).items).toEqual([]);
+});
