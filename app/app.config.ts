@@ -1,6 +1,8 @@
 import appLinks from '@cake-market/contract/appLinks.json';
 import type { ExpoConfig } from 'expo/config';
 
+const ACCENT_COLOR = '#b81d52';
+
 const mapsKey: string | undefined = process.env.GOOGLE_MAPS_API_KEY;
 const appId: string = process.env.APP_ID ?? 'app.cakemarket';
 const apiUrl: string | undefined = process.env.EXPO_PUBLIC_API_URL;
@@ -13,6 +15,7 @@ const config: ExpoConfig = {
   slug: 'cake-market',
   scheme: 'cakemarket',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
@@ -21,6 +24,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -34,7 +38,7 @@ const config: ExpoConfig = {
       data: appLinks.pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
     })),
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   extra: { hasMapsKey: Boolean(mapsKey), eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false }],
@@ -56,7 +60,16 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: '#fbf4ea',
+        dark: { backgroundColor: '#1d1310' },
+      },
+    ],
   ],
 };
 

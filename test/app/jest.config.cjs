@@ -39,7 +39,11 @@ const project = (platform) => ({
     `/node_modules/(?!(${transpiled.join('|').replaceAll('.*', '[^/]*')})/)`,
   ],
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
-  setupFilesAfterEnv: ['<rootDir>/test/app/support/device.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/app/support/device.ts',
+    '<rootDir>/test/app/support/maps.tsx',
+    '<rootDir>/test/app/support/notifications.ts',
+  ],
 });
 
 module.exports = {
