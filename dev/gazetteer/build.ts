@@ -9,8 +9,9 @@ import {
 } from '../../server/src/features/places/gazetteer';
 import { correctPopulations, findMetro, selectCities } from './cities';
 import { cleanPoints } from './cleanPoints';
+import { groupBy } from './collections';
 import { createAliasEntries, createOfficeEntry, createTownEntries } from './createEntries';
-import { mergeDuplicates } from './mergeDuplicates';
+import { applyAliasPoint, mergeDuplicates } from './mergeDuplicates';
 import { readOffices } from './readOffices';
 import { readTowns } from './readTowns';
 
@@ -20,8 +21,8 @@ function compareKeys(first: Entry, second: Entry): number {
   return first.key < second.key ? -1 : 1;
 }
 
-function getRegionId({ city, state }: Region): string {
-  return `${city}/${state}`;
+function getRegionId({ city, districtKey, state }: Region): string {
+  return `${city}/${districtKey}/${state}`;
 }
 
 function toGazetteer(unsortedEntries: Entry[]): Gazetteer {
@@ -44,18 +45,28 @@ function toGazetteer(unsortedEntries: Entry[]): Gazetteer {
   };
 }
 
+/** V8 stores an ASCII string at one byte per character, which halves the memory of a load. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 const sourceOffices = readOffices();
 const towns = correctPopulations(readTowns(), sourceOffices);
 const cities = selectCities(towns);
 const offices = cleanPoints(sourceOffices, cities);
 const metroOffices = offices.filter((office) => findMetro(cities, office.pin));
-const entries = mergeDuplicates([
+const aliases = createAliasEntries(offices, cities);
+const aliasesByKey = groupBy(aliases, ({ key }) => key);
+const sourceEntries = [
   ...towns.flatMap((town) => createTownEntries(town, cities, metroOffices)),
-  ...createAliasEntries(offices, cities),
   ...offices.map((office) => createOfficeEntry(office, cities)),
-]);
+].map((entry) => applyAliasPoint(entry, aliasesByKey));
+const entries = mergeDuplicates([...aliases, ...sourceEntries]);
 
-const output = gzipSync(JSON.stringify(toGazetteer(entries)), { level: 9 });
+const output = gzipSync(escapeNonAscii(JSON.stringify(toGazetteer(entries))), { level: 9 });
 writeFileSync(new URL(`../../${GAZETTEER_PATH}`, import.meta.url), output);
 console.log(
   `Wrote ${entries.length} entries (${output.length} bytes) from ${towns.length} towns and ` +

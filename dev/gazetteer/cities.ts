@@ -1,5 +1,5 @@
 import { getDistanceKm, type Point } from '@cake-market/contract';
-import { isWithinRadius } from '../../server/src/features/places/gazetteer';
+import { isWithinRadius, LARGE_CITY_POPULATION } from '../../server/src/features/places/gazetteer';
 import { findMinBy } from './collections';
 import type { Office } from './readOffices';
 import type { Town } from './readTowns';
@@ -24,14 +24,18 @@ const METRO_PIN_PATTERNS: [city: string, pattern: RegExp][] = [
   ['Hyderabad', /^500/],
   ['Bengaluru', /^560/],
   ['Chennai', /^600/],
+  ['Kochi', /^6820/],
   ['Kolkata', /^700/],
   ['Howrah', /^711[12]0/],
 ];
 
-/** GeoNames gives some villages their district's population. A real city has a head post office. */
 export function correctPopulations(towns: Town[], offices: Office[]): Town[] {
   const headOffices = offices.filter((office) => office.type === 'HO');
   return towns.map((town) => {
+    // The figures for Gurugram and Noida predate most of their growth.
+    if (isMetro(town))
+      return { ...town, population: Math.max(town.population, LARGE_CITY_POPULATION) };
+    // GeoNames gives some villages their district's population. A real city has a head post office.
     const isPlausible =
       town.population < MIN_CITY_POPULATION ||
       headOffices.some(
@@ -68,5 +72,8 @@ export function findEnclosingCity(
 }
 
 export function isMetro(town: Town): boolean {
-  return METRO_PIN_PATTERNS.some(([name]) => name === town.name);
+  return (
+    town.population >= MIN_CITY_POPULATION &&
+    METRO_PIN_PATTERNS.some(([name]) => name === town.name)
+  );
 }

@@ -1,15 +1,18 @@
 import { getDistanceKm, type Point } from '@cake-market/contract';
 import { findMetro } from './cities';
 import { findMinBy, getMedian, groupBy } from './collections';
+import { ADJACENT_PINS } from './pinCorrections';
 import type { Office } from './readOffices';
 import type { Town } from './readTowns';
 
 const MAX_PINS_PER_POINT = 2;
+const METRO_CORE_KM = 15;
+const METRO_EDGE_KM = 22;
 const MAX_METRO_DISTANCE_KM = 40;
 const MIN_DIVISION_RADIUS_KM = 15;
 /** A multiple of the median distance from a division's offices to its centre. */
 const DIVISION_RADIUS_FACTOR = 4;
-const MAX_PIN_DISTANCE_KM = { metro: 4, other: 20 };
+const MAX_PIN_DISTANCE_KM = { urban: 5, rural: 20 };
 
 function isInIndia({ lat, lon }: Point): boolean {
   return lat > 6 && lat < 37 && lon > 68 && lon < 98;
@@ -30,7 +33,8 @@ function repairPoint(office: Office, metro: Town | undefined): Office {
     lon: parseDegreesAndMinutes(office.lon),
   };
   if (!metro || office.type === 'BO' || !isInIndia(converted)) return office;
-  const isMisread = getDistanceKm(office, metro) > 22 && getDistanceKm(converted, metro) < 15;
+  const isMisread =
+    getDistanceKm(office, metro) > METRO_EDGE_KM && getDistanceKm(converted, metro) < METRO_CORE_KM;
   return isMisread ? { ...office, ...converted } : office;
 }
 
@@ -81,14 +85,14 @@ export function cleanPoints(sourceOffices: Office[], cities: Town[]): Office[] {
   const validByPin = groupBy(rejectDivisionOutliers(rejectSharedPoints(inRange)), ({ pin }) => pin);
 
   return [...groupBy(offices, ({ pin }) => pin)].flatMap(([pin, group]) => {
-    const validOffices = validByPin.get(pin) ?? [];
+    const validOffices = validByPin.get(ADJACENT_PINS[pin] ?? pin) ?? [];
     const medoid = findMedoid(validOffices);
     if (!medoid) return [];
-    const maxKm = MAX_PIN_DISTANCE_KM[findMetro(cities, pin) ? 'metro' : 'other'];
-    return group.map((office) =>
-      validOffices.includes(office) && getDistanceKm(office, medoid) <= maxKm
-        ? office
-        : { ...office, lat: medoid.lat, lon: medoid.lon },
-    );
+    return group.map((office) => {
+      const isUrban = office.type !== 'BO' && findMetro(cities, pin);
+      const maxKm = MAX_PIN_DISTANCE_KM[isUrban ? 'urban' : 'rural'];
+      const isValid = validOffices.includes(office) && getDistanceKm(office, medoid) <= maxKm;
+      return isValid ? office : { ...office, lat: medoid.lat, lon: medoid.lon };
+    });
   });
 }

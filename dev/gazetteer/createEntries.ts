@@ -16,13 +16,19 @@ const VILLAGE_WEIGHT = 3;
 /** Added to log10 of the population of the town, or of the city that contains the locality. */
 const WEIGHT_OFFSETS = { town: 0.5, alias: -1.1, suburb: -1.3, mainOffice: -1.5, minorOffice: -2 };
 const ALTERNATE_NAME_PENALTY = 1;
-const INSTITUTION_PENALTY = 0.7;
-const INSTITUTION_NAME =
-  /\b(bha[vw]an|college|school|hospital|court|office|institute|station|bank|secretariat|R\.?S)\b/i;
+const LANDMARK_PENALTY = 0.7;
+const LANDMARK_NAME =
+  /\b(bha[vw]an|college|school|hospital|court|office|institute|station|bank|colony|market|R\.?S)\b/i;
 const SUBURB_OFFICE_RADIUS_KM = 3;
 
-function createRegion(city: string, state: string): Region {
-  return { city, cityKey: toNameKey(city), state, stateKey: toNameKey(state) };
+function createRegion(city: string, district: string, state: string): Region {
+  return {
+    city,
+    cityKey: toNameKey(city),
+    districtKey: toNameKey(district),
+    state,
+    stateKey: toNameKey(state),
+  };
 }
 
 function getWeight({ population }: Town, kind: keyof typeof WEIGHT_OFFSETS): number {
@@ -34,13 +40,16 @@ function getOfficeWeight(office: Office, city: Town | undefined): number {
   const weight = city
     ? getWeight(city, isMainOffice ? 'mainOffice' : 'minorOffice')
     : VILLAGE_WEIGHT + (isMainOffice ? 0.5 : 0);
-  return INSTITUTION_NAME.test(office.name) ? weight - INSTITUTION_PENALTY : weight;
+  return LANDMARK_NAME.test(office.name) ? weight - LANDMARK_PENALTY : weight;
 }
 
 export function createOfficeEntry(office: Office, cities: Town[]): Entry {
-  const { name, lat, lon, pin } = office;
+  const { lat, lon, pin } = office;
   const city = findMetro(cities, pin) ?? findEnclosingCity(cities, office);
-  const region = createRegion(city?.name ?? office.district, office.state);
+  // Distinguishes a metro's general post office from the metro itself.
+  const name =
+    city && isMetro(city) && office.name === city.name ? `${office.name} GPO` : office.name;
+  const region = createRegion(city?.name ?? office.district, office.district, office.state);
   const weight = getOfficeWeight(office, city);
   return { key: toNameKey(name), name, region, lat, lon, pin, population: 0, weight };
 }
@@ -59,7 +68,7 @@ export function createTownEntries(town: Town, cities: Town[], metroOffices: Offi
     lat,
     lon,
     pin: 0,
-    region: createRegion(isSuburb ? metro.name : '', town.state),
+    region: createRegion(isSuburb ? metro.name : '', nearestOffice?.district ?? '', town.state),
     population: town.population,
     weight: isSuburb ? getWeight(metro, 'suburb') : getWeight(town, 'town'),
   };
@@ -81,16 +90,18 @@ export function createAliasEntries(offices: Office[], cities: Town[]): Entry[] {
       const pin = Number(source.slice(0, 6));
       const officeName = source.slice(7);
       const city = cities.find(({ name }) => name === cityName);
-      const point = findMedoid(
-        offices.filter((office) => office.pin === pin && office.name.startsWith(officeName)),
+      const office = findMedoid(
+        offices.filter(
+          (candidate) => candidate.pin === pin && candidate.name.startsWith(officeName),
+        ),
       );
-      if (!city || !point) throw new Error(`Unknown city or post office in aliases.txt: ${line}`);
+      if (!city || !office) throw new Error(`Unknown city or post office in aliases.txt: ${line}`);
       return names.split(', ').map((name) => ({
         key: toNameKey(name),
         name,
-        region: createRegion(city.name, city.state),
-        lat: point.lat,
-        lon: point.lon,
+        region: createRegion(city.name, office.district, city.state),
+        lat: office.lat,
+        lon: office.lon,
         // `pin` may be an adjacent PIN, so a search for it must not return the alias.
         pin: 0,
         population: 0,

@@ -14,6 +14,12 @@ function isDuplicate(kept: Entry, entry: Entry): boolean {
   return isWithinRadius(kept, entry, radiusKm);
 }
 
+/** Moves an entry to the point of the alias with its name and region, if there is one. */
+export function applyAliasPoint(entry: Entry, aliasesByKey: Map<string, Entry[]>): Entry {
+  const alias = aliasesByKey.get(entry.key)?.find((candidate) => isSameRegion(candidate, entry));
+  return alias ? { ...entry, lat: alias.lat, lon: alias.lon } : entry;
+}
+
 /** Merges entries for one place into the heaviest, and appends the PIN to namesakes in a region. */
 export function mergeDuplicates(entries: Entry[]): Entry[] {
   return [...groupBy(entries, ({ key }) => key).values()].flatMap((namesakes) => {
@@ -25,6 +31,7 @@ export function mergeDuplicates(entries: Entry[]): Entry[] {
         merged.push({ ...entry, name: isAmbiguous ? `${entry.name} ${entry.pin}` : entry.name });
       } else if (original.pin === 0) {
         original.pin = entry.pin;
+        original.region = { ...original.region, districtKey: entry.region.districtKey };
         original.population ||= entry.population;
       } else if (entry.pin > 0 && entry.pin !== original.pin) {
         // A second row keeps the place searchable by this PIN too.

@@ -35,9 +35,10 @@ function cleanName(officeName: string): string {
     .replace(/\((east|west|north|south)\)/i, ' $1')
     .replace(/\(E\)/, ' East')
     .replace(/\(W\)/, ' West')
-    .replace(/\(.*?(\)|$)|\b(Delivery|Dely|ND|NDC|MDG)\b|[^\w\s.'&-]/g, ' ')
+    .replace(/\(.*?(\)|$)|\b(Delivery|Dely|ND|NDC|MDG|MDO|DSO)\b|[^\w\s.'&-]/g, ' ')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^(?:Gurgaon )?Sec(?:tor)? ?(\d+)(?: Noida)?$/, 'Sector $1');
   const isInitialism = /^[A-Z]{1,4}$/.test(name);
   const isMixedCase = /[a-z]/.test(name) && /^[A-Z\d]/.test(name);
   return isInitialism || isMixedCase ? name : toTitleCase(name);

@@ -16,6 +16,8 @@ type SourceRow = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1', string>;
 
 const DEFAULT_POPULATION = 5000;
 const JOIN_RADIUS_KM = 10;
+/** Source rows that name no town: a truncated name and two subdistricts. */
+const INVALID_NAMES = new Set(['Sector', 'Kanayannur', 'Haveli']);
 /** Capitalised Latin names and Indian scripts. Excludes airport codes and machine romanisations. */
 const USEFUL_NAME = /^[A-Z][a-z][A-Za-z .-]+$|^[\u0900-\u0D7F]/;
 
@@ -51,7 +53,7 @@ export function readTowns(): Town[] {
 
   return rows.flatMap((row) => {
     const state = stateNames.get(`IN.${row.admin1}`);
-    if (row.country !== 'IN' || !state) return [];
+    if (row.country !== 'IN' || !state || INVALID_NAMES.has(row.name)) return [];
     const name = row.name.normalize('NFD').replace(/\p{M}|,.*/gu, '');
     const point = { lat: Number(row.lat), lon: Number(row.lng) };
     const candidates = allDetails.filter(

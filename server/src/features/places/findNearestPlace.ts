@@ -1,13 +1,18 @@
 import { getDistanceKm, type Place, type Point } from '@cake-market/contract';
-import { findWithinRadius, LARGE_CITY_POPULATION, toPlace, type Gazetteer } from './gazetteer';
+import { findWithinRadius, isLargeCity, toPlace, type Entry, type Gazetteer } from './gazetteer';
 
 const SEARCH_RADIUS_KM = 20;
 /** Prefers a well-known locality to a minor post office that is slightly closer. */
 const KM_PER_WEIGHT = 1.5;
 
+/** An alias reuses a post office's point, so its distance from a point is only approximate. */
+function isAlias({ pin, population }: Entry): boolean {
+  return pin === 0 && population === 0;
+}
+
 export function findNearestPlace(gazetteer: Gazetteer, point: Point): Place | null {
   const [nearest] = findWithinRadius(gazetteer, point, SEARCH_RADIUS_KM)
-    .filter((entry) => entry.population < LARGE_CITY_POPULATION)
+    .filter((entry) => !isLargeCity(entry) && !isAlias(entry))
     .map((entry) => ({ entry, cost: getDistanceKm(point, entry) - entry.weight * KM_PER_WEIGHT }))
     .sort((first, second) => first.cost - second.cost);
   return nearest ? toPlace(nearest.entry) : null;

@@ -9,6 +9,9 @@ export const GAZETTEER_PATH = 'server/data/gazetteer.json.gz';
 /** At this population, a city's centre is too imprecise to stand for an address in it. */
 export const LARGE_CITY_POPULATION = 1_000_000;
 
+/** Villages weigh less than this, and localities of cities weigh more. */
+export const MIN_URBAN_WEIGHT = 3.6;
+
 /** A lower bound across India, for both latitude and longitude. */
 const MIN_KM_PER_DEGREE = 88;
 
@@ -16,6 +19,8 @@ export interface Region {
   /** The district for a rural entry, and empty for a town that is not part of a city. */
   city: string;
   cityKey: string;
+  /** Empty when unknown. */
+  districtKey: string;
   state: string;
   stateKey: string;
 }
@@ -123,9 +128,17 @@ export function isWithinRadius(point: Point, center: Point, radiusKm: number): b
 
 export function findWithinRadius(gazetteer: Gazetteer, center: Point, radiusKm: number): Entry[] {
   const { lat, lon } = gazetteer.columns;
-  return scanEntries(gazetteer, (index) =>
-    isWithinRadius({ lat: lat[index], lon: lon[index] } as Point, center, radiusKm),
-  );
+  const maxDegrees = radiusKm / MIN_KM_PER_DEGREE;
+  return scanEntries(
+    gazetteer,
+    (index) =>
+      Math.abs((lat[index] as number) - center.lat) <= maxDegrees &&
+      Math.abs((lon[index] as number) - center.lon) <= maxDegrees,
+  ).filter((entry) => isWithinRadius(entry, center, radiusKm));
+}
+
+export function isLargeCity(entry: Entry): boolean {
+  return entry.population >= LARGE_CITY_POPULATION;
 }
 
 export function toPlace({ name, region, lat, lon }: Entry): Place {

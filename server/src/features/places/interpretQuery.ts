@@ -1,16 +1,20 @@
 import {
   findByKey,
   findByPrefix,
+  isLargeCity,
   isWithinRadius,
-  LARGE_CITY_POPULATION,
+  MIN_URBAN_WEIGHT,
   type Entry,
   type Gazetteer,
+  type Region,
 } from './gazetteer';
 import { tokenizeText, toSearchKey } from './searchKey';
 
 /** The token between two parts of an address. */
 export const SEPARATOR = ',';
 
+/** An address names its locality near the end, so earlier tokens are ignored. */
+const MAX_QUERY_TOKEN_COUNT = 40;
 const MAX_SUFFIX_TOKEN_COUNT = 8;
 const MIN_CITY_POPULATION = 20_000;
 const MIN_INCOMPLETE_CITY_WEIGHT = 5;
@@ -18,18 +22,30 @@ const CITY_RADIUS_KM = 15;
 /** Includes satellite cities: "Vashi, Mumbai" is in Navi Mumbai. */
 const LARGE_CITY_RADIUS_KM = 35;
 
+const STATE_ABBREVIATIONS = new Map(
+  Object.entries({
+    ap: 'Andhra Pradesh',
+    ka: 'Karnataka',
+    mh: 'Maharashtra',
+    mp: 'Madhya Pradesh',
+    tn: 'Tamil Nadu',
+    ts: 'Telangana',
+    up: 'Uttar Pradesh',
+    wb: 'West Bengal',
+  }).map(([abbreviation, state]) => [toSearchKey([abbreviation]), state]),
+);
+
 type AreaFilter = (entry: Entry) => boolean;
 
 /** One way to split a query into a name and the area that contains it. */
 export interface Interpretation {
   tokens: string[];
   areaFilters: AreaFilter[];
-  /** True if a complete city or district name was removed from `tokens`. */
-  hasCity: boolean;
+  /** The key of the city or district name that was removed from `tokens`. */
+  cityKey?: string;
 }
 
 type Suffix = Omit<Interpretation, 'tokens'>;
-/** `allowPrefix` is true at the end of the query, where the user may still be typing. */
 type SuffixParser = (gazetteer: Gazetteer, key: string, allowPrefix: boolean) => Suffix | null;
 
 function isKeyMatch(fullKey: string, key: string, allowPrefix: boolean): boolean {
@@ -37,67 +53,88 @@ function isKeyMatch(fullKey: string, key: string, allowPrefix: boolean): boolean
 }
 
 const parseCountry: SuffixParser = (_gazetteer, key, allowPrefix) =>
-  isKeyMatch('india', key, allowPrefix) ? { areaFilters: [], hasCity: false } : null;
+  isKeyMatch('india', key, allowPrefix) ? { areaFilters: [] } : null;
 
 const parseState: SuffixParser = ({ regions }, key, allowPrefix) => {
-  if (!regions.some(({ stateKey }) => isKeyMatch(stateKey, key, allowPrefix))) return null;
-  const isInState: AreaFilter = ({ region }) => isKeyMatch(region.stateKey, key, allowPrefix);
-  return { areaFilters: [isInState], hasCity: false };
+  const abbreviatedState = STATE_ABBREVIATIONS.get(key);
+  const isMatch = ({ state, stateKey }: Region): boolean =>
+    state === abbreviatedState || isKeyMatch(stateKey, key, allowPrefix);
+  return regions.some(isMatch) ? { areaFilters: [({ region }) => isMatch(region)] } : null;
 };
 
 function isInCity(entry: Entry, city: Entry): boolean {
-  const radiusKm = city.population >= LARGE_CITY_POPULATION ? LARGE_CITY_RADIUS_KM : CITY_RADIUS_KM;
+  const isMetropolitan = isLargeCity(city) && entry.weight >= MIN_URBAN_WEIGHT;
+  const radiusKm = isMetropolitan ? LARGE_CITY_RADIUS_KM : CITY_RADIUS_KM;
   return entry.region.city === city.name || isWithinRadius(entry, city, radiusKm);
 }
 
 const parseCity: SuffixParser = (gazetteer, key, allowPrefix) => {
+  // Removes a postal zone, as in "Chennai 20".
+  const cityKey = key.replace(/(?<=\p{L})\d+#$/u, '');
+  const isPrefix = allowPrefix && cityKey === key;
   const cities = [
-    ...findByKey(gazetteer, key),
-    ...(allowPrefix ? findByPrefix(gazetteer, key, MIN_INCOMPLETE_CITY_WEIGHT) : []),
+    ...findByKey(gazetteer, cityKey),
+    ...(isPrefix ? findByPrefix(gazetteer, cityKey, MIN_INCOMPLETE_CITY_WEIGHT) : []),
   ].filter((entry) => entry.population >= MIN_CITY_POPULATION);
-  const regions = gazetteer.regions.filter(({ cityKey }) => isKeyMatch(cityKey, key, allowPrefix));
-  if (cities.length === 0 && regions.length === 0) return null;
+  const regions = new Set(
+    gazetteer.regions.filter(
+      (region) => isKeyMatch(region.cityKey, cityKey, isPrefix) || region.districtKey === cityKey,
+    ),
+  );
+  if (cities.length === 0 && regions.size === 0) return null;
   const isInArea: AreaFilter = (entry) =>
-    regions.includes(entry.region) || cities.some((city) => isInCity(entry, city));
-  return {
-    areaFilters: [isInArea],
-    hasCity:
-      cities.some((city) => city.key === key) || regions.some(({ cityKey }) => cityKey === key),
-  };
+    regions.has(entry.region) || cities.some((city) => isInCity(entry, city));
+  return { areaFilters: [isInArea], cityKey };
 };
 
-function trimSeparator(tokens: string[]): string[] {
-  return tokens.at(-1) === SEPARATOR ? tokens.slice(0, -1) : tokens;
+function trimSeparators(tokens: string[]): string[] {
+  return tokens.slice(
+    tokens[0] === SEPARATOR ? 1 : 0,
+    tokens.at(-1) === SEPARATOR ? -1 : undefined,
+  );
 }
 
-/** Returns each reading of `query` as "name [city] [state] [country]". */
-export function interpretQuery(gazetteer: Gazetteer, query: string): Interpretation[] {
+export function tokenizeQuery(query: string): string[] {
   const parts = query.split(/[,;]/).map(tokenizeText);
-  const queryTokens = trimSeparator(
-    parts.filter((part) => part.length > 0).flatMap((part) => [...part, SEPARATOR]),
-  );
-  if (queryTokens.length === 0) return [];
+  const tokens = parts.filter((part) => part.length > 0).flatMap((part) => [...part, SEPARATOR]);
+  return trimSeparators(tokens.slice(-MAX_QUERY_TOKEN_COUNT));
+}
 
+/** Reads `queryTokens` as "city name", as in "Noida Sector 62". */
+export function interpretCityFirst(gazetteer: Gazetteer, queryTokens: string[]): Interpretation[] {
+  const key = toSearchKey(queryTokens.slice(0, 1));
+  const city = findByKey(gazetteer, key).some(isLargeCity) && parseCity(gazetteer, key, false);
+  const tokens = trimSeparators(queryTokens.slice(1));
+  return city && tokens.length > 0 ? [{ ...city, tokens }] : [];
+}
+
+/**
+ * Returns each reading of `queryTokens` as "name [city] [state] [country]". With `allowPrefix`,
+ * the last area in the query may be incomplete.
+ */
+export function interpretNameFirst(
+  gazetteer: Gazetteer,
+  queryTokens: string[],
+  { allowPrefix }: { allowPrefix: boolean },
+): Interpretation[] {
   function removeSuffix(source: Interpretation, parseSuffix: SuffixParser): Interpretation[] {
     const { tokens } = source;
     const results: Interpretation[] = [];
     for (let count = 1; count < tokens.length && count <= MAX_SUFFIX_TOKEN_COUNT; count++) {
       if (tokens.at(-count) === SEPARATOR) break;
       const key = toSearchKey(tokens.slice(-count));
-      const suffix = parseSuffix(gazetteer, key, tokens === queryTokens);
+      const suffix = parseSuffix(gazetteer, key, allowPrefix && tokens === queryTokens);
       if (!suffix) continue;
       results.push({
-        tokens: trimSeparator(tokens.slice(0, -count)),
+        tokens: trimSeparators(tokens.slice(0, -count)),
         areaFilters: [...source.areaFilters, ...suffix.areaFilters],
-        hasCity: suffix.hasCity,
+        cityKey: suffix.cityKey,
       });
     }
     return results;
   }
 
-  const interpretations: Interpretation[] = [
-    { tokens: queryTokens, areaFilters: [], hasCity: false },
-  ];
+  const interpretations: Interpretation[] = [{ tokens: queryTokens, areaFilters: [] }];
   for (const parseSuffix of [parseCountry, parseState, parseCity])
     interpretations.push(...interpretations.flatMap((source) => removeSuffix(source, parseSuffix)));
   return interpretations;

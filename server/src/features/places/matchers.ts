@@ -1,7 +1,8 @@
 import {
   findByKey,
   findByPrefix,
-  LARGE_CITY_POPULATION,
+  isLargeCity,
+  MIN_URBAN_WEIGHT,
   type Entry,
   type Gazetteer,
 } from './gazetteer';
@@ -14,9 +15,9 @@ export interface Match {
   score: number;
 }
 
-/** Villages weigh less than this. */
-const URBAN_WEIGHT = 3.6;
 const EXACT_KEY_BONUS = 2;
+const WHOLE_WORD_BONUS = 1.5;
+const SAME_CITY_BONUS = 1;
 const EXACT_SPELLING_BONUS = 0.7;
 const PENALTY_PER_MISSING_CHARACTER = 0.03;
 const MIN_VILLAGE_PREFIX_LENGTH = 4;
@@ -36,14 +37,19 @@ function filterByArea(entries: Entry[], { areaFilters }: Interpretation): Entry[
 
 /** Matches names that equal or start with the tokens. */
 export function matchName(gazetteer: Gazetteer, interpretation: Interpretation): Match[] {
-  const { tokens } = interpretation;
+  const { tokens, cityKey } = interpretation;
   const key = toSearchKey(tokens.filter((token) => token !== SEPARATOR));
-  const minWeight = key.length < MIN_VILLAGE_PREFIX_LENGTH ? URBAN_WEIGHT : 0;
+  const minWeight = key.length < MIN_VILLAGE_PREFIX_LENGTH ? MIN_URBAN_WEIGHT : 0;
   const entries = [...findByKey(gazetteer, key), ...findByPrefix(gazetteer, key, minWeight)];
+  const cityNames = cityKey ? findByKey(gazetteer, cityKey).map(({ name }) => name) : [];
+  const text = tokens.join(' ');
   return filterByArea(entries, interpretation).map((entry) => {
+    const name = entry.name.toLowerCase();
     let score = entry.weight - (entry.key.length - key.length) * PENALTY_PER_MISSING_CHARACTER;
     if (entry.key === key) score += EXACT_KEY_BONUS;
-    if (entry.name.toLowerCase().startsWith(tokens[0] ?? '')) score += EXACT_SPELLING_BONUS;
+    if (name.startsWith(`${text} `)) score += WHOLE_WORD_BONUS;
+    if (name.startsWith(text)) score += EXACT_SPELLING_BONUS;
+    if (cityNames.includes(entry.region.city)) score += SAME_CITY_BONUS;
     return { entry, score };
   });
 }
@@ -59,8 +65,8 @@ export function matchSpellingVariant(
 ): Match[] {
   const key = toSearchKey(interpretation.tokens);
   const consonants = removeVowels(key);
-  if (!interpretation.hasCity || consonants.length < MIN_CONSONANT_COUNT) return [];
-  const entries = findByPrefix(gazetteer, key.charAt(0), URBAN_WEIGHT).filter(
+  if (!interpretation.cityKey || consonants.length < MIN_CONSONANT_COUNT) return [];
+  const entries = findByPrefix(gazetteer, key.charAt(0), MIN_URBAN_WEIGHT).filter(
     (entry) =>
       Math.abs(entry.key.length - key.length) <= 1 && removeVowels(entry.key) === consonants,
   );
@@ -69,8 +75,8 @@ export function matchSpellingVariant(
 
 /** Matches localities named inside a longer address. Longer and later names score higher. */
 export function matchAddressPart(gazetteer: Gazetteer, interpretation: Interpretation): Match[] {
-  const { tokens, hasCity } = interpretation;
-  const allowUndelimited = hasCity && tokens.length >= MIN_UNPUNCTUATED_ADDRESS_TOKEN_COUNT;
+  const { tokens, cityKey } = interpretation;
+  const allowUndelimited = cityKey && tokens.length >= MIN_UNPUNCTUATED_ADDRESS_TOKEN_COUNT;
   const matches: Match[] = [];
   for (let end = 1; end <= tokens.length; end++) {
     const nextToken = tokens[end] ?? SEPARATOR;
@@ -87,9 +93,19 @@ export function matchAddressPart(gazetteer: Gazetteer, interpretation: Interpret
         findByKey(gazetteer, toSearchKey(nameTokens)),
         interpretation,
       ))
-        if (entry.population < LARGE_CITY_POPULATION)
-          matches.push({ entry, score: entry.weight + bonus });
+        if (!isLargeCity(entry)) matches.push({ entry, score: entry.weight + bonus });
     }
   }
   return matches;
+}
+
+/** Matches the town of an address whose locality is unknown, if the town is small. */
+export function matchTown(gazetteer: Gazetteer, interpretation: Interpretation): Match[] {
+  const { cityKey, areaFilters } = interpretation;
+  const entries = cityKey ? findByKey(gazetteer, cityKey) : [];
+  if (entries.some(isLargeCity)) return [];
+  // Omits the city's own filter: in "Sector 12, Dwarka", the locality in Delhi outranks the town.
+  return filterByArea(entries, { ...interpretation, areaFilters: areaFilters.slice(0, -1) })
+    .filter((entry) => entry.weight >= MIN_URBAN_WEIGHT)
+    .map((entry) => ({ entry, score: entry.weight }));
 }

@@ -3,7 +3,6 @@ import { toLatinDigits } from '@cake-market/contract';
 
 const ABBREVIATIONS = new Map(
   Object.entries({
-    bk: 'budruk',
     cantt: 'cantonment',
     ext: 'extension',
     extn: 'extension',

@@ -1,31 +1,57 @@
 import { MAX_PLACE_MATCHES, toLatinDigits, type Place } from '@cake-market/contract';
 import {
   findByPin,
+  isLargeCity,
   isWithinRadius,
-  LARGE_CITY_POPULATION,
   toPlace,
   type Entry,
   type Gazetteer,
 } from './gazetteer';
-import { interpretQuery } from './interpretQuery';
-import { matchAddressPart, matchName, matchSpellingVariant } from './matchers';
+import {
+  interpretCityFirst,
+  interpretNameFirst,
+  tokenizeQuery,
+  type Interpretation,
+} from './interpretQuery';
+import {
+  matchAddressPart,
+  matchName,
+  matchSpellingVariant,
+  matchTown,
+  type Match,
+} from './matchers';
 
 const PIN_PATTERN = /(?<!\d)[1-8]\d{2}[ -]?\d{3}(?!\d)/g;
 const PIN_RADIUS_KM = 5;
 
-function searchByText(gazetteer: Gazetteer, text: string): Entry[] {
-  const interpretations = interpretQuery(gazetteer, text);
-  // Approximate matchers must respect every area in the query: no match is better than a wrong one.
+function findNameMatches(gazetteer: Gazetteer, interpretations: Interpretation[]): Match[] {
+  return interpretations.flatMap((interpretation) => matchName(gazetteer, interpretation));
+}
+
+/** Uses only the readings that apply every area in the query, to avoid a namesake elsewhere. */
+function findApproximateMatches(gazetteer: Gazetteer, tokens: string[]): Match[] {
+  const interpretations = interpretNameFirst(gazetteer, tokens, { allowPrefix: false });
   const maxFilterCount = Math.max(...interpretations.map(({ areaFilters }) => areaFilters.length));
   const strictest = interpretations.filter(
     ({ areaFilters }) => areaFilters.length === maxFilterCount,
   );
+  for (const findMatches of [matchSpellingVariant, matchAddressPart, matchTown]) {
+    const matches = strictest.flatMap((interpretation) => findMatches(gazetteer, interpretation));
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
 
-  let matches = interpretations.flatMap((each) => matchName(gazetteer, each));
+function searchByText(gazetteer: Gazetteer, text: string): Entry[] {
+  const tokens = tokenizeQuery(text);
+  if (tokens.length === 0) return [];
+  let matches = findNameMatches(
+    gazetteer,
+    interpretNameFirst(gazetteer, tokens, { allowPrefix: true }),
+  );
   if (matches.length === 0)
-    matches = strictest.flatMap((each) => matchSpellingVariant(gazetteer, each));
-  if (matches.length === 0)
-    matches = strictest.flatMap((each) => matchAddressPart(gazetteer, each));
+    matches = findNameMatches(gazetteer, interpretCityFirst(gazetteer, tokens));
+  if (matches.length === 0) matches = findApproximateMatches(gazetteer, tokens);
   return matches.sort((first, second) => second.score - first.score).map(({ entry }) => entry);
 }
 
@@ -41,7 +67,7 @@ function searchEntries(gazetteer: Gazetteer, query: string): Entry[] {
   const textEntries = searchByText(gazetteer, query.slice(0, pinMatch.index));
   const confirmedEntries = textEntries.filter(
     (entry) =>
-      entry.population < LARGE_CITY_POPULATION &&
+      !isLargeCity(entry) &&
       pinEntries.some((pinEntry) => isWithinRadius(entry, pinEntry, PIN_RADIUS_KM)),
   );
   // One result is reserved for the text, in case the PIN is mistyped.
