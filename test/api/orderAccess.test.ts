@@ -100,6 +100,15 @@ describe('the assigned rider', () => {
     });
   });
 
+  test('sees no reference photos', async () => {
+    const customer = await newCustomer(market);
+    const image = await customer.uploadImage({ bytes: await samplePhoto() });
+    const cake = { referencePhotoIds: [image.id] };
+    const { rider, order } = await createAssignedOrder('confirmed', { customer, cake });
+    expect(order.design.referencePhotos).toHaveLength(1);
+    expect((await rider.getOrder({ id: order.id })).design.referencePhotos).toEqual([]);
+  });
+
   test('loses the contact details one hour after delivering', async () => {
     const { rider, order } = await orderIn(market, 'delivered');
     market.clock.advance(58 * MINUTE);

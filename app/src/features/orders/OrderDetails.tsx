@@ -1,7 +1,10 @@
 import type { Order } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout';
+import { OrderPaymentSection } from '../payments/OrderPaymentSection';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
+import { AssignRiderSection } from '../staff/AssignRiderSection';
+import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
 import { ContactCard } from './ContactCard';
@@ -13,16 +16,21 @@ import { ProgressCard } from './ProgressCard';
 
 /** The baker's view of an order. */
 export function OrderDetails({ order }: { order: Order }): ReactNode {
+  // Once the cake is baked, its delivery takes precedence over its specification.
+  const isBaked = order.history.some((entry) => entry.status === 'ready');
   return (
     <>
       <Stack gap="lg">
+        <DeliveryFailureNotice order={order} />
         <OrderNotice order={order} />
         <OrderGallery order={order} />
         <OrderPhotoButton order={order} />
       </Stack>
       <OrderReviewSection order={order} />
-      <CakeSection order={order} />
+      {!isBaked && <CakeSection order={order} />}
+      <AssignRiderSection order={order} />
       <DeliverySection order={order} />
+      {isBaked && <CakeSection order={order} />}
       <Stack>
         <ContactCard
           party={order.customer}
@@ -31,6 +39,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
         />
         <ProgressCard order={order} />
       </Stack>
+      <OrderPaymentSection order={order} />
       <CancelOrderButton order={order} />
     </>
   );

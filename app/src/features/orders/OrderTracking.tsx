@@ -5,7 +5,9 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useStartDesign } from '../designs/useStartDesign';
+import { OrderPaymentSection } from '../payments/OrderPaymentSection';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
+import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
 import { ContactCard } from './ContactCard';
@@ -54,6 +56,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
       <Stack gap="lg">
         <OrderGallery order={order} />
         <Headline order={order} />
+        <DeliveryFailureNotice order={order} />
         <OrderNotice order={order} />
       </Stack>
       <OrderReviewSection order={order} />
@@ -66,6 +69,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
         />
       </Stack>
       <DeliverySection order={order} />
+      <OrderPaymentSection order={order} />
       <CakeSection order={order} />
       <CancelOrderButton order={order} />
       <OrderAgainButton order={order} />
