@@ -7,7 +7,7 @@ const externalPackages = Object.keys(serverPackage.dependencies).filter(
 );
 
 await build({
-  entryPoints: { main: 'server/main.ts' },
+  entryPoints: { main: 'server/main.ts', operator: 'server/operator/main.ts' },
   outdir: 'server/dist',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import { moneyProblems } from './core/money';
 import { generalProblems } from './core/refusal';
 import { timeProblems } from './core/time';
 import { designEndpoints, designProblems } from './designs';
+import { earningsEndpoints, earningsNotices, earningsProblems } from './earnings';
 import { mediaEndpoints, mediaProblems } from './media';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints, orderNotices, orderProblems } from './orders';
@@ -32,6 +33,7 @@ export const endpoints = {
   ...paymentEndpoints,
   ...staffEndpoints,
   ...reviewEndpoints,
+  ...earningsEndpoints,
   ...privacyEndpoints,
 };
 
@@ -51,6 +53,7 @@ export const problems = {
   ...paymentProblems,
   ...staffProblems,
   ...reviewProblems,
+  ...earningsProblems,
   ...privacyProblems,
 };
 export type ProblemCode = keyof typeof problems;
@@ -62,5 +65,6 @@ export const notices = {
   ...paymentNotices,
   ...staffNotices,
   ...reviewNotices,
+  ...earningsNotices,
 };
 export type NoticeKind = keyof typeof notices;

@@ -14,6 +14,7 @@ export * from './catalog';
 export * from './chat';
 export * from './client';
 export * from './designs';
+export * from './earnings';
 export * from './live';
 export * from './media';
 export * from './notifications';

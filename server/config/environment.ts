@@ -75,16 +75,21 @@ const Environment = type({
   'RAZORPAY_KEY_ID?': 'string',
   'RAZORPAY_KEY_SECRET?': 'string',
   'RAZORPAY_WEBHOOK_SECRET?': 'string',
-  RAZORPAY_API_URL: HttpUrl.default('https://api.razorpay.com'),
+  'RAZORPAY_API_URL?': HttpUrl,
 
   'IMAGE_API_URL?': HttpUrl,
   'IMAGE_MODEL?': 'string',
   'IMAGE_API_KEY?': 'string',
+  'IMAGE_SIZE?': 'string',
+  'IMAGE_QUALITY?': 'string',
+  'IMAGE_OUTPUT_FORMAT?': 'string',
+  'IMAGE_MODERATION?': 'string',
+  'IMAGE_RESPONSE_FORMAT?': "'b64_json'",
   'IMAGE_CALLS_PER_DAY?': type('string.integer.parse').to('number >= 0'),
 
   PUSH_ENABLED: Flag.default('false'),
   'PUSH_ACCESS_TOKEN?': 'string',
-  PUSH_API_URL: HttpUrl.default('https://exp.host'),
+  'PUSH_API_URL?': HttpUrl,
 });
 export type Environment = typeof Environment.infer;
 

@@ -9,6 +9,8 @@ import payments from './009-payments';
 import reviews from './010-reviews';
 import notifications from './011-notifications';
 import staff from './012-staff';
+import earnings from './013-earnings';
+import support from './014-support';
 
 /** Run in order of name. A column's comment names its type in the contract. */
 export const migrations: Record<string, string> = {
@@ -23,4 +25,6 @@ export const migrations: Record<string, string> = {
   '010-reviews': reviews,
   '011-notifications': notifications,
   '012-staff': staff,
+  '013-earnings': earnings,
+  '014-support': support,
 };

@@ -76,6 +76,11 @@ export function formatDate(moment: Moment): string {
   return `${clock.getUTCDate()} ${monthName.format(clock)} ${clock.getUTCFullYear()}`;
 }
 
+/** "Jan" */
+export function formatMonth(moment: Moment): string {
+  return monthName.format(indiaClock(moment));
+}
+
 /** "4:05 pm" */
 export function formatTime(moment: Moment): string {
   const hour = businessHour(moment);

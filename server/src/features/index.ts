@@ -3,6 +3,7 @@ import { accounts } from './accounts/routes';
 import { bakers } from './bakers/routes';
 import { chat } from './chat/routes';
 import { designs } from './designs/routes';
+import { earnings } from './earnings/routes';
 import { media } from './media/routes';
 import { notifications } from './notifications/routes';
 import { orders } from './orders/routes';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   orders,
   staff,
   reviews,
+  earnings,
   privacy,
   media,
 ];

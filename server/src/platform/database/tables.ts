@@ -23,6 +23,8 @@ export type OrderActor = "baker" | "customer" | "delivery" | "operator" | "syste
 
 export type OrderStatus = "baking" | "cancelled" | "confirmed" | "delivered" | "pending_payment" | "picked_up" | "ready";
 
+export type PayoutStatus = "paid" | "released" | "reserved";
+
 export type QuoteStatus = "accepted" | "declined" | "expired" | "open" | "withdrawn";
 
 export type RefundReason = "baker" | "cancellation" | "operator" | "overdue" | "unapplied_payment";
@@ -59,6 +61,13 @@ export interface Chargebacks {
   createdAt: Date;
   disputeRef: string;
   id: Generated<string>;
+  orderId: string;
+}
+
+export interface Complaints {
+  closedAt: Date | null;
+  createdAt: Date;
+  id: string;
   orderId: string;
 }
 
@@ -213,6 +222,15 @@ export interface NotificationSettings {
   userId: string;
 }
 
+export interface OperatorActions {
+  amountMinor: number | null;
+  command: string;
+  createdAt: Date;
+  id: Generated<number>;
+  subjectId: string | null;
+  systemUserName: string;
+}
+
 export interface OrderHistory {
   actor: OrderActor;
   actorId: string | null;
@@ -285,6 +303,34 @@ export interface PaymentCaptures {
   orderId: string;
   providerRef: string;
   refundableMinor: number;
+}
+
+export interface PayoutDestinations {
+  bakerId: string;
+  changedAt: Date;
+  /**
+   * PayoutDestination
+   */
+  destination: contract.PayoutDestination;
+}
+
+export interface PayoutOrders {
+  orderId: string;
+  payoutId: string;
+}
+
+export interface Payouts {
+  amountMinor: number;
+  bakerId: string;
+  bankReference: string | null;
+  /**
+   * PayoutDestination
+   */
+  destination: contract.PayoutDestination | null | null;
+  id: Generated<string>;
+  number: Generated<number>;
+  reservedAt: Date;
+  status: Generated<PayoutStatus>;
 }
 
 export interface PortfolioItems {
@@ -399,6 +445,7 @@ export interface Users {
 export interface DB {
   bakers: Bakers;
   chargebacks: Chargebacks;
+  complaints: Complaints;
   conversations: Conversations;
   deletedImages: DeletedImages;
   deliveryFailures: DeliveryFailures;
@@ -415,11 +462,15 @@ export interface DB {
   messages: Messages;
   notifications: Notifications;
   notificationSettings: NotificationSettings;
+  operatorActions: OperatorActions;
   orderHistory: OrderHistory;
   orders: Orders;
   parties: Parties;
   paymentAttempts: PaymentAttempts;
   paymentCaptures: PaymentCaptures;
+  payoutDestinations: PayoutDestinations;
+  payoutOrders: PayoutOrders;
+  payouts: Payouts;
   portfolioItems: PortfolioItems;
   previewGenerations: PreviewGenerations;
   pushTickets: PushTickets;

@@ -1,0 +1,25 @@
+import { describeProblem, Refusal } from '@cake-market/contract';
+import { loadEnvironment } from '../config/environment';
+import { createProviders } from '../config/providers';
+import { createSettings } from '../config/settings';
+import { createServices, systemClock } from '../src/platform/services';
+import { CommandError } from './context';
+import { createOperatorProgram } from './program';
+
+const env = loadEnvironment();
+const services = createServices({
+  settings: createSettings(env),
+  providers: createProviders(env),
+  clock: systemClock,
+});
+
+try {
+  await createOperatorProgram({ services, output: console }).parseAsync();
+} catch (error) {
+  if (error instanceof Refusal) console.error(describeProblem(error));
+  else if (error instanceof CommandError) console.error(error.message);
+  else throw error;
+  process.exitCode = 1;
+} finally {
+  await services.close();
+}

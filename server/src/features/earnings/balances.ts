@@ -1,0 +1,63 @@
+import { EARNINGS_HOLD_DURATION, later, WINDOW_LENGTH, type Earnings } from '@cake-market/contract';
+import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { DB } from '../../platform/database/tables';
+import type { Reader } from '../../platform/services';
+
+export type Balances = Pick<
+  Earnings,
+  'pendingMinor' | 'payableMinor' | 'reservedMinor' | 'paidMinor'
+>;
+
+/** Sums `amount_minor` as a JavaScript number. A plain sum of bigint would arrive as a string. */
+export function sumAmountWhere(condition: Expression<SqlBool>): RawBuilder<number> {
+  return sql`coalesce(sum(amount_minor) filter (where ${condition}), 0)::bigint`;
+}
+
+/** A condition on `orders`: true once the order's earnings can be paid out. */
+export function isOrderPayable(now: Date): Expression<SqlBool> {
+  const eb = expressionBuilder<DB, 'orders'>();
+  const cutoff = later(now, -EARNINGS_HOLD_DURATION);
+  const payoutLink = eb
+    .selectFrom('payoutOrders')
+    .whereRef('payoutOrders.orderId', '=', 'orders.id');
+  const openComplaint = eb
+    .selectFrom('complaints')
+    .whereRef('complaints.orderId', '=', 'orders.id')
+    .where('complaints.closedAt', 'is', null);
+  const hasHoldEnded = eb.and([
+    eb('orders.status', '=', 'delivered'),
+    eb('orders.deliveredAt', '<=', cutoff),
+    eb('orders.deliveryAt', '<=', later(cutoff, -WINDOW_LENGTH)),
+    eb.not(eb.exists(openComplaint)),
+  ]);
+  return eb.or([eb.exists(payoutLink), hasHoldEnded]);
+}
+
+/** Uses one statement, so the balances are consistent during a concurrent refund or payout. */
+export async function getBalances({ db, clock }: Reader, bakerId: string): Promise<Balances> {
+  const reservedAmount = db
+    .selectFrom('payouts')
+    .select('payouts.amountMinor')
+    .where('payouts.bakerId', '=', bakerId)
+    .where('payouts.status', '=', 'reserved');
+  const totals = await db
+    .selectFrom('ledgerEntries')
+    .leftJoin('orders', 'orders.id', 'ledgerEntries.orderId')
+    .select((eb) => [
+      sumAmountWhere(eb('kind', '!=', 'payout')).as('earnedMinor'),
+      sumAmountWhere(isOrderPayable(clock.now())).as('clearedMinor'),
+      sumAmountWhere(eb('kind', '=', 'payout')).as('payoutDebitsMinor'),
+      reservedAmount.as('reservedMinor'),
+    ])
+    .where('ledgerEntries.bakerId', '=', bakerId)
+    .executeTakeFirstOrThrow();
+
+  const paidMinor = Math.abs(totals.payoutDebitsMinor);
+  const reservedMinor = totals.reservedMinor ?? 0;
+  return {
+    pendingMinor: totals.earnedMinor - totals.clearedMinor,
+    payableMinor: totals.clearedMinor - paidMinor - reservedMinor,
+    reservedMinor,
+    paidMinor,
+  };
+}

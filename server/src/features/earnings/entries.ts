@@ -1,0 +1,48 @@
+import {
+  earningsEntryKinds,
+  type EarningsEntry,
+  type Page,
+  type PageQuery,
+} from '@cake-market/contract';
+import { pagedByTime, toPage } from '../../platform/database/paging';
+import type { Served } from '../../platform/http/route';
+import type { Reader } from '../../platform/services';
+import { sumAmountWhere } from './balances';
+
+/** Lists one item per capture, refund, chargeback or payout, with its commission netted in. */
+export async function listEarningsEntries(
+  { db }: Reader,
+  bakerId: string,
+  page: PageQuery,
+): Promise<Page<Served<EarningsEntry>>> {
+  const rows = await db
+    .selectFrom('ledgerEntries as entry')
+    .leftJoin('orders', 'orders.id', 'entry.orderId')
+    .leftJoin('payouts', 'payouts.id', 'entry.sourceId')
+    .select((eb) => [
+      'entry.sourceId as id',
+      'entry.kind',
+      'entry.orderId',
+      'entry.createdAt',
+      'orders.number as orderNumber',
+      'payouts.bankReference',
+      eb
+        .selectFrom('ledgerEntries as related')
+        .select((related) =>
+          sumAmountWhere(related('related.account', '=', 'baker')).as('netMinor'),
+        )
+        .whereRef('related.sourceId', '=', 'entry.sourceId')
+        .as('amountMinor'),
+    ])
+    .where('entry.bakerId', '=', bakerId)
+    .where('entry.kind', 'in', earningsEntryKinds)
+    .$narrowType<Pick<EarningsEntry, 'kind' | 'amountMinor'>>()
+    .$call(pagedByTime(page, { time: 'entry.createdAt', id: 'entry.sourceId', direction: 'desc' }))
+    .execute();
+  return toPage(
+    rows,
+    page.limit,
+    (row) => [row.createdAt, row.id],
+    (row) => row,
+  );
+}
