@@ -19,13 +19,16 @@ const ALTERNATE_NAME_PENALTY = 1;
 const LANDMARK_PENALTY = 0.7;
 const LANDMARK_NAME =
   /\b(bha[vw]an|college|school|hospital|court|office|institute|station|bank|colony|market|R\.?S)\b/i;
+const COMPASS_DIRECTION = /^((North|South|East|West|Central) ?)+$/;
 const SUBURB_OFFICE_RADIUS_KM = 3;
 
 function createRegion(city: string, district: string, state: string): Region {
+  // Delhi has a district named "West", which must not match the end of "Dahisar West".
+  const districtKey = COMPASS_DIRECTION.test(district) ? '' : toNameKey(district);
   return {
     city,
     cityKey: toNameKey(city),
-    districtKey: toNameKey(district),
+    districtKey,
     state,
     stateKey: toNameKey(state),
   };

@@ -63,3 +63,47 @@ export const tuningLocalities = parseLocalities({
     Bopal 23.033 72.465; Maninagar 22.997 72.603; Prahlad Nagar 23.012 72.509;
     Chandkheda 23.11 72.583; Paldi 23.012 72.563; Thaltej 23.05 72.51; Gota 23.1 72.538`,
 });
+
+/** Written after tuning. docs/gazetteer.md reports its result before its misses were corrected. */
+export const holdoutLocalities = parseLocalities({
+  Mumbai: `Santacruz 19.082 72.841; Khar 19.07 72.836; Mahim 19.04 72.842; Matunga 19.027 72.854;
+    Wadala 19.018 72.862; Kandivali 19.205 72.85; Jogeshwari 19.136 72.849; Kurla 19.07 72.881;
+    Bhandup 19.146 72.938; Kanjurmarg 19.129 72.931; Chandivali 19.11 72.898;
+    Oshiwara 19.149 72.834; Nariman Point 18.926 72.823; Malabar Hill 18.955 72.799;
+    Dahisar 19.25 72.86; Saki Naka 19.103 72.888; Kamothe 19.018 73.096; Koparkhairane 19.104 73.005`,
+  Delhi: `Defence Colony 28.573 77.233; Vasant Vihar 28.56 77.161; Malviya Nagar 28.534 77.21;
+    Shalimar Bagh 28.715 77.16; Ashok Vihar 28.691 77.175; Uttam Nagar 28.621 77.059;
+    Paharganj 28.644 77.213; Sarita Vihar 28.531 77.291; Dilshad Garden 28.684 77.318;
+    Anand Vihar 28.651 77.305; East of Kailash 28.557 77.245; Chhatarpur 28.498 77.183;
+    Subhash Nagar 28.637 77.113; Kashmere Gate 28.667 77.229; Chanakyapuri 28.595 77.188;
+    Vivek Vihar 28.67 77.315`,
+  Gurgaon: `Sector 57 28.423 77.08; Sector 31 28.453 77.05; Manesar 28.357 76.937;
+    Sector 102 28.476 76.972`,
+  Noida: `Sector 15 28.584 77.311; Sector 150 28.43 77.483; Sector 78 28.563 77.389`,
+  Bangalore: `RT Nagar 13.021 77.595; Vijayanagar 12.97 77.535; Kengeri 12.912 77.484;
+    Banaswadi 13.012 77.648; Sadashivanagar 13.008 77.581; Varthur 12.94 77.746;
+    Bommanahalli 12.903 77.624; Madiwala 12.922 77.618; Nagarbhavi 12.965 77.512;
+    Mahadevapura 12.99 77.69; CV Raman Nagar 12.985 77.663; Sahakar Nagar 13.062 77.587;
+    Jakkur 13.078 77.607; Basaveshwaranagar 12.988 77.538; Horamavu 13.028 77.66;
+    Padmanabhanagar 12.916 77.557; Kadugodi 12.997 77.761`,
+  Hyderabad: `Secunderabad 17.44 78.499; Somajiguda 17.425 78.458; Kompally 17.537 78.485;
+    Sainikpuri 17.49 78.547; Nizampet 17.517 78.384; Bachupally 17.543 78.365;
+    Chandanagar 17.494 78.327; Malkajgiri 17.45 78.533; Bowenpally 17.468 78.48;
+    Narsingi 17.387 78.357; Vanasthalipuram 17.33 78.57; Shamshabad 17.26 78.395;
+    Khairatabad 17.412 78.461; Chikkadpally 17.404 78.496`,
+  Chennai: `Kilpauk 13.083 80.24; Ashok Nagar 13.036 80.212; Vadapalani 13.051 80.212;
+    Perambur 13.115 80.235; Mogappair 13.083 80.175; Medavakkam 12.919 80.19;
+    Pallikaranai 12.937 80.208; Nanganallur 12.98 80.19; Perungudi 12.963 80.243;
+    Royapettah 13.054 80.264; Ambattur 13.114 80.153; Koyambedu 13.07 80.195;
+    Kotturpuram 13.019 80.242; Aminjikarai 13.072 80.222`,
+  Kolkata: `New Alipore 22.51 88.332; Kalighat 22.519 88.345; Esplanade 22.565 88.351;
+    Dhakuria 22.508 88.371; Jodhpur Park 22.505 88.364; Kankurgachi 22.58 88.39;
+    Beliaghata 22.564 88.394; Baranagar 22.643 88.37; Naktala 22.473 88.367;
+    Mukundapur 22.494 88.404; Phoolbagan 22.572 88.39; Thakurpukur 22.463 88.307`,
+  Pune: `Shivajinagar 18.531 73.847; Katraj 18.453 73.862; Warje 18.483 73.8; Wagholi 18.58 73.98;
+    Yerawada 18.553 73.885; Swargate 18.501 73.862; Mundhwa 18.534 73.929; Pimpri 18.625 73.803;
+    Dhayari 18.443 73.81; Lohegaon 18.595 73.926; Sahakar Nagar 18.487 73.852; Bhosari 18.625 73.848`,
+  Ahmedabad: `Bodakdev 23.04 72.513; Ghatlodia 23.07 72.54; Naroda 23.07 72.657;
+    Nikol 23.047 72.668; Vastral 23.001 72.66; Memnagar 23.051 72.536; Ambli 23.028 72.482;
+    Ranip 23.08 72.572`,
+});

@@ -1,23 +1,26 @@
 import type { Place } from '@cake-market/contract';
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
-import { Stack } from '../../ui/layout';
-import { TextField } from '../../ui/TextField';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useScrollToView } from '../../ui/FormScrollView';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { space } from '../../ui/theme';
 import { PlaceMatches } from './PlaceMatches';
 import { t } from './words';
 
 const MIN_QUERY_LENGTH = 2;
 
-interface PlaceFieldProps {
-  label: string;
+interface PlaceFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'optional' | 'hint' | 'error' | 'ref'
+> {
   value: Place | null;
   /** Called with null when the text is edited, and with a place when a match is selected. */
   onChange: (place: Place | null) => void;
-  error?: string;
-  hint?: string;
 }
 
-export function PlaceField({ label, value, onChange, error, hint }: PlaceFieldProps): ReactNode {
+export function PlaceField({ value, onChange, hint, ...fieldProps }: PlaceFieldProps): ReactNode {
+  const containerRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
   // Null while the field displays `value`.
   const [query, setQuery] = useState<string | null>(null);
   const [previousName, setPreviousName] = useState(value?.name);
@@ -40,13 +43,13 @@ export function PlaceField({ label, value, onChange, error, hint }: PlaceFieldPr
   const trimmedQuery = query?.trim() ?? '';
   const isSearching = trimmedQuery.length >= MIN_QUERY_LENGTH;
   return (
-    <Stack gap="sm">
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <TextField
-        label={label}
+        {...fieldProps}
         value={query ?? value?.name ?? ''}
         onChangeText={changeQuery}
         placeholder={t('search.placeholder')}
-        error={error}
+
         hint={isSearching ? undefined : hint}
         autoCapitalize="words"
         autoComplete="off"
@@ -54,7 +57,14 @@ export function PlaceField({ label, value, onChange, error, hint }: PlaceFieldPr
         enterKeyHint="search"
         selectTextOnFocus
       />
-      {isSearching && <PlaceMatches query={trimmedQuery} onSelect={selectPlace} />}
-    </Stack>
+      {isSearching && (
+        // Scrolls the field to the top, so that the keyboard doesn't cover the matches.
+        <View onLayout={() => scrollToView(containerRef.current)}>
+          <PlaceMatches query={trimmedQuery} onSelect={selectPlace} />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: space.sm } });

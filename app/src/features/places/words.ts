@@ -6,7 +6,7 @@ export const t = defineWords('places', {
   'search.empty': 'We couldn’t find that. Try a nearby locality or a PIN code.',
   'search.offline': 'You’re offline. Matches will appear when you’re connected again.',
   'search.retry': 'Search again',
-  'search.credit': 'Places from India Post and GeoNames (CC BY 4.0)',
+  'search.credit': 'Includes data from GeoNames (CC BY 4.0)',
   currentLocation: 'Current location',
   'distance.near': 'Under 100 m',
   'distance.km': '{{distance}} km',
