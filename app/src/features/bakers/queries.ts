@@ -8,7 +8,7 @@ import {
 } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 
 /** The signed-in baker's own profile. */
 export function useBakery(): UseQueryResult<Bakery> {
@@ -32,3 +32,8 @@ export function usePortfolio(bakerId: string): UseQueryResult<PortfolioItem[]> {
     queryFn: async () => (await api.listPortfolio({ bakerId, limit: bakerLimits.portfolio })).items,
   });
 }
+
+export const saveBakery = changing([['bakers'], ['me']], api.saveBakery);
+export const saveBasePrices = changing([['bakers']], api.saveBasePrices);
+export const savePortfolioItem = changing([['bakers']], api.savePortfolioItem);
+export const deletePortfolioItem = changing([['bakers']], api.deletePortfolioItem);

@@ -1,0 +1,75 @@
+import type { Image, NearbyBaker } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
+import { Card } from '../../ui/Card';
+import { Row, Stack } from '../../ui/layout';
+import { Picture } from '../../ui/Picture';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { DietaryTags } from '../designs/DietaryTags';
+import { RatingSummary } from '../reviews/Stars';
+import { formatFromPrice, formatLocality } from './format';
+
+function PhotoCollage({ photos }: { photos: Image[] }): ReactNode {
+  const [mainPhoto, ...otherPhotos] = photos;
+  if (!mainPhoto) return null;
+  return (
+    <View style={styles.collage}>
+      <Picture image={mainPhoto} description="" style={{ flex: Math.max(1, otherPhotos.length) }} />
+      {otherPhotos.length > 0 && (
+        <View style={styles.sideColumn}>
+          {otherPhotos.map((photo) => (
+            <Picture key={photo.id} image={photo} description="" style={styles.sidePhoto} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface BakerCardProps {
+  baker: Omit<NearbyBaker, 'distanceKm'> & { distanceKm?: number };
+  /** Omits the photos. */
+  compact?: boolean;
+}
+
+export function BakerCard({ baker, compact }: BakerCardProps): ReactNode {
+  const navigation = useNavigation();
+  const photos = compact ? [] : baker.photos;
+  return (
+    <Card flush onPress={() => navigation.navigate('Baker', { bakerId: baker.id })}>
+      <PhotoCollage photos={photos} />
+      <Row gap="md" align="flex-start" style={styles.details}>
+        {photos.length === 0 && <Avatar name={baker.businessName} />}
+        <Stack gap="sm" grow>
+          <Stack gap="none">
+            <Text variant="heading" numberOfLines={2}>
+              {baker.businessName}
+            </Text>
+            <Text variant="small" color="muted">
+              {formatLocality(baker.locality, baker.distanceKm)}
+            </Text>
+          </Stack>
+          <Row wrap justify="space-between">
+            <RatingSummary baker={baker} />
+            {baker.fromPriceMinor !== null && (
+              <Text variant="strong">{formatFromPrice(baker.fromPriceMinor)}</Text>
+            )}
+          </Row>
+          <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const PHOTO_GAP = 2;
+
+const styles = StyleSheet.create({
+  collage: { flexDirection: 'row', gap: PHOTO_GAP, width: '100%', aspectRatio: 1.7 },
+  sideColumn: { flex: 1, gap: PHOTO_GAP },
+  sidePhoto: { flex: 1 },
+  details: { padding: space.lg },
+});

@@ -1,0 +1,107 @@
+import { formatShortPlaceName, getDistanceKm, type Baker } from '@cake-market/contract';
+import { useAtomValue } from 'jotai';
+import Bike from 'lucide-react-native/icons/bike';
+import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
+import type { ScreenProps } from '../../platform/routes';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { Icon, type Glyph } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { Loaded } from '../../ui/Loaded';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { DietaryTags } from '../designs/DietaryTags';
+import { RecentReviews } from '../reviews/RecentReviews';
+import { RatingSummary } from '../reviews/Stars';
+import { deliverToAtom } from './deliverTo';
+import { formatLocality } from './format';
+import { PortfolioGallery } from './portfolio/PortfolioGallery';
+import { PriceList } from './PriceList';
+import { useBaker } from './queries';
+import { t } from './words';
+
+function DetailRow({ icon, text }: { icon: Glyph; text: string }): ReactNode {
+  return (
+    <Row>
+      <Icon glyph={icon} size={18} color="muted" />
+      <Text variant="small" color="muted" grow>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function BakerOverview({ baker }: { baker: Baker }): ReactNode {
+  const deliverTo = useAtomValue(deliverToAtom);
+  const distanceKm = deliverTo ? getDistanceKm(deliverTo, baker.locality) : undefined;
+  const isOutOfRange = distanceKm !== undefined && distanceKm > baker.radiusKm;
+  return (
+    <Stack gap="lg">
+      <Row gap="lg">
+        <Avatar name={baker.businessName} size={64} />
+        <Stack gap="xs" grow>
+          <Text variant="title" role="heading" aria-level={2}>
+            {baker.businessName}
+          </Text>
+          <RatingSummary baker={baker} />
+        </Stack>
+      </Row>
+      {baker.bio ? <Text>{baker.bio}</Text> : null}
+      <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />
+      <Stack gap="sm">
+        <DetailRow icon={MapPin} text={formatLocality(baker.locality, distanceKm)} />
+        <DetailRow icon={Bike} text={t('deliveryRadius', { radius: baker.radiusKm })} />
+        <DetailRow
+          icon={FileText}
+          text={
+            baker.fssaiNumber ? t('fssai.number', { number: baker.fssaiNumber }) : t('fssai.none')
+          }
+        />
+      </Stack>
+      {!baker.takesNewBusiness && <Notice tone="warning" text={t('baker.closed')} />}
+      {deliverTo && isOutOfRange && (
+        <Notice
+          tone="warning"
+          text={t('baker.outOfRange', { place: formatShortPlaceName(deliverTo.name) })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function BakerScreen({ route, navigation }: ScreenProps<'Baker'>): ReactNode {
+  const { bakerId } = route.params;
+  const user = useUser();
+  const query = useBaker(bakerId);
+  const canChat = user.role === 'customer' && query.data?.takesNewBusiness;
+  return (
+    <Screen
+      title={t(user.id === bakerId ? 'baker.previewTitle' : 'baker.title')}
+      footer={
+        canChat && (
+          <Button
+            icon={MessageCircle}
+            label={t('baker.chat')}
+            onPress={() => navigation.navigate('ShareDesign', { bakerId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(baker) => (
+          <>
+            <BakerOverview baker={baker} />
+            <PortfolioGallery bakerId={bakerId} />
+            <PriceList basePrices={baker.basePrices} />
+            <RecentReviews bakerId={bakerId} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

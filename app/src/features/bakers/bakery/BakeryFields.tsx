@@ -1,0 +1,111 @@
+import {
+  BakeryDetails,
+  bakerLimits,
+  RadiusKmText,
+  SEARCH_RADIUS_KM,
+  type Place,
+} from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useSite } from '../../../platform/queries';
+import { Field } from '../../../ui/Form';
+import { Row, Section, Stack } from '../../../ui/layout';
+import { Labelled } from '../../../ui/TextField';
+import type { Form } from '../../../ui/useForm';
+import { PinPicker } from '../../places/PinPicker';
+import { PlaceField } from '../../places/PlaceField';
+import { DietaryChips } from '../DietaryChips';
+import { t } from '../words';
+
+export const BakeryFormSchema = BakeryDetails.merge({ radiusKm: RadiusKmText });
+
+interface FieldsProps {
+  form: Form<typeof BakeryFormSchema.inferIn>;
+}
+
+function LocalityField({ form }: FieldsProps): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'locality' });
+
+  function changeLocality(place: Place | null): void {
+    field.onChange(place);
+    if (place) form.setValue('pickupPoint', { lat: place.lat, lon: place.lon });
+  }
+
+  return (
+    <PlaceField
+      label={t('details.locality')}
+      hint={t('details.localityHint')}
+      value={field.value ?? null}
+      onChange={changeLocality}
+      error={fieldState.error && t('details.localityRequired')}
+    />
+  );
+}
+
+function DietaryField({ form }: FieldsProps): ReactNode {
+  const { field } = useController({ control: form.control, name: 'dietarySupport' });
+  return (
+    <Labelled label={t('details.dietary')}>
+      <Row wrap role="group" aria-label={t('details.dietary')}>
+        <DietaryChips value={field.value} onChange={field.onChange} />
+      </Row>
+    </Labelled>
+  );
+}
+
+function PickupPointField({ form }: FieldsProps): ReactNode {
+  const { field } = useController({ control: form.control, name: 'pickupPoint' });
+  return field.value && <PinPicker value={field.value} onChange={field.onChange} />;
+}
+
+export function BakeryFields({ form }: FieldsProps): ReactNode {
+  const requireFssai = useSite()?.requireFssai;
+  return (
+    <Stack gap="xl">
+      <Field
+        form={form}
+        name="businessName"
+        label={t('details.businessName')}
+        autoCapitalize="words"
+      />
+      <Section title={t('details.location')}>
+        <LocalityField form={form} />
+        <Field
+          form={form}
+          name="address"
+          label={t('details.address')}
+          hint={t('details.addressHint')}
+          autoComplete="street-address"
+        />
+        <PickupPointField form={form} />
+        <Field
+          form={form}
+          name="radiusKm"
+          inputMode="decimal"
+          label={t('details.radius')}
+          hint={t('details.radiusHint', { max: SEARCH_RADIUS_KM })}
+        />
+      </Section>
+      <Section title={t('details.about')}>
+        <Field
+          form={form}
+          name="bio"
+          label={t('details.bio')}
+          placeholder={t('details.bioPlaceholder')}
+          limit={bakerLimits.bio}
+          multiline
+          optional
+        />
+        <DietaryField form={form} />
+        <Field
+          form={form}
+          name="fssaiNumber"
+          inputMode="numeric"
+          label={t('details.fssai')}
+          hint={t(requireFssai ? 'details.fssaiRequiredHint' : 'details.fssaiHint')}
+          optional={!requireFssai}
+        />
+      </Section>
+    </Stack>
+  );
+}

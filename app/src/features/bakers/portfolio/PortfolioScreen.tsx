@@ -1,0 +1,44 @@
+import { bakerLimits } from '@cake-market/contract';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { useUser } from '../../../platform/currentUser';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Loaded } from '../../../ui/Loaded';
+import { Screen } from '../../../ui/Screen';
+import { useIsWide } from '../../../ui/theme';
+import { usePortfolio } from '../queries';
+import { t } from '../words';
+import { Grid } from './Grid';
+import { PortfolioTile } from './PortfolioTile';
+import { UploadControls } from './UploadControls';
+
+export function PortfolioScreen(): ReactNode {
+  const query = usePortfolio(useUser().id);
+  const columnCount = useIsWide() ? 3 : 2;
+  const photoCount = query.data?.length ?? 0;
+  return (
+    <Screen
+      title={t('portfolio.title')}
+      subtitle={query.data && t('portfolio.count', { photoCount, max: bakerLimits.portfolio })}
+      footer={query.data && <UploadControls photoCount={photoCount} />}
+    >
+      <Loaded query={query}>
+        {(items) =>
+          items.length ? (
+            <Grid
+              items={items}
+              columnCount={columnCount}
+              renderItem={(item, index) => <PortfolioTile item={item} index={index} />}
+            />
+          ) : (
+            <EmptyState
+              icon={Images}
+              title={t('portfolio.emptyTitle')}
+              body={t('portfolio.emptyBody')}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import type { NearbyBaker, Place } from '@cake-market/contract';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { PagedQuery } from '../../../platform/queries';
+import { Button, IconButton } from '../../../ui/Button';
+import { Row, Stack } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/theme';
+import type { MapMarker } from '../../places/mapTypes';
+import { PlaceMap } from '../../places/PlaceMap';
+import { BakerCard } from '../BakerCard';
+import { t } from '../words';
+
+function toMarker({ id, businessName, locality }: NearbyBaker): MapMarker {
+  return { id, kind: 'baker', label: businessName, lat: locality.lat, lon: locality.lon };
+}
+
+interface BakerMapProps {
+  deliverTo: Place;
+  query: PagedQuery<NearbyBaker>;
+}
+
+export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
+  const [mapHeight, setMapHeight] = useState(0);
+  const [selectedId, setSelectedId] = useState<string>();
+  const bakers = query.data ?? [];
+  const selectedIndex = Math.max(
+    0,
+    bakers.findIndex((baker) => baker.id === selectedId),
+  );
+  const selectedBaker = bakers[selectedIndex];
+  const destination: MapMarker = {
+    ...deliverTo,
+    id: 'destination',
+    kind: 'destination',
+    label: t('deliverTo.label'),
+  };
+
+  function selectIndex(index: number): void {
+    setSelectedId(bakers[index]?.id);
+  }
+
+  return (
+    <Stack grow gap="sm" style={styles.container}>
+      <Stack grow onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
+        {mapHeight > 0 && (
+          <PlaceMap
+            markers={[destination, ...bakers.map(toMarker)]}
+            height={mapHeight}
+            onMarkerPress={setSelectedId}
+          />
+        )}
+      </Stack>
+      {selectedBaker && <BakerCard compact baker={selectedBaker} />}
+      {/* Bakers in one locality share a point, so their markers alone can't select each of them. */}
+      {bakers.length > 1 && (
+        <Row justify="space-between">
+          <IconButton
+            icon={ChevronLeft}
+            label={t('map.previous')}
+            disabled={selectedIndex === 0}
+            onPress={() => selectIndex(selectedIndex - 1)}
+          />
+          <Text variant="small" color="muted">
+            {t('map.position', { position: selectedIndex + 1, total: bakers.length })}
+          </Text>
+          {query.hasNextPage && (
+            <Button
+              small
+              kind="quiet"
+              label={t('map.showMore')}
+              busy={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+          <IconButton
+            icon={ChevronRight}
+            label={t('map.next')}
+            disabled={selectedIndex === bakers.length - 1}
+            onPress={() => selectIndex(selectedIndex + 1)}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,71 @@
+import { formatShortPlaceName, type BakerSearch, type Place } from '@cake-market/contract';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { BakerCard } from '../BakerCard';
+import { useNearbyBakers } from '../queries';
+import { t } from '../words';
+import { BakerMap } from './BakerMap';
+
+interface BakerResultsProps {
+  deliverTo: Place;
+  filters: Required<Pick<BakerSearch, 'businessName' | 'dietary' | 'sort'>>;
+  layout: 'list' | 'map' | 'split';
+  listHeader?: ReactElement;
+  onClearFilters: () => void;
+}
+
+export function BakerResults({
+  deliverTo,
+  filters,
+  layout,
+  listHeader,
+  onClearFilters,
+}: BakerResultsProps): ReactNode {
+  const search = { lat: deliverTo.lat, lon: deliverTo.lon, ...filters };
+  const query = useNearbyBakers(search);
+  // Without results the list renders instead, since it has the loading, error and empty states.
+  if (layout === 'map' && query.data?.length)
+    return <BakerMap deliverTo={deliverTo} query={query} />;
+
+  const isFiltered = filters.businessName !== '' || filters.dietary.length > 0;
+  const place = formatShortPlaceName(deliverTo.name);
+  return (
+    <View style={styles.panes}>
+      <View style={layout === 'split' ? styles.sidePane : styles.fullPane}>
+        <PagedList
+          // Resets the scroll offset for each search.
+          key={JSON.stringify(search)}
+          query={query}
+          header={listHeader}
+          renderItem={(baker) => <BakerCard baker={baker} />}
+          empty={
+            <EmptyState
+              icon={Store}
+              title={t('empty.title')}
+              body={t(isFiltered ? 'empty.filteredBody' : 'empty.body', { place })}
+            >
+              {isFiltered && (
+                <Button
+                  kind="secondary"
+                  label={t('search.clearFilters')}
+                  onPress={onClearFilters}
+                />
+              )}
+            </EmptyState>
+          }
+        />
+      </View>
+      {layout === 'split' && <BakerMap deliverTo={deliverTo} query={query} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fullPane: { flex: 1 },
+  sidePane: { width: 420 },
+});

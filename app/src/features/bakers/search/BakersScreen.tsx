@@ -1,0 +1,133 @@
+import { bakerLimits, type BakerSort, type Place } from '@cake-market/contract';
+import { useAtom } from 'jotai';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDebouncedValue } from '../../../platform/useDebouncedValue';
+import { Button, IconButton } from '../../../ui/Button';
+import { Row, Stack } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { space, useIsWide } from '../../../ui/theme';
+import type { DesignView } from '../../designs/designView';
+import { deliverToAtom } from '../deliverTo';
+import { DietaryChips } from '../DietaryChips';
+import { t } from '../words';
+import { BakerResults } from './BakerResults';
+import { DeliverToButton } from './DeliverToButton';
+import { DeliverToForm } from './DeliverToForm';
+import { SelectedDesignBanner, useSelectedDesign } from './SelectedDesign';
+import { SortButton } from './SortButton';
+
+const NAME_DEBOUNCE_MS = 300;
+
+function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: DesignView }): ReactNode {
+  const isWide = useIsWide();
+  const [view, setView] = useState<'list' | 'map'>('list');
+  const [sort, setSort] = useState<BakerSort>('distance');
+  const [dietary, setDietary] = useState(design?.cake.dietary ?? []);
+  // Null while the name field is closed.
+  const [nameInput, setNameInput] = useState<string | null>(null);
+  const businessName = useDebouncedValue(nameInput?.trim() ?? '', NAME_DEBOUNCE_MS);
+
+  function clearFilters(): void {
+    setDietary([]);
+    setNameInput(null);
+  }
+
+  const searchToggle =
+    nameInput === null ? (
+      <IconButton icon={Search} label={t('search.open')} onPress={() => setNameInput('')} />
+    ) : (
+      <IconButton icon={X} label={t('search.close')} onPress={() => setNameInput(null)} />
+    );
+  const viewToggle =
+    view === 'list' ? (
+      <Button
+        small
+        kind="secondary"
+        icon={MapIcon}
+        label={t('search.showMap')}
+        onPress={() => setView('map')}
+      />
+    ) : (
+      <Button
+        small
+        kind="secondary"
+        icon={List}
+        label={t('search.showList')}
+        onPress={() => setView('list')}
+      />
+    );
+
+  return (
+    <Screen fixed wide={isWide} title={t('search.title')} actions={searchToggle}>
+      <Stack gap="sm" style={styles.controls}>
+        <Row>
+          <DeliverToButton deliverTo={deliverTo} />
+          {!isWide && viewToggle}
+        </Row>
+        {nameInput !== null && (
+          <TextField
+            label={t('search.name')}
+            value={nameInput}
+            onChangeText={setNameInput}
+            maxLength={bakerLimits.businessName}
+            enterKeyHint="search"
+            autoCorrect={false}
+            autoFocus
+          />
+        )}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.filterBar}
+          contentContainerStyle={styles.filterBarContent}
+        >
+          <SortButton value={sort} onChange={setSort} />
+          <DietaryChips value={dietary} onChange={setDietary} />
+        </ScrollView>
+      </Stack>
+      <BakerResults
+        deliverTo={deliverTo}
+        filters={{ businessName, dietary, sort }}
+        layout={isWide ? 'split' : view}
+        listHeader={design && <SelectedDesignBanner design={design} />}
+        onClearFilters={clearFilters}
+      />
+    </Screen>
+  );
+}
+
+export function BakersScreen(): ReactNode {
+  const [deliverTo, setDeliverTo] = useAtom(deliverToAtom);
+  const design = useSelectedDesign();
+  if (deliverTo) {
+    // The key resets the filters when the selected design or its dietary flags change.
+    const key = design && `${design.id}:${design.cake.dietary.join()}`;
+    return <SearchScreen key={key} deliverTo={deliverTo} design={design} />;
+  }
+  return (
+    <Screen title={t('search.title')}>
+      {design && <SelectedDesignBanner design={design} />}
+      <Stack gap="xs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {t('deliverTo.title')}
+        </Text>
+        <Text color="muted">{t('deliverTo.body')}</Text>
+      </Stack>
+      <DeliverToForm locateOnMount onSelect={setDeliverTo} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  filterBar: { flexGrow: 0, marginHorizontal: -space.lg },
+  filterBarContent: { gap: space.sm, paddingHorizontal: space.lg },
+});
