@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { Party } from './accounts';
 import type { EndpointTable } from './core/endpoint';
 import { Id, text } from './core/fields';
-import { paise, priceRange } from './core/money';
+import { paise, priceRange, rupees } from './core/money';
 import { pageOf, PageQuery } from './core/paging';
 import type { ProblemTable } from './core/refusal';
 import { Instant, WindowStart } from './core/time';
@@ -23,16 +23,15 @@ export const chatNotices = {
 } as const satisfies NoticeTable;
 
 /** Sequence number within a conversation, bounded by PostgreSQL's `integer`. The first is 1. */
-export const MessageNumber = type('0 <= number.integer <= 2147483647');
+const MessageNumber = type('0 <= number.integer <= 2147483647');
 
 /** The content of a design message. */
-export const CakeRequest = type({
+const CakeRequest = type({
   design: DesignCopy.or('null'),
   requestedDeliveryAt: Instant.or('null'),
   requestedLocality: Place.or('null'),
   budgetMinor: 'number.integer | null',
 });
-export type CakeRequest = typeof CakeRequest.infer;
 
 export const Message = CakeRequest.merge({
   id: Id,
@@ -56,10 +55,15 @@ export const Message = CakeRequest.merge({
 });
 export type Message = typeof Message.infer;
 
-export const MessageBody = text({ min: 1, max: MAX_MESSAGE_LENGTH, multiline: true });
+const RequiredBudgetInput = rupees(priceRange);
+
+/** Form field for an optional budget in rupees. Outputs paise, or null for blank input. */
+export const BudgetInput = type('string').pipe((input) =>
+  input.trim() ? RequiredBudgetInput(input) : null,
+);
 
 export const NewMessage = type.or(
-  { type: "'text'", body: MessageBody },
+  { type: "'text'", body: text({ min: 1, max: MAX_MESSAGE_LENGTH, multiline: true }) },
   { type: "'image'", imageId: Id },
   {
     type: "'design'",
@@ -79,6 +83,7 @@ export const Conversation = CakeRequest.merge({
   /** The other party is erased or suspended, and receives no messages. */
   isClosed: 'boolean',
   requestStatus: "'none' | 'pending' | 'quoted' | 'rejected'",
+  latestQuoteId: Id.or('null'),
   lastMessage: Message.pick('number', 'senderId', 'type', 'body', 'sentAt').or('null'),
   unreadCount: 'number.integer',
   /** The other party has read the viewer's messages up to this number. */

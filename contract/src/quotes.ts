@@ -9,15 +9,15 @@ import type { NoticeTable } from './notifications';
 import { Order } from './orders';
 import { Place } from './places';
 
-const MIN_QUOTE_LEAD_TIME = 24 * HOUR;
+export const MIN_QUOTE_LEAD_TIME = 24 * HOUR;
 const MIN_ACCEPTANCE_LEAD_TIME = 12 * HOUR;
 const QUOTE_TTL = 48 * HOUR;
 
 export const quoteLimits = { description: 500, reason: 300 };
 const weightRangeKg = { min: 0.1, max: 100 };
 
-export function getEarliestDelivery(now: Moment): Date {
-  return later(now, MIN_QUOTE_LEAD_TIME);
+export function isQuotableWindow(deliveryAt: Moment, now: Moment): boolean {
+  return new Date(deliveryAt) >= later(now, MIN_QUOTE_LEAD_TIME);
 }
 
 export function calculateQuoteDeadline(sentAt: Moment, deliveryAt: Moment): Date {
@@ -68,7 +68,7 @@ export const NewQuote = type({
   'description?': QuoteDescription,
   'weightKg?': type.number.atLeast(weightRangeKg.min).atMost(weightRangeKg.max).or('null'),
   /** Defaults to the locality requested with the design copy. */
-  'locality?': Place,
+  'locality?': Place.or('null'),
 });
 export type NewQuote = typeof NewQuote.infer;
 

@@ -20,7 +20,7 @@ export default /* sql */ `
   comment on column quotes.locality is 'Place';
   create unique index one_open_quote on quotes (conversation_id) where status = 'open';
   create index on quotes (expires_at) where status = 'open';
-  create index on quotes (conversation_id);
+  create index on quotes (conversation_id, sent_at);
   create index on quotes (design_copy_id);
 
   alter table messages add foreign key (quote_id) references quotes;

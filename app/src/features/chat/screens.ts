@@ -1,4 +1,7 @@
 import type { AppFeature } from '../../platform/routes';
+import { ChatScreen } from './ChatScreen';
+import { InboxScreen, UnreadBadge } from './InboxScreen';
+import { ShareDesignScreen } from './ShareDesignScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
@@ -7,4 +10,16 @@ declare module '../../platform/routes' {
   }
 }
 
-export const chat: AppFeature = { screens: {} };
+const inboxTab = { component: InboxScreen, Badge: UnreadBadge };
+
+export const chat: AppFeature = {
+  screens: {
+    Chat: { path: 'chats/:conversationId', audience: ['customer', 'baker'], component: ChatScreen },
+    ShareDesign: {
+      path: 'bakers/:bakerId/share',
+      audience: ['customer'],
+      component: ShareDesignScreen,
+    },
+  },
+  tabs: { Chats: inboxTab, Inbox: inboxTab },
+};

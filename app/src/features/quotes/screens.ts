@@ -1,4 +1,5 @@
 import type { AppFeature } from '../../platform/routes';
+import { SendQuoteScreen } from './SendQuoteScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
@@ -6,4 +7,12 @@ declare module '../../platform/routes' {
   }
 }
 
-export const quotes: AppFeature = { screens: {} };
+export const quotes: AppFeature = {
+  screens: {
+    SendQuote: {
+      path: 'chats/:conversationId/quote',
+      audience: ['baker'],
+      component: SendQuoteScreen,
+    },
+  },
+};

@@ -1,26 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@cake-market/contract';
-import { sql, type InsertQueryBuilder, type RawBuilder, type Selectable } from 'kysely';
-import type { Database } from '../../platform/database/connect';
+import { sql, type Selectable } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
-import type { DB, Messages, RequestStatus } from '../../platform/database/tables';
-import type { Reader, Services, Tx } from '../../platform/services';
+import type { Messages, RequestStatus } from '../../platform/database/tables';
+import type { Reader, Tx } from '../../platform/services';
 import { notifyUser, type Notice } from '../notifications/notifyUser';
+import { requireConversation } from './conversations';
 
 type MessageRow = Selectable<Messages>;
-type AssignedColumns = Pick<MessageRow, 'number' | 'recipientId' | 'readAt'>;
 
-interface MessageValues extends Omit<MessageRow, keyof AssignedColumns> {
+interface MessageValues extends Omit<MessageRow, 'number' | 'recipientId' | 'readAt'> {
   /** The conversation's next status. Null leaves it unchanged. */
   requestStatus: RequestStatus | null;
 }
 
 type MessageInput = Partial<MessageValues> &
   Pick<MessageValues, 'conversationId' | 'senderId' | 'type'>;
-
-type BindParameter = <Name extends keyof MessageValues>(
-  name: Name,
-) => RawBuilder<MessageValues[Name]>;
 
 export const contentColumns = [
   'id',
@@ -41,10 +36,7 @@ export const contentColumns = [
  * One statement that locks the conversation, takes its next number and inserts the message. It
  * returns no row if `id` exists, the sender is not a participant or the recipient is unreachable.
  */
-function buildInsert(
-  db: Database,
-  bind: BindParameter,
-): InsertQueryBuilder<DB, 'messages', AssignedColumns> {
+const insertMessage = prepared<MessageValues>()((db, bind) => {
   const isFromCustomer = sql<boolean>`customer_id = ${bind('senderId')}`;
   const recipientId = sql<string>`case when ${isFromCustomer} then baker_id else customer_id end`;
   const advanceConversation = db
@@ -74,9 +66,7 @@ function buildInsert(
         .select(contentColumns.map((column) => bind(column).as(column))),
     )
     .returning(['number', 'recipientId', 'readAt']);
-}
-
-const executePreparedInsert = prepared<MessageValues>()(buildInsert);
+});
 
 function applyDefaults({ clock }: Reader, input: MessageInput): MessageValues {
   return {
@@ -94,35 +84,20 @@ function applyDefaults({ clock }: Reader, input: MessageInput): MessageValues {
   };
 }
 
-async function publishMessage(
+/** Inserts a message and notifies its recipient. Throws if `input.id` already exists. */
+export async function appendMessage(
   tx: Tx,
-  { conversationId, senderId, recipientId }: MessageRow,
-  notice: Notice = { kind: 'message_received' },
-): Promise<void> {
-  tx.hint([senderId, recipientId], ['messages', conversationId], ['conversations']);
-  await notifyUser(tx, recipientId, { ...notice, actorId: senderId, conversationId });
-}
-
-/** Appends a participant's message. `notice` replaces the default notification to the recipient. */
-export async function appendMessage(tx: Tx, input: MessageInput, notice?: Notice): Promise<void> {
-  const values = applyDefaults(tx, input);
-  const assigned = await buildInsert(tx.db, (name) => sql.val(values[name])).executeTakeFirst();
-  if (!assigned) throw new Refusal('chat_closed');
-  await publishMessage(tx, { ...values, ...assigned }, notice);
-}
-
-/**
- * Fast path for a message that needs no other check or write: it holds the conversation's lock for
- * one prepared statement. Returns undefined if nothing was inserted.
- */
-export async function appendStandaloneMessage(
-  services: Services,
   input: MessageInput,
-): Promise<MessageRow | undefined> {
-  const values = applyDefaults(services, input);
-  const [assigned] = await executePreparedInsert(services, values);
-  if (!assigned) return undefined;
-  const message = { ...values, ...assigned };
-  await services.transact((tx) => publishMessage(tx, message));
-  return message;
+  notice: Notice = { kind: 'message_received' },
+): Promise<MessageRow> {
+  const { conversationId, senderId } = input;
+  const values = applyDefaults(tx, input);
+  const [assigned] = await insertMessage(tx, values);
+  if (!assigned) {
+    await requireConversation(tx, senderId, conversationId);
+    throw new Refusal('chat_closed');
+  }
+  tx.hint([senderId, assigned.recipientId], ['messages', conversationId], ['conversations']);
+  await notifyUser(tx, assigned.recipientId, { ...notice, actorId: senderId, conversationId });
+  return { ...values, ...assigned };
 }

@@ -23,6 +23,10 @@ const lastMessage = sql<InboxRow['lastMessage']>`(
   from messages where conversation_id = conversations.id order by number desc limit 1
 )`;
 
+const latestQuoteId = sql<string | null>`(
+  select id from quotes where conversation_id = conversations.id order by sent_at desc limit 1
+)`;
+
 function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
   const [viewerColumn, otherColumn] =
     viewer.role === 'baker'
@@ -57,6 +61,7 @@ function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
       'budgetMinor',
       selectDesignCopy(sql.ref('request.designCopyId')).as('design'),
       lastMessage.as('lastMessage'),
+      latestQuoteId.as('latestQuoteId'),
       sql<boolean>`users.erased_at is not null or users.suspended_at is not null`.as('isClosed'),
       sql<number>`(
         select count(*) from ${unreadMessages} and recipient_id = ${viewer.id}

@@ -8,14 +8,22 @@ export async function markMessagesRead(
   { conversationId, throughNumber }: { conversationId: string; throughNumber: number },
 ): Promise<void> {
   const conversation = await lockConversation(tx, userId, conversationId);
+  const unreadFilter = { recipientId: userId, conversationId, readAt: null };
   const { numUpdatedRows } = await tx.db
     .updateTable('messages')
     .set({ readAt: tx.clock.now() })
-    .where((eb) => eb.and({ recipientId: userId, conversationId, readAt: null }))
+    .where((eb) => eb.and(unreadFilter))
     .where('number', '<=', throughNumber)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows) tx.hint([conversation.customerId, conversation.bakerId], ['conversations']);
-  if (throughNumber < conversation.lastMessageNumber) return;
+
+  const unreadMessage = await tx.db
+    .selectFrom('messages')
+    .select('id')
+    .where((eb) => eb.and(unreadFilter))
+    .limit(1)
+    .executeTakeFirst();
+  if (unreadMessage) return;
 
   await markConversationNotificationsRead(tx, userId, conversationId);
   // A pending request needs the baker's reply. Any other message only needs to be read.

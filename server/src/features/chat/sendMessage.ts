@@ -11,7 +11,7 @@ import type { Services, Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { createDesignCopy } from '../designs/copies';
 import { requireOwnImage } from '../media/images';
-import { appendMessage, appendStandaloneMessage } from './appendMessage';
+import { appendMessage } from './appendMessage';
 import { requireConversation, resolveDesignConversation } from './conversations';
 import { getSentMessage, isMessageStored, toMessage } from './messages';
 
@@ -19,15 +19,6 @@ interface Envelope {
   id: string;
   conversationId: string;
   senderId: string;
-}
-
-async function appendImageMessage(
-  tx: Tx,
-  message: Extract<NewMessage, { type: 'image' }> & Envelope,
-): Promise<void> {
-  await requireConversation(tx, message.senderId, message.conversationId);
-  await requireOwnImage(tx, message.senderId, message.imageId);
-  await appendMessage(tx, message);
 }
 
 /** Rounds to about 1 km: `place` may be a device's exact position, which the baker must not see. */
@@ -50,21 +41,13 @@ async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope)
   });
 }
 
-async function storeMessage(
-  services: Services,
-  message: NewMessage & Envelope,
-): Promise<Served<Message>> {
-  const { id, senderId, conversationId } = message;
-  if (message.type === 'text') {
-    const row = await appendStandaloneMessage(services, message);
-    if (row) return toMessage(services, { ...row, design: null });
-    await requireConversation(services, senderId, conversationId);
-    throw new Refusal('chat_closed');
+async function storeMessage(tx: Tx, message: NewMessage & Envelope): Promise<Served<Message>> {
+  if (message.type === 'design') {
+    await appendDesignMessage(tx, message);
+    return getSentMessage(tx, message.senderId, message.id);
   }
-  await services.transact((tx) =>
-    message.type === 'design' ? appendDesignMessage(tx, message) : appendImageMessage(tx, message),
-  );
-  return getSentMessage(services, senderId, id);
+  if (message.type === 'image') await requireOwnImage(tx, message.senderId, message.imageId);
+  return toMessage(tx, { ...(await appendMessage(tx, message)), design: null });
 }
 
 /** Idempotent by `message.id`. A retry is detected after the insert fails, to keep first sends fast. */
@@ -73,7 +56,7 @@ export async function sendMessage(
   message: NewMessage & Envelope,
 ): Promise<Served<Message>> {
   try {
-    return await storeMessage(services, message);
+    return await services.transact((tx) => storeMessage(tx, message));
   } catch (error) {
     const isRejected = error instanceof Refusal || violates(error, 'unique');
     if (!isRejected || !(await isMessageStored(services, message.id))) throw error;

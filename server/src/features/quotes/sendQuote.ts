@@ -1,6 +1,6 @@
 import {
   calculateQuoteDeadline,
-  getEarliestDelivery,
+  isQuotableWindow,
   notFound,
   Refusal,
   type NewQuote,
@@ -18,7 +18,7 @@ async function replaceOpenQuote(tx: Tx, input: QuoteInput): Promise<{ totalMinor
   const { conversationId, designCopyId } = input;
   const deliveryAt = new Date(input.deliveryAt);
   const sentAt = tx.clock.now();
-  if (deliveryAt < getEarliestDelivery(sentAt)) {
+  if (!isQuotableWindow(deliveryAt, sentAt)) {
     throw Refusal.ofField('deliveryAt', 'delivery_too_soon');
   }
   const { requestedLocality } = await tx.db

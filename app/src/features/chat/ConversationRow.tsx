@@ -1,0 +1,89 @@
+import { displayName, formatCakeTitle, type Conversation } from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
+import { Avatar } from '../../ui/Avatar';
+import { CakePicture } from '../../ui/CakePicture';
+import { Card } from '../../ui/Card';
+import { Row, Stack } from '../../ui/layout';
+import { CountBadge, Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { space, themedStyles } from '../../ui/theme';
+import { formatRelativeTime } from './timeline';
+import { t } from './words';
+
+const PICTURE_SIZE = 68;
+
+function formatPreview({ lastMessage, other }: Conversation): string {
+  if (!lastMessage) return '';
+  const text = lastMessage.type === 'text' ? lastMessage.body : t(`type.${lastMessage.type}`);
+  return lastMessage.senderId === other.id ? text : t('preview.own', { text });
+}
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ConversationRow({
+  conversation,
+  isSelected,
+  onPress,
+}: ConversationRowProps): ReactNode {
+  const styles = useStyles();
+  const { role } = useUser();
+  const { other, design, lastMessage, unreadCount, requestStatus, isClosed } = conversation;
+  const needsQuote = role === 'baker' && requestStatus === 'pending' && !isClosed;
+  return (
+    <Card flush onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+      {design ? (
+        <CakePicture design={design} size={PICTURE_SIZE} />
+      ) : (
+        <Avatar name={other.name} size={PICTURE_SIZE} />
+      )}
+      <Stack gap="none" grow>
+        <Row>
+          <Text variant="strong" numberOfLines={1} grow>
+            {displayName(other.name)}
+          </Text>
+          {lastMessage && (
+            <Text variant="caption" color={unreadCount ? 'accent' : 'muted'}>
+              {formatRelativeTime(lastMessage.sentAt)}
+            </Text>
+          )}
+        </Row>
+        {design && (
+          <Row>
+            <Text variant="small" numberOfLines={1} grow>
+              {formatCakeTitle(design.cake)}
+            </Text>
+            {needsQuote && <Tag tone="warning" label={t('needsQuote')} />}
+          </Row>
+        )}
+        <Row style={styles.preview}>
+          <Text
+            variant={unreadCount ? 'label' : 'small'}
+            color={unreadCount ? 'text' : 'muted'}
+            numberOfLines={1}
+            grow
+          >
+            {formatPreview(conversation)}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingRight: space.md,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  preview: { marginTop: 2 },
+}));

@@ -1,0 +1,62 @@
+import { formatCakeSize, formatCakeTitle } from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { CakePicture } from '../../ui/CakePicture';
+import { Choice } from '../../ui/Choice';
+import { Text } from '../../ui/Text';
+import { Labelled } from '../../ui/TextField';
+import { radius, space } from '../../ui/theme';
+import type { DesignView } from '../designs/designView';
+import { t } from './words';
+
+interface DesignPickerProps {
+  designs: DesignView[];
+  selectedId: string;
+  onSelect: (designId: string) => void;
+  onEndReached: () => void;
+}
+
+export function DesignPicker({
+  designs,
+  selectedId,
+  onSelect,
+  onEndReached,
+}: DesignPickerProps): ReactNode {
+  return (
+    <Labelled label={t('share.design')}>
+      <FlatList
+        horizontal
+        role="radiogroup"
+        aria-label={t('share.design')}
+        data={designs}
+        keyExtractor={(design) => design.id}
+        initialNumToRender={5}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        renderItem={({ item: design }) => (
+          <Choice
+            label={formatCakeTitle(design.cake)}
+            selected={design.id === selectedId}
+            onPress={() => onSelect(design.id)}
+            style={styles.option}
+          >
+            <CakePicture design={design} size={124} />
+            <Text variant="label" center numberOfLines={1} style={styles.title}>
+              {formatCakeTitle(design.cake)}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatCakeSize(design.cake)}
+            </Text>
+          </Choice>
+        )}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  option: { width: 144, padding: space.sm, borderRadius: radius.lg },
+  title: { marginTop: space.xs },
+});

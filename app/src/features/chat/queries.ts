@@ -1,0 +1,69 @@
+import type { Conversation } from '@cake-market/contract';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api } from '../../platform/api';
+import { queryClient, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import {
+  evictErasedMessages,
+  evictOlderPages,
+  fetchHistory,
+  getMessagesKey,
+  type MessageHistory,
+} from './messageCache';
+
+const getConversationKey = (id: string): QueryKey => ['conversations', id];
+
+/** Lets the chat screen render without waiting for its own request, and offline. */
+function cacheConversation(conversation: Conversation): void {
+  queryClient.setQueryData(getConversationKey(conversation.id), conversation);
+  evictErasedMessages(conversation);
+}
+
+export function getCachedConversation(id: string): Conversation | undefined {
+  return queryClient.getQueryData(getConversationKey(id));
+}
+
+export function useConversations(search: string): PagedQuery<Conversation> {
+  return usePagedQuery(['conversations', 'list', search], async ({ cursor }) => {
+    const page = await api.listConversations({ cursor, q: search });
+    page.items.forEach(cacheConversation);
+    return page;
+  });
+}
+
+export function useConversation(id: string): UseQueryResult<Conversation> {
+  return useLiveQuery({
+    queryKey: getConversationKey(id),
+    async queryFn() {
+      const conversation = await api.getConversation({ id });
+      evictErasedMessages(conversation);
+      return conversation;
+    },
+    staleTime: 0,
+  });
+}
+
+/** Returns the conversation's id. */
+export async function openConversation(bakerId: string, designId?: string): Promise<string> {
+  const conversation = await api.openConversation({ bakerId, designId });
+  cacheConversation(conversation);
+  return conversation.id;
+}
+
+export function useMessageHistory(conversationId: string): UseQueryResult<MessageHistory> {
+  // Bounds the persisted cache, so that a long chat reopens as fast as a short one.
+  useEffect(() => () => evictOlderPages(conversationId), [conversationId]);
+  return useLiveQuery({
+    queryKey: getMessagesKey(conversationId),
+    queryFn: () => fetchHistory(conversationId),
+    staleTime: 0,
+  });
+}
+
+export function useUnreadCount(): number | undefined {
+  const { data } = useLiveQuery({
+    queryKey: ['conversations', 'unreadCount'],
+    queryFn: () => api.countUnreadMessages(),
+  });
+  return data?.count;
+}

@@ -1,0 +1,105 @@
+import { isRefusal, type Conversation, type Order, type Quote } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
+import { useAction } from '../../platform/queries';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { Row } from '../../ui/layout';
+import { acceptQuote, declineQuote, withdrawQuote } from './queries';
+import { ReasonButton } from './ReasonButton';
+import { RequestFreshQuoteButton } from './RequestFreshQuoteButton';
+import { t } from './words';
+
+/** Resolves to undefined if the design has an unpaid order and the customer keeps it. */
+async function acceptWithConfirmation(id: string): Promise<Order | undefined> {
+  try {
+    return await acceptQuote({ id });
+  } catch (error) {
+    if (!isRefusal(error, 'design_has_unpaid_order')) throw error;
+    const isConfirmed = await confirm({
+      title: t('dropOrder.title'),
+      body: t('dropOrder.body'),
+      confirmLabel: t('dropOrder.confirm'),
+    });
+    return isConfirmed ? acceptQuote({ id, dropUnpaidOrder: true }) : undefined;
+  }
+}
+
+async function withdrawWithConfirmation(id: string): Promise<void> {
+  const isConfirmed = await confirm({
+    title: t('withdraw.title'),
+    body: t('withdraw.body'),
+    confirmLabel: t('withdraw.confirm'),
+    danger: true,
+  });
+  if (isConfirmed) await withdrawQuote({ id });
+}
+
+function ResponseButtons({ quoteId }: { quoteId: string }): ReactNode {
+  const navigation = useNavigation();
+  const acceptance = useAction(async () => {
+    const order = await acceptWithConfirmation(quoteId);
+    if (order) navigation.navigate('Checkout', { orderId: order.id });
+  });
+  return (
+    <Row align="flex-start">
+      <ReasonButton
+        action="decline"
+        onConfirm={(reason) => declineQuote({ id: quoteId, reason })}
+      />
+      <Button
+        small
+        grow
+        needsConnection
+        label={t('accept')}
+        busy={acceptance.isPending}
+        onPress={acceptance.mutate}
+      />
+    </Row>
+  );
+}
+
+function WithdrawButton({ quoteId }: { quoteId: string }): ReactNode {
+  const withdrawal = useAction(withdrawWithConfirmation);
+  return (
+    <Button
+      kind="secondary"
+      small
+      needsConnection
+      label={t('withdraw')}
+      busy={withdrawal.isPending}
+      onPress={() => withdrawal.mutate(quoteId)}
+    />
+  );
+}
+
+export interface QuoteProps {
+  quote: Quote;
+  conversation: Conversation;
+}
+
+export function QuoteActions({ quote, conversation }: QuoteProps): ReactNode {
+  const navigation = useNavigation();
+  const isCustomer = useUser().role === 'customer';
+  const { id, status, orderId } = quote;
+  if (orderId) {
+    return (
+      <Button
+        kind="secondary"
+        small
+        label={t('viewOrder')}
+        onPress={() => navigation.navigate('Order', { orderId })}
+      />
+    );
+  }
+  if (conversation.isClosed) return null;
+  if (status === 'open') {
+    return isCustomer ? <ResponseButtons quoteId={id} /> : <WithdrawButton quoteId={id} />;
+  }
+  const canRequestFreshQuote =
+    isCustomer && id === conversation.latestQuoteId && conversation.requestStatus === 'quoted';
+  return (
+    canRequestFreshQuote && <RequestFreshQuoteButton isInChat conversationId={conversation.id} />
+  );
+}

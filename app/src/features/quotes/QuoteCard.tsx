@@ -1,0 +1,119 @@
+import {
+  formatCakeTitle,
+  formatMoment,
+  formatRupees,
+  formatShortPlaceName,
+  formatWindow,
+  type Conversation,
+  type Quote,
+} from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { CakePicture } from '../../ui/CakePicture';
+import { Row, Stack } from '../../ui/layout';
+import { Loaded } from '../../ui/Loaded';
+import { Notice } from '../../ui/Notice';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { space, themedStyles, type Tone } from '../../ui/theme';
+import { DesignDetailsButton } from '../chat/DesignDetailsButton';
+import { DetailRow } from '../chat/DetailRow';
+import { useQuote } from './queries';
+import { QuoteActions, type QuoteProps } from './QuoteActions';
+import { t } from './words';
+
+const statusTones: Record<Quote['status'], Tone> = {
+  open: 'accent',
+  accepted: 'success',
+  declined: 'neutral',
+  expired: 'neutral',
+  withdrawn: 'neutral',
+};
+
+function PriceBreakdown({ quote }: { quote: Quote }): ReactNode {
+  const styles = useStyles();
+  const { priceMinor, deliveryFeeMinor, totalMinor, status } = quote;
+  const isVoid = status !== 'open' && status !== 'accepted';
+  return (
+    <Stack gap="xs" style={styles.breakdown}>
+      <DetailRow label={t('price')} value={formatRupees(priceMinor)} />
+      <DetailRow
+        label={t('fee')}
+        value={deliveryFeeMinor ? formatRupees(deliveryFeeMinor) : t('noFee')}
+      />
+      <Row justify="space-between">
+        <Text variant="strong">{t('total')}</Text>
+        <Text variant="title" style={isVoid && styles.voidTotal}>
+          {formatRupees(totalMinor)}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
+  const { design, description, weightKg, locality, status } = quote;
+  const isOpen = status === 'open';
+  return (
+    <Stack gap="sm">
+      <Row gap="md">
+        <CakePicture design={design} size={52} />
+        <Stack gap="none" grow>
+          <Row justify="space-between">
+            <Text variant="heading">{t('quote')}</Text>
+            <Tag tone={statusTones[status]} label={t(`status.${status}`)} />
+          </Row>
+          {design && (
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {formatCakeTitle(design.cake)}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      {description ? (
+        <Text variant="small" selectable>
+          {description}
+        </Text>
+      ) : null}
+      <Stack gap="xs">
+        {weightKg !== null && (
+          <DetailRow label={t('weight')} value={t('weightKg', { weight: weightKg })} />
+        )}
+        <DetailRow label={t('delivery')} value={formatWindow(quote.deliveryAt)} />
+        {locality && (
+          <DetailRow label={t('locality')} value={formatShortPlaceName(locality.name)} />
+        )}
+      </Stack>
+      <PriceBreakdown quote={quote} />
+      {isOpen && design && design.id !== conversation.design?.id && (
+        <Notice tone="warning" text={t('outdatedDesign')}>
+          <DesignDetailsButton design={design} />
+        </Notice>
+      )}
+      {isOpen && (
+        <Text variant="small" color="muted">
+          {t('deadline', { time: formatMoment(quote.expiresAt) })}
+        </Text>
+      )}
+      <QuoteActions quote={quote} conversation={conversation} />
+    </Stack>
+  );
+}
+
+interface QuoteCardProps {
+  quoteId: string;
+  conversation: Conversation;
+}
+
+export function QuoteCard({ quoteId, conversation }: QuoteCardProps): ReactNode {
+  const query = useQuote(quoteId);
+  return (
+    <Loaded query={query}>
+      {(quote) => <QuoteDetails quote={quote} conversation={conversation} />}
+    </Loaded>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  breakdown: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  voidTotal: { color: colors.muted, textDecorationLine: 'line-through' },
+}));

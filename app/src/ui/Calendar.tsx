@@ -1,0 +1,188 @@
+import { atBusinessHour, defineWords, formatDate } from '@cake-market/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from './Button';
+import { Chip } from './Choice';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { radius, themedStyles, TOUCH_SIZE } from './theme';
+import { Touchable } from './Touchable';
+
+const t = defineWords('calendar', {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  dayWithNote: '{{date}}, {{note}}',
+});
+
+const DAYS_PER_WEEK = 7;
+/** Constant for every month, so that the month buttons don't move between taps. */
+const WEEK_COUNT = 6;
+const MONTH_SHORTCUT_COUNT = 12;
+
+const monthFormat = new Intl.DateTimeFormat('en', {
+  month: 'short',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
+const weekdayFormat = new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' });
+
+interface DayNote {
+  label: string;
+  isDisabled?: boolean;
+}
+
+/** Days are "YYYY-MM-DD" strings, and months "YYYY-MM". */
+export interface CalendarProps {
+  selectedDay?: string;
+  minDay: string;
+  onSelect: (day: string) => void;
+  getDayNote?: (day: string) => DayNote | undefined;
+}
+
+const toMonth = (day: string): string => day.slice(0, 7);
+const getMonthStart = (month: string): Date => new Date(`${month}-01T00:00:00Z`);
+const formatMonth = (month: string): string => monthFormat.format(getMonthStart(month));
+
+function addMonths(month: string, count: number): string {
+  const date = getMonthStart(month);
+  date.setUTCMonth(date.getUTCMonth() + count);
+  return toMonth(date.toISOString());
+}
+
+/** Starts on the Sunday on or before the first of `month`. */
+function getGridDays(month: string): string[] {
+  return Array.from({ length: WEEK_COUNT * DAYS_PER_WEEK }, (_, index) => {
+    const date = getMonthStart(month);
+    date.setUTCDate(1 - date.getUTCDay() + index);
+    return date.toISOString().slice(0, 10);
+  });
+}
+
+function DayCell({
+  day,
+  selectedDay,
+  minDay,
+  onSelect,
+  getDayNote,
+}: CalendarProps & { day: string }): ReactNode {
+  const styles = useStyles();
+  const note = getDayNote?.(day);
+  const isSelected = day === selectedDay;
+  const isDisabled = day < minDay || note?.isDisabled;
+  const date = formatDate(atBusinessHour(day, 0));
+  const color = isSelected ? 'onAccent' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-label={note ? t('dayWithNote', { date, note: note.label }) : date}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onSelect(day)}
+      style={[
+        styles.column,
+        styles.cell,
+        isSelected && styles.selected,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Text variant="strong" color={color}>
+        {Number(day.slice(8))}
+      </Text>
+      {note && (
+        <Text variant="caption" color={color} numberOfLines={1}>
+          {note.label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function MonthGrid({ month, ...props }: CalendarProps & { month: string }): ReactNode {
+  const styles = useStyles();
+  const days = getGridDays(month);
+  return (
+    <Row wrap gap="none" role="radiogroup" aria-label={formatMonth(month)}>
+      {days.slice(0, DAYS_PER_WEEK).map((day) => (
+        <Text key={day} aria-hidden variant="caption" color="muted" center style={styles.column}>
+          {weekdayFormat.format(new Date(day))}
+        </Text>
+      ))}
+      {days.map((day) =>
+        toMonth(day) === month ? (
+          <DayCell key={day} day={day} {...props} />
+        ) : (
+          <View key={day} style={[styles.column, styles.cell]} />
+        ),
+      )}
+    </Row>
+  );
+}
+
+export function Calendar(props: CalendarProps): ReactNode {
+  const minMonth = toMonth(props.minDay);
+  const [month, setMonth] = useState(toMonth(props.selectedDay ?? props.minDay));
+  const [isMonthListOpen, setIsMonthListOpen] = useState(false);
+
+  function selectMonth(selectedMonth: string): void {
+    setMonth(selectedMonth);
+    setIsMonthListOpen(false);
+  }
+
+  if (isMonthListOpen) {
+    const months = Array.from({ length: MONTH_SHORTCUT_COUNT }, (_, index) =>
+      addMonths(minMonth, index),
+    );
+    return (
+      <Row wrap>
+        {months.map((option) => (
+          <Chip
+            key={option}
+            label={formatMonth(option)}
+            selected={option === month}
+            onPress={() => selectMonth(option)}
+          />
+        ))}
+      </Row>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <Row justify="space-between">
+        <IconButton
+          icon={ChevronLeft}
+          label={t('previousMonth')}
+          disabled={month <= minMonth}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <Button
+          kind="secondary"
+          small
+          icon={ChevronDown}
+          label={formatMonth(month)}
+          onPress={() => setIsMonthListOpen(true)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('nextMonth')}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </Row>
+      <MonthGrid month={month} {...props} />
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  column: { width: '14.28%' },
+  cell: {
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: colors.accent },
+  disabled: { opacity: 0.3 },
+}));
