@@ -1,6 +1,6 @@
 import { GOLD, SHADOW, shadeColor, tintColor } from './color';
 import { getBounds, toEllipsePath, toPolygonPath } from './geometry';
-import { addTopGradient, addWallGradient } from './lighting';
+import { addTopGradient } from './lighting';
 import { projectOutline, toWallBandPath } from './prism';
 import type { Scene } from './scene';
 import { fillPath, strokePath, translateNode, type SvgNode } from './svg';
@@ -48,7 +48,7 @@ export function drawBoard(scene: Scene): SvgNode[] {
   const topFace = toPolygonPath(projectOutline(board));
   return [
     ...(pedestalHeight > 0 ? drawPedestal(scene) : drawTableShadow(scene)),
-    fillPath(toWallBandPath(board, 0, 1), addWallGradient(definitions, board, GOLD)),
+    fillPath(toWallBandPath(board, 0, 1), shadeColor(GOLD, 0.12)),
     fillPath(topFace, addTopGradient(definitions, PORCELAIN)),
     strokePath(topFace, tintColor(GOLD, 0.35), 2),
   ];

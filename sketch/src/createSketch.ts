@@ -5,13 +5,7 @@ import { Definitions } from './definitions';
 import { getFlavorStyle } from './flavors';
 import { createLayout, type Clearance } from './layout';
 import { createPalette } from './palette';
-import {
-  TOPPER_ELEVATION,
-  drawPlaque,
-  measurePlaque,
-  type MessageLayout,
-  type Plaque,
-} from './plaque';
+import { drawPlaque, measurePlaque, type MessageLayout, type Plaque } from './plaque';
 import { hashText } from './random';
 import type { Scene } from './scene';
 import type { SvgNode } from './svg';
@@ -39,7 +33,7 @@ export interface Sketch {
 }
 
 function getClearance({ decorations }: Cake, plaque: Plaque | null): Clearance {
-  if (plaque?.isTopper) return { scaled: TOPPER_ELEVATION, fixed: 2 * plaque.halfHeight };
+  if (plaque?.isTopper) return { scaled: plaque.elevation, fixed: 2 * plaque.halfHeight };
   return {
     scaled: decorations.includes('candles') ? CANDLE_CLEARANCE : TOPPING_CLEARANCE,
     fixed: 0,
@@ -50,6 +44,7 @@ export function createSketch(cake: Cake, options: SketchOptions = {}): Sketch {
   const { seed = 0, hasBackdrop = false, isThumbnail = false } = options;
   const definitions = new Definitions(
     options.idPrefix ?? `cake${hashText(JSON.stringify([cake, options]))}`,
+    isThumbnail,
   );
   const flavor = getFlavorStyle(cake.flavor);
   const plaque = measurePlaque(cake);

@@ -6,10 +6,12 @@ export type GradientStop = [offset: number, color: string, opacity?: number];
 /** Collects the content of `<defs>`, storing each distinct gradient and group once. */
 export class Definitions {
   private readonly idPrefix: string;
+  private readonly isThumbnail: boolean;
   private readonly nodesByKey = new Map<unknown, SvgNode>();
 
-  constructor(idPrefix: string) {
+  constructor(idPrefix: string, isThumbnail: boolean) {
     this.idPrefix = idPrefix;
+    this.isThumbnail = isThumbnail;
   }
 
   /** Returns a reference for `href`. Calls `createDefinition` only for a new `key`. */
@@ -37,8 +39,9 @@ export class Definitions {
     return `url(${this.addNode(key, () => createNode(tag, attributes, stopNodes))})`;
   }
 
-  /** Returns a paint that shades a shape as a convex body lit from the upper left. */
+  /** Returns a paint that shades a shape as a convex body lit from the left. Flat in a thumbnail. */
   addConvexGradient(color: string): string {
+    if (this.isThumbnail) return color;
     return this.addGradient('radialGradient', { cx: '36%', cy: '28%', r: '80%' }, [
       [0, tintColor(color, 0.32)],
       [0.45, color],

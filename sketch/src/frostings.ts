@@ -24,7 +24,12 @@ interface FrostingStyle {
   hasSwirls: boolean;
 }
 
-function drawCombLines({ detailScale }: Scene, tier: Prism, { wall }: TierColors): SvgNode[] {
+function drawCombLines(
+  { detailScale, isThumbnail }: Scene,
+  tier: Prism,
+  { wall }: TierColors,
+): SvgNode[] {
+  if (isThumbnail) return [];
   const d = createArray(5, (index) =>
     toPolylinePath(getWallLine(tier, (index + 1) * COMB_SPACING).slice(2, -2)),
   ).join('');

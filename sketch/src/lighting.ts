@@ -2,6 +2,7 @@ import { SHADOW, shadeColor, tintColor } from './color';
 import type { Definitions, GradientStop } from './definitions';
 import { getBounds, getSegments, toPolygonPath } from './geometry';
 import { projectOutline, type Prism } from './prism';
+import type { Scene } from './scene';
 import { roundLength, strokePath, translateNode, type SvgNode } from './svg';
 
 /** Direction of the key light in radians. 0 faces the viewer, and positive is to the left. */
@@ -52,11 +53,12 @@ export function addTopGradient(definitions: Definitions, color: string): string 
 }
 
 /** Stacked translucent strokes approximate a blur, which would need a filter. */
-export function drawContactShadow(tier: Prism, detailScale: number): SvgNode[] {
+export function drawContactShadow({ detailScale, isThumbnail }: Scene, tier: Prism): SvgNode[] {
   const footprint = toPolygonPath(projectOutline(tier));
-  return [30, 22, 14].map((width) =>
+  const widths = isThumbnail ? [15] : [21, 15, 10];
+  return widths.map((width) =>
     translateNode(
-      strokePath(footprint, SHADOW, width * detailScale * 0.7, 0.06),
+      strokePath(footprint, SHADOW, width * detailScale, 0.18 / widths.length),
       4 * detailScale,
       tier.height,
     ),

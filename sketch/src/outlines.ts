@@ -9,7 +9,7 @@ import {
   type Point,
 } from './geometry';
 
-const POINT_COUNT = 96;
+const POINT_COUNT = 72;
 
 /** One pass of Chaikin's algorithm: removes `fraction` of each edge at both of its ends. */
 function cutCorners(polygon: Point[], fraction: number): Point[] {

@@ -12,6 +12,8 @@ export interface Palette {
   dripColor: string;
   /** For flowers, macarons, candles and ribbons. */
   accentColor: string;
+  /** The chosen colors that no tier, border or drip shows. */
+  confettiColors: string[];
 }
 
 export function createPalette(cake: Cake, flavor: FlavorStyle): Palette {
@@ -24,13 +26,16 @@ export function createPalette(cake: Cake, flavor: FlavorStyle): Palette {
       pipingColors: [flavor.pipingColor],
       dripColor: isGlazed ? flavor.pipingColor : flavor.glazeColor,
       accentColor: ROSE_PINK,
+      confettiColors: [],
     };
   }
+  const usedColorCount = Math.max(cake.tiers + 1, cake.decorations.includes('drip') ? 3 : 0);
   const rotatedColors = [...otherColors, primaryColor];
   return {
     tierColors: colors,
     pipingColors: otherColors.length > 0 ? rotatedColors : [CREAM],
     dripColor: colors[2] ?? flavor.glazeColor,
     accentColor: colors[3] ?? rotatedColors.find((color) => !isNearWhite(color)) ?? ROSE_PINK,
+    confettiColors: colors.slice(usedColorCount),
   };
 }

@@ -40,7 +40,7 @@ function scatterPoints(tier: Prism, count: number, wallCoverage: number, random:
 
 function drawCrumbs({ flavor, detailScale }: Scene, tier: Prism, random: Random): SvgNode[] {
   return flavor.crumbColors.map((color) => {
-    const flakes = scatterPoints(tier, tier.wallLength / 5, 0.3, random).map((point) =>
+    const flakes = scatterPoints(tier, tier.wallLength / 7, 0.26, random).map((point) =>
       toFlakePath(point, random(1, 3) * detailScale, random),
     );
     return fillPath(flakes.join(''), color);
@@ -79,13 +79,10 @@ function drawPearls({ detailScale }: Scene, tier: Prism, random: Random): SvgNod
   ];
 }
 
-/** Shows the chosen colors that no tier or border has. */
-function drawConfetti({ cake, detailScale }: Scene, tier: Prism, random: Random): SvgNode[] {
-  return cake.colors
-    .slice(cake.tiers + 1)
-    .flatMap((color) =>
-      drawPiping(toBeadsPath(tier, tier.wallLength / 28, random), color, 7.5 * detailScale),
-    );
+function drawConfetti({ palette, detailScale }: Scene, tier: Prism, random: Random): SvgNode[] {
+  return palette.confettiColors.flatMap((color) =>
+    drawPiping(toBeadsPath(tier, tier.wallLength / 28, random), color, 7.5 * detailScale),
+  );
 }
 
 function drawGoldLeaf({ detailScale }: Scene, tier: Prism, random: Random): SvgNode[] {

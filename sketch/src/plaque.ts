@@ -9,8 +9,6 @@ import { LINE_HEIGHT_RATIO, fitText, type FittedText } from './textFit';
 const MAX_TEXT_WIDTH = 142;
 const MAX_TEXT_HEIGHT = 50;
 const PADDING = { x: 17, y: 9 };
-/** Height of a topper's lower edge above the center of the top tier, before `detailScale`. */
-export const TOPPER_ELEVATION = 68;
 
 export interface Plaque {
   text: FittedText;
@@ -18,6 +16,8 @@ export interface Plaque {
   halfHeight: number;
   /** True on sticks above the cake, false on the board in front of it. */
   isTopper: boolean;
+  /** Height of a topper's lower edge above the center of the top tier, before `detailScale`. */
+  elevation: number;
 }
 
 /** The lines of the message, centered horizontally on the canvas. */
@@ -37,7 +37,7 @@ interface DrawnPlaque {
   message: MessageLayout;
 }
 
-export function measurePlaque({ message, tiers, decorations }: Cake): Plaque | null {
+export function measurePlaque({ message, tiers, shape, decorations }: Cake): Plaque | null {
   if (!message.trim()) return null;
   const text = fitText(message, MAX_TEXT_WIDTH, MAX_TEXT_HEIGHT);
   return {
@@ -45,6 +45,8 @@ export function measurePlaque({ message, tiers, decorations }: Cake): Plaque | n
     halfWidth: Math.round(text.width / 2 + PADDING.x),
     halfHeight: Math.round((text.lines.length * text.fontSize * LINE_HEIGHT_RATIO) / 2 + PADDING.y),
     isTopper: tiers === 1 && !decorations.includes('candles'),
+    // A lower topper would hide the lobes of a heart.
+    elevation: shape === 'heart' ? 98 : 72,
   };
 }
 
@@ -64,11 +66,11 @@ function toLabelPath(halfWidth: number, halfHeight: number): string {
 
 export function drawPlaque(
   scene: Scene,
-  { text, halfWidth, halfHeight, isTopper }: Plaque,
+  { text, halfWidth, halfHeight, isTopper, elevation }: Plaque,
 ): DrawnPlaque {
   const { tiers, topTier, palette, detailScale } = scene;
   const bottomTier = getCyclic(tiers, 0);
-  const stickHeight = Math.round(TOPPER_ELEVATION * detailScale);
+  const stickHeight = Math.round(elevation * detailScale);
   const bottomY = isTopper
     ? topTier.center.y - stickHeight
     : getBounds(bottomTier.frontEdge).bottom + bottomTier.height + 4;

@@ -37,7 +37,7 @@ export function drawTier(scene: Scene, tier: Prism, tierIndex: number): SvgNode[
   const wall = toWallBandPath(tier, 0, 1);
   const topPerimeter = closePolyline(projectOutline(tier, 0.97));
   return [
-    ...drawContactShadow(tier, detailScale),
+    ...drawContactShadow(scene, tier),
     // The contour separates a pale cake from a pale background.
     strokePath(wall + toPolygonPath(projectOutline(tier)), shadeColor(colors.wall, 0.45), 1.4, 0.6),
     fillPath(wall, addWallGradient(definitions, tier, colors.wall)),

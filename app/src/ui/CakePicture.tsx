@@ -38,7 +38,7 @@ export function CakePicture({ design, size }: CakePictureProps): ReactNode {
   const styles = useStyles();
   const borderRadius = isThumbnail(size) ? radius.md : radius.lg;
   return (
-    <View style={[styles.frame, { width: size ?? '100%', borderRadius }]}>
+    <View style={[styles.frame, { width: size ?? '100%', height: size, borderRadius }]}>
       <Content design={design} size={size} />
     </View>
   );

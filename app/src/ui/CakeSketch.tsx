@@ -82,7 +82,7 @@ export function CakeSketch({ cake, size, label }: CakeSketchProps): ReactNode {
       role="img"
       aria-label={label ?? describeCake(cake)}
       onLayout={({ nativeEvent }) => setMeasuredSize(nativeEvent.layout.width)}
-      style={[styles.canvas, { width: size ?? '100%' }]}
+      style={[styles.canvas, { width: size ?? '100%', height: size }]}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
         {drawing}

@@ -12,6 +12,7 @@ const strawberryCake: Cake = {
   size: '8',
   tiers: 3,
   flavor: 'Strawberry',
+  colors: ['#fff3dc', '#f9a3b7'],
   decorations: ['drip', 'flowers'],
 };
 

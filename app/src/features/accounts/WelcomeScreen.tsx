@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           <Text variant="display" center>
             {t('welcome.title')}
           </Text>
-          <Text color="muted" center>
+          <Text color="muted" center style={styles.tagline}>
             {t('welcome.body')}
           </Text>
         </Stack>
@@ -47,5 +47,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1 },
+  tagline: { maxWidth: 260, alignSelf: 'center' },
   actions: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 });
