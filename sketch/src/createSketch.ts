@@ -8,7 +8,7 @@ import { createPalette } from './palette';
 import { drawPlaque, measurePlaque, type MessageLayout, type Plaque } from './plaque';
 import { hashText } from './random';
 import type { Scene } from './scene';
-import type { SvgNode } from './svg';
+import { createGroup, type SvgNode } from './svg';
 import { drawTier } from './tier';
 import { drawToppings } from './toppings';
 
@@ -61,11 +61,12 @@ export function createSketch(cake: Cake, options: SketchOptions = {}): Sketch {
 
   const drawnPlaque = plaque && drawPlaque(scene, plaque);
   const toppingNodes = drawToppings(scene);
-  const nodes = [
-    ...(hasBackdrop ? drawBackdrop(scene) : []),
-    ...drawBoard(scene),
-    ...scene.tiers.flatMap((tier, index) => drawTier(scene, tier, index)),
-    ...(drawnPlaque ? [drawnPlaque.support, ...toppingNodes, drawnPlaque.face] : toppingNodes),
+  const layers = [
+    hasBackdrop ? drawBackdrop(scene) : [],
+    drawBoard(scene),
+    ...scene.tiers.map((tier, index) => drawTier(scene, tier, index)),
+    drawnPlaque ? [drawnPlaque.support, ...toppingNodes, drawnPlaque.face] : toppingNodes,
   ];
-  return { nodes: [definitions.toNode(), ...nodes], message: drawnPlaque?.message ?? null };
+  const groups = layers.filter((layer) => layer.length > 0).map(createGroup);
+  return { nodes: [definitions.toNode(), ...groups], message: drawnPlaque?.message ?? null };
 }

@@ -4,7 +4,7 @@ import { serializeSketch } from './serialize';
 
 export { createSketch };
 export type { MessageLayout } from './plaque';
-export { CANVAS_SIZE, type SvgNode, type SvgTag } from './svg';
+export { CANVAS_SIZE, isSameNode, type SvgNode, type SvgTag } from './svg';
 
 /** Returns a standalone SVG document. The same arguments always give the same output. */
 export function renderCakeSvg(cake: Cake, options?: SketchOptions): string {

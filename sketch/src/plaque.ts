@@ -3,7 +3,7 @@ import { getCyclic } from './arrays';
 import { CHOCOLATE, CREAM, GOLD, SHADOW, isNearWhite, shadeColor } from './color';
 import { getBounds } from './geometry';
 import type { Scene } from './scene';
-import { CANVAS_SIZE, createNode, fillPath, strokePath, translateNode, type SvgNode } from './svg';
+import { CANVAS_SIZE, createGroup, fillPath, strokePath, translateNode, type SvgNode } from './svg';
 import { LINE_HEIGHT_RATIO, fitText, type FittedText } from './textFit';
 
 const MAX_TEXT_WIDTH = 142;
@@ -85,7 +85,7 @@ export function drawPlaque(
   const support = isTopper
     ? strokePath(`M${-stickX} 0v${stickLength}M${stickX} 0v${stickLength}`, GOLD, 2.6)
     : fillPath(label, SHADOW, 0.18);
-  const face = createNode('g', {}, [
+  const face = createGroup([
     translateNode(fillPath(label, shadeColor(plaqueColor, 0.45)), 1, 2),
     fillPath(label, plaqueColor),
     strokePath(label, GOLD, 1.8),

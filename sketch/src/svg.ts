@@ -1,3 +1,5 @@
+import { getCyclic } from './arrays';
+
 /** Side length of the square viewBox. Every length in this package is in these units. */
 export const CANVAS_SIZE = 400;
 
@@ -20,7 +22,21 @@ export function createNode(
   return { tag, attributes, children };
 }
 
-// Both use paint opacity, because `opacity` can cost an offscreen layer for each element.
+export function createGroup(children: SvgNode[]): SvgNode {
+  return createNode('g', {}, children);
+}
+
+export function isSameNode(first: SvgNode, second: SvgNode): boolean {
+  const attributeNames = Object.keys({ ...first.attributes, ...second.attributes });
+  return (
+    first.tag === second.tag &&
+    attributeNames.every((name) => first.attributes[name] === second.attributes[name]) &&
+    first.children.length === second.children.length &&
+    first.children.every((child, index) => isSameNode(child, getCyclic(second.children, index)))
+  );
+}
+
+// Both path functions use paint opacity, because `opacity` can cost an offscreen layer.
 export function fillPath(d: string, fill: string, fillOpacity = 1): SvgNode {
   return createNode('path', { d, fill, fillOpacity });
 }

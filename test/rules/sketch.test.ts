@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   blankCake,
   cakeLimits,
@@ -8,7 +9,7 @@ import {
   suggestedFlavors,
   type Cake,
 } from '@cake-market/contract';
-import { CANVAS_SIZE, createSketch, renderCakeSvg } from '@cake-market/sketch';
+import { CANVAS_SIZE, createSketch, isSameNode, renderCakeSvg } from '@cake-market/sketch';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -192,6 +193,20 @@ test('two different cakes share no id', () => {
   const mangoIds = findIds(renderCakeSvg(createCake({ flavor: 'Mango' })));
   const coffeeIds = findIds(renderCakeSvg(createCake({ flavor: 'Coffee' })));
   expect(mangoIds.filter((id) => coffeeIds.includes(id))).toEqual([]);
+});
+
+test('isSameNode agrees with deep equality', () => {
+  const getNodes = (cake: Cake) => createSketch(cake, { idPrefix: 'test' }).nodes;
+  fc.assert(
+    fc.property(cakeArbitrary, colorArbitrary, (cake, color) => {
+      const recoloredNodes = getNodes({ ...cake, colors: [color] });
+      for (const [index, node] of getNodes(cake).entries()) {
+        const recoloredNode = recoloredNodes[index]!;
+        expect(isSameNode(node, recoloredNode)).toBe(isDeepStrictEqual(node, recoloredNode));
+      }
+    }),
+    { numRuns: 20 },
+  );
 });
 
 test('the backdrop is opaque', async () => {

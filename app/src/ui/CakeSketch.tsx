@@ -2,11 +2,20 @@ import { describeCake, type Cake } from '@cake-market/contract';
 import {
   CANVAS_SIZE,
   createSketch,
+  isSameNode,
   type MessageLayout,
   type SvgNode,
   type SvgTag,
 } from '@cake-market/sketch';
-import { createElement, useId, useMemo, useState, type ElementType, type ReactNode } from 'react';
+import {
+  createElement,
+  memo,
+  useId,
+  useMemo,
+  useState,
+  type ElementType,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Defs, G, LinearGradient, Path, RadialGradient, Stop, Svg, Use } from 'react-native-svg';
 import { SERIF } from './theme';
@@ -24,11 +33,23 @@ const components: Record<SvgTag, ElementType> = {
   stop: Stop,
 };
 
+// Compared by value, so that an edit re-renders only the elements that it changes.
+const SvgElement = memo(
+  function SvgElement({ node }: { node: SvgNode }): ReactNode {
+    // A gradient reads the props of its direct children, so they must be `Stop` elements.
+    const children = node.tag.endsWith('Gradient')
+      ? node.children.map((stop, index) => <Stop key={index} {...stop.attributes} />)
+      : renderNodes(node.children);
+    return createElement(components[node.tag], node.attributes, ...children);
+  },
+  (previous, next) => isSameNode(previous.node, next.node),
+);
+
 function renderNodes(nodes: SvgNode[]): ReactNode[] {
-  return nodes.map(({ tag, attributes, children }, index) => {
+  return nodes.map((node, index) => {
     // On iOS a reused element keeps its matrix when `transform` is removed, so it must remount.
-    const key = 'transform' in attributes ? `${index}-transformed` : index;
-    return createElement(components[tag], { ...attributes, key }, ...renderNodes(children));
+    const key = 'transform' in node.attributes ? `${index}-transformed` : index;
+    return <SvgElement key={key} node={node} />;
   });
 }
 

@@ -1,7 +1,7 @@
 import { SHADOW } from '../color';
 import type { Definitions } from '../definitions';
 import { formatPoints, toEllipsePath, type Point } from '../geometry';
-import { createNode, fillPath, type SvgNode } from '../svg';
+import { createGroup, createNode, fillPath, type SvgNode } from '../svg';
 
 /** Draws a topping about 36 units wide that stands on the origin. */
 export type Sprite = (definitions: Definitions) => SvgNode[];
@@ -22,10 +22,7 @@ export function drawSprites(definitions: Definitions, instances: SpriteInstance[
     .sort((first, second) => first.position.y - second.position.y)
     .map(({ sprite, position, scale, rotation = 0, elevation = 0 }) => {
       const href = definitions.addNode(sprite, () =>
-        createNode('g', {}, [
-          fillPath(toEllipsePath(2, 0, 14, 4.5), SHADOW, 0.15),
-          ...sprite(definitions),
-        ]),
+        createGroup([fillPath(toEllipsePath(2, 0, 14, 4.5), SHADOW, 0.15), ...sprite(definitions)]),
       );
       const origin = formatPoints({ x: position.x, y: position.y - elevation });
       const transform = `translate(${origin}) rotate(${Math.round(rotation)}) scale(${scale.toFixed(2)})`;
