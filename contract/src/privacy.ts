@@ -1,9 +1,13 @@
+import { type } from 'arktype';
 import { User } from './accounts';
 import { roles, type EndpointTable } from './core/endpoint';
 import type { ProblemTable } from './core/refusal';
 import { DAY } from './core/time';
 
-export const TIME_TO_UNDO_DELETION = 30 * DAY;
+/** The delay between a deletion request and erasure. */
+export const DELETION_GRACE_PERIOD = 30 * DAY;
+/** The longest further delay while a refund or payout is outstanding. */
+export const MAX_SETTLEMENT_DELAY = 90 * DAY;
 
 export const privacyProblems = {
   deletion_pending: [
@@ -22,10 +26,17 @@ export const privacyEndpoints = {
     output: User,
   },
   undoDeletion: {
-    summary: 'Keep my account after all',
+    summary: 'Cancel my deletion request',
     method: 'DELETE',
     path: '/me/deletion',
     access: roles,
     output: User,
+  },
+  exportMyData: {
+    summary: 'Get all my data as a JSON document',
+    method: 'GET',
+    path: '/me/export',
+    access: roles,
+    output: type({ json: 'string' }),
   },
 } as const satisfies EndpointTable;

@@ -17,6 +17,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { PendingDeletionNotice } from '../privacy/PendingDeletionNotice';
 import { ConfirmEmailInvite } from './ConfirmEmailInvite';
 import { SignOutButton } from './SignOutButton';
 import { t } from './words';
@@ -33,6 +34,7 @@ export function AccountScreen(): ReactNode {
           <Tag label={t(`role.${role}`)} />
         </Stack>
       </Row>
+      <PendingDeletionNotice />
       <ConfirmEmailInvite />
       {role === 'baker' && (
         <Card flush>

@@ -1,4 +1,6 @@
+import { roles } from '@cake-market/contract';
 import type { AppFeature } from '../../platform/routes';
+import { PrivacyScreen } from './PrivacyScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
@@ -6,4 +8,6 @@ declare module '../../platform/routes' {
   }
 }
 
-export const privacy: AppFeature = { screens: {} };
+export const privacy: AppFeature = {
+  screens: { Privacy: { path: 'account/data', audience: roles, component: PrivacyScreen } },
+};

@@ -1,0 +1,63 @@
+import { DAY, DELETION_GRACE_PERIOD, formatDate, later, MAX_SETTLEMENT_DELAY } from '@cake-market/contract';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { api } from '../../platform/api';
+import { useUser } from '../../platform/currentUser';
+import { exportFile } from '../../platform/exportFile';
+import { useAction } from '../../platform/queries';
+import { setUser } from '../../platform/session';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { confirm } from '../../ui/confirm';
+import { Section, Stack } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { PendingDeletionNotice } from './PendingDeletionNotice';
+import { t } from './words';
+
+const deletionTopics = ['erased', 'kept', 'timing'] as const;
+const durations = { graceDays: DELETION_GRACE_PERIOD / DAY, settlementDays: MAX_SETTLEMENT_DELAY / DAY };
+
+async function exportMyData(): Promise<void> {
+  const { json } = await api.exportMyData();
+  await exportFile({ fileName: 'cake-market-data.json', mimeType: 'application/json', content: json });
+}
+
+async function confirmAndRequestDeletion(): Promise<void> {
+  const date = formatDate(later(Date.now(), DELETION_GRACE_PERIOD));
+  const isConfirmed = await confirm({
+    title: t('confirm.title'),
+    body: t('confirm.body', { date }),
+    confirmLabel: t('confirm.button', { date }),
+    danger: true,
+  });
+  if (isConfirmed) setUser(await api.requestDeletion());
+}
+
+export function PrivacyScreen(): ReactNode {
+  const { deletionRequestedAt } = useUser();
+  const exportAction = useAction(exportMyData);
+  const deleteAction = useAction(confirmAndRequestDeletion);
+  return (
+    <Screen title={t('title')}>
+      <Section title={t('export.title')}>
+        <Text color="muted">{t('export.body')}</Text>
+        <Button needsConnection kind="secondary" icon={Download} label={t('export.button')} busy={exportAction.isPending} onPress={exportAction.mutate} />
+      </Section>
+      <Section title={t('delete.title')}>
+        <PendingDeletionNotice />
+        <Card>
+          {deletionTopics.map((topic) => (
+            <Stack key={topic} gap="none">
+              <Text variant="strong">{t(`${topic}.title`)}</Text>
+              <Text variant="small" color="muted">{t(`${topic}.body`, durations)}</Text>
+            </Stack>
+          ))}
+        </Card>
+        {!deletionRequestedAt && (
+          <Button needsConnection kind="danger" label={t('delete.button')} busy={deleteAction.isPending} onPress={deleteAction.mutate} />
+        )}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { TablePolicies } from './policy';
+
+export const bakerPolicies = {
+  bakers: {
+    buildExport: (db, userId) => db.selectFrom('bakers').selectAll().where('userId', '=', userId),
+    buildErasure: (db, userId) => [db.deleteFrom('bakers').where('userId', '=', userId)],
+  },
+  // A view of `users` and `bakers`.
+  parties: { buildErasure: () => [] },
+  portfolioItems: {
+    buildExport: (db, userId) => db.selectFrom('portfolioItems').selectAll().where('bakerId', '=', userId),
+    buildErasure: () => [],
+  },
+  reviews: {
+    buildExport: (db, userId) =>
+      db
+        .selectFrom('reviews')
+        .select(['orderId', 'rating', 'text', 'imageId', 'reply', 'createdAt'])
+        .where((eb) => eb.or({ customerId: userId, bakerId: userId })),
+    buildErasure: (db, userId) => [
+      // The reply is erased with the review, because it may name the customer.
+      db.updateTable('reviews').set({ text: '', imageId: null, reply: null }).where('customerId', '=', userId),
+      db.updateTable('reviews').set({ reply: null }).where('bakerId', '=', userId),
+    ],
+  },
+} satisfies TablePolicies;

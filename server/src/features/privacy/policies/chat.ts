@@ -1,0 +1,16 @@
+import type { TablePolicies } from './policy';
+
+export const chatPolicies = {
+  conversations: 'no_personal_data',
+  messages: {
+    buildExport: (db, userId) =>
+      db
+        .selectFrom('messages')
+        .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
+        .selectAll('messages')
+        .where((eb) => eb.or({ customerId: userId, bakerId: userId }))
+        .orderBy('conversationId')
+        .orderBy('number'),
+    buildErasure: (db, userId) => [db.deleteFrom('messages').where('senderId', '=', userId)],
+  },
+} satisfies TablePolicies;

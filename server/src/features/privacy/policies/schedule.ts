@@ -1,0 +1,3 @@
+import type { TablePolicies } from './policy';
+
+export const schedulePolicies = {} satisfies TablePolicies;
