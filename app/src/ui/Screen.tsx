@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/DeviceProviders';
 import { IconButton } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
+import { FormScrollView } from './FormScrollView';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { pageWidth, space, themedStyles } from './theme';
@@ -86,12 +87,11 @@ export function Screen({
         {fixed ? (
           <View style={[column, styles.fill]}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             contentContainerStyle={[column, styles.content]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer ? (
           <View style={styles.footerEdge}>

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/DeviceProviders';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Row } from './layout';
 import { Text } from './Text';
 import { radius, space, themedStyles, useIsWide } from './theme';
@@ -46,9 +47,9 @@ export function Sheet({
               </Text>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <FormScrollView contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </View>

@@ -15,7 +15,13 @@ export function PendingDeletionNotice(): ReactNode {
   const date = formatDate(later(deletionRequestedAt, DELETION_GRACE_PERIOD));
   return (
     <Notice tone="warning" title={t('pending.title')} text={t('pending.body', { date })}>
-      <Button small needsConnection label={t('pending.undo')} busy={undoAction.isPending} onPress={undoAction.mutate} />
+      <Button
+        small
+        needsConnection
+        label={t('pending.undo')}
+        busy={undoAction.isPending}
+        onPress={undoAction.mutate}
+      />
     </Notice>
   );
 }

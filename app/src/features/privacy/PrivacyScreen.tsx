@@ -1,4 +1,10 @@
-import { DAY, DELETION_GRACE_PERIOD, formatDate, later, MAX_SETTLEMENT_DELAY } from '@cake-market/contract';
+import {
+  DAY,
+  DELETION_GRACE_PERIOD,
+  formatDate,
+  later,
+  MAX_SETTLEMENT_DELAY,
+} from '@cake-market/contract';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { api } from '../../platform/api';
@@ -16,11 +22,18 @@ import { PendingDeletionNotice } from './PendingDeletionNotice';
 import { t } from './words';
 
 const deletionTopics = ['erased', 'kept', 'timing'] as const;
-const durations = { graceDays: DELETION_GRACE_PERIOD / DAY, settlementDays: MAX_SETTLEMENT_DELAY / DAY };
+const durations = {
+  graceDays: DELETION_GRACE_PERIOD / DAY,
+  settlementDays: MAX_SETTLEMENT_DELAY / DAY,
+};
 
 async function exportMyData(): Promise<void> {
   const { json } = await api.exportMyData();
-  await exportFile({ fileName: 'cake-market-data.json', mimeType: 'application/json', content: json });
+  await exportFile({
+    fileName: 'cake-market-data.json',
+    mimeType: 'application/json',
+    content: json,
+  });
 }
 
 async function confirmAndRequestDeletion(): Promise<void> {
@@ -42,7 +55,14 @@ export function PrivacyScreen(): ReactNode {
     <Screen title={t('title')}>
       <Section title={t('export.title')}>
         <Text color="muted">{t('export.body')}</Text>
-        <Button needsConnection kind="secondary" icon={Download} label={t('export.button')} busy={exportAction.isPending} onPress={exportAction.mutate} />
+        <Button
+          needsConnection
+          kind="secondary"
+          icon={Download}
+          label={t('export.button')}
+          busy={exportAction.isPending}
+          onPress={exportAction.mutate}
+        />
       </Section>
       <Section title={t('delete.title')}>
         <PendingDeletionNotice />
@@ -50,12 +70,20 @@ export function PrivacyScreen(): ReactNode {
           {deletionTopics.map((topic) => (
             <Stack key={topic} gap="none">
               <Text variant="strong">{t(`${topic}.title`)}</Text>
-              <Text variant="small" color="muted">{t(`${topic}.body`, durations)}</Text>
+              <Text variant="small" color="muted">
+                {t(`${topic}.body`, durations)}
+              </Text>
             </Stack>
           ))}
         </Card>
         {!deletionRequestedAt && (
-          <Button needsConnection kind="danger" label={t('delete.button')} busy={deleteAction.isPending} onPress={deleteAction.mutate} />
+          <Button
+            needsConnection
+            kind="danger"
+            label={t('delete.button')}
+            busy={deleteAction.isPending}
+            onPress={deleteAction.mutate}
+          />
         )}
       </Section>
     </Screen>

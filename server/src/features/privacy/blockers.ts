@@ -35,7 +35,11 @@ async function hasPendingRefund({ db }: Reader, userId: string): Promise<boolean
 }
 
 /** `dueAt` is the end of the grace period. */
-export async function isErasureBlocked(reader: Reader, userId: string, dueAt: Date): Promise<boolean> {
+export async function isErasureBlocked(
+  reader: Reader,
+  userId: string,
+  dueAt: Date,
+): Promise<boolean> {
   if (await hasOpenOrder(reader, userId)) return true;
   if (await hasOpenComplaint(reader, userId)) return true;
   if (reader.clock.now() >= later(dueAt, MAX_SETTLEMENT_DELAY)) return false;

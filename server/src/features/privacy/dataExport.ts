@@ -7,9 +7,19 @@ import { tablePolicies } from './policies';
 const exportRateLimit: Allowance = { name: 'data-export', tries: 10, per: DAY };
 
 /** The URLs are signed, and valid for at least a day. */
-async function listImageUrls(services: Services, userId: string): Promise<{ id: string; url: string }[]> {
-  const images = await services.db.selectFrom('images').select('id').where('ownerId', '=', userId).execute();
-  return images.map(({ id }) => ({ id, url: services.settings.publicUrl + privateImage(services, id).url }));
+async function listImageUrls(
+  services: Services,
+  userId: string,
+): Promise<{ id: string; url: string }[]> {
+  const images = await services.db
+    .selectFrom('images')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .execute();
+  return images.map(({ id }) => ({
+    id,
+    url: services.settings.publicUrl + privateImage(services, id).url,
+  }));
 }
 
 export async function exportUserData(services: Services, userId: string): Promise<string> {

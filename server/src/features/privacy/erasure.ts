@@ -8,7 +8,11 @@ import { tablePolicies } from './policies';
 
 /** Includes photos that other users took for the user's orders. */
 async function listImageIds({ db }: Tx, userId: string): Promise<string[]> {
-  const ownImages = await db.selectFrom('images').select('id').where('ownerId', '=', userId).execute();
+  const ownImages = await db
+    .selectFrom('images')
+    .select('id')
+    .where('ownerId', '=', userId)
+    .execute();
   const orders = await db
     .selectFrom('orders')
     .select(['readyPhotoId', 'deliveryPhotoId'])
@@ -26,7 +30,9 @@ async function publishErasure(tx: Tx, userId: string): Promise<void> {
     .distinct()
     .where((eb) => eb.or({ customerId: userId, bakerId: userId }))
     .execute();
-  const partnerIds = conversations.map(({ customerId, bakerId }) => (customerId === userId ? bakerId : customerId));
+  const partnerIds = conversations.map(({ customerId, bakerId }) =>
+    customerId === userId ? bakerId : customerId,
+  );
   tx.hint(partnerIds, ['conversations'], ['messages'], ['quotes'], ['orders'], ['notifications']);
   tx.hint([userId], ['me']);
 }
@@ -40,7 +46,14 @@ async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   }
   await tx.db
     .updateTable('users')
-    .set({ email: null, emailConfirmedAt: null, passwordHash: null, name: null, phone: null, erasedAt: tx.clock.now() })
+    .set({
+      email: null,
+      emailConfirmedAt: null,
+      passwordHash: null,
+      name: null,
+      phone: null,
+      erasedAt: tx.clock.now(),
+    })
     .where('id', '=', userId)
     .execute();
   await publishErasure(tx, userId);
@@ -67,5 +80,7 @@ export async function eraseDueAccounts(services: Services): Promise<void> {
     .where('deletionRequestedAt', '<=', later(services.clock.now(), -DELETION_GRACE_PERIOD))
     .where('erasedAt', 'is', null)
     .execute();
-  await eachInTurn(services, dueUsers, ({ id }) => services.transact((tx) => eraseAccountIfDue(tx, id)));
+  await eachInTurn(services, dueUsers, ({ id }) =>
+    services.transact((tx) => eraseAccountIfDue(tx, id)),
+  );
 }

@@ -8,9 +8,13 @@ import { eraseDueAccounts } from './erasure';
 
 export const privacy: Feature = {
   routes: implement(privacyEndpoints, {
-    requestDeletion: async ({ services, viewer }) => presentUser(await services.transact((tx) => requestDeletion(tx, viewer.id))),
-    undoDeletion: async ({ services, viewer }) => presentUser(await services.transact((tx) => undoDeletion(tx, viewer.id))),
-    exportMyData: async ({ services, viewer }) => ({ json: await exportUserData(services, viewer.id) }),
+    requestDeletion: async ({ services, viewer }) =>
+      presentUser(await services.transact((tx) => requestDeletion(tx, viewer.id))),
+    undoDeletion: async ({ services, viewer }) =>
+      presentUser(await services.transact((tx) => undoDeletion(tx, viewer.id))),
+    exportMyData: async ({ services, viewer }) => ({
+      json: await exportUserData(services, viewer.id),
+    }),
   }),
   sweeps: [eraseDueAccounts],
 };

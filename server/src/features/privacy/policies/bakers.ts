@@ -8,7 +8,8 @@ export const bakerPolicies = {
   // A view of `users` and `bakers`.
   parties: { buildErasure: () => [] },
   portfolioItems: {
-    buildExport: (db, userId) => db.selectFrom('portfolioItems').selectAll().where('bakerId', '=', userId),
+    buildExport: (db, userId) =>
+      db.selectFrom('portfolioItems').selectAll().where('bakerId', '=', userId),
     buildErasure: () => [],
   },
   reviews: {
@@ -19,7 +20,10 @@ export const bakerPolicies = {
         .where((eb) => eb.or({ customerId: userId, bakerId: userId })),
     buildErasure: (db, userId) => [
       // The reply is erased with the review, because it may name the customer.
-      db.updateTable('reviews').set({ text: '', imageId: null, reply: null }).where('customerId', '=', userId),
+      db
+        .updateTable('reviews')
+        .set({ text: '', imageId: null, reply: null })
+        .where('customerId', '=', userId),
       db.updateTable('reviews').set({ reply: null }).where('bakerId', '=', userId),
     ],
   },

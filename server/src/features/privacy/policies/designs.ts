@@ -4,28 +4,47 @@ import type { DB } from '../../../platform/database/tables';
 import type { TablePolicies } from './policy';
 
 /** Other users' designs can reference these, if they are portfolio images. */
-function selectOwnImageIds(db: Database, userId: string): SelectQueryBuilder<DB, 'images', { id: string }> {
+function selectOwnImageIds(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'images', { id: string }> {
   return db.selectFrom('images').select('id').where('ownerId', '=', userId);
 }
 
 export const designPolicies = {
   designs: {
-    buildExport: (db, userId) => db.selectFrom('designs').select(['id', 'cake', 'hidden', 'updatedAt']).where('customerId', '=', userId),
+    buildExport: (db, userId) =>
+      db
+        .selectFrom('designs')
+        .select(['id', 'cake', 'hidden', 'updatedAt'])
+        .where('customerId', '=', userId),
     buildErasure: (db, userId) => [db.deleteFrom('designs').where('customerId', '=', userId)],
   },
   designRevisions: 'no_personal_data',
   designImages: {
     buildExport: (db, userId) =>
-      db.selectFrom('designImages').innerJoin('designs', 'designs.id', 'designImages.designId').selectAll('designImages').where('customerId', '=', userId),
-    buildErasure: (db, userId) => [db.deleteFrom('designImages').where('imageId', 'in', selectOwnImageIds(db, userId))],
+      db
+        .selectFrom('designImages')
+        .innerJoin('designs', 'designs.id', 'designImages.designId')
+        .selectAll('designImages')
+        .where('customerId', '=', userId),
+    buildErasure: (db, userId) => [
+      db.deleteFrom('designImages').where('imageId', 'in', selectOwnImageIds(db, userId)),
+    ],
   },
   designCopies: {
     buildExport: (db, userId) =>
-      db.selectFrom('designCopies').innerJoin('designs', 'designs.id', 'designCopies.designId').selectAll('designCopies').where('customerId', '=', userId),
+      db
+        .selectFrom('designCopies')
+        .innerJoin('designs', 'designs.id', 'designCopies.designId')
+        .selectAll('designCopies')
+        .where('customerId', '=', userId),
     buildErasure: () => [],
   },
   designCopyPhotos: {
-    buildErasure: (db, userId) => [db.deleteFrom('designCopyPhotos').where('imageId', 'in', selectOwnImageIds(db, userId))],
+    buildErasure: (db, userId) => [
+      db.deleteFrom('designCopyPhotos').where('imageId', 'in', selectOwnImageIds(db, userId)),
+    ],
   },
   previewGenerations: 'no_personal_data',
 } satisfies TablePolicies;

@@ -18,7 +18,10 @@ export const orderPolicies = {
         })
         .where((eb) => eb.or({ customerId: userId, bakerId: userId, riderId: userId })),
     buildErasure: (db, userId) => [
-      db.updateTable('orders').set({ address: null, quotedLocality: null }).where('customerId', '=', userId),
+      db
+        .updateTable('orders')
+        .set({ address: null, quotedLocality: null })
+        .where('customerId', '=', userId),
       db
         .updateTable('orders')
         .set({ cancelReason: null, readyPhotoId: null, deliveryPhotoId: null })

@@ -4,12 +4,20 @@ export const staffPolicies = {
   // `eraseAccount` deletes the rows of these two through `unlinkUser`.
   linkCodes: 'no_personal_data',
   riderLinks: {
-    buildExport: (db, userId) => db.selectFrom('riderLinks').selectAll().where((eb) => eb.or({ bakerId: userId, riderId: userId })),
+    buildExport: (db, userId) =>
+      db
+        .selectFrom('riderLinks')
+        .selectAll()
+        .where((eb) => eb.or({ bakerId: userId, riderId: userId })),
     buildErasure: () => [],
   },
   handlingNotes: {
     buildExport: (db, userId) =>
-      db.selectFrom('handlingNotes').innerJoin('orders', 'orders.id', 'handlingNotes.orderId').selectAll('handlingNotes').where('bakerId', '=', userId),
+      db
+        .selectFrom('handlingNotes')
+        .innerJoin('orders', 'orders.id', 'handlingNotes.orderId')
+        .selectAll('handlingNotes')
+        .where('bakerId', '=', userId),
     buildErasure: (db, userId) => [
       db
         .deleteFrom('handlingNotes')

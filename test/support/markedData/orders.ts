@@ -1,0 +1,38 @@
+import { answerPayPage } from '../journey';
+import { markedLocality } from './chat';
+import { marks, uploadPhoto, type MarkedOrder } from './marks';
+
+const sharedMark = `${marks.baker.text} for ${marks.customer.text}`;
+
+export async function confirmMarkedOrder({ customer, baker, rider, orderId }: MarkedOrder) {
+  const { text, phone } = marks.customer;
+  await customer.setOrderAddress({
+    id: orderId,
+    building: text,
+    street: text,
+    landmark: text,
+    locality: markedLocality,
+    recipientName: text,
+    recipientPhone: phone,
+  });
+  await answerPayPage((await customer.startPayment({ orderId })).url, 'succeed');
+  await customer.checkPayment({ orderId });
+  await baker.assignRider({ orderId, riderId: rider.id });
+  await baker.setHandlingNotes({ orderId, instructions: [], note: sharedMark });
+}
+
+export async function deliverMarkedOrder({ customer, baker, rider, orderId: id }: MarkedOrder) {
+  await baker.moveOrder({ id, status: 'baking' });
+  await baker.moveOrder({ id, status: 'ready' });
+  await baker.setOrderPhoto({ id, imageId: await uploadPhoto(baker) });
+  await rider.moveOrder({ id, status: 'picked_up' });
+  await rider.moveOrder({ id, status: 'delivered' });
+  await rider.setOrderPhoto({ id, imageId: await uploadPhoto(rider) });
+  const review = await customer.reviewOrder({
+    orderId: id,
+    rating: 4,
+    text: marks.customer.text,
+    imageId: await uploadPhoto(customer),
+  });
+  await baker.replyToReview({ id: review.id, reply: sharedMark });
+}
