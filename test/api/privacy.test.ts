@@ -81,7 +81,8 @@ describe.each(markedRoles)('erasing a %s', (role) => {
     await eraseAccount(person);
     // The next run uses the same marks, so the teardown erases the other participants.
     return async () => {
-      for (const otherRole of markedRoles) if (otherRole !== role) await eraseAccount(marked[otherRole]);
+      for (const otherRole of markedRoles)
+        if (otherRole !== role) await eraseAccount(marked[otherRole]);
     };
   });
 

@@ -87,9 +87,7 @@ export function Screen({
         {fixed ? (
           <View style={[column, styles.fill]}>{children}</View>
         ) : (
-          <FormScrollView
-            contentContainerStyle={[column, styles.content]}
-          >
+          <FormScrollView contentContainerStyle={[column, styles.content]}>
             {children}
           </FormScrollView>
         )}

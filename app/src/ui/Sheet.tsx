@@ -47,9 +47,7 @@ export function Sheet({
               </Text>
               <IconButton icon={X} label={t('close')} onPress={onClose} />
             </Row>
-            <FormScrollView contentContainerStyle={styles.content}>
-              {children}
-            </FormScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </View>
