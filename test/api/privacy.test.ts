@@ -81,8 +81,9 @@ describe.each(markedRoles)('erasing a %s', (role) => {
     await eraseAccount(person);
     // The next run uses the same marks, so the teardown erases the other participants.
     return async () => {
-      for (const otherRole of markedRoles)
-        if (otherRole !== role) await eraseAccount(marked[otherRole]);
+      const otherRoles = markedRoles.filter((otherRole) => otherRole !== role);
+      await Promise.all(otherRoles.map((otherRole) => marked[otherRole].requestDeletion()));
+      await advanceAndSweep(30 * DAY);
     };
   });
 
