@@ -117,6 +117,12 @@ describe('transitions', () => {
     await expectRefusal(request, 'order_is_collection');
   });
 
+  test('a full refund notifies the rider who carries the cake', async () => {
+    const { rider, order } = await orderIn(market, 'picked_up');
+    await markRefunded(market, order.id);
+    expect(await listOrderNotificationKinds(rider, order.id)).toContain('order_cancelled');
+  });
+
   test('a full refund closes the order and keeps its status', async () => {
     const { baker, order } = await orderIn(market, 'baking');
     await markRefunded(market, order.id);

@@ -43,7 +43,7 @@ test('a double tap on Advance applies one transition', async ({ openApp, market 
   const { baker, order } = await orderIn(market, 'confirmed');
   const page = await openApp({ as: baker, path: `/orders/${order.id}` });
 
-  // The delay lets the first response relabel the button before the second tap.
+  // The delay gives the first response time to relabel the button before the second tap.
   await button(page, 'Start baking').dblclick({ delay: 120 });
 
   await expect(button(page, 'Mark ready')).toBeEnabled();

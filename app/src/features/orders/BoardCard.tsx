@@ -11,6 +11,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../ui/Button';
 import { CakePicture } from '../../ui/CakePicture';
 import { Card } from '../../ui/Card';
 import { Icon, type Glyph } from '../../ui/Icon';
@@ -23,6 +24,7 @@ import { DietaryTags } from '../designs/DietaryTags';
 import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
 import { getDisplayStatus } from './displayStatus';
 import { formatOrderTitle } from './formatOrderTitle';
+import { isAwaitingRider } from './isAwaitingRider';
 import { OrderStatusTag } from './OrderStatusTag';
 import { useUrgency } from './urgency';
 import { t } from './words';
@@ -58,12 +60,11 @@ export function BoardCard({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();
   const urgency = useUrgency(order);
   const { number, design, customer } = order;
+  const buttonKind = urgency ? 'primary' : 'secondary';
+  const openOrder = (): void => navigation.navigate('Order', { orderId: order.id });
   return (
     <Card flush testID={`order-${number}`} style={urgency && styles[urgency]}>
-      <Touchable
-        style={styles.body}
-        onPress={() => navigation.navigate('Order', { orderId: order.id })}
-      >
+      <Touchable style={styles.body} onPress={openOrder}>
         <Row gap="md">
           <CakePicture design={design} size={80} />
           <Stack gap="none" grow>
@@ -86,7 +87,12 @@ export function BoardCard({ order }: { order: OrderSummary }): ReactNode {
       </Touchable>
       {getAdvanceStatus(order) && (
         <View style={styles.footer}>
-          <AdvanceButton order={order} kind={urgency ? 'primary' : 'secondary'} small />
+          <AdvanceButton order={order} kind={buttonKind} small />
+        </View>
+      )}
+      {isAwaitingRider(order) && (
+        <View style={styles.footer}>
+          <Button label={t('card.assignRider')} kind={buttonKind} small onPress={openOrder} />
         </View>
       )}
     </Card>

@@ -1,23 +1,26 @@
-import { displayName, formatTime, type Order } from '@cake-market/contract';
+import { displayName, formatTime, type Order, type Role } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { Notice } from '../../ui/Notice';
+import { isAwaitingRider } from './isAwaitingRider';
 import { useUrgency } from './urgency';
 import { t } from './words';
 
-function describeCancellation({ history, customer, baker }: Order): string {
+function describeCancellation({ history, customer, baker }: Order, viewerRole: Role): string {
   const actor = history.find((entry) => entry.status === 'cancelled')?.by;
+  if (actor === viewerRole) return t('cancelled.byViewer');
   if (actor === 'system') return t('cancelled.unpaid');
   return t('cancelled.by', { name: displayName(actor === 'baker' ? baker.name : customer.name) });
 }
 
 /** Explains a cancelled, late, unpaid or blocked order. */
 export function OrderNotice({ order }: { order: Order }): ReactNode {
-  const isBaker = useUser().role === 'baker';
+  const { role } = useUser();
+  const isBaker = role === 'baker';
   const urgency = useUrgency(order);
 
   if (order.status === 'cancelled') {
-    const description = describeCancellation(order);
+    const description = describeCancellation(order, role);
     if (!order.cancelReason) return <Notice text={description} />;
     return <Notice title={description} text={order.cancelReason} />;
   }
@@ -29,9 +32,6 @@ export function OrderNotice({ order }: { order: Order }): ReactNode {
     const deadline = formatTime(order.paymentDeadline);
     return <Notice tone="warning" text={t('unpaidWarning', { deadline })} />;
   }
-  const isReadyWithoutRider = order.isOpen && order.status === 'ready' && !order.rider;
-  if (isBaker && isReadyWithoutRider && !order.transitions.includes('delivered')) {
-    return <Notice tone="warning" text={t('assignPrompt')} />;
-  }
+  if (isAwaitingRider(order)) return <Notice tone="warning" text={t('assignPrompt')} />;
   return null;
 }

@@ -42,6 +42,7 @@ export const t = defineWords('orders', {
   'card.message': '“{{message}}”',
   'card.review': 'Rate this cake',
   'card.collection': 'Customer collects',
+  'card.assignRider': 'Assign a rider',
   'card.noRider': 'No rider assigned',
 
   'advance.baking': 'Start baking',
@@ -98,6 +99,8 @@ export const t = defineWords('orders', {
   'photo.replace': 'Replace the photo',
   'photo.saved': 'The customer can see your photo now.',
 
+  'quote.title': 'Agreed in the quote',
+  'quote.weight': 'Weight: {{weight}} kg',
   'section.delivery': 'Delivery',
   'section.collection': 'Collection',
   'address.landmark': 'Landmark: {{landmark}}',
@@ -124,5 +127,6 @@ export const t = defineWords('orders', {
   'cancel.confirm': 'Cancel and refund',
   'cancel.dismiss': 'Keep the order',
   'cancelled.by': 'Cancelled by {{name}}',
-  'cancelled.unpaid': 'Cancelled automatically, because it wasn’t paid',
+  'cancelled.byViewer': 'Cancelled by you',
+  'cancelled.unpaid': 'Cancelled automatically before payment',
 });

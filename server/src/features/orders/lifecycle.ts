@@ -145,7 +145,11 @@ export async function transitionOrder(
 }
 
 /** Records a full refund of a locked order, which closes it and keeps its status. */
-export function markOrderRefunded(tx: Tx, order: OrderRow): Promise<OrderRow> {
+export async function markOrderRefunded(tx: Tx, order: OrderRow): Promise<OrderRow> {
+  if (order.riderId && !order.closedAt) {
+    // A rider receives no payment details, so the closed job is reported as cancelled.
+    await notifyUser(tx, order.riderId, { kind: 'order_cancelled', orderId: order.id });
+  }
   return updateOrder(tx, order, { refunded: true, closedAt: order.closedAt ?? tx.clock.now() });
 }
 

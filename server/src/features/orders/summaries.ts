@@ -36,7 +36,10 @@ export interface SummaryRow extends Pick<OrderRow, (typeof summaryColumns)[numbe
   isReviewable: boolean;
 }
 
-/** Each status condition skips its subquery for the rows where the result is irrelevant. */
+/**
+ * Each status condition skips its subquery for the rows where the result is irrelevant. The
+ * subqueries are scalar, because PostgreSQL may plan an EXISTS as a hash of the whole table.
+ */
 export function selectSummaries(db: Database): SelectQueryBuilder<DB, 'orders', SummaryRow> {
   return db
     .selectFrom('orders')
@@ -54,9 +57,9 @@ export function selectSummaries(db: Database): SelectQueryBuilder<DB, 'orders', 
         where orders.status = 'delivered'
           and order_id = orders.id and status = 'delivered' and actor = 'delivery'
       )`.as('riderDeliveredAt'),
-      sql<boolean>`orders.status = 'ready' and exists (
-        select from rider_links where baker_id = orders.baker_id and not away
-      )`.as('bakerHasRider'),
+      sql<boolean>`orders.status = 'ready' and (
+        select rider_id from rider_links where baker_id = orders.baker_id and not away limit 1
+      ) is not null`.as('bakerHasRider'),
       sql<boolean>`orders.status = 'delivered' and (
         select id from reviews where order_id = orders.id
       ) is null`.as('isReviewable'),
