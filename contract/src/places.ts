@@ -4,6 +4,7 @@ import type { EndpointTable } from './core/endpoint';
 import { text } from './core/fields';
 
 export const MAX_PLACE_MATCHES = 5;
+export const MAX_PLACE_QUERY_LENGTH = 300;
 
 export const Point = type({ lat: '-90 <= number <= 90', lon: '-180 <= number <= 180' });
 export type Point = typeof Point.infer;
@@ -27,7 +28,7 @@ export const placeEndpoints = {
     method: 'GET',
     path: '/places',
     access: 'public',
-    input: type({ q: text({ max: 300 }) }),
+    input: type({ q: text({ max: MAX_PLACE_QUERY_LENGTH }) }),
     output: type({ items: Place.array() }),
   },
   findNearestPlace: {

@@ -1,5 +1,6 @@
 import { orderIn, sampleAddress } from '../support/journey';
-import { button, expect, field, shown, test } from './support/fixtures';
+import { newBaker, newCustomer } from '../support/people';
+import { button, expect, field, locatedAt, shown, tab, test } from './support/fixtures';
 
 const LOCALITY_LABEL = 'Locality';
 const MAP_UNAVAILABLE = 'The map isn’t available right now.';
@@ -11,7 +12,7 @@ async function openAddressForm({ market, openApp }, blockedUrl?: RegExp) {
   const page = await openApp({ as: customer });
   if (blockedUrl) await page.route(blockedUrl, (route) => route.abort());
   await page.goto(`/checkout/${order.id}/address`);
-  await expect(field(page, LOCALITY_LABEL)).toHaveValue(sampleAddress.locality.name);
+  await expect(field(page, LOCALITY_LABEL)).toHaveValue('Bandra West, Mumbai');
   const getSavedLocality = async () => (await customer.getOrder({ id: order.id })).address.locality;
   return { page, getSavedLocality };
 }
@@ -69,3 +70,17 @@ for (const [resource, url] of Object.entries({
     const { page } = await openAddressForm({ market, openApp }, url);
     await expect(shown(page, MAP_UNAVAILABLE)).toBeVisible();
   });
+
+test('a marker label is rendered as text', async ({ market, openApp }) => {
+  const businessName = '<b>Sample</b> Bakes';
+  const locality = { name: 'Adyar, Chennai, Tamil Nadu, India', lat: 13, lon: 80.26 };
+  await newBaker(market, { businessName, locality });
+  const page = await openApp({
+    as: await newCustomer(market),
+    viewport: { width: 1280, height: 800 },
+    ...locatedAt(locality),
+  });
+  await tab(page, 'Bakers').click();
+  await button(page.getByRole('group', { name: 'Map' }), businessName).hover();
+  await expect(page.getByRole('tooltip')).toHaveText(businessName);
+});

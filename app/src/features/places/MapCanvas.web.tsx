@@ -6,23 +6,22 @@ import type { MapCanvasProps } from './mapTypes';
 
 type LeafletModule = typeof import('./leaflet/LeafletMap');
 
-/** Retries a failed import on reconnect. `React.lazy` would cache the rejection. */
-function useLeafletModule(): LeafletModule | 'loading' | 'failed' {
-  const [leaflet, setLeaflet] = useState<LeafletModule | 'loading' | 'failed'>('loading');
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  const tiles = useSite()?.mapTiles;
   const isOnline = useOnline();
+  const [leaflet, setLeaflet] = useState<LeafletModule | 'loading' | 'failed'>('loading');
+
+  // Runs again on reconnect, to retry after a failure. `React.lazy` would cache a rejection.
   useEffect(() => {
     import('./leaflet/LeafletMap').then(setLeaflet, () => setLeaflet('failed'));
   }, [isOnline]);
-  return leaflet;
-}
 
-export function MapCanvas(props: MapCanvasProps): ReactNode {
-  const tiles = useSite()?.mapTiles;
-  const leaflet = useLeafletModule();
   if (tiles === null || leaflet === 'failed') return <MapUnavailable />;
   return (
     <MapFrame height={props.height} caption={props.caption}>
-      {tiles && leaflet !== 'loading' && <leaflet.LeafletMap {...props} tiles={tiles} />}
+      {tiles && leaflet !== 'loading' && (
+        <leaflet.LeafletMap {...props} tiles={tiles} onTilesError={() => setLeaflet('failed')} />
+      )}
     </MapFrame>
   );
 }

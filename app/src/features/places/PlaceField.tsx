@@ -1,4 +1,4 @@
-import type { Place } from '@cake-market/contract';
+import { formatShortPlaceName, type Place } from '@cake-market/contract';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useScrollToView } from '../../ui/FormScrollView';
@@ -46,7 +46,7 @@ export function PlaceField({ value, onChange, hint, ...fieldProps }: PlaceFieldP
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <TextField
         {...fieldProps}
-        value={query ?? value?.name ?? ''}
+        value={query ?? formatShortPlaceName(value?.name ?? '')}
         onChangeText={changeQuery}
         placeholder={t('search.placeholder')}
 

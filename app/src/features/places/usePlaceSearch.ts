@@ -1,4 +1,4 @@
-import type { Place } from '@cake-market/contract';
+import { MAX_PLACE_QUERY_LENGTH, type Place } from '@cake-market/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { api } from '../../platform/api';
@@ -13,6 +13,11 @@ interface PlaceSearch {
   retrySearch: () => unknown;
 }
 
+/** Keeps the end of a long pasted address, which contains the locality and the PIN. */
+function truncateQuery(query: string): string {
+  return Array.from(query).slice(-MAX_PLACE_QUERY_LENGTH).join('');
+}
+
 export function usePlaceSearch(query: string): PlaceSearch {
   const [debouncedQuery, setDebouncedQuery] = useState('');
   useEffect(() => {
@@ -22,11 +27,11 @@ export function usePlaceSearch(query: string): PlaceSearch {
 
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: ['places', debouncedQuery],
-    queryFn: () => api.searchPlaces({ q: debouncedQuery }),
+    queryFn: () => api.searchPlaces({ q: truncateQuery(debouncedQuery) }),
     enabled: debouncedQuery !== '',
     placeholderData: keepPreviousData,
     refetchInterval: false,
-    // Keeps typed addresses out of the persisted query cache.
+    // Otherwise every typed prefix would stay in the persisted query cache.
     gcTime: 0,
   });
   return {

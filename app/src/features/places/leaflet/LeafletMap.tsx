@@ -4,8 +4,7 @@ import type { Site } from '@cake-market/contract';
 import { control, Map, tileLayer, type LatLng } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../ui/Text';
-import { space, useColors, useIsDark } from '../../../ui/theme';
+import { useColors, useIsDark } from '../../../ui/theme';
 import type { MapCanvasProps } from '../mapTypes';
 import { t } from '../words';
 import { createTextElement } from './elements';
@@ -31,6 +30,8 @@ function createMap(container: HTMLElement): Map {
 
 interface LeafletMapProps extends MapCanvasProps {
   tiles: NonNullable<Site['mapTiles']>;
+  /** Called when every tile request so far has failed. */
+  onTilesError: () => void;
 }
 
 export function LeafletMap({
@@ -39,18 +40,19 @@ export function LeafletMap({
   tiles: { url, attribution },
   onMarkerPress,
   onMarkerMove,
+  onTilesError,
 }: LeafletMapProps): ReactNode {
   const colors = useColors();
   const isDark = useIsDark();
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
-  const [width, setWidth] = useState(0);
-  const [hasTileError, setHasTileError] = useState(false);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   function moveMarker(position: LatLng): void {
     onMarkerMove?.({ lat: position.lat, lon: position.wrap().lng });
   }
   const handleMapClick = useEffectEvent(moveMarker);
+  const handleTilesError = useEffectEvent(onTilesError);
 
   useEffect(() => {
     if (!containerRef.current) return undefined;
@@ -63,7 +65,7 @@ export function LeafletMap({
   // A screen below the top of the navigation stack has a width of 0, and can't be fitted.
   const isVisible = width > 0;
   useEffect(() => {
-    if (!map || width === 0) return;
+    if (!map || width === 0 || height === 0) return;
     map.invalidateSize().fitBounds(
       [
         [lat - latSpan / 2, lon - lonSpan / 2],
@@ -81,13 +83,20 @@ export function LeafletMap({
       // OpenStreetMap's tile policy requires a Referer header.
       referrerPolicy: 'strict-origin',
     });
-    layer.on({ tileerror: () => setHasTileError(true), tileload: () => setHasTileError(false) });
+    let hasLoadedTile = false;
+    layer.on('tileload', () => {
+      hasLoadedTile = true;
+    });
+    // Leaflet fires 'load' when every visible tile has either loaded or failed.
+    layer.on('load', () => {
+      if (!hasLoadedTile) handleTilesError();
+    });
     layer.addTo(map);
     return () => void layer.remove();
   }, [map, isVisible, url, attribution]);
 
   return (
-    <View style={styles.fill} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.fill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <div
         ref={containerRef}
         role="group"
@@ -95,11 +104,6 @@ export function LeafletMap({
         data-theme={isDark ? 'dark' : 'light'}
         style={{ flex: 1, zIndex: 0, background: colors.sunken }}
       />
-      {hasTileError && (
-        <Text variant="caption" color="muted" style={styles.tileError}>
-          {t('map.unavailable')}
-        </Text>
-      )}
       {map &&
         markers.map((marker) => (
           <LeafletMarker
@@ -114,7 +118,4 @@ export function LeafletMap({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  tileError: { position: 'absolute', top: space.md, left: space.lg, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });
