@@ -65,6 +65,7 @@ function PhotoPager<Item extends ViewerPhoto>({
         ref={scrollRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>

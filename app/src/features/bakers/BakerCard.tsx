@@ -7,7 +7,7 @@ import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { radius, space } from '../../ui/theme';
 import { DietaryTags } from '../designs/DietaryTags';
 import { RatingSummary } from '../reviews/Stars';
 import { formatFromPrice, formatLocality } from './format';
@@ -31,21 +31,24 @@ function PhotoCollage({ photos }: { photos: Image[] }): ReactNode {
 
 interface BakerCardProps {
   baker: Omit<NearbyBaker, 'distanceKm'> & { distanceKm?: number };
-  /** Omits the photos. */
+  /** Renders one thumbnail and no dietary tags, to leave room for a map. */
   compact?: boolean;
 }
 
 export function BakerCard({ baker, compact }: BakerCardProps): ReactNode {
   const navigation = useNavigation();
-  const photos = compact ? [] : baker.photos;
+  const [mainPhoto] = baker.photos;
   return (
     <Card flush onPress={() => navigation.navigate('Baker', { bakerId: baker.id })}>
-      <PhotoCollage photos={photos} />
+      {!compact && <PhotoCollage photos={baker.photos} />}
       <Row gap="md" align="flex-start" style={styles.details}>
-        {photos.length === 0 && <Avatar name={baker.businessName} />}
+        {!mainPhoto && <Avatar name={baker.businessName} />}
+        {compact && mainPhoto && (
+          <Picture image={mainPhoto} description="" style={styles.thumbnail} />
+        )}
         <Stack gap="sm" grow>
           <Stack gap="none">
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={compact ? 1 : 2}>
               {baker.businessName}
             </Text>
             <Text variant="small" color="muted">
@@ -58,7 +61,7 @@ export function BakerCard({ baker, compact }: BakerCardProps): ReactNode {
               <Text variant="strong">{formatFromPrice(baker.fromPriceMinor)}</Text>
             )}
           </Row>
-          <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />
+          {!compact && <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />}
         </Stack>
       </Row>
     </Card>
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
   collage: { flexDirection: 'row', gap: PHOTO_GAP, width: '100%', aspectRatio: 1.7 },
   sideColumn: { flex: 1, gap: PHOTO_GAP },
   sidePhoto: { flex: 1 },
+  thumbnail: { width: 64, height: 64, borderRadius: radius.md },
   details: { padding: space.lg },
 });

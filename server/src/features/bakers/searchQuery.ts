@@ -1,7 +1,7 @@
 import { CARD_PHOTO_COUNT, priceRange, type BakerSort, type Point } from '@cake-market/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
-import type { Services } from '../../platform/services';
+import type { Reader } from '../../platform/services';
 import { summaryColumns, type SummaryRow } from './columns';
 
 export interface BoundingBox {
@@ -28,7 +28,7 @@ export interface SearchRow extends SummaryRow {
   imageIds: string[];
 }
 
-type SearchQuery = (services: Services, parameters: SearchParameters) => Promise<SearchRow[]>;
+type SearchQuery = (reader: Reader, parameters: SearchParameters) => Promise<SearchRow[]>;
 
 /**
  * Ascending keys. The cursor holds one number, so rating and price are an integer rank times 100

@@ -5,7 +5,7 @@ import {
   SEARCH_RADIUS_KM,
   type Place,
 } from '@cake-market/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useSite } from '../../../platform/queries';
 import { Field } from '../../../ui/Form';
@@ -24,18 +24,26 @@ interface FieldsProps {
 }
 
 function LocalityField({ form }: FieldsProps): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name: 'locality' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'locality' });
+  const [lastLocalityName, setLastLocalityName] = useState(value?.name);
 
   function changeLocality(place: Place | null): void {
-    field.onChange(place);
-    if (place) form.setValue('pickupPoint', { lat: place.lat, lon: place.lon });
+    onChange(place);
+    // Reselecting the same locality must not reset a moved pin.
+    if (!place || place.name === lastLocalityName) return;
+    setLastLocalityName(place.name);
+    form.setValue('pickupPoint', { lat: place.lat, lon: place.lon });
   }
 
   return (
     <PlaceField
+      ref={ref}
       label={t('details.locality')}
       hint={t('details.localityHint')}
-      value={field.value ?? null}
+      value={value ?? null}
       onChange={changeLocality}
       error={fieldState.error && t('details.localityRequired')}
     />
@@ -72,19 +80,19 @@ export function BakeryFields({ form }: FieldsProps): ReactNode {
         <LocalityField form={form} />
         <Field
           form={form}
+          name="radiusKm"
+          inputMode="decimal"
+          label={t('details.radius')}
+          hint={t('details.radiusHint', { max: SEARCH_RADIUS_KM })}
+        />
+        <Field
+          form={form}
           name="address"
           label={t('details.address')}
           hint={t('details.addressHint')}
           autoComplete="street-address"
         />
         <PickupPointField form={form} />
-        <Field
-          form={form}
-          name="radiusKm"
-          inputMode="decimal"
-          label={t('details.radius')}
-          hint={t('details.radiusHint', { max: SEARCH_RADIUS_KM })}
-        />
       </Section>
       <Section title={t('details.about')}>
         <Field

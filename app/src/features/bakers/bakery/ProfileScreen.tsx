@@ -20,6 +20,7 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { BakerCard } from '../BakerCard';
 import { formatFromPrice } from '../format';
+import { UploadControls } from '../portfolio/UploadControls';
 import { useBakery, usePortfolio } from '../queries';
 import { t } from '../words';
 import { ProfileChecklist } from './ProfileChecklist';
@@ -41,6 +42,7 @@ function ProfileContent({ bakery, portfolio }: ProfileContentProps): ReactNode {
       <ProfileChecklist bakery={bakery} photoCount={portfolio.length} />
       <Section title={t('profile.preview')}>
         <BakerCard baker={{ ...bakery, fromPriceMinor, photos }} />
+        <UploadControls photoCount={portfolio.length} />
       </Section>
       <Card flush>
         <ListRow
