@@ -55,7 +55,7 @@ export function PlaceField({ value, onChange, hint, ...fieldProps }: PlaceFieldP
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        selectTextOnFocus
+        selectTextOnFocus={value !== null}
       />
       {isSearching && (
         // Scrolls the field to the top, so that the keyboard doesn't cover the matches.

@@ -73,7 +73,7 @@ export function LeafletMap({
       ],
       { animate: false },
     );
-  }, [map, width, lat, lon, latSpan, lonSpan]);
+  }, [map, width, height, lat, lon, latSpan, lonSpan]);
 
   useEffect(() => {
     if (!map || !isVisible) return undefined;
