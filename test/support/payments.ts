@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { lockOrder } from '../../server/src/features/orders/lifecycle';
+import { orderIn } from './journey';
+import type { Market } from './market';
+import type { Person } from './people';
+
+/** Creates an unpaid order with an open payment link. */
+export async function startCheckout(market: Market) {
+  const fixture = await orderIn(market, 'pending_payment');
+  const { url } = await fixture.customer.startPayment({ orderId: fixture.order.id });
+  return { ...fixture, url, linkRef: url.split('/').at(-1)! };
+}
+
+interface OrderFixture {
+  customer: Person;
+  baker: Person;
+  order: { id: string };
+}
+
+export const getOrderStatus = async ({ customer, order }: OrderFixture) =>
+  (await customer.getOrder({ id: order.id })).status;
+
+export const listRefunds = async ({ customer, order }: OrderFixture) =>
+  (await customer.getOrderPayment({ orderId: order.id })).refunds;
+
+export const checkPayment = ({ customer, order }: OrderFixture) =>
+  customer.checkPayment({ orderId: order.id });
+
+export const cancelOrder = ({ customer, order }: OrderFixture) =>
+  customer.moveOrder({ id: order.id, status: 'cancelled' });
+
+export const refundAsBaker = (
+  { baker, order }: OrderFixture,
+  amountMinor: number,
+  id = randomUUID(),
+) => baker.refundOrder({ orderId: order.id, id, amountMinor });
+
+export const listNotificationsOfKind = async (person: Person, kind: string) =>
+  (await person.listNotifications({})).items.filter((item) => item.kind === kind);
+
+/** Runs a server operation of the form `(tx, lockedOrder, input)`. */
+export const runOrderOperation = (market: Market, { order }: OrderFixture, operation, input) =>
+  market.services.transact(async (tx) => operation(tx, await lockOrder(tx, order.id), input));
+
+/** Returns the order's nonzero ledger balances by account. */
+export async function getLedgerBalances(market: Market, { order }: OrderFixture) {
+  const { rows } = await market.services.pool.query(
+    `select account, sum(amount_minor)::bigint as balance from ledger_entries
+     where order_id = $1 group by account having sum(amount_minor) <> 0`,
+    [order.id],
+  );
+  return Object.fromEntries(rows.map((row) => [row.account, row.balance]));
+}
+
+export function resetPaymentStandIn({ standIns: { payments } }: Market) {
+  payments.faults.clear();
+  payments.setRefundOutcome('completed');
+}
+
+export async function runSweepsAfter(market: Market, duration: number) {
+  market.clock.advance(duration);
+  await market.sweep();
+}
