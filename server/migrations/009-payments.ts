@@ -46,6 +46,8 @@ export default /* sql */ `
     attempt_id uuid,
     provider_ref text unique,
     failure_count integer not null default 0,
+    -- Provider calls since the last recorded result.
+    unresolved_call_count integer not null default 0,
     -- Set if the operator paid the refund outside the provider.
     bank_reference text unique,
     created_at timestamptz not null,

@@ -140,6 +140,9 @@ describe('a refund by the baker', () => {
 });
 
 describe('provider faults', () => {
+  const listOperatorMails = (refundId: string) =>
+    mailsTo(market, operatorEmail).filter((mail) => mail.text.includes(refundId));
+
   test('a timed-out attempt is repeated with the same key', async () => {
     standIn.faults.set('createRefund', 'timeout');
     const fixture = await startRefund('pending');
@@ -169,9 +172,14 @@ describe('provider faults', () => {
     const { refundId } = await startRefund('failed');
     await runSweepsAfter(market, 5 * MINUTE);
     await runSweepsAfter(market, 30 * MINUTE);
-    await expect
-      .poll(() => mailsTo(market, operatorEmail).filter((mail) => mail.text.includes(refundId)))
-      .toHaveLength(1);
+    await expect.poll(() => listOperatorMails(refundId)).toHaveLength(1);
+  });
+
+  test('the 15th call without a result mails the operator', async () => {
+    standIn.faults.set('createRefund', 'timeout');
+    const { refundId } = await startRefund('pending');
+    for (let callCount = 1; callCount < 15; callCount++) await runSweepsAfter(market, MINUTE);
+    await expect.poll(() => listOperatorMails(refundId)).toHaveLength(1);
   });
 });
 

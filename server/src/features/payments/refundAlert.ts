@@ -3,16 +3,19 @@ import type { Job } from '../../platform/jobs';
 
 const t = defineWords('refundAlert', {
   subject: 'A refund for order {{orderNumber}} keeps failing',
-  body: `Refund {{refundId}} of {{amount}} for order {{orderNumber}} has failed {{failureCount}} times. The next attempt is on {{nextAttempt}}.
+  failed: `Refund {{refundId}} of {{amount}} for order {{orderNumber}} has failed {{failureCount}} times. The next attempt is on {{nextAttempt}}.
 
 Check the balance of the payment provider account. If the provider can't pay this refund, pay the customer by bank transfer and record it as a manual refund before the next attempt.`,
+  unresolved: `The payment provider returns no result for refund {{refundId}} of {{amount}} for order {{orderNumber}}. The server keeps retrying.
+
+Check the provider's status and the API keys. Don't pay this refund manually: it may already be paid.`,
 });
 
-export const refundAlertJob: Job<{ refundId: string }> = {
+export const refundAlertJob: Job<{ refundId: string; cause: 'failed' | 'unresolved' }> = {
   name: 'refund-alert',
   maxAttempts: 10,
-  async run({ db, log, settings, providers }, { refundId }) {
-    log.error({ refundId }, 'Refund failed repeatedly');
+  async run({ db, log, settings, providers }, { refundId, cause }) {
+    log.error({ refundId, cause }, 'Refund failed repeatedly');
     if (!settings.operatorEmail || !providers.mailer) return;
     const { orderNumber, amountMinor, failureCount, nextCheckAt } = await db
       .selectFrom('refunds')
@@ -25,7 +28,7 @@ export const refundAlertJob: Job<{ refundId: string }> = {
     await providers.mailer.send({
       to: settings.operatorEmail,
       subject: t('subject', { orderNumber }),
-      text: t('body', { refundId, amount, orderNumber, failureCount, nextAttempt }),
+      text: t(cause, { refundId, amount, orderNumber, failureCount, nextAttempt }),
     });
   },
 };

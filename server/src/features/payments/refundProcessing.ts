@@ -21,6 +21,7 @@ const FIRST_RETRY_DELAY = 5 * MINUTE;
 const RETRY_BACKOFF_FACTOR = 6;
 const MAX_RETRY_DELAY = DAY;
 const ALERT_FAILURE_COUNT = 3;
+const ALERT_UNRESOLVED_CALL_COUNT = 15;
 
 /** Leases a due refund and commits its idempotency key. An unresolved attempt keeps its key. */
 function leaseRefund(
@@ -32,6 +33,7 @@ function leaseRefund(
     .updateTable('refunds')
     .set((builder) => ({
       attemptId: builder.fn.coalesce('attemptId', builder.val(randomUUID())),
+      unresolvedCallCount: builder('unresolvedCallCount', '+', 1),
       nextCheckAt: later(now, LEASE_DURATION),
     }))
     .where('id', '=', refundId)
@@ -49,10 +51,12 @@ async function scheduleRetry(tx: Tx, { order, refund }: LockedRefund): Promise<v
     attemptId: null,
     providerRef: null,
     failureCount,
+    unresolvedCallCount: 0,
     nextCheckAt: later(tx.clock.now(), Math.min(delay, MAX_RETRY_DELAY)),
   });
-  if (failureCount >= ALERT_FAILURE_COUNT)
-    await enqueue(tx, refundAlertJob, { refundId: refund.id });
+  if (failureCount >= ALERT_FAILURE_COUNT) {
+    await enqueue(tx, refundAlertJob, { refundId: refund.id, cause: 'failed' });
+  }
   publishOrderChange(tx, order);
 }
 
@@ -66,7 +70,7 @@ async function recordAttemptResult(
   if (isStale) return;
   if (state === 'failed') return scheduleRetry(tx, locked);
   const nextCheckAt = later(tx.clock.now(), PENDING_POLL_INTERVAL);
-  await updateRefund(tx, id, { providerRef: ref, nextCheckAt });
+  await updateRefund(tx, id, { providerRef: ref, unresolvedCallCount: 0, nextCheckAt });
   if (state === 'completed') await completeRefund(tx, locked, 'gateway');
 }
 
@@ -83,6 +87,9 @@ async function processRefund(services: Services, refundId: string): Promise<void
   const provider = getPaymentProvider(services);
   const refund = await leaseRefund(services, refundId);
   if (!refund) return;
+  if (refund.unresolvedCallCount === ALERT_UNRESOLVED_CALL_COUNT) {
+    await services.transact((tx) => enqueue(tx, refundAlertJob, { refundId, cause: 'unresolved' }));
+  }
   if (refund.providerRef) return verifyRefund(services, refund, refund.providerRef);
 
   const { captureRef } = await services.db

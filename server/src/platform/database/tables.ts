@@ -399,6 +399,7 @@ export interface Refunds {
   orderId: string;
   providerRef: string | null;
   reason: RefundReason;
+  unresolvedCallCount: Generated<number>;
 }
 
 export interface Reviews {
