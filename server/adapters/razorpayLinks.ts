@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@cake-market/contract';
 import { type } from 'arktype';
-import type { Capture, PaymentLink, PaymentRequest, PaymentState } from '../src/providers';
+import type { PaymentLink, PaymentRequest, PaymentState } from '../src/providers';
 import { isBadRequest, type RazorpayClient } from './razorpayClient';
 
 /** Razorpay requires `expire_by` over 15 minutes ahead. The extra minute covers clock skew. */
@@ -11,6 +11,7 @@ const Link = type({
   short_url: 'string',
   reference_id: 'string',
   status: 'string',
+  'order_id?': 'string | null',
   'payments?': type({ payment_id: 'string' }).array().or('null'),
 });
 const LinkList = type({ payment_links: Link.array() });
@@ -18,8 +19,10 @@ const Payment = type({
   id: 'string',
   amount: 'number.integer',
   status: 'string',
+  'captured?': 'boolean',
   'fee?': 'number.integer | null',
 });
+const PaymentList = type({ items: Payment.array() });
 
 export async function findLink(
   client: RazorpayClient,
@@ -58,19 +61,28 @@ export async function createLink(
   }
 }
 
-/** The link's own payment list has no fees. A `refunded` payment was captured earlier. */
-async function findCapture(client: RazorpayClient, paymentId: string): Promise<Capture | null> {
-  const payment = Payment.assert(await client.getJson(`/v1/payments/${paymentId}`));
-  if (payment.status !== 'captured' && payment.status !== 'refunded') return null;
-  return { ref: payment.id, amountMinor: payment.amount, feeMinor: payment.fee ?? 0 };
+/**
+ * Prefers the link's Razorpay order, which lists every payment. Razorpay doesn't document whether
+ * `link.payments` includes one captured after the link closed. `order_id` is not always present.
+ */
+async function listPayments(
+  client: RazorpayClient,
+  link: typeof Link.infer,
+): Promise<(typeof Payment.infer)[]> {
+  if (link.order_id) {
+    return PaymentList.assert(await client.getJson(`/v1/orders/${link.order_id}/payments`)).items;
+  }
+  const paths = (link.payments ?? []).map((payment) => `/v1/payments/${payment.payment_id}`);
+  return Promise.all(paths.map(async (path) => Payment.assert(await client.getJson(path))));
 }
 
 export async function verifyLink(client: RazorpayClient, ref: string): Promise<PaymentState> {
-  const { status, payments } = Link.assert(await client.getJson(`/v1/payment_links/${ref}`));
-  const captures = await Promise.all(
-    (payments ?? []).map((payment) => findCapture(client, payment.payment_id)),
-  );
-  return { isOpen: status === 'created', captures: captures.filter((capture) => capture !== null) };
+  const link = Link.assert(await client.getJson(`/v1/payment_links/${ref}`));
+  const captures = (await listPayments(client, link))
+    // `captured` stays true after a refund, and is false for an authorization that was released.
+    .filter(({ status, captured }) => status === 'captured' || captured)
+    .map(({ id, amount, fee }) => ({ ref: id, amountMinor: amount, feeMinor: fee ?? 0 }));
+  return { isOpen: link.status === 'created', captures };
 }
 
 export async function cancelLink(client: RazorpayClient, ref: string): Promise<void> {

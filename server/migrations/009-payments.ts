@@ -88,7 +88,7 @@ export default /* sql */ `
     created_at timestamptz not null,
     unique (source_id, kind, account)
   );
-  create index on ledger_entries (baker_id, id) where baker_id is not null;
+  create index on ledger_entries (baker_id, created_at, source_id) where baker_id is not null;
   create index on ledger_entries (order_id);
 
   create function reject_ledger_change() returns trigger language plpgsql as $$

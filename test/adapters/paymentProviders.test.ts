@@ -85,6 +85,13 @@ describe.each([
     expect((await provider.verifyPayment(ref)).captures).toHaveLength(1);
   });
 
+  test('a capture after the link was cancelled is reported', async () => {
+    const { ref } = await provider.createPayment(createPaymentRequest());
+    await provider.cancelPayment(ref);
+    await subject.capturePayment(ref);
+    expect((await provider.verifyPayment(ref)).captures).toHaveLength(1);
+  });
+
   test('createRefund is idempotent', async () => {
     const request = await createRefundRequest(subject, 1600_00);
     const refund = await provider.createRefund(request);
@@ -110,6 +117,25 @@ test('the stand-in refunds a capture made before a restart', async () => {
   const request = await createRefundRequest(standIn);
   const restarted = createPaymentStandIn(stateDirectory);
   expect((await restarted.provider.createRefund(request)).state).toBe('completed');
+});
+
+describe('Razorpay captures', () => {
+  test('a link without order_id reports its capture', async () => {
+    const ref = await createPaidLink(razorpay);
+    delete mock.state.links.get(ref).order_id;
+    expect((await razorpay.provider.verifyPayment(ref)).captures).toHaveLength(1);
+  });
+
+  test.each([
+    ['failed', false, 0],
+    ['authorized', false, 0],
+    ['refunded', false, 0],
+    ['refunded', true, 1],
+  ])('status %s with captured %s gives %i captures', async (status, captured, expectedCount) => {
+    const { ref } = await razorpay.provider.createPayment(createPaymentRequest());
+    Object.assign(await mock.capturePayment(ref), { status, captured });
+    expect((await razorpay.provider.verifyPayment(ref)).captures).toHaveLength(expectedCount);
+  });
 });
 
 describe('Razorpay faults', () => {

@@ -134,6 +134,16 @@ describe('verifying a payment', () => {
     expect(await getOrderStatus(checkout)).toBe('confirmed');
   });
 
+  test('a delayed job confirms a payment between two sweeps', async () => {
+    const checkout = await startCheckout(market);
+    await answerPayPage(checkout.url, 'succeed');
+    await market.services.pool.query(
+      `select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
+       from graphile_worker.jobs where task_identifier = 'recheck-payment'`,
+    );
+    await expect.poll(() => getOrderStatus(checkout)).toBe('confirmed');
+  });
+
   test('concurrent checks record one capture', async () => {
     const checkout = await startCheckout(market);
     await answerPayPage(checkout.url, 'succeed');

@@ -11,9 +11,9 @@ const getAmountLine = (page: Page, label: string) =>
   page.getByRole('listitem').filter({ hasText: label });
 
 async function createOrderWithoutAddress(market: Market, given?: Given) {
-  const { customer, quote } = await openQuote(market, given);
+  const { customer, baker, quote } = await openQuote(market, given);
   const { id } = await customer.acceptQuote({ id: quote.id });
-  return { customer, orderId: id };
+  return { customer, baker, orderId: id };
 }
 
 async function fillAddress(page: Page, locality: string) {
@@ -30,9 +30,8 @@ test('acceptance 8: a paid order shows as confirmed on both phones within 5 seco
   openApp,
   market,
 }) => {
-  const { customer, baker, quote } = await openQuote(market);
-  const { id } = await customer.acceptQuote({ id: quote.id });
-  const customerPage = await openApp({ as: customer, path: `/checkout/${id}` });
+  const { customer, baker, orderId } = await createOrderWithoutAddress(market);
+  const customerPage = await openApp({ as: customer, path: `/checkout/${orderId}` });
   const bakerPage = await openApp({ as: baker, path: '/orders' });
   await fillAddress(customerPage, 'Bandra West');
   await button(customerPage, 'Save address').click();

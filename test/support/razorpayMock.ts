@@ -76,11 +76,23 @@ export async function startRazorpayMock() {
     const { amount } = link;
     const id = createRazorpayId('pay');
     const fee = Math.round(amount * GATEWAY_FEE_RATE);
-    const payment = { id, amount, fee, status: 'captured', amount_refunded: 0 };
+    link.order_id ??= createRazorpayId('order');
+    const payment = {
+      id,
+      order_id: link.order_id,
+      amount,
+      fee,
+      status: 'captured',
+      captured: true,
+      amount_refunded: 0,
+    };
     state.payments.set(id, payment);
+    // The behaviour of a closed link is undocumented. The worst case is no change and no webhook.
+    if (link.status !== 'created') return payment;
+
     link.status = 'paid';
-    link.amount_paid += amount;
-    link.payments = [...(link.payments ?? []), { payment_id: id, amount, status: 'captured' }];
+    link.amount_paid = amount;
+    link.payments = [{ payment_id: id, amount, status: 'captured' }];
     await sendWebhook('payment_link.paid', { payment_link: link, payment });
     return payment;
   }

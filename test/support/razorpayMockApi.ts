@@ -64,6 +64,10 @@ export function serveLinkApi(api, { links, payments }) {
     return link;
   });
   api.get('/payments/:id', ({ params }) => getEntity(payments, params.id));
+  api.get('/orders/:id/payments', ({ params }) => {
+    const items = [...payments.values()].filter((payment) => payment.order_id === params.id);
+    return { entity: 'collection', count: items.length, items };
+  });
 }
 
 const listPaymentRefunds = ({ refunds }, paymentId: string) =>

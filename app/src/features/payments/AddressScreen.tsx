@@ -20,6 +20,7 @@ function LocalityFields({ form }: { form: Form<Address> }): ReactNode {
   return (
     <>
       <PlaceField
+        ref={field.ref}
         label={t('address.locality')}
         value={locality}
         onChange={field.onChange}

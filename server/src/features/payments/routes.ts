@@ -10,7 +10,7 @@ import { refundAlertJob } from './refundAlert';
 import { processDueRefunds, processRefundJob } from './refundProcessing';
 import { refundOrder } from './refunds';
 import { getReturnUrl, serveReturnPages } from './returnPages';
-import { expireUnpaidOrders, pollAttempts, verifyOrderAttempts } from './verification';
+import { expireUnpaidOrders, pollAttempts, recheckJob, verifyOrderAttempts } from './verification';
 import { serveWebhook, webhookJob } from './webhook';
 
 export const payments: Feature = {
@@ -38,6 +38,6 @@ export const payments: Feature = {
     serveReturnPages(http);
     serveWebhook(http, services);
   },
-  jobs: [orderCancelledJob, processRefundJob, refundAlertJob, webhookJob],
+  jobs: [orderCancelledJob, processRefundJob, recheckJob, refundAlertJob, webhookJob],
   sweeps: [pollAttempts, expireUnpaidOrders, refundUndeliveredOrders, processDueRefunds],
 };

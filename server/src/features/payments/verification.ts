@@ -1,7 +1,14 @@
 import { DAY, getPaymentDeadline, later, MINUTE, PAYMENT_TIMEOUT } from '@cake-market/contract';
+import type { Job } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { lockOrder, transitionOrder } from '../orders/lifecycle';
-import { listAttempts, updateAttempt, type AttemptRow } from './attempts';
+import {
+  listAttempts,
+  RECHECK_JOB,
+  scheduleRecheck,
+  updateAttempt,
+  type AttemptRow,
+} from './attempts';
 import { recordCapture } from './captures';
 import { getPaymentProvider, processConcurrently, SWEEP_BATCH_SIZE } from './provider';
 
@@ -52,6 +59,16 @@ export async function verifyOrderAttempts(services: Services, orderId: string): 
   await processConcurrently(services, attempts, (attempt) => verifyAttempt(services, attempt));
 }
 
+export const recheckJob: Job<{ orderId: string }> = {
+  ...RECHECK_JOB,
+  async run(services, { orderId }) {
+    const openAttempts = (await listAttempts(services, orderId)).filter(({ isOpen }) => isOpen);
+    await processConcurrently(services, openAttempts, (attempt) =>
+      verifyAttempt(services, attempt),
+    );
+  },
+};
+
 async function pollAttempt(services: Services, attempt: AttemptRow): Promise<void> {
   const now = services.clock.now();
   const age = now.getTime() - attempt.createdAt.getTime();
@@ -59,6 +76,7 @@ async function pollAttempt(services: Services, attempt: AttemptRow): Promise<voi
   const delay = isPaymentExpected ? 0 : Math.max(age / 2, MINUTE);
   // Rescheduled before the call, so an attempt that keeps failing can't starve the batch.
   await updateAttempt(services, attempt.id, { nextCheckAt: later(now, delay) });
+  if (isPaymentExpected) await services.transact((tx) => scheduleRecheck(tx, attempt.orderId));
   await verifyAttempt(services, attempt);
   if (age >= POLLING_PERIOD) await updateAttempt(services, attempt.id, { nextCheckAt: null });
 }
