@@ -22,7 +22,6 @@ export function CheckoutFooter({ order, hasReturned, onReturn }: CheckoutFooterP
   const navigation = useNavigation();
   const orderId = order.id;
   const paymentCheck = usePaymentCheck(orderId, hasReturned);
-  const checkAction = useAction(() => paymentCheck.refetch());
   const payAction = useAction(async () => {
     const { url } = await api.startPayment({ orderId });
     await openPaymentPage(url, orderId);
@@ -36,16 +35,7 @@ export function CheckoutFooter({ order, hasReturned, onReturn }: CheckoutFooterP
   return (
     <>
       {isUnconfirmed && (
-        <Notice tone="warning" title={t('unconfirmed.title')} text={t('unconfirmed.body')}>
-          <Button
-            small
-            needsConnection
-            kind="secondary"
-            label={t('unconfirmed.check')}
-            busy={checkAction.isPending}
-            onPress={checkAction.mutate}
-          />
-        </Notice>
+        <Notice tone="warning" title={t('unconfirmed.title')} text={t('unconfirmed.body')} />
       )}
       {order.paymentDeadline && <PaymentCountdown deadline={order.paymentDeadline} />}
       {needsAddress ? (

@@ -10,15 +10,14 @@ export const t = defineWords('payments', {
   timeExpired: 'The time to pay ended at {{time}}',
   'unconfirmed.title': 'Payment not confirmed yet',
   'unconfirmed.body':
-    'If money left your account, we’ll confirm the order or refund you automatically. If not, try again.',
-  'unconfirmed.check': 'Check again',
+    'We keep checking. If money left your account, we’ll confirm the order or refund you. If not, try again.',
 
   'terms.title': 'Cancelling and refunds',
   'terms.beforeBaking': 'Cancel for a full refund until baking starts.',
   'terms.afterBaking':
     'After that you can’t cancel, but the baker can refund part or all if something is wrong.',
   'terms.undelivered':
-    'You get everything back if the baker cancels, or if the cake hasn’t left her {{days}} days after it was due.',
+    'You get everything back if the baker cancels, or still has the cake {{days}} days after it was due.',
   'terms.timing': 'Refunds go back the way you paid, usually in 5–7 working days.',
 
   cancel: 'Cancel order',
