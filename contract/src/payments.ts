@@ -39,7 +39,10 @@ export const paymentProblems = {
   webhook_signature_invalid: [400, 'The webhook signature does not match the request body.'],
   nothing_to_refund: [409, 'There is nothing to refund on this order.'],
   refund_too_large: [409, 'At most {{max}} is left to refund.'],
-  refund_remainder_too_small: [409, 'That would leave less than ₹1. Refund all {{max}}, or less.'],
+  refund_remainder_too_small: [
+    409,
+    'That would leave less than ₹1. Refund all {{max}}, or a smaller amount.',
+  ],
   refund_id_conflict: [409, 'This refund was already made, with another amount.'],
   refund_in_progress: [409, 'The payment provider is still working on this refund.'],
   refund_already_completed: [409, 'This refund is already paid.'],

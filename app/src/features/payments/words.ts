@@ -81,8 +81,8 @@ export const t = defineWords('payments', {
   'refund.reason.unapplied_payment':
     'This payment came too late, twice or with the wrong amount, so it wasn’t used.',
   'refund.reason.overdue': 'The cake never left the baker.',
-  'refund.reason.baker': 'The baker gave this refund.',
-  'refund.reason.operator': 'Cake Market gave this refund.',
+  'refund.reason.baker': 'From the bakery.',
+  'refund.reason.operator': 'From Cake Market.',
 
   receipt: 'Receipt',
   'receipt.heading': 'Cake Market receipt',
