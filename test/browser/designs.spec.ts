@@ -5,8 +5,9 @@ import { sampleCake } from '../support/journey';
 import { newCustomer, newEmail, PASSWORD } from '../support/people';
 import { samplePhoto } from '../support/pictures';
 import { runGeneration } from '../support/previews';
-import { test as base, button, expect, field, shown, tab } from './support/fixtures';
+import { test as base, button, expect, field, locatedAt, shown, tab } from './support/fixtures';
 
+const API_URL = '**/api/**';
 const SAVE_URL = /\/api\/v1\/designs\/[\w-]+$/;
 
 const test = base.extend({
@@ -42,6 +43,14 @@ const test = base.extend({
 const getRadio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
 const waitUntilSaved = (page: Page) => expect(shown(page, /^Saved$/)).toBeVisible();
 
+/** Leaves static files reachable, because a phone starts the app without a network. */
+async function blockApi(page: Page) {
+  await page.route(API_URL, (route) => route.abort());
+  await page.routeWebSocket(API_URL, (socket) => socket.close());
+  await page.reload();
+  await expect(shown(page, 'You’re offline. Showing what was saved.')).toBeVisible();
+}
+
 /** Intercepts the next save only. */
 async function interceptSave(page: Page, handleRoute) {
   let isIntercepted = false;
@@ -52,7 +61,7 @@ async function interceptSave(page: Page, handleRoute) {
   });
 }
 
-function recordSuccessfulSaves(page: Page) {
+function recordSaveResponses(page: Page) {
   const saves = [];
   page.on('response', (response) => {
     if (response.request().method() === 'PUT' && SAVE_URL.test(response.url()))
@@ -124,9 +133,8 @@ test('an offline draft with a photo survives a reload and syncs once', async ({
 }) => {
   const customer = await newCustomer(market);
   const page = await openApp({ as: customer });
-  const saves = recordSuccessfulSaves(page);
-  // Only the API is blocked: a phone loads the app itself without a network.
-  await page.route('**/api/**', (route) => route.abort());
+  const saves = recordSaveResponses(page);
+  await blockApi(page);
   await button(page, 'Birthday').click();
   await tab(page, 'Extras').click();
   await field(page, 'Notes for the baker').pressSequentially('Less sugar');
@@ -140,14 +148,20 @@ test('an offline draft with a photo survives a reload and syncs once', async ({
 
   await page.reload();
   await expect(field(page, 'Notes for the baker')).toHaveValue('Less sugar');
-  await page.unroute('**/api/**');
+  await page.unroute(API_URL);
   await waitUntilSaved(page);
   expect((await customer.listDesigns({})).items).toMatchObject([
     { notes: 'Less sugar', referencePhotos: [expect.anything()] },
   ]);
-  expect(
-    saves.filter((save) => save.request().postDataJSON().referencePhotoIds.length),
-  ).toHaveLength(1);
+  expect(saves).toHaveLength(1);
+});
+
+test('a starter reaches the Bakers tab in two taps', async ({ openApp, market }) => {
+  const page = await openApp({ as: await newCustomer(market), ...locatedAt() });
+  await button(page, 'Anniversary').click();
+  await button(page, 'Find a baker').click();
+  await expect(page).toHaveURL('/bakers');
+  await expect(shown(page, 'Red velvet heart cake').last()).toBeVisible();
 });
 
 test('autosave keeps a trailing space in the field', async ({ openBuilder }) => {

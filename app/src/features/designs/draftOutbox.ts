@@ -1,5 +1,4 @@
 import { Cake, parse, Refusal, SECOND } from '@cake-market/contract';
-import { atom } from 'jotai';
 import { api } from '../../platform/api';
 import { store } from '../../platform/currentUser';
 import {
@@ -8,11 +7,9 @@ import {
   retryInOutbox,
   type OutboxEntry,
 } from '../../platform/outbox';
-import { toast } from '../../platform/toast';
+import { recordConflict } from './conflicts';
 import { cacheDesign } from './designCache';
 import { deleteLocalPhotosExcept, uploadReferencePhoto, type ReferencePhoto } from './localPhotos';
-import { selectedDesignIdAtom } from './selection';
-import { t } from './words';
 
 export interface DesignContent {
   cake: Cake;
@@ -31,9 +28,6 @@ interface Draft extends DesignContent {
 export type DraftEntry = OutboxEntry<Draft>;
 
 const AUTOSAVE_DEBOUNCE = SECOND;
-
-/** The most recent save that the server stored as a copy because of a conflict. */
-export const lastConflictAtom = atom<{ designId: string; copyId: string } | null>(null);
 
 export const draftOutbox = defineOutboxKind<Draft>('design', sendDraft);
 
@@ -74,12 +68,6 @@ function settleDraftEntries(sentEntry: DraftEntry, savedDesignId: string): void 
   removeDraftEntries(entries.filter((entry) => !isLater(entry)));
 }
 
-function reportConflict(designId: string, copyId: string): void {
-  store.set(lastConflictAtom, { designId, copyId });
-  if (store.get(selectedDesignIdAtom) === designId) store.set(selectedDesignIdAtom, copyId);
-  toast.info(t('sync.conflict'));
-}
-
 async function sendDraft(draft: Draft, revision: string): Promise<void> {
   const entry = await debounceEntry(revision);
   if (!entry) return;
@@ -98,5 +86,5 @@ async function sendDraft(draft: Draft, revision: string): Promise<void> {
   });
   await cacheDesign(design);
   settleDraftEntries(entry, design.id);
-  if (design.id !== designId) reportConflict(designId, design.id);
+  if (design.id !== designId) recordConflict(designId, design.id);
 }

@@ -1,8 +1,9 @@
-import { blankCake, Cake, isRefusal } from '@cake-market/contract';
+import { blankCake, Cake, isRefusal, Refusal } from '@cake-market/contract';
 import { api } from '../../platform/api';
 import { store } from '../../platform/currentUser';
 import { newId } from '../../platform/ids';
 import { defineOutboxKind, outboxAtom } from '../../platform/outbox';
+import { conflictsAtom } from './conflicts';
 import { evictDesign, getCachedDesign } from './designCache';
 import {
   draftOutbox,
@@ -54,6 +55,21 @@ export function createDraft(changes: DesignChanges): string {
   const designId = newId();
   editDesign(designId, changes);
   return designId;
+}
+
+/**
+ * Returns the id under which the server holds the version that outbox entry `entryId` shares.
+ * Throws if that version was rejected, so that an older version is never shared in its place.
+ */
+export function resolveSharedDesignId(designId: string, entryId: string): string {
+  const problem = getDraftEntries(designId).find((entry) => entry.problem)?.problem;
+  if (problem) throw new Refusal(problem.code, problem.params);
+  const conflict = store
+    .get(conflictsAtom)
+    .find(
+      (candidate) => candidate.designId === designId && candidate.queuedEntryIds.includes(entryId),
+    );
+  return conflict?.copyId ?? designId;
 }
 
 export function discardDraft(designId: string): void {

@@ -137,6 +137,7 @@ export const t = defineWords('designs', {
   'preview.sketch': 'Use the sketch',
   'preview.unselected':
     'Bakers will see the sketch. Pick a preview if it still matches your design.',
+  'preview.enlarge': 'Enlarge the AI illustration',
   'preview.badge': 'AI illustration',
   'preview.disclaimer': 'AI illustration. The real cake may differ.',
 });

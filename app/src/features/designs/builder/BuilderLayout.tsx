@@ -1,12 +1,9 @@
-import { formatCakeServings, type Cake, type Image } from '@cake-market/contract';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { formatCakeServings, formatCakeSize, type Cake, type Image } from '@cake-market/contract';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CakePicture } from '../../../ui/CakePicture';
-import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { space, useIsWide } from '../../../ui/theme';
-import { t } from '../words';
+import { BuilderPicture } from './BuilderPicture';
 
 /** Below this height, as on a small phone with the keyboard open, the controls get all the space. */
 const MIN_HEIGHT_WITH_PICTURE = 300;
@@ -26,8 +23,6 @@ export function BuilderLayout({
 }: PropsWithChildren<BuilderLayoutProps>): ReactNode {
   const isWide = useIsWide();
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  // Rendering the sketch must not delay the response to a tap or keystroke.
-  const deferredCake = useDeferredValue(cake);
   const pictureSize = isWide
     ? Math.min(width * WIDE_PICTURE_WIDTH_RATIO, height - 2 * space.xxl)
     : height * NARROW_PICTURE_HEIGHT_RATIO;
@@ -38,15 +33,10 @@ export function BuilderLayout({
     >
       {height >= MIN_HEIGHT_WITH_PICTURE && (
         <View style={styles.picturePane}>
-          <View>
-            <CakePicture design={{ cake: deferredCake, preview }} size={pictureSize} />
-            {preview && (
-              <View style={styles.badge}>
-                <Tag icon={Sparkles} label={t('preview.badge')} />
-              </View>
-            )}
-          </View>
-          {isWide && <Text color="muted">{formatCakeServings(cake)}</Text>}
+          <BuilderPicture cake={cake} preview={preview} size={pictureSize} />
+          <Text variant="caption" color="muted">
+            {cake.size ? formatCakeServings(cake) : formatCakeSize(cake)}
+          </Text>
         </View>
       )}
       <View style={styles.fill}>{children}</View>
@@ -57,6 +47,5 @@ export function BuilderLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  picturePane: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
-  badge: { position: 'absolute', top: space.sm, left: space.sm },
+  picturePane: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg },
 });

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../platform/routes';
 import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import { space } from '../../../ui/theme';
-import { lastConflictAtom } from '../draftOutbox';
+import { conflictsAtom } from '../conflicts';
 import { createDraft, editDesign, getLatestContent, type DesignChanges } from '../drafts';
 import { NEW_DESIGN_ID, useDesign } from '../queries';
 import { useSyncLabel } from '../useSyncLabel';
@@ -48,8 +48,8 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
   // After a conflict this device's version is the copy, so editing continues there.
   useEffect(
     () =>
-      store.sub(lastConflictAtom, () => {
-        const conflict = store.get(lastConflictAtom);
+      store.sub(conflictsAtom, () => {
+        const conflict = store.get(conflictsAtom).at(-1);
         if (conflict?.designId === designId) navigation.setParams({ designId: conflict.copyId });
       }),
     [designId, navigation],

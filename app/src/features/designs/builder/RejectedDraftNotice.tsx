@@ -1,4 +1,5 @@
 import { describeProblem } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { retryInOutbox } from '../../../platform/outbox';
 import { Button } from '../../../ui/Button';
@@ -8,21 +9,28 @@ import { discardDraft } from '../drafts';
 import { t } from '../words';
 import { getInvalidSteps, type StepNavigationProps } from './steps';
 
-async function confirmDiscard(designId: string): Promise<void> {
-  const isConfirmed = await confirm({
+function confirmDiscard(): Promise<boolean> {
+  return confirm({
     title: t('sync.discard.title'),
     body: t('sync.discard.body'),
     confirmLabel: t('sync.discard'),
     danger: true,
   });
-  if (isConfirmed) discardDraft(designId);
 }
 
 export function RejectedDraftNotice({
-  design: { id, cake, draft },
+  design: { id, cake, draft, saved },
   currentStep,
   onStepChange,
 }: StepNavigationProps): ReactNode {
+  const navigation = useNavigation();
+
+  async function discardChanges(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    discardDraft(id);
+    if (!saved) navigation.goBack();
+  }
+
   const invalidSteps = getInvalidSteps(cake);
   // The current step displays its own errors beside the fields.
   if (invalidSteps.includes(currentStep)) return null;
@@ -32,7 +40,7 @@ export function RejectedDraftNotice({
       <Notice tone="danger" title={t('sync.rejected.title')} text={t('sync.invalid')}>
         <Button
           small
-          kind="secondary"
+          kind="quiet"
           label={t('sync.invalid.open')}
           onPress={() => onStepChange(invalidStep)}
         />
@@ -42,8 +50,8 @@ export function RejectedDraftNotice({
   if (!draft?.problem) return null;
   return (
     <Notice tone="danger" title={t('sync.rejected.title')} text={describeProblem(draft.problem)}>
-      <Button small kind="secondary" label={t('sync.retry')} onPress={() => retryInOutbox(draft)} />
-      <Button small kind="quiet" label={t('sync.discard')} onPress={() => confirmDiscard(id)} />
+      <Button small kind="quiet" label={t('sync.retry')} onPress={() => retryInOutbox(draft)} />
+      <Button small kind="quiet" label={t('sync.discard')} onPress={discardChanges} />
     </Notice>
   );
 }
