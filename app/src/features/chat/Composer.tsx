@@ -33,7 +33,12 @@ function isSendShortcut(event: {
   return event.key === 'Enter' && event.shiftKey === false && !event.isComposing;
 }
 
-function AttachmentButtons({ conversation }: { conversation: Conversation }): ReactNode {
+interface AttachmentButtonsProps {
+  conversation: Conversation;
+  hasDraft: boolean;
+}
+
+function AttachmentButtons({ conversation, hasDraft }: AttachmentButtonsProps): ReactNode {
   const navigation = useNavigation();
   const { role } = useUser();
   const canPickPhotos = useCanPickPhotos();
@@ -46,7 +51,7 @@ function AttachmentButtons({ conversation }: { conversation: Conversation }): Re
 
   return (
     <>
-      {role === 'customer' && (
+      {role === 'customer' && !hasDraft && (
         <IconButton
           icon={Cake}
           color="muted"
@@ -103,7 +108,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           value={draft}
           onChangeText={setDraft}
           onKeyPress={handleKeyPress}
-          trailing={<AttachmentButtons conversation={conversation} />}
+          trailing={<AttachmentButtons conversation={conversation} hasDraft={draft !== ''} />}
         />
         <IconButton
           kind="primary"

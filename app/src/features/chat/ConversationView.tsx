@@ -1,13 +1,12 @@
 import { describeProblem, type Conversation } from '@cake-market/contract';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { store, useUser } from '../../platform/currentUser';
 import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
-import { space } from '../../ui/theme';
+import { space, themedStyles } from '../../ui/theme';
 import { RequestActions } from '../quotes/RequestActions';
 import { Composer } from './Composer';
 import { getMessages, getOlderCursor } from './messageCache';
@@ -47,6 +46,7 @@ interface ConversationViewProps {
 }
 
 export function ConversationView({ conversation, onRedirect }: ConversationViewProps): ReactNode {
+  const styles = useStyles();
   const { role } = useUser();
   const { id, isClosed, requestStatus } = conversation;
 
@@ -60,7 +60,7 @@ export function ConversationView({ conversation, onRedirect }: ConversationViewP
   );
 
   return (
-    <Stack key={id} gap="none" grow>
+    <Stack key={id} gap="none" grow style={styles.frame}>
       <Stack grow>
         <Timeline conversation={conversation} />
       </Stack>
@@ -80,6 +80,7 @@ export function ConversationView({ conversation, onRedirect }: ConversationViewP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  frame: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { paddingHorizontal: space.md, paddingVertical: space.sm },
-});
+}));

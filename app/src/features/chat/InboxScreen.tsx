@@ -102,8 +102,6 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 60,
     paddingLeft: space.lg,
     paddingRight: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

@@ -40,8 +40,9 @@ export function MessageList({ conversation, items, olderCursor }: MessageListPro
   function renderItem({ item, index }: ListRenderItemInfo<TimelineItem>): ReactElement {
     const previous = items[index + 1];
     const startsDay = !previous || !isSameDay(previous.sentAt, item.sentAt);
+    const hasNewSender = (item.status === 'received') !== (previous?.status === 'received');
     return (
-      <View style={styles.row}>
+      <View style={{ paddingTop: hasNewSender ? space.md : space.xs }}>
         {startsDay && (
           <View style={styles.daySeparator}>
             <Tag label={formatRelativeDay(item.sentAt)} />
@@ -102,7 +103,6 @@ export function MessageList({ conversation, items, olderCursor }: MessageListPro
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  row: { paddingTop: space.xs },
   daySeparator: { alignSelf: 'center', marginVertical: space.md },
   scrollButton: { position: 'absolute', right: space.md, bottom: space.md },
 });

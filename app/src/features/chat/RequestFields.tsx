@@ -4,6 +4,7 @@ import {
   MIN_QUOTE_LEAD_TIME,
   isQuotableWindow,
   Place,
+  type Conversation,
   type NewDesignMessage,
 } from '@cake-market/contract';
 import { type } from 'arktype';
@@ -28,25 +29,33 @@ type RequestForm = Form<typeof RequestSchema.inferIn>;
 type RequestDetails = Omit<NewDesignMessage, 'type' | 'designId'>;
 
 /** Prefills the form for the next baker. The locality is kept in `deliverToAtom`. */
-const lastRequestAtom = accountAtom('lastRequest', { deliveryAt: '', budget: '' });
+const lastRequestAtom = accountAtom<Omit<RequestDetails, 'requestedLocality'>>('lastRequest', {});
 
-export function useRequestForm(onSubmit: (details: RequestDetails) => Promise<void>): RequestForm {
+/** Starts from the request in `conversation` if it has one, and otherwise from the last request. */
+export function useRequestForm(
+  conversation: Conversation | undefined,
+  onSubmit: (details: RequestDetails) => Promise<void>,
+): RequestForm {
   const [lastRequest, setLastRequest] = useAtom(lastRequestAtom);
   const [deliverTo, setDeliverTo] = useAtom(deliverToAtom);
   const [openedAt] = useState(() => new Date());
+  const previous = conversation?.design
+    ? conversation
+    : { ...lastRequest, requestedLocality: deliverTo };
+  const previousWindow = previous.requestedDeliveryAt ?? '';
   const defaultValues = {
-    deliveryAt: isQuotableWindow(lastRequest.deliveryAt, openedAt) ? lastRequest.deliveryAt : '',
-    locality: deliverTo,
-    budget: lastRequest.budget,
+    deliveryAt: isQuotableWindow(previousWindow, openedAt) ? previousWindow : '',
+    locality: previous.requestedLocality,
+    budget: previous.budgetMinor ? formatAmount(previous.budgetMinor) : '',
   };
   return useForm(RequestSchema, defaultValues, ({ deliveryAt, locality, budget }) => {
-    setLastRequest({ deliveryAt, budget: budget ? formatAmount(budget) : '' });
-    if (locality) setDeliverTo(locality);
-    return onSubmit({
+    const request = {
       requestedDeliveryAt: deliveryAt || undefined,
-      requestedLocality: locality ?? undefined,
       budgetMinor: budget ?? undefined,
-    });
+    };
+    setLastRequest(request);
+    if (locality) setDeliverTo(locality);
+    return onSubmit({ ...request, requestedLocality: locality ?? undefined });
   });
 }
 

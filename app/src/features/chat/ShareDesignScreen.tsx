@@ -39,8 +39,8 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
   const { data: baker } = useBaker(bakerId);
   const designsQuery = useDesigns();
   const [lastSelectedId, setLastSelectedId] = useAtom(selectedDesignIdAtom);
-  const sourceDesign = sourceId ? getCachedConversation(sourceId)?.design : null;
-  const defaultId = sourceDesign?.designId ?? lastSelectedId;
+  const source = sourceId ? getCachedConversation(sourceId) : undefined;
+  const defaultId = source?.design?.designId ?? lastSelectedId;
   const [selectedId, setSelectedId] = useState(defaultId);
   const designs = moveToFront(designsQuery.data?.filter(isShareable) ?? [], defaultId);
   const design = designs.find(({ id }) => id === selectedId) ?? designs[0];
@@ -51,7 +51,7 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
   }
 
   const askQuestion = useAction(async () => showChat(await openConversation(bakerId)));
-  const form = useRequestForm(async (details) => {
+  const form = useRequestForm(source, async (details) => {
     if (!design) return;
     const { id: designId, cake, preview, status } = design;
     // A draft may not be on the server yet. The general conversation adopts it on delivery.

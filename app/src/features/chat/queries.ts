@@ -15,7 +15,10 @@ const getConversationKey = (id: string): QueryKey => ['conversations', id];
 
 /** Lets the chat screen render without waiting for its own request, and offline. */
 function cacheConversation(conversation: Conversation): void {
-  queryClient.setQueryData(getConversationKey(conversation.id), conversation);
+  const queryKey = getConversationKey(conversation.id);
+  // An open chat fetches for itself, and may hold a newer version.
+  const isOpen = queryClient.getQueryCache().find({ queryKey })?.isActive();
+  if (!isOpen) queryClient.setQueryData(queryKey, conversation);
   evictErasedMessages(conversation);
 }
 

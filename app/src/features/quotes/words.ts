@@ -10,7 +10,7 @@ export const t = defineWords('quotes', {
   weight: 'Weight',
   weightKg: '{{weight}} kg',
   delivery: 'Delivery',
-  locality: 'Delivered to',
+  locality: 'Delivery area',
   price: 'Cake',
   fee: 'Delivery fee',
   noFee: 'Free',
