@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { describeProblem, PING_INTERVAL, SECOND } from '@cake-market/contract';
+import {
+  DELETION_GRACE_PERIOD,
+  describeProblem,
+  PING_INTERVAL,
+  SECOND,
+} from '@cake-market/contract';
 import { sql } from 'kysely';
 import { sampleCake, sharedDesign } from '../support/journey';
 import { samplePhoto } from '../support/pictures';
@@ -23,6 +28,12 @@ async function listStoredMessages({ baker, conversationId }) {
   const { items } = await baker.listMessages({ conversationId, after: 1 });
   return items.map(({ type, body }) => body || type).reverse();
 }
+
+const readDeviceStorage = async (page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+const waitUntilPersisted = (page, text) =>
+  expect.poll(() => readDeviceStorage(page)).toContain(text);
 
 async function openCustomerChat(market, openApp) {
   const chat = await sharedDesign(market);
@@ -51,6 +62,7 @@ test('a photo queued offline survives a reload and keeps its order', async ({
   openApp,
 }) => {
   const { chat, page } = await openCustomerChat(market, openApp);
+  await waitUntilPersisted(page, chat.copy.id);
   // Blocks only the API, so that the reload can still fetch the app.
   await page.route('**/api/**', (route) => route.abort());
   const fileChooser = page.waitForEvent('filechooser');
@@ -61,6 +73,7 @@ test('a photo queued offline survives a reload and keeps its order', async ({
   await sendFromComposer(page, 'Like this one');
   await expect(shown(page, 'Sending')).toHaveCount(2);
 
+  await waitUntilPersisted(page, 'Like this one');
   await page.reload();
   await expect(shown(page, 'Sending')).toHaveCount(2);
   await page.unroute('**/api/**');
@@ -149,7 +162,7 @@ test('opening a chat clears the unread badge and shows the sender a read mark', 
 test('the composer keeps its draft across a reload', async ({ market, openApp }) => {
   const { page } = await openCustomerChat(market, openApp);
   await field(page, 'Message').fill('Unfinished');
-  await expect(button(page, 'Send')).toBeEnabled();
+  await waitUntilPersisted(page, 'Unfinished');
   await page.reload();
   await expect(field(page, 'Message')).toHaveValue('Unfinished');
 });
@@ -183,4 +196,20 @@ test('a chat of 5,000 messages loads one page, then older ones on scroll', async
     await page.getByRole('article').last().scrollIntoViewIfNeeded();
     expect(await getBubble(page, 'Message 4930').count()).toBe(1);
   }).toPass();
+});
+
+test('erasing a user removes her messages from the other party’s device', async ({
+  market,
+  openApp,
+}) => {
+  const { chat, page } = await openCustomerChat(market, openApp);
+  await sendAsBaker(chat, 'Personal detail');
+  await waitUntilPersisted(page, 'Personal detail');
+
+  await chat.baker.requestDeletion();
+  market.clock.advance(DELETION_GRACE_PERIOD);
+  await market.sweep();
+  await expect(page.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
+  await expect(getBubble(page, 'Personal detail')).toHaveCount(0);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('Personal detail');
 });

@@ -86,4 +86,5 @@ export function evictErasedMessages({ id, other }: Conversation): void {
   if (!history || !getMessages(history).some(({ senderId }) => senderId === other.id)) return;
   void queryClient.resetQueries({ queryKey: getMessagesKey(id) });
   void queryClient.resetQueries({ queryKey: ['quotes'] });
+  void queryClient.resetQueries({ queryKey: ['conversations', 'list'], type: 'inactive' });
 }
