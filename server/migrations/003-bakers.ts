@@ -35,8 +35,9 @@ export default /* sql */ `
   );
   comment on column bakers.base_prices is 'Bakery["basePrices"]';
   -- Covers the nearby search's filters and sort keys, so that it is an index-only scan.
-  create index bakers_search_index on bakers (lat, lon)
-    include (radius_km, dietary_bits, user_id, rating_sum, rating_count, from_price_minor);
+  create index bakers_search_index on bakers (lat, lon) include (
+    radius_km, dietary_bits, user_id, rating_sum, rating_count, from_price_minor, search_name
+  );
 
   -- Display names: the business name for a baker, otherwise the user's name.
   create view parties as

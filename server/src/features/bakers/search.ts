@@ -7,10 +7,10 @@ import {
   type Point,
 } from '@cake-market/contract';
 import { readCursor, toPage } from '../../platform/database/paging';
-import type { Services } from '../../platform/services';
+import type { Reader } from '../../platform/services';
 import { publicImage } from '../media/links';
 import { toBakerSummary, toDietaryBits } from './columns';
-import { getSearchQuery, type BoundingBox, type SearchRow } from './searchQuery';
+import { searchQueries, type BoundingBox, type SearchRow } from './searchQuery';
 
 /** Rounded down from 111.195, so that a bounding box always contains its circle. */
 const KM_PER_DEGREE = 111;
@@ -35,26 +35,25 @@ function getIncreasingRadii(cursorDistanceKm: number): number[] {
 }
 
 export async function searchBakers(
-  services: Services,
+  reader: Reader,
   search: BakerSearch & PageQuery,
 ): Promise<Page<NearbyBaker>> {
   const { lat, lon, limit, dietary = [], businessName: name = '', sort = 'distance' } = search;
   const cursor = search.cursor ? readCursor(search.cursor) : FIRST_PAGE_CURSOR;
-  const runQuery = getSearchQuery(sort, name !== '');
   // Other sorts must rank the whole area, and a name rarely matches a full page.
   const radii =
     sort === 'distance' && !name ? getIncreasingRadii(cursor.sortKey) : [SEARCH_RADIUS_KM];
 
   let rows: SearchRow[] = [];
   for (const maxDistanceKm of radii) {
-    rows = await runQuery(services, {
+    rows = await searchQueries[sort](reader, {
       ...getBoundingBox(search, maxDistanceKm),
       lat,
       lon,
       maxDistanceKm,
       name,
       dietaryBits: toDietaryBits(dietary),
-      requireFssai: services.settings.requireFssai,
+      requireFssai: reader.settings.requireFssai,
       cursorSortKey: cursor.sortKey,
       cursorId: cursor.id,
       rowLimit: limit + 1,
@@ -70,7 +69,7 @@ export async function searchBakers(
       ...toBakerSummary(row),
       distanceKm: row.distanceKm,
       fromPriceMinor: row.fromPriceMinor,
-      photos: row.imageIds.map((imageId) => publicImage(services, imageId)),
+      photos: row.imageIds.map((imageId) => publicImage(reader, imageId)),
     }),
   );
 }

@@ -40,7 +40,7 @@ const sortKeys: Record<BakerSort, RawBuilder<number>> = {
   price: sql`coalesce(from_price_minor, ${sql.lit(priceRange.max + 1)})::float8 * 100 + distance_km`,
 };
 
-function prepareSearchQuery(sort: BakerSort, filtersByName: boolean): SearchQuery {
+function prepareSearchQuery(sort: BakerSort): SearchQuery {
   return prepared<SearchParameters>()((db, parameter) => {
     const bakersInBox = db
       .selectFrom('bakers')
@@ -53,11 +53,8 @@ function prepareSearchQuery(sort: BakerSort, filtersByName: boolean): SearchQuer
       .where((eb) => eb.between('lat', parameter('minLat'), parameter('maxLat')))
       .where((eb) => eb.between('lon', parameter('minLon'), parameter('maxLon')))
       .where(sql<boolean>`(${parameter('dietaryBits')} & ~dietary_bits) = 0`)
-      .$if(filtersByName, (query) =>
-        query.where(
-          sql<boolean>`strpos(search_name, (select to_search_name(${parameter('name')}))) > 0`,
-        ),
-      )
+      // An empty `name` matches every row.
+      .where(sql<boolean>`strpos(search_name, (select to_search_name(${parameter('name')}))) > 0`)
       // OFFSET 0 prevents subquery inlining, which would compute the distance once per reference.
       .offset(sql.lit(0));
 
@@ -93,12 +90,8 @@ function prepareSearchQuery(sort: BakerSort, filtersByName: boolean): SearchQuer
   });
 }
 
-const queryCache = new Map<string, SearchQuery>();
-
-/** The name filter has its own statement because it reads a column that the index doesn't cover. */
-export function getSearchQuery(sort: BakerSort, filtersByName: boolean): SearchQuery {
-  const cacheKey = `${sort}:${filtersByName}`;
-  const query = queryCache.get(cacheKey) ?? prepareSearchQuery(sort, filtersByName);
-  queryCache.set(cacheKey, query);
-  return query;
-}
+export const searchQueries: Record<BakerSort, SearchQuery> = {
+  distance: prepareSearchQuery('distance'),
+  rating: prepareSearchQuery('rating'),
+  price: prepareSearchQuery('price'),
+};
