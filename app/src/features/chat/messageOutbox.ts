@@ -6,6 +6,7 @@ import { newId } from '../../platform/ids';
 import { defineOutboxKind, type OutboxEntry } from '../../platform/outbox';
 import { uploadPhoto, type Photo } from '../../platform/photos';
 import { refetch } from '../../platform/queries';
+import { resolveSharedDesignId } from '../designs/drafts';
 import { cacheSentMessage } from './messageCache';
 
 type QueuedContent =
@@ -23,19 +24,23 @@ export type MessageEntry = OutboxEntry<QueuedMessage>;
 /** Set when the server stores a shared design in another conversation than it was sent from. */
 export const redirectAtom = atom<{ sourceId: string; targetId: string } | null>(null);
 
-async function toNewMessage(content: QueuedContent): Promise<NewMessage> {
+async function toNewMessage(content: QueuedContent, id: string): Promise<NewMessage> {
   if (content.type === 'text') return content;
   if (content.type === 'image')
     return { type: 'image', imageId: (await uploadPhoto(content.image)).id };
   const { design: _design, ...message } = content;
-  return message;
+  return { ...message, designId: resolveSharedDesignId(content.designId, id) };
 }
 
 async function sendQueuedMessage(
   { conversationId, content }: QueuedMessage,
   id: string,
 ): Promise<void> {
-  const message = await api.sendMessage({ ...(await toNewMessage(content)), conversationId, id });
+  const message = await api.sendMessage({
+    ...(await toNewMessage(content, id)),
+    conversationId,
+    id,
+  });
   cacheSentMessage(message);
   void refetch(['messages', message.conversationId]);
   if (message.conversationId !== conversationId) {
