@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../platform/routes';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { RequestFreshQuoteButton } from '../quotes/RequestFreshQuoteButton';
 import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
 import { getDisplayStatus } from './displayStatus';
 import { OrderDetails } from './OrderDetails';
@@ -30,6 +31,9 @@ export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactN
     if (order.actions.includes('pay')) {
       const openCheckout = (): void => navigation.navigate('Checkout', { orderId });
       return <Button label={t('payNow')} needsConnection onPress={openCheckout} />;
+    }
+    if (order.actions.includes('request_quote') && order.conversationId) {
+      return <RequestFreshQuoteButton conversationId={order.conversationId} />;
     }
     return null;
   }
