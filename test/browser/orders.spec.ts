@@ -71,7 +71,7 @@ test('the baker cancels only with a reason', async ({ openApp, market }) => {
   await field(page, 'Reason').fill('The oven is broken');
   await button(page, 'Cancel and refund').click();
 
-  await expect(shown(page, 'Cancelled by Sample Bakes')).toBeVisible();
+  await expect(shown(page, 'Cancelled by you')).toBeVisible();
 });
 
 test('the baker adds a photo of the finished cake', async ({ openApp, market }) => {
