@@ -16,6 +16,7 @@ import { placeEndpoints } from './places';
 import { privacyEndpoints, privacyProblems } from './privacy';
 import { quoteEndpoints, quoteNotices, quoteProblems } from './quotes';
 import { reviewEndpoints, reviewNotices, reviewProblems } from './reviews';
+import { dayOrderEndpoints, scheduleEndpoints, scheduleProblems } from './schedule';
 import { siteEndpoints } from './site';
 import { staffEndpoints, staffNotices, staffProblems } from './staff';
 
@@ -30,6 +31,8 @@ export const endpoints = {
   ...chatEndpoints,
   ...quoteEndpoints,
   ...orderEndpoints,
+  ...scheduleEndpoints,
+  ...dayOrderEndpoints,
   ...paymentEndpoints,
   ...staffEndpoints,
   ...reviewEndpoints,
@@ -50,6 +53,7 @@ export const problems = {
   ...chatProblems,
   ...quoteProblems,
   ...orderProblems,
+  ...scheduleProblems,
   ...paymentProblems,
   ...staffProblems,
   ...reviewProblems,

@@ -25,6 +25,7 @@ export * from './places';
 export * from './privacy';
 export * from './quotes';
 export * from './reviews';
+export * from './schedule';
 export * from './site';
 export * from './staff';
 export * from './words';

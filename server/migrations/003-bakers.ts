@@ -30,6 +30,7 @@ export default /* sql */ `
     fssai_number text check (fssai_number ~ '^[0-9]{14}$'),
     base_prices jsonb not null default '[]',
     from_price_minor integer generated always as (get_lowest_price(base_prices)) stored,
+    is_paused boolean not null default false,
     rating_sum integer not null default 0,
     rating_count integer not null default 0
   );

@@ -58,6 +58,7 @@ export default /* sql */ `
   create index on orders (customer_id, sort_key, id);
   create index on orders (baker_id, sort_key, id);
   create index on orders (baker_id, list_status, sort_key, id);
+  create index on orders (baker_id, delivery_at) where list_status <> 'cancelled';
   create index on orders (rider_id, sort_key, id) where rider_id is not null;
   create index on orders (delivery_at) where closed_at is null;
   create index on orders (conversation_id);

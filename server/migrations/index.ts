@@ -4,6 +4,7 @@ import bakers from './003-bakers';
 import designs from './004-designs';
 import chat from './005-chat';
 import quotes from './006-quotes';
+import schedule from './007-schedule';
 import orders from './008-orders';
 import payments from './009-payments';
 import reviews from './010-reviews';
@@ -20,6 +21,7 @@ export const migrations: Record<string, string> = {
   '004-designs': designs,
   '005-chat': chat,
   '006-quotes': quotes,
+  '007-schedule': schedule,
   '008-orders': orders,
   '009-payments': payments,
   '010-reviews': reviews,

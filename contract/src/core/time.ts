@@ -13,6 +13,7 @@ export const WINDOW_LENGTH = 2 * HOUR;
 const INDIA_OFFSET = 5.5 * HOUR;
 
 export const timeProblems = {
+  day_invalid: [400, 'Choose a date.'],
   window_invalid: [400, 'Choose a date and a time that starts on the hour.'],
 } as const satisfies ProblemTable;
 
@@ -46,6 +47,11 @@ export function atBusinessHour(day: string, hour: number): Date {
 export function isCalendarDay(day: string): boolean {
   return /^2\d{3}-\d\d-\d\d$/.test(day) && new Date(day).getUTCDate() === Number(day.slice(8));
 }
+
+/** A calendar day in India, as "2027-01-09". */
+export const CalendarDay = typedField((input) =>
+  isCalendarDay(input) ? input : new Refusal('day_invalid'),
+);
 
 const WITH_ZONE = /T[\d:.]+(?:Z|[+-]\d\d:\d\d)$/;
 

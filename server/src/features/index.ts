@@ -12,6 +12,7 @@ import { places } from './places/routes';
 import { privacy } from './privacy/routes';
 import { quotes } from './quotes/routes';
 import { reviews } from './reviews/routes';
+import { schedule } from './schedule/routes';
 import { site } from './site/routes';
 import { staff } from './staff/routes';
 
@@ -22,6 +23,7 @@ export const features: Feature[] = [
   places,
   notifications,
   bakers,
+  schedule,
   designs,
   chat,
   quotes,

@@ -1,4 +1,19 @@
+import { businessDay } from '@cake-market/contract';
+import { windowIn } from '../journey';
 import type { Market } from '../market';
-import type { MarkedOrder } from './marks';
+import { saveSampleOutsideOrder } from '../schedule';
+import { marks, uploadPhoto, type MarkedOrder } from './marks';
 
-export async function addMarkedScheduleData(_market: Market, _order: MarkedOrder) {}
+export async function addMarkedScheduleData(market: Market, { baker }: MarkedOrder) {
+  const { text } = marks.baker;
+  await baker.saveScheduleSettings({ dailyCapacity: 20 });
+  await baker.setDayClosed({ day: businessDay(windowIn(market, 1)), isClosed: true });
+  await saveSampleOutsideOrder(baker, {
+    deliveryAt: windowIn(market, 2),
+    customerName: text,
+    flavor: text,
+    message: text,
+    notes: text,
+    imageId: await uploadPhoto(baker),
+  });
+}

@@ -24,6 +24,7 @@ export async function getBakery({ db }: Reader, bakerId: string): Promise<Bakery
     fssaiNumber: row.fssaiNumber,
     basePrices: row.basePrices,
     takesNewBusiness: row.takesNewBusiness,
+    isPaused: row.isPaused,
     address: row.address,
     pickupPoint: { lat: row.pickupLat, lon: row.pickupLon },
   };
@@ -83,6 +84,12 @@ export async function saveBasePrices(
     .set({ basePrices: jsonb(sortedPrices) })
     .where('userId', '=', bakerId)
     .execute();
+  tx.hint([bakerId], ['bakers']);
+  return getBakery(tx, bakerId);
+}
+
+export async function setBakeryPaused(tx: Tx, bakerId: string, isPaused: boolean): Promise<Bakery> {
+  await tx.db.updateTable('bakers').set({ isPaused }).where('userId', '=', bakerId).execute();
   tx.hint([bakerId], ['bakers']);
   return getBakery(tx, bakerId);
 }

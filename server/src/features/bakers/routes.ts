@@ -2,7 +2,7 @@ import { bakerEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
 import { deletePortfolioItem, listPortfolio, savePortfolioItem } from './portfolio';
-import { getBaker, getBakery, saveBakery, saveBasePrices } from './profiles';
+import { getBaker, getBakery, saveBakery, saveBasePrices, setBakeryPaused } from './profiles';
 import { searchBakers } from './search';
 
 export const bakers: Feature = {
@@ -15,6 +15,8 @@ export const bakers: Feature = {
       services.transact((tx) => saveBakery(tx, viewer.id, input)),
     saveBasePrices: ({ services, viewer, input }) =>
       services.transact((tx) => saveBasePrices(tx, viewer.id, input.basePrices)),
+    setBakeryPaused: ({ services, viewer, input }) =>
+      services.transact((tx) => setBakeryPaused(tx, viewer.id, input.isPaused)),
     savePortfolioItem: ({ services, viewer, input }) =>
       services.transact((tx) => savePortfolioItem(tx, viewer.id, input)),
     deletePortfolioItem: ({ services, viewer, input }) =>

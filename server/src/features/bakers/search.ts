@@ -10,7 +10,12 @@ import { readCursor, toPage } from '../../platform/database/paging';
 import type { Reader } from '../../platform/services';
 import { publicImage } from '../media/links';
 import { toBakerSummary, toDietaryBits } from './columns';
-import { searchQueries, type BoundingBox, type SearchRow } from './searchQuery';
+import {
+  dayFilteredSearchQueries,
+  searchQueries,
+  type BoundingBox,
+  type SearchRow,
+} from './searchQuery';
 
 /** Rounded down from 111.195, so that a bounding box always contains its circle. */
 const KM_PER_DEGREE = 111;
@@ -40,18 +45,21 @@ export async function searchBakers(
 ): Promise<Page<NearbyBaker>> {
   const { lat, lon, limit, dietary = [], businessName: name = '', sort = 'distance' } = search;
   const cursor = search.cursor ? readCursor(search.cursor) : FIRST_PAGE_CURSOR;
+  const queries = search.availableOn ? dayFilteredSearchQueries : searchQueries;
   // Other sorts must rank the whole area, and a name rarely matches a full page.
   const radii =
     sort === 'distance' && !name ? getIncreasingRadii(cursor.sortKey) : [SEARCH_RADIUS_KM];
 
   let rows: SearchRow[] = [];
   for (const maxDistanceKm of radii) {
-    rows = await searchQueries[sort](reader, {
+    rows = await queries[sort](reader, {
       ...getBoundingBox(search, maxDistanceKm),
       lat,
       lon,
       maxDistanceKm,
       name,
+      availableOn: search.availableOn,
+      now: reader.clock.now(),
       dietaryBits: toDietaryBits(dietary),
       requireFssai: reader.settings.requireFssai,
       cursorSortKey: cursor.sortKey,

@@ -2,6 +2,7 @@ import { CARD_PHOTO_COUNT, priceRange, type BakerSort, type Point } from '@cake-
 import { sql, type RawBuilder } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Reader } from '../../platform/services';
+import { isRequestable } from '../schedule/dayStatus';
 import { summaryColumns, type SummaryRow } from './columns';
 
 export interface BoundingBox {
@@ -15,6 +16,8 @@ interface SearchParameters extends Point, BoundingBox {
   maxDistanceKm: number;
   dietaryBits: number;
   name: string;
+  availableOn: string | undefined;
+  now: Date;
   requireFssai: boolean;
   cursorSortKey: number;
   cursorId: string;
@@ -26,6 +29,10 @@ export interface SearchRow extends SummaryRow {
   sortKey: number;
   fromPriceMinor: number | null;
   imageIds: string[];
+}
+
+interface QueryVariant {
+  filtersByDay: boolean;
 }
 
 type SearchQuery = (reader: Reader, parameters: SearchParameters) => Promise<SearchRow[]>;
@@ -40,7 +47,7 @@ const sortKeys: Record<BakerSort, RawBuilder<number>> = {
   price: sql`coalesce(from_price_minor, ${sql.lit(priceRange.max + 1)})::float8 * 100 + distance_km`,
 };
 
-function prepareSearchQuery(sort: BakerSort): SearchQuery {
+function prepareSearchQuery(sort: BakerSort, { filtersByDay }: QueryVariant): SearchQuery {
   return prepared<SearchParameters>()((db, parameter) => {
     const bakersInBox = db
       .selectFrom('bakers')
@@ -83,6 +90,15 @@ function prepareSearchQuery(sort: BakerSort): SearchQuery {
         ))`.as('imageIds'),
       )
       .where('users.takesNewBusiness', 'is', true)
+      .where('bakers.isPaused', 'is', false)
+      .$if(filtersByDay, (query) =>
+        query.where((eb) =>
+          isRequestable(
+            { bakerId: eb.ref('bakers.userId'), day: parameter('availableOn') },
+            parameter('now'),
+          ),
+        ),
+      )
       .where((eb) => eb.or([eb('fssaiNumber', 'is not', null), eb.not(parameter('requireFssai'))]))
       .orderBy('sortKey')
       .orderBy('bakerId')
@@ -90,8 +106,14 @@ function prepareSearchQuery(sort: BakerSort): SearchQuery {
   });
 }
 
-export const searchQueries: Record<BakerSort, SearchQuery> = {
-  distance: prepareSearchQuery('distance'),
-  rating: prepareSearchQuery('rating'),
-  price: prepareSearchQuery('price'),
-};
+function prepareSearchQueries(variant: QueryVariant): Record<BakerSort, SearchQuery> {
+  return {
+    distance: prepareSearchQuery('distance', variant),
+    rating: prepareSearchQuery('rating', variant),
+    price: prepareSearchQuery('price', variant),
+  };
+}
+
+// Separate statements keep the schedule subqueries out of the unfiltered search's plan.
+export const searchQueries = prepareSearchQueries({ filtersByDay: false });
+export const dayFilteredSearchQueries = prepareSearchQueries({ filtersByDay: true });

@@ -11,6 +11,7 @@ import type { Services, Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { createDesignCopy } from '../designs/copies';
 import { requireOwnImage } from '../media/images';
+import { assertRequestAllowed } from '../schedule/assertions';
 import { appendMessage } from './appendMessage';
 import { requireConversation, resolveDesignConversation } from './conversations';
 import { getSentMessage, isMessageStored, toMessage } from './messages';
@@ -30,6 +31,7 @@ async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope)
   const { senderId, designId, requestedDeliveryAt, requestedLocality } = message;
   const source = await requireConversation(tx, senderId, message.conversationId);
   await requireOpenForBusiness(tx, senderId, source.bakerId);
+  await assertRequestAllowed(tx, source.bakerId, requestedDeliveryAt);
   const designCopyId = await createDesignCopy(tx, senderId, designId);
   await appendMessage(tx, {
     ...message,

@@ -1,5 +1,7 @@
 import { calculateCommission, Refusal, type Place } from '@cake-market/contract';
 import type { Tx } from '../../platform/services';
+import { lockBaker } from '../bakers/profiles';
+import { assertDayAvailable } from '../schedule/assertions';
 import { insertHistoryEntry } from './history';
 import { publishOrderChange, transitionOrder } from './lifecycle';
 
@@ -45,20 +47,24 @@ async function ensureNoOpenOrder(
  * serialises orders for one design; the `one_open_order` index backs that rule.
  */
 export async function createOrder(tx: Tx, newOrder: NewOrder): Promise<string> {
+  const { bakerId, deliveryAt } = newOrder;
+  await lockBaker(tx, bakerId);
+  // Runs before the capacity check, because dropping an unpaid order can free the same day.
   await ensureNoOpenOrder(tx, newOrder);
+  await assertDayAvailable(tx, { bakerId, deliveryAt });
   const order = await tx.db
     .insertInto('orders')
     .values({
       quoteId: newOrder.quoteId,
       conversationId: newOrder.conversationId,
       customerId: newOrder.customerId,
-      bakerId: newOrder.bakerId,
+      bakerId,
       designId: newOrder.designId,
       designCopyId: newOrder.designCopyId,
       priceMinor: newOrder.priceMinor,
       deliveryFeeMinor: newOrder.deliveryFeeMinor,
       commissionMinor: calculateCommission(newOrder.priceMinor, tx.settings.commissionPercent),
-      deliveryAt: newOrder.deliveryAt,
+      deliveryAt,
       quotedLocality: newOrder.quotedLocality,
       isCollection: newOrder.isCollection,
       createdAt: tx.clock.now(),

@@ -3,6 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { implement, type Served } from '../../platform/http/route';
 import type { Services, Tx } from '../../platform/services';
 import { listRecentAddresses, setOrderAddress } from './addresses';
+import { dayOrderRoutes } from './dayOrders';
 import { lockOwnOrder, transitionOrder, type OrderRow } from './lifecycle';
 import { countOrders, listOrders } from './listOrders';
 import { setOrderPhoto } from './photos';
@@ -43,7 +44,7 @@ export const orders: Feature = {
       mutateOwnOrder(services, viewer, id, (tx, order) =>
         setOrderPhoto(tx, viewer, order, imageId),
       ),
-  }),
+  }).concat(dayOrderRoutes),
   jobs: [mailOverdueAlert],
   sweeps: [sendDueReminders, sendOverdueAlerts],
 };

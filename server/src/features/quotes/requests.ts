@@ -3,6 +3,7 @@ import type { Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { appendMessage } from '../chat/appendMessage';
 import { lockConversation, requireConversation } from '../chat/conversations';
+import { assertRequestAllowed } from '../schedule/assertions';
 import { closeQuote, selectOpenQuotes, type QuoteRow } from './quotes';
 
 function lockAcceptableQuote(tx: Tx, conversationId: string): Promise<QuoteRow | undefined> {
@@ -31,6 +32,7 @@ export async function requestFreshQuote(
     .where('status', '!=', 'pending_payment')
     .executeTakeFirst();
   if (paidOrder) throw new Refusal('design_already_ordered');
+  await assertRequestAllowed(tx, bakerId);
 
   await appendMessage(
     tx,

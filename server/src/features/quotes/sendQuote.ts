@@ -9,6 +9,7 @@ import type { Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { appendMessage } from '../chat/appendMessage';
 import { lockConversation, requireConversation } from '../chat/conversations';
+import { assertDayAvailable } from '../schedule/assertions';
 import { expireQuote } from './expiry';
 import { selectOpenQuotes } from './quotes';
 
@@ -45,6 +46,18 @@ async function replaceOpenQuote(tx: Tx, input: QuoteInput): Promise<{ totalMinor
     .executeTakeFirstOrThrow();
 }
 
+/** A quote holds no capacity. The chat's unpaid order is not counted: accepting would drop it. */
+async function assertQuotedDayAvailable(tx: Tx, bakerId: string, input: QuoteInput): Promise<void> {
+  const unpaidOrder = await tx.db
+    .selectFrom('orders')
+    .select('id')
+    .where('conversationId', '=', input.conversationId)
+    .where('status', '=', 'pending_payment')
+    .executeTakeFirst();
+  const deliveryAt = new Date(input.deliveryAt);
+  await assertDayAvailable(tx, { bakerId, deliveryAt, excludedOrderId: unpaidOrder?.id });
+}
+
 /** Idempotent by `input.id`. */
 export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Promise<void> {
   const { id, conversationId } = input;
@@ -61,6 +74,8 @@ export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Pro
   if (stored) throw notFound();
 
   const { totalMinor } = await replaceOpenQuote(tx, input);
+  // The lock order puts the baker after the replaced quote.
+  await assertQuotedDayAvailable(tx, bakerId, input);
   await appendMessage(
     tx,
     { conversationId, senderId: bakerId, type: 'quote', quoteId: id, requestStatus: 'quoted' },

@@ -44,6 +44,7 @@ export interface Bakers {
   dietaryBits: number;
   fromPriceMinor: Generated<number | null>;
   fssaiNumber: string | null;
+  isPaused: Generated<boolean>;
   lat: number;
   localityName: string;
   lon: number;
@@ -81,6 +82,12 @@ export interface Conversations {
   lastMessageAt: Date;
   lastMessageNumber: Generated<number>;
   requestStatus: Generated<RequestStatus>;
+}
+
+export interface DayOverrides {
+  bakerId: string;
+  day: string;
+  isClosed: boolean;
 }
 
 export interface DeletedImages {
@@ -277,6 +284,30 @@ export interface Orders {
   totalMinor: Generated<number>;
 }
 
+export interface OutsideOrders {
+  /**
+   * Allergen[]
+   */
+  allergens: contract.Allergen[];
+  bakerId: string;
+  customerName: string;
+  deliveryAt: Date;
+  /**
+   * DietaryFlag[]
+   */
+  dietary: contract.DietaryFlag[];
+  flavor: string;
+  id: string;
+  imageId: string | null;
+  message: string;
+  notes: string;
+  /**
+   * Size
+   */
+  size: contract.Size | null | null;
+  weightKg: number | null;
+}
+
 export interface Parties {
   id: string | null;
   name: string | null;
@@ -421,6 +452,13 @@ export interface RiderLinks {
   riderId: string;
 }
 
+export interface ScheduleSettings {
+  bakerId: string;
+  dailyCapacity: number | null;
+  daysOff: Generated<number[]>;
+  noticeDays: Generated<number>;
+}
+
 export interface Sessions {
   id: Generated<string>;
   lastUsedAt: Date;
@@ -448,6 +486,7 @@ export interface DB {
   chargebacks: Chargebacks;
   complaints: Complaints;
   conversations: Conversations;
+  dayOverrides: DayOverrides;
   deletedImages: DeletedImages;
   deliveryFailures: DeliveryFailures;
   designCopies: DesignCopies;
@@ -466,6 +505,7 @@ export interface DB {
   operatorActions: OperatorActions;
   orderHistory: OrderHistory;
   orders: Orders;
+  outsideOrders: OutsideOrders;
   parties: Parties;
   paymentAttempts: PaymentAttempts;
   paymentCaptures: PaymentCaptures;
@@ -481,6 +521,7 @@ export interface DB {
   refunds: Refunds;
   reviews: Reviews;
   riderLinks: RiderLinks;
+  scheduleSettings: ScheduleSettings;
   sessions: Sessions;
   users: Users;
 }

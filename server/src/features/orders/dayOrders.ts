@@ -1,0 +1,37 @@
+import { dayOrderEndpoints, type DayOrders } from '@cake-market/contract';
+import { sql } from 'kysely';
+import { implement, type Served } from '../../platform/http/route';
+import type { Reader } from '../../platform/services';
+import { holdsCapacity, isDueOn } from '../schedule/dayStatus';
+import { listOutsideOrders } from '../schedule/outsideOrders';
+import { selectSummaries, toOrderSummary } from './summaries';
+
+async function listDayOrders(
+  reader: Reader,
+  bakerId: string,
+  day: string,
+): Promise<Served<DayOrders>> {
+  const rows = await selectSummaries(reader.db)
+    .select([
+      sql<number | null>`(select weight_kg from quotes where id = orders.quote_id)`.as('weightKg'),
+      sql<string>`(select description from quotes where id = orders.quote_id)`.as('description'),
+    ])
+    .where('orders.bakerId', '=', bakerId)
+    .where(holdsCapacity)
+    .where(isDueOn(day))
+    .orderBy('orders.deliveryAt')
+    .orderBy('orders.createdAt')
+    .execute();
+  return {
+    orders: rows.map((row) => ({
+      ...toOrderSummary(reader, row, 'baker'),
+      weightKg: row.weightKg,
+      quoteDescription: row.description,
+    })),
+    outsideOrders: await listOutsideOrders(reader, bakerId, day),
+  };
+}
+
+export const dayOrderRoutes = implement(dayOrderEndpoints, {
+  listDayOrders: ({ services, viewer, input }) => listDayOrders(services, viewer.id, input.day),
+});
