@@ -1,5 +1,6 @@
 import type { NoticeKind } from '@cake-market/contract';
 import { sql } from 'kysely';
+import { prepared } from '../../platform/database/prepared';
 import type { Tx } from '../../platform/services';
 import { scheduleDispatch } from './dispatch';
 import { selectPendingIds } from './pending';
@@ -12,25 +13,42 @@ export interface Notice {
   amountMinor?: number;
 }
 
+const upsertNotification = prepared<Notice & { userId: string; createdAt: Date }>()((db, slot) => {
+  const unreadState = {
+    createdAt: slot('createdAt'),
+    readAt: null,
+    pendingChannel: 'push',
+  } as const;
+  return (
+    db
+      .insertInto('notifications')
+      .values({
+        ...unreadState,
+        userId: slot('userId'),
+        kind: slot('kind'),
+        actorId: slot('actorId'),
+        orderId: slot('orderId'),
+        conversationId: slot('conversationId'),
+        amountMinor: slot('amountMinor'),
+      })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['userId', 'conversationId'])
+          .where('kind', '=', sql.lit('message_received'))
+          .doUpdateSet(unreadState)
+          .where('notifications.readAt', 'is not', null),
+      )
+      // The subquery uses the statement's snapshot, so it excludes the row being written.
+      .returning((eb) => eb.exists(selectPendingIds({ db }, 'push')).as('isDispatchScheduled'))
+  );
+});
+
 /**
  * Stores a notification and schedules its delivery. A conversation has one `message_received` row
  * per user: a message is a no-op while that row is unread, and otherwise resets it to unread.
  */
 export async function notifyUser(tx: Tx, userId: string, notice: Notice): Promise<void> {
-  const unreadState = { createdAt: tx.clock.now(), readAt: null, pendingChannel: 'push' } as const;
-  const stored = await tx.db
-    .insertInto('notifications')
-    .values({ ...notice, ...unreadState, userId })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'conversationId'])
-        .where('kind', '=', sql.lit('message_received'))
-        .doUpdateSet(unreadState)
-        .where('notifications.readAt', 'is not', null),
-    )
-    // The subquery uses the statement's snapshot, so it excludes the row being written.
-    .returning((eb) => eb.exists(selectPendingIds(tx, 'push')).as('isDispatchScheduled'))
-    .executeTakeFirst();
+  const [stored] = await upsertNotification(tx, { ...notice, userId, createdAt: tx.clock.now() });
   if (!stored) return;
   if (!stored.isDispatchScheduled) await scheduleDispatch(tx);
   tx.hint([userId], ['notifications']);

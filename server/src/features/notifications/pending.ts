@@ -4,7 +4,7 @@ import {
   noticeGroups,
   type PushData,
 } from '@cake-market/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { DB, DeliveryChannel } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
@@ -20,8 +20,9 @@ export interface Alert extends PushData {
   confirmedEmail: string | null;
 }
 
-export function selectPendingIds({ db }: Reader, channel: DeliveryChannel): IdQuery {
-  return db.selectFrom('notifications').select('id').where('pendingChannel', '=', channel);
+/** `channel` is a literal, so that a prepared statement's cached plan uses the partial index. */
+export function selectPendingIds({ db }: Pick<Reader, 'db'>, channel: DeliveryChannel): IdQuery {
+  return db.selectFrom('notifications').select('id').where('pendingChannel', '=', sql.lit(channel));
 }
 
 /** Returns the ids updated. Locked rows are skipped, so concurrent workers claim disjoint rows. */
