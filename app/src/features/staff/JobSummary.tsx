@@ -23,10 +23,11 @@ export function JobSummary({
       <CakePicture design={order.design} size={84} />
       <Stack gap="xs" grow>
         <Text variant="title">{formatWindowHours(order.deliveryAt)}</Text>
-        <Text>
-          {t('job.dayAndNumber', { day: formatDay(order.deliveryAt), number: order.number })}
-        </Text>
-        <OrderStatusTag order={order} />
+        <Text variant="strong">{formatDay(order.deliveryAt)}</Text>
+        <Row wrap>
+          <OrderStatusTag order={order} />
+          <Text variant="small">{t('job.number', { number: order.number })}</Text>
+        </Row>
       </Stack>
       {trailing}
     </Row>

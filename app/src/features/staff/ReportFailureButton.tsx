@@ -1,6 +1,7 @@
 import { deliveryFailureReasons, type DeliveryFailureReason } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../platform/queries';
+import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/Choice';
 import { Stack } from '../../ui/layout';
@@ -12,6 +13,16 @@ import { t } from './words';
 function ReasonSheet({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
   const [reason, setReason] = useState<DeliveryFailureReason>();
   const report = useAction(reportDeliveryFailure);
+
+  function submitReport(): void {
+    if (!reason) return;
+    report.mutate(
+      { orderId, reason },
+      // Also closes on an error, because the sheet would cover the error toast.
+      { onSuccess: () => void toast.success(t('failure.sent')), onSettled: onClose },
+    );
+  }
+
   return (
     <Sheet
       title={t('failure.title')}
@@ -22,8 +33,7 @@ function ReasonSheet({ orderId, onClose }: { orderId: string; onClose: () => voi
           needsConnection
           disabled={!reason}
           busy={report.isPending}
-          // Also closes on an error, because the sheet would cover the error toast.
-          onPress={() => reason && report.mutate({ orderId, reason }, { onSettled: onClose })}
+          onPress={submitReport}
         />
       }
     >

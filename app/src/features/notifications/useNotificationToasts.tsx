@@ -6,6 +6,7 @@ import {
 } from '@cake-market/contract';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { toast } from '../../platform/toast';
+import { Button } from '../../ui/Button';
 import { useUnreadNotifications } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 import { useVisibleSubject, type Subject } from './useVisibleSubject';
@@ -15,6 +16,19 @@ const TOAST_DURATION = 5 * SECOND;
 
 function isAbout({ orderId, conversationId }: Notification, subject?: Subject): boolean {
   return orderId ? orderId === subject?.orderId : conversationId === subject?.conversationId;
+}
+
+function showToast(notification: Notification, onOpen: () => void): void {
+  const toastId = toast(describeNotice(notification), {
+    duration: TOAST_DURATION,
+    // The library's own action button is smaller than the minimum touch target.
+    action: <Button small kind="secondary" label={t('open')} onPress={handlePress} />,
+  });
+
+  function handlePress(): void {
+    toast.dismiss(toastId);
+    onOpen();
+  }
 }
 
 /** Shows a toast for the newest notification of each fetch after the first. */
@@ -30,17 +44,7 @@ export function useNotificationToasts(): void {
     const unseen = latest.filter((item) => item.createdAt > threshold);
     seenUntil.current = unseen[0]?.createdAt ?? threshold;
     const newest = unseen.find((item) => !item.isMuted && !isAbout(item, subject));
-    if (isFirstFetch || !newest) return;
-    const toastId = toast(describeNotice(newest), {
-      duration: TOAST_DURATION,
-      action: {
-        label: t('open'),
-        onClick() {
-          toast.dismiss(toastId);
-          openNotification(newest);
-        },
-      },
-    });
+    if (newest && !isFirstFetch) showToast(newest, () => openNotification(newest));
   });
 
   useEffect(() => {
