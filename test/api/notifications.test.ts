@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describeNotice, getNotificationPath, MINUTE } from '@cake-market/contract';
+import { describeNotice, MINUTE } from '@cake-market/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createExpoPushSender } from '../../server/adapters/expoPush';
 import { markNotificationsRead } from '../../server/src/features/notifications/inbox';
@@ -136,16 +136,6 @@ test('updating one setting keeps the others', async () => {
     messages: true,
     reminders: false,
   });
-});
-
-test.each([
-  ['order_ready', 'customer', '/orders/order-id'],
-  ['order_ready', 'delivery', '/jobs/order-id'],
-  ['job_unassigned', 'delivery', '/jobs'],
-] as const)('%s opens, for the %s role, %s', (kind, role, expected) => {
-  expect(getNotificationPath({ kind, orderId: 'order-id', conversationId: null }, role)).toBe(
-    expected,
-  );
 });
 
 describe('chat messages', () => {

@@ -1,14 +1,9 @@
-import { formatMoment, HOUR, type OrderStatus } from '@cake-market/contract';
+import { formatMoment, HOUR } from '@cake-market/contract';
 import type { Page } from '@playwright/test';
-import { orderIn, sampleAddress } from '../support/journey';
-import type { Market } from '../support/market';
+import { sampleAddress } from '../support/journey';
 import { newBaker, newPerson, newRider } from '../support/people';
+import { createJob } from '../support/staff';
 import { button, expect, field, shown, tab, test } from './support/fixtures';
-
-async function createJob(market: Market, status: OrderStatus) {
-  const baker = await newBaker(market);
-  return orderIn(market, status, { baker, rider: await newRider(market, baker) });
-}
 
 /** Whether the delivery address is anywhere in the app's IndexedDB store. */
 async function isAddressStored(page: Page) {

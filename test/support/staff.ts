@@ -1,0 +1,17 @@
+import type { OrderStatus } from '@cake-market/contract';
+import { orderIn } from './journey';
+import type { Market } from './market';
+import { newBaker, newRider, type Person } from './people';
+
+/** Creates an order in `status` that is assigned to a new rider. */
+export async function createJob(market: Market, status: OrderStatus) {
+  const baker = await newBaker(market);
+  const job = await orderIn(market, status, { baker, rider: await newRider(market, baker) });
+  return { ...job, orderId: job.order.id };
+}
+
+export const getRiderId = async (baker: Person, id: string) =>
+  (await baker.getOrder({ id })).rider?.id ?? null;
+
+export const getNotifications = async (person: Person, kind: string) =>
+  (await person.listNotifications({})).items.filter((item) => item.kind === kind);
