@@ -1,0 +1,94 @@
+import { newBaker, newCustomer } from '../support/people';
+import { expect, locatedAt, shown, test } from './support/fixtures';
+import * as steps from './support/steps';
+import { countTaps } from './support/taps';
+
+// Tests share a database, so each search uses a city of its own.
+const LOCALITY = 'Navrangpura';
+const mysuru = { name: 'Mysuru, Karnataka, India', lat: 12.3, lon: 76.65 };
+const madurai = { name: 'Madurai, Tamil Nadu, India', lat: 9.93, lon: 78.12 };
+
+test('three new people complete an order side by side @journey', async ({ openApp }) => {
+  test.slow();
+  const [customer, baker, rider] = await Promise.all([openApp(), openApp(), openApp()]);
+
+  await test.step('sign up', async () => {
+    await steps.signUp(customer, 'customer', 'Sample Customer');
+    await steps.signUp(rider, 'delivery', 'Sample Rider');
+    await steps.signUp(baker, 'baker', 'Sample Baker');
+    await steps.setUpBakery(baker, 'Sample Oven', LOCALITY);
+    await steps.setBasePrice(baker, '1,200');
+    await steps.joinBaker(rider, await steps.createLinkCode(baker));
+  });
+
+  await test.step('design a cake and request a quote', async () => {
+    await steps.startDesign(customer);
+    await steps.generatePreviews(customer);
+    await steps.findBakers(customer, LOCALITY);
+    await steps.requestQuote(customer, 'Sample Oven');
+    await steps.sendMessage(customer, 'Less sugar, please');
+  });
+
+  await test.step('agree a price and pay', async () => {
+    await steps.openInbox(baker);
+    await steps.openChat(baker, 'Sample Customer');
+    await expect(shown(baker.getByRole('article'), 'Less sugar, please')).toBeVisible();
+    await steps.sendQuote(baker, { price: '1500', fee: '100' });
+    await steps.acceptQuote(customer, '₹1,600');
+    await steps.addDeliveryAddress(customer, LOCALITY);
+    await steps.payOrder(customer, '₹1,600');
+  });
+
+  await test.step('bake and deliver', async () => {
+    await steps.goBack(baker);
+    await steps.openBoardOrder(baker, 'confirmed', 'Sample Customer');
+    await steps.assignRider(baker, 'Sample Rider');
+    for (const [actor, status] of [
+      [baker, 'baking'],
+      [baker, 'ready'],
+      [rider, 'picked_up'],
+      [rider, 'delivered'],
+    ] as const) {
+      await steps.advanceOrder(actor, status);
+      await expect(steps.getTrackingHeadline(customer, status)).toBeVisible();
+    }
+  });
+
+  await test.step('review', async () => {
+    await steps.goBack(baker);
+    await steps.openOwnReviews(baker);
+    await steps.submitReview(customer, 'Exactly as designed');
+    await expect(shown(baker, 'Exactly as designed')).toBeVisible();
+  });
+});
+
+test('a starter becomes a sent request in at most 12 taps', async ({ openApp, market }) => {
+  await newBaker(market, { locality: mysuru });
+  // The longest path: location is refused, and the date is in the next month.
+  const page = await openApp({ as: await newCustomer(market) });
+
+  const tapCount = await countTaps(page, async () => {
+    await steps.startDesign(page);
+    await steps.findBakers(page, 'Mysuru');
+    await steps.requestQuote(page, 'Sample Bakes');
+  });
+
+  expect(tapCount).toBeLessThanOrEqual(12);
+});
+
+test('a request in the inbox becomes a quote in at most 4 taps', async ({ openApp, market }) => {
+  const baker = await newBaker(market, { locality: madurai });
+  const customerPage = await openApp({ as: await newCustomer(market), ...locatedAt(madurai) });
+  await steps.startDesign(customerPage);
+  await steps.findBakers(customerPage);
+  await steps.requestQuote(customerPage, 'Sample Bakes');
+  const bakerPage = await openApp({ as: baker });
+
+  const tapCount = await countTaps(bakerPage, async () => {
+    await steps.openChat(bakerPage, 'Sample Customer');
+    await steps.sendQuote(bakerPage, { price: '1500' });
+  });
+
+  await expect(steps.getQuoteCard(customerPage, '₹1,500')).toBeVisible();
+  expect(tapCount).toBeLessThanOrEqual(4);
+});
