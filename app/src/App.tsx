@@ -7,10 +7,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
+import { restoreDestination } from './platform/destination';
 import { DeviceProviders } from './platform/DeviceProviders';
 import { queryClient } from './platform/queries';
 import { watchConnection } from './platform/reconnect';
-import { closeAccount, resumeSession } from './platform/session';
+import { closeAccount, followOtherTabs, resumeSession } from './platform/session';
 import { ConfirmHost } from './ui/confirm';
 import { Crashed } from './ui/Crashed';
 import { SERIF } from './ui/theme';
@@ -23,14 +24,18 @@ function useStartUp(): boolean {
   const [started, setStarted] = useState(false);
   useEffect(() => {
     const stopWatching = watchConnection();
-    void Promise.allSettled([resumeSession(), loadAsync({ [SERIF]: Fraunces_600SemiBold })]).then(
-      () => {
-        setStarted(true);
-        SplashScreen.hide();
-      },
-    );
+    const stopFollowingTabs = followOtherTabs();
+    void Promise.allSettled([
+      resumeSession(),
+      restoreDestination(),
+      loadAsync({ [SERIF]: Fraunces_600SemiBold }),
+    ]).then(() => {
+      setStarted(true);
+      SplashScreen.hide();
+    });
     return (): void => {
       stopWatching();
+      stopFollowingTabs();
       closeAccount();
     };
   }, []);

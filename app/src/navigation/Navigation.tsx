@@ -1,20 +1,12 @@
-import {
-  DefaultTheme,
-  getStateFromPath,
-  NavigationContainer,
-  type LinkingOptions,
-  type Theme,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useAtomValue } from 'jotai';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { store, userAtom } from '../platform/currentUser';
-import { destinationAtom } from '../platform/destination';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useOptionalUser } from '../platform/currentUser';
 import { audienceOf, type Audience, type RouteList } from '../platform/routes';
 import { useColors, useIsDark } from '../ui/theme';
 import { hasTabs, screensFor } from './features';
-import { linkingFor } from './linking';
 import { Tabs } from './Tabs';
+import { useLinkingProps } from './useLinkingProps';
 
 const Stack = createNativeStackNavigator<RouteList>();
 
@@ -31,40 +23,19 @@ function useNavigationTheme(): Theme {
   }, [dark, colors]);
 }
 
-/** Keeps an address that a visitor can't open, to go there once she has signed in. */
-function rememberingDestination(linking: LinkingOptions<RouteList>): LinkingOptions<RouteList> {
-  return {
-    ...linking,
-    getStateFromPath(path, config) {
-      const state = getStateFromPath(path, config);
-      // After signing out, a browser's address is still the Account tab's.
-      if (!state && !['/', '/account'].includes(path)) store.set(destinationAtom, path);
-      return state;
-    },
-  };
-}
-
-function AudienceNavigation({ audience }: { audience: Audience }): ReactNode {
+function AudienceNavigation({
+  audience,
+  isLaunch,
+}: {
+  audience: Audience;
+  isLaunch: boolean;
+}): ReactNode {
   const theme = useNavigationTheme();
-  const isHome = hasTabs(audience);
-  const [start] = useState(() => {
-    const linking = linkingFor(audience);
-    if (audience === 'visitor') return { linking: rememberingDestination(linking) };
-    const destination = isHome && store.get(destinationAtom);
-    return {
-      linking,
-      initialState: destination ? getStateFromPath(destination, linking.config) : undefined,
-    };
-  });
-
-  useEffect(() => {
-    if (isHome) store.set(destinationAtom, null);
-  }, [isHome]);
-
+  const linkingProps = useLinkingProps(audience, isLaunch);
   return (
-    <NavigationContainer {...start} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer {...linkingProps} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isHome && <Stack.Screen name="Home" component={Tabs} />}
+        {hasTabs(audience) && <Stack.Screen name="Home" component={Tabs} />}
         {screensFor(audience).map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
@@ -74,6 +45,9 @@ function AudienceNavigation({ audience }: { audience: Audience }): ReactNode {
 }
 
 export function Navigation(): ReactNode {
-  const audience = audienceOf(useAtomValue(userAtom));
-  return <AudienceNavigation key={audience} audience={audience} />;
+  const audience = audienceOf(useOptionalUser());
+  const [launchAudience] = useState(audience);
+  const [isLaunch, setIsLaunch] = useState(true);
+  if (isLaunch && audience !== launchAudience) setIsLaunch(false);
+  return <AudienceNavigation key={audience} audience={audience} isLaunch={isLaunch} />;
 }

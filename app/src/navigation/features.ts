@@ -1,4 +1,5 @@
 import { roles, type Role } from '@cake-market/contract';
+import { about } from '../features/about/screens';
 import { accounts } from '../features/accounts/screens';
 import { bakers } from '../features/bakers/screens';
 import { chat } from '../features/chat/screens';
@@ -16,6 +17,7 @@ import type { AppFeature, Audience, Routes, ScreenEntry, TabEntry } from '../pla
 /** The first screen that an audience has is the one it starts on. */
 export const features: AppFeature[] = [
   accounts,
+  about,
   bakers,
   chat,
   designs,

@@ -1,13 +1,27 @@
 import { atom, type WritableAtom } from 'jotai';
 import { store } from './currentUser';
 import { storage } from './storage';
+import { createTabChannel } from './tabChannel';
 import { toast } from './toast';
 import { t } from './words';
 
 /** Everything that the signed-in account has saved on this device, by name. */
 export const savedAtom = atom<Record<string, unknown>>({});
 
-let openFolder: string | undefined;
+let openKeyPrefix: string | undefined;
+
+function setSavedValue(name: string, value: unknown): void {
+  const { [name]: _previous, ...others } = store.get(savedAtom);
+  store.set(savedAtom, value === undefined ? others : { ...others, [name]: value });
+}
+
+// Browser tabs share the storage, so each applies the others' writes to its in-memory copy.
+const writeChannel = createTabChannel<{ keyPrefix: string; name: string; value: unknown }>(
+  'writes',
+);
+writeChannel.subscribe(({ keyPrefix, name, value }) => {
+  if (keyPrefix === openKeyPrefix) setSavedValue(name, value);
+});
 
 export const accountKey = (userId: string, name: string): string => `accounts/${userId}/${name}`;
 
@@ -16,18 +30,18 @@ async function keysUnder(prefix: string): Promise<string[]> {
 }
 
 export async function openAccountStorage(userId: string): Promise<void> {
-  const folder = accountKey(userId, 'saved/');
+  const keyPrefix = accountKey(userId, 'saved/');
   const saved: Record<string, unknown> = {};
-  for (const key of await keysUnder(folder)) {
+  for (const key of await keysUnder(keyPrefix)) {
     const json = await storage.getItem(key);
-    if (json) saved[key.slice(folder.length)] = JSON.parse(json);
+    if (json) saved[key.slice(keyPrefix.length)] = JSON.parse(json);
   }
-  openFolder = folder;
+  openKeyPrefix = keyPrefix;
   store.set(savedAtom, saved);
 }
 
 export function closeAccountStorage(): void {
-  openFolder = undefined;
+  openKeyPrefix = undefined;
   store.set(savedAtom, {});
 }
 
@@ -37,12 +51,13 @@ export async function wipeAccountStorage(userId: string): Promise<void> {
 
 /** Takes effect at once, and resolves when it is on disk. Saving `undefined` removes it. */
 export async function save(name: string, value: unknown): Promise<void> {
-  if (!openFolder) return;
-  const { [name]: _previous, ...others } = store.get(savedAtom);
-  store.set(savedAtom, value === undefined ? others : { ...others, [name]: value });
-  const key = openFolder + name;
+  if (!openKeyPrefix) return;
+  const key = openKeyPrefix + name;
   const written =
     value === undefined ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(value));
+  writeChannel.post({ keyPrefix: openKeyPrefix, name, value });
+  // Last, because a subscriber may call `save` synchronously, and its write must follow this one.
+  setSavedValue(name, value);
   await written.catch(() => toast.error(t('storageFull')));
 }
 

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 export interface ExportedFile {
   fileName: string;
   mimeType: string;
-  content: string;
+  content: string | Uint8Array<ArrayBuffer>;
 }
 
 /** Opens the system share sheet, from which the user can save or send the file. */

@@ -1,4 +1,4 @@
-import type { Role, User } from '@cake-market/contract';
+import { roles, type Role, type User } from '@cake-market/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
@@ -32,6 +32,9 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 
 /** Decides which screens exist. Until her profile is set up, a user has only its next step. */
 export type Audience = 'visitor' | `needs_${NonNullable<User['needs']>}` | Role;
+
+/** For screens that need no account. They must not call `useUser`. */
+export const publicAudience: readonly Audience[] = ['visitor', ...roles];
 
 export function audienceOf(user: User | null): Audience {
   if (!user) return 'visitor';

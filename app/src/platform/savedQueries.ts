@@ -1,4 +1,4 @@
-import { DAY } from '@cake-market/contract';
+import { DAY, isRefusal } from '@cake-market/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
@@ -9,8 +9,9 @@ import { storage } from './storage';
 
 const KEEP_FOR = 14 * DAY;
 
-function isWorthKeeping({ state }: Query): boolean {
-  return state.status === 'success' && state.dataUpdatedAt > Date.now() - KEEP_FOR;
+/** Data whose refetch failed is still persisted, unless the user has lost access to it. */
+function isPersistable({ state }: Query): boolean {
+  return state.dataUpdatedAt > Date.now() - KEEP_FOR && !isRefusal(state.error, 'not_found');
 }
 
 /** Restores an account's screens for reading offline, and keeps saving them until stopped. */
@@ -31,7 +32,7 @@ export async function keepQueriesOnDevice(userId: string): Promise<() => void> {
     persister,
     maxAge: KEEP_FOR,
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
+    dehydrateOptions: { shouldDehydrateQuery: isPersistable },
   });
   // An unreadable cache has been removed by now, and the server has it all.
   await restored.catch(() => undefined);

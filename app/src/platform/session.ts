@@ -1,20 +1,25 @@
-import type { SignedIn, User } from '@cake-market/contract';
+import { isRefusal, type SignedIn, type User } from '@cake-market/contract';
 import { QueryObserver } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { closeAccountStorage, openAccountStorage, wipeAccountStorage } from './accountStorage';
+import { trackActiveTab } from './activeTab';
 import { api, sessionEndedAtom } from './api';
 import { store, userAtom } from './currentUser';
+import { saveCurrentPathAsDestination } from './destination';
 import { startLiveUpdates } from './live';
 import { startOutbox } from './outbox';
 import { queryClient } from './queries';
 import { keepQueriesOnDevice } from './savedQueries';
 import { keepSessionToken } from './server';
 import { storage } from './storage';
+import { createTabChannel } from './tabChannel';
 import { toast } from './toast';
 import { t } from './words';
 
 /** Who is signed in. Without it a token counts for nothing: iOS keeps one after an uninstall. */
 const USER_KEY = 'user';
+
+const sessionChannel = createTabChannel<'signed_in' | 'signed_out'>('session');
 
 let stops: (() => void)[] = [];
 let signingOut = false;
@@ -33,8 +38,9 @@ function followUser(): () => void {
 }
 
 /** What the account saved stays on the device, for when it signs in again. */
-function onSessionEnded(): void {
+function handleSessionExpiry(userId: string): void {
   if (signingOut) return;
+  saveCurrentPathAsDestination(userId);
   toast.info(t('sessionEnded'));
   void forgetSession();
 }
@@ -46,9 +52,10 @@ async function openAccount(user: User): Promise<void> {
   store.set(sessionEndedAtom, false);
   store.set(userAtom, user);
   stops = [
-    store.sub(sessionEndedAtom, onSessionEnded),
+    store.sub(sessionEndedAtom, () => handleSessionExpiry(user.id)),
     followUser(),
     startLiveUpdates(),
+    trackActiveTab(),
     startOutbox(),
     stopSaving,
     closeAccountStorage,
@@ -72,9 +79,18 @@ export async function resumeSession(): Promise<void> {
   if (user) await openAccount(JSON.parse(user) as User);
 }
 
+/** Browser tabs share the session cookie, so they sign in and out together. */
+export function followOtherTabs(): () => void {
+  return sessionChannel.subscribe((event) => {
+    closeAccount();
+    if (event === 'signed_in') void resumeSession();
+  });
+}
+
 export async function beginSession({ token, user }: SignedIn): Promise<void> {
   await keepSessionToken(token);
   await storage.setItem(USER_KEY, JSON.stringify(user));
+  sessionChannel.post('signed_in');
   await openAccount(user);
 }
 
@@ -82,7 +98,11 @@ export async function beginSession({ token, user }: SignedIn): Promise<void> {
 export async function signOut(user: User, { everywhere }: { everywhere: boolean }): Promise<void> {
   signingOut = true;
   try {
-    await api.logout({ everywhere });
+    await api.logout({ everywhere }).catch((error: unknown) => {
+      // An expired session needs no logout, but it cannot end the account's other sessions.
+      if (everywhere || !isRefusal(error, 'signed_out')) throw error;
+    });
+    sessionChannel.post('signed_out');
     await forgetSession();
     await Promise.all([
       wipeAccountStorage(user.id),

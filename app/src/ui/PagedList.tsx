@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../platform/queries';
 import { Loaded, Spinner } from './Loaded';
 import { space } from './theme';
@@ -24,18 +24,6 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const [pulled, setPulled] = useState(false);
 
-  if (!query.data?.length) {
-    return (
-      <ScrollView
-        contentContainerStyle={[styles.content, styles.fill]}
-        keyboardShouldPersistTaps="handled"
-      >
-        {header}
-        <Loaded query={query}>{() => empty}</Loaded>
-      </ScrollView>
-    );
-  }
-
   function refresh(): void {
     setPulled(true);
     void query.refetch().finally(() => setPulled(false));
@@ -55,6 +43,7 @@ export function PagedList<Item extends { id: string }>({
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.isFetchingNextPage ? Spinner : null}
       onEndReached={() => query.hasNextPage && void loadMore()}
       onEndReachedThreshold={1}
@@ -69,8 +58,12 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
-  fill: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
   header: { paddingBottom: space.md },
   gap: { height: space.md },
 });

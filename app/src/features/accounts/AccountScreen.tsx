@@ -17,6 +17,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { AboutRow } from '../about/AboutLinks';
 import { PendingDeletionNotice } from '../privacy/PendingDeletionNotice';
 import { ConfirmEmailInvite } from './ConfirmEmailInvite';
 import { SignOutButton } from './SignOutButton';
@@ -83,6 +84,7 @@ export function AccountScreen(): ReactNode {
           title={t('privacy')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <AboutRow />
       </Card>
       <Stack gap="xs">
         <SignOutButton kind="secondary" />

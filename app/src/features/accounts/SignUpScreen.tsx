@@ -4,18 +4,21 @@ import CakeSlice from 'lucide-react-native/icons/cake-slice';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import type { ReactNode } from 'react';
 import { api } from '../../platform/api';
+import type { ScreenProps } from '../../platform/routes';
 import { beginSession } from '../../platform/session';
+import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/Choice';
 import { Field } from '../../ui/Form';
 import { Stack } from '../../ui/layout';
 import { Labelled } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
+import { LegalConsent } from '../about/LegalConsent';
 import { VisitorForm } from './VisitorForm';
 import { t } from './words';
 
 const roleIcons = { customer: CakeSlice, baker: ChefHat, delivery: Bike };
 
-export function SignUpScreen(): ReactNode {
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   const form = useForm(
     accountEndpoints.register.input,
     { role: 'customer', email: '', password: '' },
@@ -45,6 +48,13 @@ export function SignUpScreen(): ReactNode {
         label={t('password')}
         hint={t('passwordHint', passwordLength)}
         onSubmitEditing={form.submit}
+      />
+      <LegalConsent />
+      <Button
+        kind="secondary"
+        small
+        label={t('welcome.signIn')}
+        onPress={() => navigation.navigate('SignIn')}
       />
     </VisitorForm>
   );

@@ -6,6 +6,7 @@ import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { AboutButton } from '../about/AboutLinks';
 import { WelcomeIllustration } from './WelcomeIllustration';
 import { t } from './words';
 
@@ -21,7 +22,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     ILLUSTRATION_SIZE.max,
   );
   return (
-    <Screen title={t('brand')}>
+    <Screen title={t('brand')} actions={<AboutButton />}>
       <Stack gap="xl" align="center" justify="center" style={styles.hero}>
         <WelcomeIllustration size={Math.max(availableSize, ILLUSTRATION_SIZE.min)} />
         <Stack gap="sm">

@@ -3,12 +3,10 @@ import { useAtomValue } from 'jotai';
 import Bike from 'lucide-react-native/icons/bike';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { useUser } from '../../platform/currentUser';
+import { useOptionalUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { Avatar } from '../../ui/Avatar';
-import { Button } from '../../ui/Button';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
@@ -23,6 +21,7 @@ import { formatLocality } from './format';
 import { PortfolioGallery } from './portfolio/PortfolioGallery';
 import { PriceList } from './PriceList';
 import { useBaker } from './queries';
+import { StartOrderButton } from './StartOrderButton';
 import { t } from './words';
 
 function DetailRow({ icon, text }: { icon: Glyph; text: string }): ReactNode {
@@ -74,23 +73,15 @@ function BakerOverview({ baker }: { baker: Baker }): ReactNode {
   );
 }
 
-export function BakerScreen({ route, navigation }: ScreenProps<'Baker'>): ReactNode {
-  const { bakerId } = route.params;
-  const user = useUser();
+/** Also rendered for visitors, through the shop link. */
+export function BakerProfile({ bakerId }: { bakerId: string }): ReactNode {
+  const user = useOptionalUser();
   const query = useBaker(bakerId);
-  const canChat = user.role === 'customer' && query.data?.takesNewBusiness;
+  const canOrder = (!user || user.role === 'customer') && query.data?.takesNewBusiness;
   return (
     <Screen
-      title={t(user.id === bakerId ? 'baker.previewTitle' : 'baker.title')}
-      footer={
-        canChat && (
-          <Button
-            icon={MessageCircle}
-            label={t('baker.chat')}
-            onPress={() => navigation.navigate('ShareDesign', { bakerId })}
-          />
-        )
-      }
+      title={t(user?.id === bakerId ? 'baker.previewTitle' : 'baker.title')}
+      footer={canOrder && <StartOrderButton bakerId={bakerId} />}
     >
       <Loaded query={query}>
         {(baker) => (
@@ -104,4 +95,8 @@ export function BakerScreen({ route, navigation }: ScreenProps<'Baker'>): ReactN
       </Loaded>
     </Screen>
   );
+}
+
+export function BakerScreen({ route }: ScreenProps<'Baker'>): ReactNode {
+  return <BakerProfile bakerId={route.params.bakerId} />;
 }

@@ -1,4 +1,4 @@
-import type { AppFeature } from '../../platform/routes';
+import { publicAudience, type AppFeature } from '../../platform/routes';
 import { BasePricesScreen } from './bakery/BasePricesScreen';
 import { EditBakeryScreen, SetUpBakeryScreen } from './bakery/DetailsScreens';
 import { ProfileScreen } from './bakery/ProfileScreen';
@@ -18,7 +18,7 @@ declare module '../../platform/routes' {
 
 export const bakers: AppFeature = {
   screens: {
-    Baker: { path: 'bakers/:bakerId', audience: ['customer', 'baker'], component: BakerScreen },
+    Baker: { path: 'bakers/:bakerId', audience: publicAudience, component: BakerScreen },
     SetUpBakery: { path: 'setup/bakery', audience: ['needs_bakery'], component: SetUpBakeryScreen },
     EditBakery: { path: 'profile/details', audience: ['baker'], component: EditBakeryScreen },
     BasePrices: { path: 'profile/prices', audience: ['baker'], component: BasePricesScreen },

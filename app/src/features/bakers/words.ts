@@ -40,6 +40,7 @@ export const t = defineWords('bakers', {
   'baker.title': 'Baker',
   'baker.previewTitle': 'Your public profile',
   'baker.chat': 'Chat about a design',
+  'baker.startOrder': 'Start an order',
   'baker.closed': 'This baker isn’t taking new orders.',
   'baker.outOfRange': '{{place}} is outside this baker’s delivery area.',
   'fssai.number': 'FSSAI no. {{number}}',
@@ -47,6 +48,8 @@ export const t = defineWords('bakers', {
 
   'profile.title': 'Profile',
   'profile.preview': 'How customers see you',
+  'profile.shopLink': 'Shop link and QR code',
+  'profile.shopLinkDetail': 'For Instagram, WhatsApp and your cake boxes',
   'profile.reviews': 'Reviews',
   'profile.reviewsDetail': 'Read and reply',
   'profile.detailsDetail': 'Name, address, delivery area and bio',
@@ -57,6 +60,7 @@ export const t = defineWords('bakers', {
   'checklist.bio': 'Write your bio',
   'checklist.prices': 'Set your base prices',
   'checklist.photos': 'Add {{photoCount}} photos of your cakes',
+  'checklist.shopLink': 'Share your shop link',
   'checklist.fssai': 'Add your FSSAI number',
 
   'setup.title': 'Set up your bakery',

@@ -11,6 +11,7 @@ import { useBaker } from '../bakers/queries';
 import { isShareable, type DesignView } from '../designs/designView';
 import { useDesigns } from '../designs/queries';
 import { selectedDesignIdAtom } from '../designs/selection';
+import { StarterList } from '../designs/StarterList';
 import { useStartDesign } from '../designs/useStartDesign';
 import { DesignPicker } from './DesignPicker';
 import { enqueueMessage } from './messageOutbox';
@@ -25,12 +26,15 @@ function moveToFront(designs: DesignView[], designId: string | null): DesignView
   ];
 }
 
-function NoShareableDesigns(): ReactNode {
-  const startDesign = useStartDesign();
+function NoShareableDesigns({ bakerId }: { bakerId: string }): ReactNode {
+  const startDesign = useStartDesign(bakerId);
   return (
-    <EmptyState icon={Cake} title={t('share.empty.title')} body={t('share.empty.body')}>
-      <Button label={t('share.startDesign')} onPress={() => startDesign()} />
-    </EmptyState>
+    <>
+      <EmptyState icon={Cake} title={t('share.empty.title')} body={t('share.empty.body')}>
+        <Button label={t('share.startDesign')} onPress={() => startDesign()} />
+      </EmptyState>
+      <StarterList bakerId={bakerId} />
+    </>
   );
 }
 
@@ -104,7 +108,7 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
           <RequestFields form={form} />
         </>
       ) : (
-        <Loaded query={designsQuery}>{() => <NoShareableDesigns />}</Loaded>
+        <Loaded query={designsQuery}>{() => <NoShareableDesigns bakerId={bakerId} />}</Loaded>
       )}
     </FormScreen>
   );

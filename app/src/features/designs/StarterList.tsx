@@ -14,8 +14,8 @@ const PICTURE_SIZE = 132;
 const WIDE_PICTURE_SIZE = 98;
 
 /** Memoized, because its parent re-renders on every edit in the builder. */
-export const StarterList = memo(function StarterList(): ReactNode {
-  const startDesign = useStartDesign();
+export const StarterList = memo(function StarterList({ bakerId }: { bakerId?: string }): ReactNode {
+  const startDesign = useStartDesign(bakerId);
   const pictureSize = useIsWide() ? WIDE_PICTURE_SIZE : PICTURE_SIZE;
   return (
     <Section title={t('starters.heading')}>

@@ -1,12 +1,7 @@
 import { Cake, parse, Refusal, SECOND } from '@cake-market/contract';
 import { api } from '../../platform/api';
 import { store } from '../../platform/currentUser';
-import {
-  defineOutboxKind,
-  removeFromOutbox,
-  retryInOutbox,
-  type OutboxEntry,
-} from '../../platform/outbox';
+import { defineOutboxKind, removeFromOutbox, type OutboxEntry } from '../../platform/outbox';
 import { recordConflict } from './conflicts';
 import { cacheDesign } from './designCache';
 import { deleteLocalPhotosExcept, uploadReferencePhoto, type ReferencePhoto } from './localPhotos';
@@ -42,9 +37,8 @@ export function removeDraftEntries(entries: DraftEntry[]): void {
   deleteLocalPhotosExcept(remainingEntries.flatMap(({ payload }) => payload.referencePhotos));
 }
 
-/** Keeps the entry's position in the queue. */
 function updateDraftEntry(entry: DraftEntry, changes: Partial<Draft>): Promise<void> {
-  return retryInOutbox({ ...entry, payload: { ...entry.payload, ...changes } });
+  return draftOutbox.update(entry.id, (draft) => ({ ...draft, ...changes }));
 }
 
 /** Resolves to undefined if a newer edit superseded the entry during the debounce interval. */

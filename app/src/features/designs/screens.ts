@@ -4,7 +4,7 @@ import { DesignsScreen } from './DesignsScreen';
 
 declare module '../../platform/routes' {
   interface Routes {
-    Builder: { designId: string; step?: string };
+    Builder: { designId: string; step?: string; bakerId?: string };
   }
 }
 

@@ -67,6 +67,7 @@ export const t = defineWords('designs', {
   'builder.title': 'Your design',
   'builder.steps': 'Design steps',
   'builder.next': 'Next',
+  'builder.useDesign': 'Use this design',
   'builder.findBaker': 'Find a baker',
   'step.size': 'Size',
   'step.shape': 'Shape',

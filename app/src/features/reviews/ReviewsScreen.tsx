@@ -1,6 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { useUser } from '../../platform/currentUser';
+import { useOptionalUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
@@ -13,7 +13,7 @@ import { t } from './words';
 
 export function ReviewsScreen({ route }: ScreenProps<'Reviews'>): ReactNode {
   const { bakerId } = route.params;
-  const isOwner = useUser().id === bakerId;
+  const isOwner = useOptionalUser()?.id === bakerId;
   const { data: baker } = useBaker(bakerId);
   const query = useReviews(bakerId);
   return (

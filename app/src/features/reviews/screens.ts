@@ -1,4 +1,4 @@
-import type { AppFeature } from '../../platform/routes';
+import { publicAudience, type AppFeature } from '../../platform/routes';
 import { ReviewsScreen } from './ReviewsScreen';
 
 declare module '../../platform/routes' {
@@ -11,7 +11,7 @@ export const reviews: AppFeature = {
   screens: {
     Reviews: {
       path: 'bakers/:bakerId/reviews',
-      audience: ['customer', 'baker'],
+      audience: publicAudience,
       component: ReviewsScreen,
     },
   },

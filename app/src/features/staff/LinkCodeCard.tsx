@@ -5,6 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useAction } from '../../platform/queries';
 import { serverUrl } from '../../platform/server';
+import { shareText } from '../../platform/shareText';
 import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,7 +14,6 @@ import { Loaded } from '../../ui/Loaded';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { createLinkCode, useLinkCode } from './queries';
-import { shareInvitation } from './shareInvitation';
 import { t } from './words';
 
 function ActiveCode({ code, expiresAt }: LinkCode): ReactNode {
@@ -41,7 +41,7 @@ function ActiveCode({ code, expiresAt }: LinkCode): ReactNode {
           grow
           icon={Share2}
           label={t('code.share')}
-          onPress={() => shareInvitation(t('code.invitation', { url: serverUrl, code, time }))}
+          onPress={() => shareText(t('code.invitation', { url: serverUrl, code, time }))}
         />
       </Row>
     </Stack>

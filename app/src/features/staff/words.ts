@@ -16,7 +16,6 @@ export const t = defineWords('staff', {
   'code.share': 'Share',
   'code.invitation':
     'Deliver my cakes with Cake Market. Sign up as a rider at {{url}} and type the code {{code}}. It works until {{time}}.',
-  'code.invitationCopied': 'Invitation copied. Paste it in a message to your rider.',
   'code.replace': 'Replace this code',
 
   'link.away': 'Away',

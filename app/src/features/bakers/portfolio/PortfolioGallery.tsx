@@ -2,7 +2,7 @@ import type { PortfolioItem } from '@cake-market/contract';
 import Cake from 'lucide-react-native/icons/cake';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUser } from '../../../platform/currentUser';
+import { useOptionalUser } from '../../../platform/currentUser';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/layout';
 import { Loaded } from '../../../ui/Loaded';
@@ -16,9 +16,9 @@ import { usePortfolio } from '../queries';
 import { t } from '../words';
 import { Grid } from './Grid';
 
-function GalleryGrid({ items }: { items: PortfolioItem[] }): ReactNode {
-  const isCustomer = useUser().role === 'customer';
-  const startDesign = useStartDesign();
+function GalleryGrid({ bakerId, items }: { bakerId: string; items: PortfolioItem[] }): ReactNode {
+  const isCustomer = useOptionalUser()?.role === 'customer';
+  const startDesign = useStartDesign(bakerId);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
   function startSimilarDesign({ image }: PortfolioItem): void {
@@ -66,7 +66,7 @@ export function PortfolioGallery({ bakerId }: { bakerId: string }): ReactNode {
       <Loaded query={query}>
         {(items) =>
           items.length ? (
-            <GalleryGrid items={items} />
+            <GalleryGrid bakerId={bakerId} items={items} />
           ) : (
             <Text color="muted">{t('portfolio.none')}</Text>
           )

@@ -9,18 +9,23 @@ import { t } from '../words';
 import { stepNames, type StepNavigationProps } from './steps';
 
 export function BuilderFooter({
+  bakerId,
   design,
   currentStep,
   onStepChange,
-}: StepNavigationProps): ReactNode {
+}: StepNavigationProps & { bakerId?: string }): ReactNode {
   const navigation = useNavigation();
   const setSelectedDesignId = useSetAtom(selectedDesignIdAtom);
   const nextStep = stepNames[stepNames.indexOf(currentStep) + 1];
   const canShare = isShareable(design);
 
-  function openBakers(): void {
+  function finishDesign(): void {
     setSelectedDesignId(design.id);
-    navigation.dispatch(StackActions.popTo('Home', { screen: 'Bakers' }));
+    navigation.dispatch(
+      bakerId
+        ? StackActions.popTo('ShareDesign', { bakerId }, { merge: true })
+        : StackActions.popTo('Home', { screen: 'Bakers' }),
+    );
   }
 
   return (
@@ -29,9 +34,9 @@ export function BuilderFooter({
         <Button
           grow
           kind={nextStep ? 'secondary' : 'primary'}
-          label={t('builder.findBaker')}
+          label={t(bakerId ? 'builder.useDesign' : 'builder.findBaker')}
           disabled={!canShare}
-          onPress={openBakers}
+          onPress={finishDesign}
         />
       )}
       {nextStep && <Button grow label={t('builder.next')} onPress={() => onStepChange(nextStep)} />}

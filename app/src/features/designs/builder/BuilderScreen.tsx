@@ -39,7 +39,7 @@ const stepComponents: Record<StepName, ComponentType<StepProps>> = {
 };
 
 export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): ReactNode {
-  const { designId } = route.params;
+  const { designId, bakerId } = route.params;
   const currentStep = stepNames.find((name) => name === route.params.step) ?? 'size';
   const Step = stepComponents[currentStep];
   const query = useDesign(designId);
@@ -69,7 +69,9 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
       wide
       title={query.data ? formatCakeTitle(query.data.cake) : t('builder.title')}
       subtitle={syncLabel}
-      footer={query.data && <BuilderFooter design={query.data} {...stepNavigation} />}
+      footer={
+        query.data && <BuilderFooter bakerId={bakerId} design={query.data} {...stepNavigation} />
+      }
     >
       <Loaded query={query}>
         {(design) => (

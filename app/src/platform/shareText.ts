@@ -1,5 +1,5 @@
 import { Share } from 'react-native';
 
-export async function shareInvitation(message: string): Promise<void> {
+export async function shareText(message: string): Promise<void> {
   await Share.share({ message });
 }

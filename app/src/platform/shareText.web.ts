@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from '../../platform/toast';
+import { toast } from './toast';
 import { t } from './words';
 
 /** Copies `message`, because many desktop browsers have no share sheet. */
-export async function shareInvitation(message: string): Promise<void> {
+export async function shareText(message: string): Promise<void> {
   await setStringAsync(message);
-  toast.success(t('code.invitationCopied'));
+  toast.success(t('messageCopied'));
 }

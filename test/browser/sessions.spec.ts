@@ -1,0 +1,140 @@
+import { orderIn, sharedDesign } from '../support/journey';
+import { newCustomer } from '../support/people';
+import { button, expect, field, shown, signIn, tab, test } from './support/fixtures';
+
+const API_URL = '**/api/**';
+const SEND_URL = '**/conversations/*/messages/*';
+const UNSENT_TEXT = 'Is Saturday free?';
+
+const getUnsentBubble = (page) => page.getByRole('article').filter({ hasText: UNSENT_TEXT });
+
+/** The send is refused, so the message stays in the outbox. */
+async function openChatWithUnsentMessage(market, openApp) {
+  const chat = await sharedDesign(market);
+  const page = await openApp({ as: chat.customer, path: `/chats/${chat.conversationId}` });
+  await page
+    .context()
+    .route(SEND_URL, (route) =>
+      route.fulfill({
+        status: 429,
+        json: { error: { code: 'too_many_tries', params: { minutes: 1 } } },
+      }),
+    );
+  await field(page, 'Message').fill(UNSENT_TEXT);
+  await button(page, 'Send').click();
+  await expect(button(page, 'Send again')).toBeVisible();
+  return { ...chat, page };
+}
+
+/** Ends the session while a message is queued. The message is eligible to be sent afterwards. */
+async function expireSessionWithQueuedMessage(market, openApp) {
+  const { customer, conversationId } = await sharedDesign(market);
+  const page = await openApp({ as: customer, path: `/chats/${conversationId}` });
+  await page.route(
+    SEND_URL,
+    async (route) => {
+      await customer.logout({ everywhere: true });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await field(page, 'Message').fill(UNSENT_TEXT);
+  await button(page, 'Send').click();
+  await expect(button(page, 'Get started')).toBeVisible();
+  return { customer, conversationId, page };
+}
+
+async function openSecondTab(page) {
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+  return secondTab;
+}
+
+async function readDeviceStorage(page) {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify(origins);
+}
+
+test('an order link opens after sign-in, also after a reload midway', async ({
+  market,
+  openApp,
+}) => {
+  const { customer, order } = await orderIn(market, 'confirmed');
+  const page = await openApp({ path: `/orders/${order.id}` });
+  await button(page, 'Get started').click();
+  await expect(page).toHaveURL('/sign-up');
+  await page.reload();
+  await signIn(page, customer.email);
+  await expect(shown(page, 'Your order is confirmed')).toBeVisible();
+});
+
+test('after an expired session the same account resumes its chat and sends its message', async ({
+  market,
+  openApp,
+}) => {
+  const { customer, page } = await expireSessionWithQueuedMessage(market, openApp);
+  await signIn(page, customer.email);
+  await expect(field(getUnsentBubble(page), 'Sent')).toBeVisible();
+});
+
+test('another account neither sees nor sends an expired session’s work', async ({
+  market,
+  openApp,
+}) => {
+  const { conversationId, page } = await expireSessionWithQueuedMessage(market, openApp);
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+  await signIn(page, (await newCustomer(market)).email);
+  await tab(page, 'Chats').click();
+  await expect(shown(page, 'No chats yet')).toBeVisible();
+  expect(requestedUrls.filter((url) => url.includes(conversationId))).toEqual([]);
+});
+
+test('an order stays readable after a reload with the server unreachable', async ({
+  market,
+  openApp,
+}) => {
+  const { customer, order } = await orderIn(market, 'confirmed');
+  const page = await openApp({ as: customer, path: `/orders/${order.id}` });
+  await expect.poll(() => readDeviceStorage(page)).toContain('Sample House');
+  await page.route(API_URL, (route) => route.abort());
+  await page.routeWebSocket('**/live', (socket) => socket.close());
+  await page.reload();
+  await expect(shown(page, 'Your order is confirmed')).toBeVisible();
+  await expect(button(page, 'Cancel order')).toBeDisabled();
+});
+
+test('signing out with an unsent message warns, then deletes it', async ({ market, openApp }) => {
+  const { customer, page } = await openChatWithUnsentMessage(market, openApp);
+  await page.goto('/account');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Something is still unsent');
+  await button(page, 'Sign out anyway').click();
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(customer.id);
+});
+
+test('a message removed in one tab is removed in the other', async ({ market, openApp }) => {
+  const { page } = await openChatWithUnsentMessage(market, openApp);
+  await button(await openSecondTab(page), 'Remove').click();
+  await expect(getUnsentBubble(page)).toHaveCount(0);
+});
+
+test('only one of two tabs sends a queued message', async ({ market, openApp }) => {
+  const { page } = await openChatWithUnsentMessage(market, openApp);
+  const secondTab = await openSecondTab(page);
+  await expect(button(secondTab, 'Send again')).toBeVisible();
+  let requestCount = 0;
+  await page.context().route(SEND_URL, (route) => {
+    requestCount++;
+    return route.continue();
+  });
+  await button(page, 'Send again').click();
+  await expect(field(getUnsentBubble(secondTab), 'Sent')).toBeVisible();
+  expect(requestCount).toBe(1);
+});
+
+test('signing in in one tab signs in the other', async ({ market, openApp }) => {
+  const page = await openApp();
+  await signIn(await openSecondTab(page), (await newCustomer(market)).email);
+  await expect(tab(page, 'Account')).toBeVisible();
+});
