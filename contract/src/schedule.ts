@@ -1,9 +1,18 @@
 import { type } from 'arktype';
 import { Cake } from './cake';
 import type { EndpointTable } from './core/endpoint';
-import { Id, text } from './core/fields';
-import type { ProblemTable } from './core/refusal';
-import { CalendarDay, Instant, WindowStart } from './core/time';
+import { Id, text, toLatinDigits, typedField } from './core/fields';
+import { Refusal, type Problem, type ProblemTable } from './core/refusal';
+import {
+  businessDay,
+  CalendarDay,
+  DAY,
+  formatDay,
+  Instant,
+  later,
+  WindowStart,
+  type Moment,
+} from './core/time';
 import { Image } from './media';
 import { OrderSummary } from './orders';
 import { NewQuote } from './quotes';
@@ -20,8 +29,18 @@ export const scheduleProblems = {
   day_closed: [409, 'The bakery is closed on {{day}}, so this cake needs another date.'],
   day_full: [409, 'The bakery is fully booked on {{day}}, so this cake needs another date.'],
   notice_too_short: [409, 'This baker needs {{days}} days’ notice. Choose a later date.'],
+  capacity_invalid: [400, 'Enter a whole number from 1 to {{max}}, or leave it empty.'],
   day_out_of_range: [400, 'Choose a date between today and two years from now.'],
 } as const satisfies ProblemTable;
+
+/** The form field for `dailyCapacity`. Accepts "4" and "4 cakes". Blank input parses to null. */
+export const DailyCapacityInput = typedField((input) => {
+  const normalizedInput = toLatinDigits(input).trim();
+  if (!normalizedInput) return null;
+  const capacity = Number(/^(\d+)(?: ?cakes?)?$/i.exec(normalizedInput)?.[1]);
+  const max = scheduleLimits.dailyCapacity;
+  return capacity >= 1 && capacity <= max ? capacity : new Refusal('capacity_invalid', { max });
+});
 
 export const ScheduleSettings = type({
   /** Orders per day. Null means unlimited. */
@@ -60,6 +79,26 @@ export function getWeeklyStatus(daysOff: number[], day: string): DayStatus {
 
 export function getDayStatus({ days, daysOff }: Availability, day: string): DayStatus {
   return days.find((entry) => entry.day === day)?.status ?? getWeeklyStatus(daysOff, day);
+}
+
+export function getDayProblem(status: DayStatus, deliveryAt: Moment): Problem | undefined {
+  if (status === 'available') return undefined;
+  return { code: `day_${status}`, params: { day: formatDay(deliveryAt) } };
+}
+
+/** Returns the reason why a customer cannot request `deliveryAt`, if there is one. */
+export function getRequestProblem(
+  availability: Availability,
+  deliveryAt: Moment,
+  now: Moment,
+): Problem | undefined {
+  const { noticeDays } = availability;
+  if (new Date(deliveryAt) < later(now, noticeDays * DAY)) {
+    return noticeDays > 1
+      ? { code: 'notice_too_short', params: { days: noticeDays } }
+      : { code: 'delivery_too_soon' };
+  }
+  return getDayProblem(getDayStatus(availability, businessDay(deliveryAt)), deliveryAt);
 }
 
 export const OutsideOrderDetails = Cake.pick(

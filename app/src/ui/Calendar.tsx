@@ -8,7 +8,7 @@ import { Button, IconButton } from './Button';
 import { Chip } from './Choice';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { radius, themedStyles, TOUCH_SIZE } from './theme';
+import { radius, themedStyles, tones, TOUCH_SIZE, useColors, type Tone } from './theme';
 import { Touchable } from './Touchable';
 
 const t = defineWords('calendar', {
@@ -29,8 +29,9 @@ const monthFormat = new Intl.DateTimeFormat('en', {
 });
 const weekdayFormat = new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' });
 
-interface DayNote {
+export interface DayNote {
   label: string;
+  tone: Tone;
   isDisabled?: boolean;
 }
 
@@ -38,6 +39,10 @@ interface DayNote {
 export interface CalendarProps {
   selectedDay?: string;
   minDay: string;
+  /** Drawn with an outline. */
+  today?: string;
+  /** `button` for a calendar whose days trigger an action and have no selected state. */
+  dayRole?: 'radio' | 'button';
   onSelect: (day: string) => void;
   getDayNote?: (day: string) => DayNote | undefined;
 }
@@ -45,6 +50,14 @@ export interface CalendarProps {
 const toMonth = (day: string): string => day.slice(0, 7);
 const getMonthStart = (month: string): Date => new Date(`${month}-01T00:00:00Z`);
 const formatMonth = (month: string): string => monthFormat.format(getMonthStart(month));
+
+/** 0 is Sunday. */
+export const weekdayIndexes = [0, 1, 2, 3, 4, 5, 6];
+
+export function formatWeekday(weekdayIndex: number): string {
+  // 1 January 2023 was a Sunday.
+  return weekdayFormat.format(Date.UTC(2023, 0, 1 + weekdayIndex));
+}
 
 function addMonths(month: string, count: number): string {
   const date = getMonthStart(month);
@@ -65,29 +78,36 @@ function DayCell({
   day,
   selectedDay,
   minDay,
+  today,
+  dayRole = 'radio',
   onSelect,
   getDayNote,
 }: CalendarProps & { day: string }): ReactNode {
   const styles = useStyles();
-  const note = getDayNote?.(day);
+  const colors = useColors();
+  const isOutOfRange = day < minDay;
+  const note = isOutOfRange ? undefined : getDayNote?.(day);
+  const tone = note && tones[note.tone];
   const isSelected = day === selectedDay;
-  const isDisabled = day < minDay || note?.isDisabled;
   const date = formatDate(atBusinessHour(day, 0));
-  const color = isSelected ? 'onAccent' : 'text';
+  const color = isSelected ? 'onAccent' : (tone?.ink ?? 'text');
   return (
     <Touchable
-      role="radio"
+      role={dayRole}
       aria-label={note ? t('dayWithNote', { date, note: note.label }) : date}
-      aria-checked={isSelected}
-      disabled={isDisabled}
+      aria-checked={dayRole === 'radio' ? isSelected : undefined}
+      disabled={isOutOfRange || note?.isDisabled}
       onPress={() => onSelect(day)}
-      style={[
-        styles.column,
-        styles.cell,
-        isSelected && styles.selected,
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.column, styles.cell, isOutOfRange && styles.disabled]}
     >
+      <View
+        style={[
+          styles.highlight,
+          tone && { backgroundColor: colors[tone.ground] },
+          day === today && styles.today,
+          isSelected && styles.selected,
+        ]}
+      />
       <Text variant="strong" color={color}>
         {Number(day.slice(8))}
       </Text>
@@ -104,10 +124,22 @@ function MonthGrid({ month, ...props }: CalendarProps & { month: string }): Reac
   const styles = useStyles();
   const days = getGridDays(month);
   return (
-    <Row wrap gap="none" role="radiogroup" aria-label={formatMonth(month)}>
-      {days.slice(0, DAYS_PER_WEEK).map((day) => (
-        <Text key={day} aria-hidden variant="caption" color="muted" center style={styles.column}>
-          {weekdayFormat.format(new Date(day))}
+    <Row
+      wrap
+      gap="none"
+      role={props.dayRole === 'button' ? 'group' : 'radiogroup'}
+      aria-label={formatMonth(month)}
+    >
+      {weekdayIndexes.map((weekdayIndex) => (
+        <Text
+          key={weekdayIndex}
+          aria-hidden
+          variant="caption"
+          color="muted"
+          center
+          style={styles.column}
+        >
+          {formatWeekday(weekdayIndex)}
         </Text>
       ))}
       {days.map((day) =>
@@ -178,11 +210,20 @@ export function Calendar(props: CalendarProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   column: { width: '14.28%' },
   cell: {
-    minHeight: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE + 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
   },
+  highlight: {
+    position: 'absolute',
+    top: 1,
+    right: 1,
+    bottom: 1,
+    left: 1,
+    borderRadius: radius.sm,
+  },
+  today: { borderWidth: 2, borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },
   disabled: { opacity: 0.3 },
 }));

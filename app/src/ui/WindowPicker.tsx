@@ -51,6 +51,12 @@ interface WindowSelection extends Pick<CalendarProps, 'getDayNote'> {
   minLeadTime: number;
 }
 
+/** The first day with a window that starts at least `minLeadTime` milliseconds from now. */
+export function getFirstWindowDay(minLeadTime: number): string {
+  // Windows start on the hour, so a day has none left after 11 pm.
+  return businessDay(later(new Date(), minLeadTime + HOUR - 1));
+}
+
 function WindowSheet({
   value,
   onChange,
@@ -86,13 +92,11 @@ function WindowSheet({
   }
 
   if (!day) {
-    // Windows start on the hour, so a day has none left once `minStart` is past 11 pm.
-    const minDay = businessDay(later(minStart, HOUR - 1));
     return (
       <Sheet title={t('chooseDate')} onClose={onClose}>
         <Calendar
           selectedDay={value ? businessDay(value) : undefined}
-          minDay={minDay}
+          minDay={getFirstWindowDay(minLeadTime)}
           getDayNote={getDayNote}
           onSelect={setDay}
         />
@@ -116,7 +120,7 @@ function WindowSheet({
   );
 }
 
-interface WindowPickerProps extends WindowSelection {
+export interface WindowPickerProps extends WindowSelection {
   label: string;
   optional?: boolean;
   hint?: string;

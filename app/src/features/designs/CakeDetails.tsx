@@ -50,7 +50,7 @@ function ColorList({ colors }: Pick<Cake, 'colors'>): ReactNode {
   ));
 }
 
-function formatShape({ shape, customShape }: Cake): string | null {
+export function formatShape({ shape, customShape }: Cake): string | null {
   return shape === 'custom' ? customShape : shape && getShapeLabel(shape);
 }
 

@@ -55,7 +55,13 @@ function DeliverySummary({ order }: { order: OrderSummary }): ReactNode {
   );
 }
 
-export function BoardCard({ order }: { order: OrderSummary }): ReactNode {
+interface BoardCardProps {
+  order: OrderSummary;
+  /** Replaces the status tag, in a list that mixes statuses. */
+  statusRow?: ReactNode;
+}
+
+export function BoardCard({ order, statusRow }: BoardCardProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const urgency = useUrgency(order);
@@ -71,7 +77,9 @@ export function BoardCard({ order }: { order: OrderSummary }): ReactNode {
             {urgency && (
               <Tag icon={Clock} tone={urgencyTones[urgency]} label={t(`urgency.${urgency}`)} />
             )}
-            {getDisplayStatus(order) !== order.status && <OrderStatusTag order={order} />}
+            {!statusRow && getDisplayStatus(order) !== order.status && (
+              <OrderStatusTag order={order} />
+            )}
             <Text variant="heading">{formatWindow(order.deliveryAt)}</Text>
             <Text variant="label">{formatOrderTitle(order)}</Text>
             <Text variant="small" color="muted" numberOfLines={1}>
@@ -79,6 +87,7 @@ export function BoardCard({ order }: { order: OrderSummary }): ReactNode {
             </Text>
           </Stack>
         </Row>
+        {statusRow}
         {design?.cake.message ? (
           <Text variant="strong">{t('card.message', { message: design.cake.message })}</Text>
         ) : null}

@@ -11,11 +11,11 @@ import { useController } from 'react-hook-form';
 import { Card } from '../../ui/Card';
 import { Field, FormScreen, SubmitButton } from '../../ui/Form';
 import { Row, Stack } from '../../ui/layout';
-import { WindowPicker } from '../../ui/WindowPicker';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
 import { DetailRow } from '../chat/DetailRow';
 import { RequestSummary } from '../chat/RequestSummary';
 import { PlaceField } from '../places/PlaceField';
+import { BakerWindowPicker } from '../schedule/BakerWindowPicker';
 import { useQuoteForm, type QuoteContext } from './quoteForm';
 import { QuoteTotals } from './QuoteTotals';
 import { t } from './words';
@@ -77,7 +77,8 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
           />
         </Stack>
       </Row>
-      <WindowPicker
+      <BakerWindowPicker
+        bookingKind="quote"
         label={t('delivery')}
         value={deliveryAt.field.value}
         onChange={deliveryAt.field.onChange}

@@ -1,15 +1,13 @@
 import {
   businessDay,
-  DAY,
-  defaultScheduleSettings,
-  formatDay,
-  later,
+  getDayProblem,
+  getRequestProblem,
   notFound,
   Refusal,
 } from '@cake-market/contract';
 import type { Reader, Tx } from '../../platform/services';
+import { getAvailability } from './calendar';
 import { selectDayStatus } from './dayStatus';
-import { getScheduleSettings } from './settings';
 
 interface Booking {
   bakerId: string;
@@ -18,30 +16,27 @@ interface Booking {
   excludedOrderId?: string;
 }
 
-async function assertDayStatus(
-  { db }: Reader,
-  { deliveryAt, ...booking }: Booking,
-  fieldName: string,
-): Promise<void> {
-  const { status } = await db
-    .selectNoFrom(selectDayStatus({ ...booking, day: businessDay(deliveryAt) }).as('status'))
-    .executeTakeFirstOrThrow();
-  if (status === 'available') return;
-  throw Refusal.ofField(fieldName, `day_${status}`, { day: formatDay(deliveryAt) });
-}
-
 /**
  * Throws `day_closed` or `day_full`. Locks the baker's row, so the result holds until the commit.
  * A caller that locks an order first must call `lockBaker` before that, to keep the lock order.
  */
-export async function assertDayAvailable(tx: Tx, booking: Booking): Promise<void> {
-  await tx.db
+export async function assertDayAvailable(
+  { db }: Tx,
+  { bakerId, deliveryAt, excludedOrderId }: Booking,
+): Promise<void> {
+  await db
     .selectFrom('bakers')
     .select('userId')
-    .where('userId', '=', booking.bakerId)
+    .where('userId', '=', bakerId)
     .forNoKeyUpdate()
     .execute();
-  await assertDayStatus(tx, booking, 'deliveryAt');
+  // A separate statement, so that its snapshot includes the previous lock holder's order.
+  const day = businessDay(deliveryAt);
+  const { status } = await db
+    .selectNoFrom(selectDayStatus({ bakerId, day, excludedOrderId }).as('status'))
+    .executeTakeFirstOrThrow();
+  const problem = getDayProblem(status, deliveryAt);
+  if (problem) throw Refusal.ofField('deliveryAt', problem.code, problem.params);
 }
 
 /** Pause and notice restrict only requests: a baker who sends a quote has waived them. */
@@ -58,12 +53,7 @@ export async function assertRequestAllowed(
   if (isPaused) throw new Refusal('baker_paused');
   if (!requestedDeliveryAt) return;
 
-  const deliveryAt = new Date(requestedDeliveryAt);
-  const { noticeDays } = await getScheduleSettings(reader, bakerId);
-  if (deliveryAt < later(reader.clock.now(), noticeDays * DAY)) {
-    const isDefaultNotice = noticeDays === defaultScheduleSettings.noticeDays;
-    const code = isDefaultNotice ? 'delivery_too_soon' : 'notice_too_short';
-    throw Refusal.ofField('requestedDeliveryAt', code, { days: noticeDays });
-  }
-  await assertDayStatus(reader, { bakerId, deliveryAt }, 'requestedDeliveryAt');
+  const availability = await getAvailability(reader, bakerId);
+  const problem = getRequestProblem(availability, requestedDeliveryAt, reader.clock.now());
+  if (problem) throw Refusal.ofField('requestedDeliveryAt', problem.code, problem.params);
 }

@@ -1,7 +1,6 @@
 import type { Bakery } from '@cake-market/contract';
 import type { ReactNode } from 'react';
-import { Loaded } from '../../../ui/Loaded';
-import { Screen } from '../../../ui/Screen';
+import { FormLoader } from '../../../ui/FormLoader';
 import { useBakery } from '../queries';
 
 interface BakeryLoaderProps {
@@ -9,13 +8,6 @@ interface BakeryLoaderProps {
   children: (bakery: Bakery) => ReactNode;
 }
 
-/** Defers a form screen until the bakery, which supplies its default values, has loaded. */
-export function BakeryLoader({ title, children }: BakeryLoaderProps): ReactNode {
-  const query = useBakery();
-  if (query.data) return children(query.data);
-  return (
-    <Screen title={title}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+export function BakeryLoader(props: BakeryLoaderProps): ReactNode {
+  return <FormLoader {...props} query={useBakery()} />;
 }

@@ -12,7 +12,8 @@ import { BakerMap } from './BakerMap';
 
 interface BakerResultsProps {
   deliverTo: Place;
-  filters: Required<Pick<BakerSearch, 'businessName' | 'dietary' | 'sort'>>;
+  filters: Required<Pick<BakerSearch, 'businessName' | 'dietary' | 'sort'>> &
+    Pick<BakerSearch, 'availableOn'>;
   layout: 'list' | 'map' | 'split';
   listHeader?: ReactElement;
   onClearFilters: () => void;
@@ -31,7 +32,8 @@ export function BakerResults({
   if (layout === 'map' && query.data?.length)
     return <BakerMap deliverTo={deliverTo} query={query} />;
 
-  const isFiltered = filters.businessName !== '' || filters.dietary.length > 0;
+  const isFiltered =
+    filters.businessName !== '' || filters.dietary.length > 0 || filters.availableOn !== undefined;
   const place = formatShortPlaceName(deliverTo.name);
   return (
     <View style={styles.panes}>

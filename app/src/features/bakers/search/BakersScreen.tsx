@@ -14,6 +14,8 @@ import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { space, useIsWide } from '../../../ui/theme';
 import type { DesignView } from '../../designs/designView';
+import { DateFilterChip } from '../../schedule/DateFilterChip';
+import { useRequestedDay } from '../../schedule/requestedDay';
 import { deliverToAtom } from '../deliverTo';
 import { DietaryChips } from '../DietaryChips';
 import { t } from '../words';
@@ -30,12 +32,14 @@ function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: Design
   const [view, setView] = useState<'list' | 'map'>('list');
   const [sort, setSort] = useState<BakerSort>('distance');
   const [dietary, setDietary] = useState(design?.cake.dietary ?? []);
+  const [availableOn, setAvailableOn] = useRequestedDay();
   // Null while the name field is closed.
   const [nameInput, setNameInput] = useState<string | null>(null);
   const businessName = useDebouncedValue(nameInput?.trim() ?? '', NAME_DEBOUNCE_MS);
 
   function clearFilters(): void {
     setDietary([]);
+    setAvailableOn(undefined);
     setNameInput(null);
   }
 
@@ -90,12 +94,13 @@ function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: Design
           contentContainerStyle={styles.filterBarContent}
         >
           <SortButton value={sort} onChange={setSort} />
+          <DateFilterChip value={availableOn} onChange={setAvailableOn} />
           <DietaryChips value={dietary} onChange={setDietary} />
         </ScrollView>
       </Stack>
       <BakerResults
         deliverTo={deliverTo}
-        filters={{ businessName, dietary, sort }}
+        filters={{ businessName, dietary, sort, availableOn }}
         layout={isWide ? 'split' : view}
         listHeader={design && <SelectedDesignBanner design={design} />}
         onClearFilters={clearFilters}

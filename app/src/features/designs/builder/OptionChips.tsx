@@ -17,7 +17,7 @@ export function toggleValue<Value>(values: Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
-export function OptionChips<Option extends string>({
+export function OptionChips<Option extends string | number>({
   label,
   hint,
   role,

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { ScheduleOverview } from './ScheduleOverview';
+import { t } from './words';
+
+export function CalendarScreen(): ReactNode {
+  return (
+    <Screen title={t('calendar.title')}>
+      <ScheduleOverview />
+    </Screen>
+  );
+}
+
+export function CalendarButton(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Button
+      small
+      kind="secondary"
+      icon={CalendarDays}
+      label={t('calendar.title')}
+      onPress={() => navigation.navigate('Calendar')}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { getDayStatus, type Schedule } from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { useAction } from '../../platform/queries';
+import type { DayNote } from '../../ui/Calendar';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { getFirstWindowDay } from '../../ui/WindowPicker';
+import { CalendarCard } from './CalendarCard';
+import { getDayLoad, toLoadNote } from './dayLoad';
+import { setDayClosed, useSchedule } from './queries';
+import { t } from './words';
+
+function ClosedDatesCalendar({ schedule }: { schedule: Schedule }): ReactNode {
+  const closeAction = useAction(setDayClosed);
+  const pendingChange = closeAction.isPending ? closeAction.variables : undefined;
+
+  function isClosed(day: string): boolean {
+    if (pendingChange?.day === day) return pendingChange.isClosed;
+    return getDayStatus(schedule, day) === 'closed';
+  }
+
+  function getDayNote(day: string): DayNote | undefined {
+    if (isClosed(day)) return { label: t('status.closed'), tone: 'neutral' };
+    const load = getDayLoad(schedule, day);
+    return load.count ? toLoadNote(load) : undefined;
+  }
+
+  return (
+    <CalendarCard
+      dayRole="button"
+      minDay={getFirstWindowDay(0)}
+      getDayNote={getDayNote}
+      onSelect={(day) => closeAction.mutate({ day, isClosed: !isClosed(day) })}
+    />
+  );
+}
+
+export function ClosedDatesScreen(): ReactNode {
+  return (
+    <Screen title={t('closedDates.title')}>
+      <Text color="muted">{t('closedDates.help')}</Text>
+      <Loaded query={useSchedule()}>
+        {(schedule) => <ClosedDatesCalendar schedule={schedule} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { blankCake, formatWindow, type OutsideOrder } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CakePicture } from '../../ui/CakePicture';
+import { Card } from '../../ui/Card';
+import { Row, Stack } from '../../ui/layout';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { DietaryTags } from '../designs/DietaryTags';
+import { t as tOrders } from '../orders/words';
+import { formatSizeAndWeight } from './format';
+import { cacheOutsideOrder } from './queries';
+import { t } from './words';
+
+export function OutsideOrderCard({ order }: { order: OutsideOrder }): ReactNode {
+  const navigation = useNavigation();
+  const { image, flavor, message } = order;
+  const cake = { ...blankCake, ...order };
+
+  function openEditor(): void {
+    cacheOutsideOrder(order);
+    navigation.navigate('EditOutsideOrder', { id: order.id });
+  }
+
+  return (
+    <Card flush style={styles.card} onPress={openEditor}>
+      <Row gap="md">
+        <CakePicture design={image && { cake, preview: image }} size={80} />
+        <Stack gap="none" grow>
+          <Text variant="heading">{formatWindow(order.deliveryAt)}</Text>
+          {flavor ? <Text variant="label">{flavor}</Text> : null}
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {order.customerName}
+          </Text>
+        </Stack>
+      </Row>
+      <Row wrap>
+        <Tag icon={NotebookPen} label={t('outside.title')} />
+        <Text variant="label">{formatSizeAndWeight(cake, order.weightKg)}</Text>
+      </Row>
+      {message ? <Text variant="strong">{tOrders('card.message', { message })}</Text> : null}
+      <DietaryTags cake={cake} />
+      {order.notes ? (
+        <Text variant="small" color="muted">
+          {order.notes}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.sm, padding: space.md } });

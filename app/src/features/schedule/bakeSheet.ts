@@ -1,0 +1,114 @@
+import {
+  formatMoment,
+  formatWindowHours,
+  getColorLabel,
+  getDecorationLabel,
+  getDietaryLabel,
+  getFrostingLabel,
+  type Cake,
+  type DayOrders,
+  type Image,
+} from '@cake-market/contract';
+import { renderCakeSvg } from '@cake-market/sketch';
+import escapeHtml from 'escape-html';
+import { serverUrl } from '../../platform/server';
+import { formatShape } from '../designs/CakeDetails';
+import { t as tDesigns } from '../designs/words';
+import { toBakeSheetItem, type BakeSheetItem } from './bakeSheetItems';
+import { mergeByDueTime } from './dayEntries';
+import { formatCalendarDay, formatSizeAndWeight, joinParts } from './format';
+import { t } from './words';
+
+const PRINT_STYLE = `
+  @page { margin: 12mm }
+  body { margin: 0; font: 10pt/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
+  h1 { margin: 0; font: 20pt Georgia, serif }
+  h2, h3 { margin: 0 0 1mm; font-size: 13pt }
+  h3 { font-weight: normal }
+  p { margin: 0 0 1mm; white-space: pre-wrap }
+  header { margin-bottom: 4mm }
+  article { display: flex; padding: 3mm 0; border-top: 1px solid; break-inside: avoid }
+  .due { width: 36mm }
+  .picture { width: 34mm; margin: 0 4mm }
+  .picture > * { width: 34mm; height: 34mm; object-fit: contain }
+  .cake { flex: 1 }
+  .cake img { height: 20mm; margin-right: 2mm }
+  .label { color: #555 }
+  .message { padding: 0 2mm; border: 1px dashed; font: 15pt/1.6 Georgia, serif }
+  strong { font-size: 12pt }`;
+
+/** Escapes `text`, and returns an empty string for an empty one. */
+function renderText(tag: string, text: string): string {
+  return text && `<${tag}>${escapeHtml(text)}</${tag}>`;
+}
+
+function renderDetail(label: string, value: string, className = ''): string {
+  if (!value) return '';
+  const valueHtml = `<bdi class="${className}">${escapeHtml(value)}</bdi>`;
+  return `<p><span class="label">${escapeHtml(label)}:</span> ${valueHtml}</p>`;
+}
+
+function renderImage(image: Image): string {
+  return `<img alt="" src="${escapeHtml(serverUrl + image.thumbnailUrl)}">`;
+}
+
+function renderPicture({ picture, cake }: BakeSheetItem): string {
+  if (picture === 'sketch') return renderCakeSvg(cake);
+  return picture ? renderImage(picture) : '';
+}
+
+function formatRestrictions({ dietary, allergens }: Cake): string {
+  const allergenLabels = allergens.map((allergen) => tDesigns(`avoid.${allergen}`));
+  return joinParts([...allergenLabels, ...dietary.map(getDietaryLabel)]);
+}
+
+function formatAppearance(cake: Cake): string {
+  return joinParts([
+    formatShape(cake),
+    cake.frosting && getFrostingLabel(cake.frosting),
+    cake.colors.map(getColorLabel).join(', '),
+    cake.decorations.map(getDecorationLabel).join(', '),
+  ]);
+}
+
+function renderItem(item: BakeSheetItem): string {
+  const { cake } = item;
+  return `<article>
+    <div class="due">
+      ${renderText('h2', formatWindowHours(item.deliveryAt))}
+      ${renderText('p', item.reference)}
+      ${renderText('p', item.customerName)}
+      ${renderText('p', item.deliveryLabel)}
+    </div>
+    <div class="picture">${renderPicture(item)}</div>
+    <div class="cake">
+      ${renderText('h3', joinParts([cake.flavor, formatSizeAndWeight(cake, item.weightKg)]))}
+      <p>${renderText('strong', formatRestrictions(cake))}</p>
+      ${renderDetail(t('sheet.message'), cake.message, 'message')}
+      ${renderText('p', formatAppearance(cake))}
+      ${renderDetail(tDesigns('field.theme'), cake.theme)}
+      ${renderDetail(t('sheet.notes'), cake.notes)}
+      ${renderDetail(t('sheet.quote'), item.quoteDescription)}
+      ${item.referencePhotos.map(renderImage).join('')}
+    </div>
+  </article>`;
+}
+
+/** Unpaid orders are counted in a note and not listed, so that nobody bakes them. */
+export function renderBakeSheetHtml(day: string, dayOrders: DayOrders, printedAt: Date): string {
+  const paidOrders = dayOrders.orders.filter((order) => order.status !== 'pending_payment');
+  const unpaidCount = dayOrders.orders.length - paidOrders.length;
+  const items = mergeByDueTime({ ...dayOrders, orders: paidOrders }).map(toBakeSheetItem);
+  const title = t('sheet.title', { day: formatCalendarDay(day) });
+  const summary = t('sheet.summary', { count: items.length, printedAt: formatMoment(printedAt) });
+  return `<!doctype html>
+    <meta charset="utf-8">
+    ${renderText('title', title)}
+    <style>${PRINT_STYLE}</style>
+    <header>
+      ${renderText('h1', title)}
+      ${renderText('p', summary)}
+      ${unpaidCount ? renderText('p', t('sheet.unpaid', { count: unpaidCount })) : ''}
+    </header>
+    ${items.map(renderItem).join('')}`;
+}

@@ -1,0 +1,58 @@
+import {
+  businessDay,
+  DAY,
+  later,
+  type Availability,
+  type DayOrders,
+  type OutsideOrder,
+  type Schedule,
+} from '@cake-market/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { api } from '../../platform/api';
+import { changing, queryClient, useLiveQuery } from '../../platform/queries';
+
+const CALENDAR_HISTORY = 60 * DAY;
+
+export function getFirstCalendarDay(): string {
+  return businessDay(later(new Date(), -CALENDAR_HISTORY));
+}
+
+// The baker's keys start with `orders`, so that every order change refetches them.
+export function useSchedule(): UseQueryResult<Schedule> {
+  return useLiveQuery({
+    queryKey: ['orders', 'schedule'],
+    queryFn: () => api.getSchedule({ fromDay: getFirstCalendarDay() }),
+  });
+}
+
+export function useDayOrders(day: string): UseQueryResult<DayOrders> {
+  return useLiveQuery({
+    queryKey: ['orders', 'day', day],
+    queryFn: () => api.listDayOrders({ day }),
+  });
+}
+
+export function useOutsideOrder(id: string): UseQueryResult<OutsideOrder> {
+  return useLiveQuery({
+    queryKey: ['orders', 'outside', id],
+    queryFn: () => api.getOutsideOrder({ id }),
+  });
+}
+
+/** The edit form reads its default values once, so the cached order must be current. */
+export function cacheOutsideOrder(order: OutsideOrder): void {
+  queryClient.setQueryData(['orders', 'outside', order.id], order);
+}
+
+export function useAvailability(bakerId: string): UseQueryResult<Availability> {
+  return useLiveQuery({
+    queryKey: ['bakers', bakerId, 'availability'],
+    queryFn: () => api.getAvailability({ bakerId }),
+  });
+}
+
+export const saveScheduleSettings = changing([['orders'], ['bakers']], api.saveScheduleSettings);
+export const setDayClosed = changing([['orders'], ['bakers']], api.setDayClosed);
+export const setBakeryPaused = changing([['bakers']], api.setBakeryPaused);
+export const saveOutsideOrder = changing([['orders']], api.saveOutsideOrder);
+export const deleteOutsideOrder = changing([['orders']], api.deleteOutsideOrder);
