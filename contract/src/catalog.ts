@@ -19,6 +19,7 @@ import { reviewEndpoints, reviewNotices, reviewProblems } from './reviews';
 import { dayOrderEndpoints, scheduleEndpoints, scheduleProblems } from './schedule';
 import { siteEndpoints } from './site';
 import { staffEndpoints, staffNotices, staffProblems } from './staff';
+import { supportEndpoints, supportNotices, supportProblems } from './support';
 
 export const endpoints = {
   ...siteEndpoints,
@@ -36,6 +37,7 @@ export const endpoints = {
   ...paymentEndpoints,
   ...staffEndpoints,
   ...reviewEndpoints,
+  ...supportEndpoints,
   ...earningsEndpoints,
   ...privacyEndpoints,
 };
@@ -57,6 +59,7 @@ export const problems = {
   ...paymentProblems,
   ...staffProblems,
   ...reviewProblems,
+  ...supportProblems,
   ...earningsProblems,
   ...privacyProblems,
 };
@@ -69,6 +72,7 @@ export const notices = {
   ...paymentNotices,
   ...staffNotices,
   ...reviewNotices,
+  ...supportNotices,
   ...earningsNotices,
 };
 export type NoticeKind = keyof typeof notices;

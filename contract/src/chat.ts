@@ -46,6 +46,7 @@ export const Message = CakeRequest.merge({
     'quote_requested',
     'quote_declined',
     'request_rejected',
+    'hidden',
   ),
   body: 'string',
   image: Image.or('null'),
@@ -80,8 +81,12 @@ export type NewDesignMessage = Extract<NewMessage, { type: 'design' }>;
 export const Conversation = CakeRequest.merge({
   id: Id,
   other: Party,
-  /** The other party is erased or suspended, and receives no messages. */
+  /** It takes no messages: the other party is erased or suspended, or a block applies. */
   isClosed: 'boolean',
+  /** The viewer blocked the other party. */
+  isOtherBlocked: 'boolean',
+  /** Increases when the operator hides content, which invalidates cached messages. */
+  contentRevision: 'number.integer',
   requestStatus: "'none' | 'pending' | 'quoted' | 'rejected'",
   latestQuoteId: Id.or('null'),
   lastMessage: Message.pick('number', 'senderId', 'type', 'body', 'sentAt').or('null'),

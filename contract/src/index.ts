@@ -28,4 +28,5 @@ export * from './reviews';
 export * from './schedule';
 export * from './site';
 export * from './staff';
+export * from './support';
 export * from './words';

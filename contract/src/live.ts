@@ -21,6 +21,7 @@ export type Topic =
   | 'orders'
   | 'staff'
   | 'earnings'
+  | 'blocks'
   | 'notifications';
 
 /** Names what changed. The app refetches each query whose key starts with it. */

@@ -61,6 +61,7 @@ export function getNotificationPath(
 ): `/${string}` {
   const fixedPath = pathsByKind[kind];
   if (fixedPath) return fixedPath;
+  if (kind.startsWith('complaint_')) return `/orders/${orderId}/complaints`;
   if (orderId) return role === 'delivery' ? `/jobs/${orderId}` : `/orders/${orderId}`;
   return conversationId ? `/chats/${conversationId}` : '/notifications';
 }

@@ -2,6 +2,7 @@ export default /* sql */ `
   create table images (
     id uuid primary key,
     owner_id uuid not null references users,
+    is_hidden boolean not null default false,
     created_at timestamptz not null,
     -- When the sweep next tries to delete it. Any row that refers to it keeps it.
     collect_at timestamptz

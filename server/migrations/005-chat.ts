@@ -12,6 +12,7 @@ export default /* sql */ `
     awaits_baker boolean not null default false,
     last_message_number integer not null default 0,
     last_message_at timestamptz not null,
+    content_revision integer not null default 0,
     unique (design_id, baker_id)
   );
   create unique index one_general_conversation on conversations (customer_id, baker_id)
@@ -20,7 +21,8 @@ export default /* sql */ `
   create index on conversations (baker_id, awaits_baker, last_message_at, id);
 
   create type message_type as enum (
-    'text', 'image', 'design', 'quote', 'quote_requested', 'quote_declined', 'request_rejected'
+    'text', 'image', 'design', 'quote', 'quote_requested', 'quote_declined', 'request_rejected',
+    'hidden'
   );
 
   create table messages (

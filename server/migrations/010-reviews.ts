@@ -8,6 +8,7 @@ export default /* sql */ `
     text text not null,
     image_id uuid references images on delete set null,
     reply text,
+    is_hidden boolean not null default false,
     created_at timestamptz not null
   );
   create index on reviews (baker_id, created_at, id);

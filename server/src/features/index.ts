@@ -15,6 +15,7 @@ import { reviews } from './reviews/routes';
 import { schedule } from './schedule/routes';
 import { site } from './site/routes';
 import { staff } from './staff/routes';
+import { support } from './support/routes';
 
 /** Sweeps run in this order. Media is last, to delete the images that the others release. */
 export const features: Feature[] = [
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   orders,
   staff,
   reviews,
+  support,
   earnings,
   privacy,
   media,

@@ -1,4 +1,38 @@
+import { randomUUID } from 'node:crypto';
 import type { Market } from '../market';
-import type { MarkedOrder } from './marks';
+import { runOperator } from '../operator';
+import { marks, uploadPhoto, type MarkedOrder } from './marks';
 
-export async function addMarkedSupportData(_market: Market, _order: MarkedOrder) {}
+const bothMarks = `${marks.customer.text} and ${marks.baker.text}`;
+
+async function addMarkedComplaint(market: Market, { customer, baker, orderId }: MarkedOrder) {
+  const createEntry = async (author) => ({
+    id: randomUUID(),
+    body: bothMarks,
+    imageIds: [await uploadPhoto(author)],
+  });
+  const { id, number } = await customer.createComplaint({
+    orderId,
+    category: 'other',
+    ...(await createEntry(customer)),
+  });
+  await baker.addComplaintEntry({ complaintId: id, ...(await createEntry(baker)) });
+  await runOperator(market, 'complaints', 'settle', number, bothMarks);
+}
+
+async function addMarkedReports({ customer, baker, conversationId }: MarkedOrder) {
+  const { items: messages } = await customer.listMessages({ conversationId });
+  const details = { reason: 'other', note: bothMarks } as const;
+  for (const { id, senderId } of messages) {
+    const reporter = senderId === baker.id ? customer : baker;
+    await reporter.createReport({ subjectType: 'message', subjectId: id, ...details });
+  }
+  await customer.createReport({ subjectType: 'profile', subjectId: baker.id, ...details });
+  await baker.createReport({ subjectType: 'profile', subjectId: customer.id, ...details });
+}
+
+export async function addMarkedSupportData(market: Market, order: MarkedOrder) {
+  await addMarkedComplaint(market, order);
+  await addMarkedReports(order);
+  await order.customer.blockUser({ userId: order.baker.id });
+}

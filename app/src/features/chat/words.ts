@@ -21,6 +21,7 @@ export const t = defineWords('chat', {
 
   'preview.own': 'You: {{text}}',
   'type.image': 'Photo',
+  'type.hidden': 'Removed by Cake Market',
   'type.design': 'Shared a design',
   'type.quote': 'Sent a quote',
   'type.quote_requested': 'Asked for a fresh quote',

@@ -13,19 +13,24 @@ import { t } from './words';
 interface ReferencePhotosProps {
   photos: ReferencePhoto[];
   onRemove?: (photoId: string) => void;
+  /** Returns the accessible name of the photo with this 1-based number. */
+  formatLabel?: (number: number) => string;
 }
 
-export function ReferencePhotos({ photos, onRemove }: ReferencePhotosProps): ReactNode {
+const formatDefaultLabel = (number: number): string => t('photos.item', { number });
+
+export function ReferencePhotos({
+  photos,
+  onRemove,
+  formatLabel = formatDefaultLabel,
+}: ReferencePhotosProps): ReactNode {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const items = photos.map((photo) => ({ id: photo.id, image: getPhotoSource(photo) }));
   return (
     <Row wrap>
       {items.map(({ id, image }, index) => (
         <Stack key={id} gap="none" align="center">
-          <Touchable
-            aria-label={t('photos.item', { number: index + 1 })}
-            onPress={() => setViewerIndex(index)}
-          >
+          <Touchable aria-label={formatLabel(index + 1)} onPress={() => setViewerIndex(index)}>
             <Picture image={image} description="" style={styles.thumbnail} />
           </Touchable>
           {onRemove && (

@@ -3,6 +3,7 @@ import type { NotNull, Selectable, SelectQueryBuilder, Updateable } from 'kysely
 import type { DB, Users } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader, Tx } from '../../platform/services';
+import { requireNoBlock } from './blocking';
 
 /** A user who hasn't been erased. */
 export type Account = Selectable<Users> & { email: string; hasBakery: boolean };
@@ -45,7 +46,7 @@ export async function updateAccount(
   return readAccount(tx, id);
 }
 
-/** Refuses a new chat, quote, order or link if either side is suspended or leaving. */
+/** Refuses a new chat, quote, order or link if either side is suspended, leaving or blocked. */
 export async function requireOpenForBusiness(
   { db }: Tx,
   actorId: string,
@@ -61,6 +62,7 @@ export async function requireOpenForBusiness(
   const closed = sides.filter((side) => !side.takesNewBusiness).map((side) => side.id);
   if (closed.includes(actorId)) throw new Refusal('deletion_pending');
   if (closed.length) throw new Refusal('no_new_business');
+  await requireNoBlock(db, actorId, otherId);
 }
 
 function nextSetupStep({ name, phone, role, hasBakery }: Account): User['needs'] {

@@ -7,7 +7,7 @@ import { searchBakers } from './search';
 
 export const bakers: Feature = {
   routes: implement(bakerEndpoints, {
-    searchBakers: ({ services, input }) => searchBakers(services, input),
+    searchBakers: ({ services, viewer, input }) => searchBakers(services, viewer.id, input),
     getBaker: ({ services, input }) => getBaker(services, input.id),
     listPortfolio: ({ services, input }) => listPortfolio(services, input),
     getBakery: ({ services, viewer }) => getBakery(services, viewer.id),

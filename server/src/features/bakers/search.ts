@@ -41,6 +41,7 @@ function getIncreasingRadii(cursorDistanceKm: number): number[] {
 
 export async function searchBakers(
   reader: Reader,
+  customerId: string,
   search: BakerSearch & PageQuery,
 ): Promise<Page<NearbyBaker>> {
   const { lat, lon, limit, dietary = [], businessName: name = '', sort = 'distance' } = search;
@@ -61,6 +62,7 @@ export async function searchBakers(
       availableOn: search.availableOn,
       now: reader.clock.now(),
       dietaryBits: toDietaryBits(dietary),
+      customerId,
       requireFssai: reader.settings.requireFssai,
       cursorSortKey: cursor.sortKey,
       cursorId: cursor.id,

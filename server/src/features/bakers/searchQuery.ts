@@ -18,6 +18,7 @@ interface SearchParameters extends Point, BoundingBox {
   name: string;
   availableOn: string | undefined;
   now: Date;
+  customerId: string;
   requireFssai: boolean;
   cursorSortKey: number;
   cursorId: string;
@@ -78,31 +79,41 @@ function prepareSearchQuery(sort: BakerSort, { filtersByDay }: QueryVariant): Se
       .orderBy('bakerId');
 
     // The joins read sorted input, so they stop after `rowLimit` matches.
-    return db
-      .selectFrom(sortedBakers.as('sortedBakers'))
-      .innerJoin('bakers', 'bakers.userId', 'bakerId')
-      .innerJoin('users', 'users.id', 'bakerId')
-      .select([...summaryColumns, 'fromPriceMinor', 'distanceKm', 'sortKey'])
-      .select(
-        sql<string[]>`to_json(array(
+    return (
+      db
+        .selectFrom(sortedBakers.as('sortedBakers'))
+        .innerJoin('bakers', 'bakers.userId', 'bakerId')
+        .innerJoin('users', 'users.id', 'bakerId')
+        .select([...summaryColumns, 'fromPriceMinor', 'distanceKm', 'sortKey'])
+        .select(
+          sql<string[]>`to_json(array(
           select image_id from portfolio_items where portfolio_items.baker_id = bakers.user_id
           order by created_at desc, image_id desc limit ${sql.lit(CARD_PHOTO_COUNT)}
         ))`.as('imageIds'),
-      )
-      .where('users.takesNewBusiness', 'is', true)
-      .where('bakers.isPaused', 'is', false)
-      .$if(filtersByDay, (query) =>
-        query.where((eb) =>
-          isRequestable(
-            { bakerId: eb.ref('bakers.userId'), day: parameter('availableOn') },
-            parameter('now'),
+        )
+        .where('users.takesNewBusiness', 'is', true)
+        // The array is computed once per statement. An anti-join could lose the sort order.
+        .where(
+          sql<boolean>`users.id <> all(array(
+          select blocks.baker_id from blocks where customer_id = ${parameter('customerId')}
+        ))`,
+        )
+        .where('bakers.isPaused', 'is', false)
+        .$if(filtersByDay, (query) =>
+          query.where((eb) =>
+            isRequestable(
+              { bakerId: eb.ref('bakers.userId'), day: parameter('availableOn') },
+              parameter('now'),
+            ),
           ),
-        ),
-      )
-      .where((eb) => eb.or([eb('fssaiNumber', 'is not', null), eb.not(parameter('requireFssai'))]))
-      .orderBy('sortKey')
-      .orderBy('bakerId')
-      .limit(parameter('rowLimit'));
+        )
+        .where((eb) =>
+          eb.or([eb('fssaiNumber', 'is not', null), eb.not(parameter('requireFssai'))]),
+        )
+        .orderBy('sortKey')
+        .orderBy('bakerId')
+        .limit(parameter('rowLimit'))
+    );
   });
 }
 

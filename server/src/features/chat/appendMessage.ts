@@ -5,6 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Messages, RequestStatus } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
 import { notifyUser, type Notice } from '../notifications/notifyUser';
+import { isClosedByBlock } from './blocking';
 import { requireConversation } from './conversations';
 
 type MessageRow = Selectable<Messages>;
@@ -54,6 +55,7 @@ const insertMessage = prepared<MessageValues>()((db, bind) => {
     .where('recipient.id', '=', recipientId)
     .where('recipient.erasedAt', 'is', null)
     .where('recipient.suspendedAt', 'is', null)
+    .where((eb) => eb.not(isClosedByBlock))
     .returning(['lastMessageNumber', 'recipient.id as recipientId']);
   return db
     .with('advanced', () => advanceConversation)

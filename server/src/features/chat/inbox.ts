@@ -6,6 +6,7 @@ import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader } from '../../platform/services';
 import { selectDesignCopy, toDesignCopy, type DesignCopyRow } from '../designs/copies';
+import { isBlockedBy, isClosedByBlock } from './blocking';
 
 interface InboxRow extends Omit<Served<Conversation>, 'other' | 'design' | 'lastMessage'> {
   otherId: string;
@@ -25,6 +26,10 @@ const lastMessage = sql<InboxRow['lastMessage']>`(
 
 const latestQuoteId = sql<string | null>`(
   select id from quotes where conversation_id = conversations.id order by sent_at desc limit 1
+)`;
+
+const isClosed = sql<boolean>`(
+  users.erased_at is not null or users.suspended_at is not null or ${isClosedByBlock}
 )`;
 
 function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
@@ -53,6 +58,7 @@ function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
       'conversations.id',
       'requestStatus',
       'awaitsBaker',
+      'contentRevision',
       'lastMessageAt',
       'users.id as otherId',
       'parties.name as otherName',
@@ -62,7 +68,8 @@ function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
       selectDesignCopy(sql.ref('request.designCopyId')).as('design'),
       lastMessage.as('lastMessage'),
       latestQuoteId.as('latestQuoteId'),
-      sql<boolean>`users.erased_at is not null or users.suspended_at is not null`.as('isClosed'),
+      isClosed.as('isClosed'),
+      isBlockedBy(viewer.id).as('isOtherBlocked'),
       sql<number>`(
         select count(*) from ${unreadMessages} and recipient_id = ${viewer.id}
       )`.as('unreadCount'),

@@ -6,6 +6,7 @@ import { implement } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
 import { deleteUnusedImages, fileKey, storeImage } from './images';
 import { IMAGE_PATH, isGoodLink, NEVER, privateImage } from './links';
+import { isImageHidden } from './moderation';
 
 const uploads: Allowance = { name: 'upload', tries: imageLimits.uploadsPerDay, per: DAY };
 
@@ -21,6 +22,7 @@ function serveFiles(http: FastifyInstance, services: Services): void {
     if (!isGoodLink(services, id, String(query.expires), String(query.signature))) {
       throw new Refusal('image_link_invalid');
     }
+    if (await isImageHidden(services, id)) throw notFound();
     const bytes =
       (size === 'full' || size === 'thumbnail') &&
       (await services.providers.files.read(fileKey(id, size)));

@@ -5,6 +5,7 @@ import { releaseImages } from '../media/images';
 import { unlinkUser } from '../staff/links';
 import { isErasureBlocked } from './blockers';
 import { tablePolicies } from './policies';
+import { listComplaintImageIds } from './policies/support';
 
 /** Includes photos that other users took for the user's orders. */
 async function listImageIds({ db }: Tx, userId: string): Promise<string[]> {
@@ -39,6 +40,7 @@ async function publishErasure(tx: Tx, userId: string): Promise<void> {
 
 async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   await releaseImages(tx, await listImageIds(tx, userId));
+  await releaseImages(tx, await listComplaintImageIds(tx.db, userId));
   await unlinkUser(tx, userId);
   for (const policy of Object.values(tablePolicies)) {
     if (policy === 'no_personal_data') continue;

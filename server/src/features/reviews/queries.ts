@@ -23,12 +23,13 @@ function selectReviews({ db }: Reader): SelectQueryBuilder<DB, 'reviews' | 'user
 }
 
 function toReview(reader: Reader, row: ReviewRow): Served<Review> {
-  const { id, rating, text, reply, createdAt, imageId, customerName } = row;
+  const { id, rating, text, reply, isHidden, createdAt, imageId, customerName } = row;
   return {
     id,
     rating,
     text,
     reply,
+    isHidden,
     createdAt,
     photo: imageId ? publicImage(reader, imageId) : null,
     authorName: customerName && getFirstName(customerName),
@@ -41,6 +42,7 @@ export async function listReviews(
 ): Promise<Page<Served<Review>>> {
   const rows = await selectReviews(reader)
     .where('bakerId', '=', bakerId)
+    .where('isHidden', '=', false)
     .$call(pagedByTime(page, { time: 'reviews.createdAt', id: 'reviews.id', direction: 'desc' }))
     .execute();
   return toPage(

@@ -3,6 +3,12 @@
 import type * as contract from "@cake-market/contract";
 import type { ColumnType } from "kysely";
 
+export type ComplaintAuthor = "baker" | "customer" | "operator";
+
+export type ComplaintCategory = "damaged" | "not_delivered" | "other" | "payment" | "quality" | "wrong_cake";
+
+export type ComplaintStatus = "open" | "resolved" | "settled";
+
 export type DeliveryChannel = "email" | "push";
 
 export type DesignImageKind = "preview" | "reference";
@@ -17,7 +23,7 @@ export type LedgerAccount = "baker" | "bank" | "chargeback_losses" | "commission
 
 export type LedgerEntryKind = "capture" | "chargeback" | "commission" | "commission_reversal" | "gateway_fee" | "payout" | "refund" | "refund_settlement";
 
-export type MessageType = "design" | "image" | "quote" | "quote_declined" | "quote_requested" | "request_rejected" | "text";
+export type MessageType = "design" | "hidden" | "image" | "quote" | "quote_declined" | "quote_requested" | "request_rejected" | "text";
 
 export type OrderActor = "baker" | "customer" | "delivery" | "operator" | "system";
 
@@ -28,6 +34,12 @@ export type PayoutStatus = "paid" | "released" | "reserved";
 export type QuoteStatus = "accepted" | "declined" | "expired" | "open" | "withdrawn";
 
 export type RefundReason = "baker" | "cancellation" | "operator" | "overdue" | "unapplied_payment";
+
+export type ReportReason = "abuse" | "explicit" | "impersonation" | "other" | "spam";
+
+export type ReportStatus = "dismissed" | "hidden" | "open";
+
+export type ReportSubjectType = "message" | "preview" | "profile" | "review" | "review_reply";
 
 export type RequestStatus = "none" | "pending" | "quoted" | "rejected";
 
@@ -57,6 +69,14 @@ export interface Bakers {
   userId: string;
 }
 
+export interface Blocks {
+  bakerId: string;
+  blockedId: Generated<string>;
+  blockerId: string;
+  createdAt: Date;
+  customerId: string;
+}
+
 export interface Chargebacks {
   amountMinor: number;
   createdAt: Date;
@@ -65,16 +85,34 @@ export interface Chargebacks {
   orderId: string;
 }
 
+export interface ComplaintEntries {
+  author: ComplaintAuthor;
+  body: string;
+  complaintId: string;
+  createdAt: Date;
+  id: string;
+}
+
+export interface ComplaintPhotos {
+  entryId: string;
+  imageId: string;
+  position: number;
+}
+
 export interface Complaints {
+  category: ComplaintCategory;
   closedAt: Date | null;
   createdAt: Date;
   id: string;
+  number: Generated<number>;
   orderId: string;
+  status: Generated<ComplaintStatus>;
 }
 
 export interface Conversations {
   awaitsBaker: Generated<boolean>;
   bakerId: string;
+  contentRevision: Generated<number>;
   customerId: string;
   designId: string | null;
   id: Generated<string>;
@@ -164,6 +202,7 @@ export interface Images {
   collectAt: Date | null;
   createdAt: Date;
   id: string;
+  isHidden: Generated<boolean>;
   ownerId: string;
 }
 
@@ -433,12 +472,33 @@ export interface Refunds {
   unresolvedCallCount: Generated<number>;
 }
 
+export interface ReportImages {
+  imageId: string;
+  reportId: string;
+}
+
+export interface Reports {
+  authorId: string;
+  contentText: string;
+  conversationId: string | null;
+  createdAt: Date;
+  id: Generated<string>;
+  note: string;
+  number: Generated<number>;
+  reason: ReportReason;
+  reporterId: string;
+  status: Generated<ReportStatus>;
+  subjectId: string;
+  subjectType: ReportSubjectType;
+}
+
 export interface Reviews {
   bakerId: string;
   createdAt: Date;
   customerId: string;
   id: Generated<string>;
   imageId: string | null;
+  isHidden: Generated<boolean>;
   orderId: string;
   rating: number;
   reply: string | null;
@@ -483,7 +543,10 @@ export interface Users {
 
 export interface DB {
   bakers: Bakers;
+  blocks: Blocks;
   chargebacks: Chargebacks;
+  complaintEntries: ComplaintEntries;
+  complaintPhotos: ComplaintPhotos;
   complaints: Complaints;
   conversations: Conversations;
   dayOverrides: DayOverrides;
@@ -519,6 +582,8 @@ export interface DB {
   quotes: Quotes;
   rateLimits: RateLimits;
   refunds: Refunds;
+  reportImages: ReportImages;
+  reports: Reports;
   reviews: Reviews;
   riderLinks: RiderLinks;
   scheduleSettings: ScheduleSettings;

@@ -1,0 +1,47 @@
+import { complaintCategories, NewComplaint, supportLimits } from '@cake-market/contract';
+import { useState, type ReactNode } from 'react';
+import { newId } from '../../platform/ids';
+import type { ScreenProps } from '../../platform/routes';
+import { Field, FormScreen, SubmitButton } from '../../ui/Form';
+import { useForm } from '../../ui/useForm';
+import { ChipField } from './ChipField';
+import { AttachmentsField, useAttachments } from './ComplaintPhotos';
+import { createComplaint } from './queries';
+import { t } from './words';
+
+export function NewComplaintScreen({ route, navigation }: ScreenProps<'NewComplaint'>): ReactNode {
+  const { orderId } = route.params;
+  // One id per screen, so resubmitting after a lost response creates one complaint.
+  const [id] = useState(newId);
+  const attachments = useAttachments();
+  const form = useForm(NewComplaint, { body: '' }, async (complaint) => {
+    const imageIds = attachments.images.map((image) => image.id);
+    await createComplaint({ ...complaint, orderId, id, imageIds });
+    navigation.popTo('Complaints', { orderId });
+  });
+  const submitLabel = t('complaint.submit');
+  return (
+    <FormScreen
+      form={form}
+      title={t('complaint.new')}
+      submitLabel={submitLabel}
+      footer={<SubmitButton form={form} label={submitLabel} disabled={attachments.isUploading} />}
+    >
+      <ChipField
+        form={form}
+        name="category"
+        label={t('complaint.category')}
+        options={complaintCategories.map((value) => ({ value, label: t(`category.${value}`) }))}
+      />
+      <Field
+        form={form}
+        name="body"
+        label={t('complaint.description')}
+        hint={t('complaint.audience')}
+        limit={supportLimits.textLength}
+        multiline
+      />
+      <AttachmentsField attachments={attachments} />
+    </FormScreen>
+  );
+}
