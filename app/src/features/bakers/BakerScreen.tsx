@@ -16,6 +16,8 @@ import { Text } from '../../ui/Text';
 import { DietaryTags } from '../designs/DietaryTags';
 import { RecentReviews } from '../reviews/RecentReviews';
 import { RatingSummary } from '../reviews/Stars';
+import { AvailabilitySection } from '../schedule/AvailabilitySection';
+import { PausedBakerNotice } from '../schedule/PausedBakerNotice';
 import { deliverToAtom } from './deliverTo';
 import { formatLocality } from './format';
 import { PortfolioGallery } from './portfolio/PortfolioGallery';
@@ -63,6 +65,7 @@ function BakerOverview({ baker }: { baker: Baker }): ReactNode {
         />
       </Stack>
       {!baker.takesNewBusiness && <Notice tone="warning" text={t('baker.closed')} />}
+      {baker.takesNewBusiness && baker.isPaused && <PausedBakerNotice />}
       {deliverTo && isOutOfRange && (
         <Notice
           tone="warning"
@@ -89,6 +92,7 @@ export function BakerProfile({ bakerId }: { bakerId: string }): ReactNode {
             <BakerOverview baker={baker} />
             <PortfolioGallery bakerId={bakerId} />
             <PriceList basePrices={baker.basePrices} />
+            <AvailabilitySection baker={baker} />
             <RecentReviews bakerId={bakerId} />
           </>
         )}

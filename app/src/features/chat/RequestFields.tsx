@@ -1,9 +1,11 @@
 import {
   BudgetInput,
   formatAmount,
-  MIN_QUOTE_LEAD_TIME,
+  businessDay,
+  getRequestProblem,
   isQuotableWindow,
   Place,
+  Refusal,
   type Conversation,
   type NewDesignMessage,
 } from '@cake-market/contract';
@@ -14,9 +16,11 @@ import { useController } from 'react-hook-form';
 import { accountAtom } from '../../platform/accountStorage';
 import { Field } from '../../ui/Form';
 import { useForm, type Form } from '../../ui/useForm';
-import { WindowPicker } from '../../ui/WindowPicker';
 import { deliverToAtom } from '../bakers/deliverTo';
 import { PlaceField } from '../places/PlaceField';
+import { useAvailability } from '../schedule/queries';
+import { getWindowOnDay, useRequestedDay } from '../schedule/requestedDay';
+import { RequestWindowPicker } from '../schedule/RequestWindowPicker';
 import { t } from './words';
 
 const RequestSchema = type({
@@ -31,17 +35,23 @@ type RequestDetails = Omit<NewDesignMessage, 'type' | 'designId'>;
 /** Prefills the form for the next baker. The locality is kept in `deliverToAtom`. */
 const lastRequestAtom = accountAtom<Omit<RequestDetails, 'requestedLocality'>>('lastRequest', {});
 
-/** Starts from the request in `conversation` if it has one, and otherwise from the last request. */
+/** Starts from the request in `conversation`, or else from the last request and the searched day. */
 export function useRequestForm(
+  bakerId: string,
   conversation: Conversation | undefined,
   onSubmit: (details: RequestDetails) => Promise<void>,
 ): RequestForm {
   const [lastRequest, setLastRequest] = useAtom(lastRequestAtom);
   const [deliverTo, setDeliverTo] = useAtom(deliverToAtom);
+  const [requestedDay, setRequestedDay] = useRequestedDay();
+  const { data: availability } = useAvailability(bakerId);
   const [openedAt] = useState(() => new Date());
+  const requestedDeliveryAt = requestedDay
+    ? getWindowOnDay(requestedDay, lastRequest.requestedDeliveryAt)
+    : lastRequest.requestedDeliveryAt;
   const previous = conversation?.design
     ? conversation
-    : { ...lastRequest, requestedLocality: deliverTo };
+    : { ...lastRequest, requestedDeliveryAt, requestedLocality: deliverTo };
   const previousWindow = previous.requestedDeliveryAt ?? '';
   const defaultValues = {
     deliveryAt: isQuotableWindow(previousWindow, openedAt) ? previousWindow : '',
@@ -49,27 +59,39 @@ export function useRequestForm(
     budget: previous.budgetMinor ? formatAmount(previous.budgetMinor) : '',
   };
   return useForm(RequestSchema, defaultValues, ({ deliveryAt, locality, budget }) => {
+    // The request goes through the outbox, so the server's refusal would arrive after the form closes.
+    const problem =
+      availability && deliveryAt && getRequestProblem(availability, deliveryAt, new Date());
+    if (problem) throw Refusal.ofField('deliveryAt', problem.code, problem.params);
     const request = {
       requestedDeliveryAt: deliveryAt || undefined,
       budgetMinor: budget ?? undefined,
     };
     setLastRequest(request);
+    if (requestedDay && deliveryAt) setRequestedDay(businessDay(deliveryAt));
     if (locality) setDeliverTo(locality);
     return onSubmit({ ...request, requestedLocality: locality ?? undefined });
   });
 }
 
-export function RequestFields({ form }: { form: RequestForm }): ReactNode {
-  const { field: deliveryAt } = useController({ control: form.control, name: 'deliveryAt' });
+export function RequestFields({
+  form,
+  bakerId,
+}: {
+  form: RequestForm;
+  bakerId: string;
+}): ReactNode {
+  const deliveryAt = useController({ control: form.control, name: 'deliveryAt' });
   const { field: locality } = useController({ control: form.control, name: 'locality' });
   return (
     <>
-      <WindowPicker
+      <RequestWindowPicker
+        bakerId={bakerId}
         optional
         label={t('request.when')}
-        value={deliveryAt.value}
-        onChange={deliveryAt.onChange}
-        minLeadTime={MIN_QUOTE_LEAD_TIME}
+        value={deliveryAt.field.value}
+        onChange={deliveryAt.field.onChange}
+        error={deliveryAt.fieldState.error?.message}
       />
       <PlaceField
         optional

@@ -7,12 +7,14 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen, SubmitButton } from '../../ui/Form';
 import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
 import { useBaker } from '../bakers/queries';
 import { isShareable, type DesignView } from '../designs/designView';
 import { useDesigns } from '../designs/queries';
 import { selectedDesignIdAtom } from '../designs/selection';
 import { StarterList } from '../designs/StarterList';
 import { useStartDesign } from '../designs/useStartDesign';
+import { PausedBakerNotice } from '../schedule/PausedBakerNotice';
 import { DesignPicker } from './DesignPicker';
 import { enqueueMessage } from './messageOutbox';
 import { getCachedConversation, openConversation } from './queries';
@@ -55,7 +57,7 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
   }
 
   const askQuestion = useAction(async () => showChat(await openConversation(bakerId)));
-  const form = useRequestForm(source, async (details) => {
+  const form = useRequestForm(bakerId, source, async (details) => {
     if (!design) return;
     const { id: designId, cake, preview, status } = design;
     // A draft may not be on the server yet. The general conversation adopts it on delivery.
@@ -73,7 +75,9 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
 
   const footer = (
     <>
-      {design && <SubmitButton form={form} label={t('share.submit')} needsConnection={!sourceId} />}
+      {design && !baker?.isPaused && (
+        <SubmitButton form={form} label={t('share.submit')} needsConnection={!sourceId} />
+      )}
       {!sourceId && (
         <Button
           kind="quiet"
@@ -87,6 +91,13 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
     </>
   );
 
+  if (baker?.isPaused) {
+    return (
+      <Screen title={baker.businessName} footer={!sourceId && footer}>
+        <PausedBakerNotice />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       form={form}
@@ -105,7 +116,7 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
               designsQuery.hasNextPage && void designsQuery.fetchNextPage({ cancelRefetch: false })
             }
           />
-          <RequestFields form={form} />
+          <RequestFields form={form} bakerId={bakerId} />
         </>
       ) : (
         <Loaded query={designsQuery}>{() => <NoShareableDesigns bakerId={bakerId} />}</Loaded>
