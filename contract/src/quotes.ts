@@ -5,9 +5,12 @@ import { feeRange, paise, priceRange } from './core/money';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { HOUR, Instant, later, WindowStart, type Moment } from './core/time';
 import { DesignCopy } from './designs';
+import { FoodSafety, foodSafetyProblems } from './foodSafety';
 import type { NoticeTable } from './notifications';
 import { Order } from './orders';
 import { Place } from './places';
+
+export * from './foodSafety';
 
 export const MIN_QUOTE_LEAD_TIME = 24 * HOUR;
 const MIN_ACCEPTANCE_LEAD_TIME = 12 * HOUR;
@@ -27,8 +30,10 @@ export function calculateQuoteDeadline(sentAt: Moment, deliveryAt: Moment): Date
 }
 
 export const quoteProblems = {
+  ...foodSafetyProblems,
   delivery_too_soon: [400, 'Delivery must be at least 24 hours from now.'],
   weight_invalid: [400, 'Enter kilograms from {{min}} to {{max}}, such as 1.5.'],
+  collection_has_fee: [400, 'A cake that is collected has no delivery fee.'],
   quote_needs_design: [409, 'A quote needs a design that was shared in this chat.'],
   quote_expired: [409, 'This quote has expired.'],
   quote_is_withdrawn: [409, 'This quote was withdrawn.'],
@@ -65,9 +70,12 @@ export const NewQuote = type({
   priceMinor: paise(priceRange),
   deliveryFeeMinor: paise(feeRange),
   deliveryAt: WindowStart,
+  foodSafety: FoodSafety,
+  /** The customer collects the cake. Requires a `deliveryFeeMinor` of 0. */
+  'isCollection?': 'boolean',
   'description?': QuoteDescription,
   'weightKg?': type.number.atLeast(weightRangeKg.min).atMost(weightRangeKg.max).or('null'),
-  /** Defaults to the locality requested with the design copy. */
+  /** Defaults to the locality requested with the design copy. Ignored for collection. */
   'locality?': Place.or('null'),
 });
 export type NewQuote = typeof NewQuote.infer;
@@ -78,6 +86,9 @@ export const Quote = type({
   design: DesignCopy.or('null'),
   description: 'string',
   weightKg: 'number | null',
+  /** Null after the customer's erasure. */
+  foodSafety: FoodSafety.or('null'),
+  isCollection: 'boolean',
   priceMinor: 'number.integer',
   deliveryFeeMinor: 'number.integer',
   totalMinor: 'number.integer',

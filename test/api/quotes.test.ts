@@ -3,7 +3,7 @@ import { HOUR, later, parse, parseRupees, WeightInput } from '@cake-market/contr
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { expireQuotesOfUser } from '../../server/src/features/quotes/expiry';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
-import { openQuote, sharedDesign, windowIn } from '../support/journey';
+import { buildQuoteTerms, openQuote, sharedDesign, windowIn } from '../support/journey';
 import { startMarket } from '../support/market';
 import { bandra, newBaker, newCustomer } from '../support/people';
 
@@ -24,10 +24,9 @@ const sendQuote = (sender, { conversationId, design }, terms = {}) =>
   sender.sendQuote({
     conversationId,
     id: randomUUID(),
-    designCopyId: design.id,
+    ...buildQuoteTerms(market, design),
     priceMinor: 1800_00,
     deliveryFeeMinor: 0,
-    deliveryAt: windowIn(market, 3),
     ...terms,
   });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { atBusinessHour, businessDay, describeProblem, formatDay } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
-import { openQuote, orderIn, sharedDesign, windowIn } from '../support/journey';
+import { buildQuoteTerms, openQuote, orderIn, sharedDesign, windowIn } from '../support/journey';
 import { uploadPhoto } from '../support/markedData/marks';
 import { markRefunded } from '../support/orders';
 import { bandra, newBaker, newCustomer, newPerson } from '../support/people';
@@ -80,7 +80,7 @@ describe('capacity', () => {
   test('a revised quote can replace the unpaid order that fills the day', async () => {
     const baker = await createBaker({ dailyCapacity: 1 });
     const { conversationId, copy } = await orderIn(market, 'pending_payment', { customer, baker });
-    const terms = { designCopyId: copy.id, priceMinor: 900_00, deliveryFeeMinor: 0, deliveryAt };
+    const terms = { ...buildQuoteTerms(market, copy), deliveryAt };
     const { id } = await baker.sendQuote({ conversationId, id: randomUUID(), ...terms });
     await customer.acceptQuote({ id, dropUnpaidOrder: true });
     expect(await listDays(baker)).toEqual([{ day, status: 'full', orderCount: 1 }]);

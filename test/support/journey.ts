@@ -4,8 +4,12 @@ import {
   businessDay,
   DAY,
   later,
+  listExcludedIngredients,
+  listRestrictions,
   type Address,
   type Cake,
+  type DesignCopy,
+  type NewQuote,
   type OrderStatus,
 } from '@cake-market/contract';
 import type { Market } from './market';
@@ -62,16 +66,30 @@ export async function sharedDesign(market: Market, given: Given = {}) {
   return { customer, baker, design, conversationId, copy: message.design! };
 }
 
-/** ₹1,500 and a fee of ₹100, for three days from now. */
+/** Valid terms for `copy`: a veg cake for ₹1,500 and a fee of ₹100, three days from now. */
+export function buildQuoteTerms(market: Market, copy: DesignCopy): NewQuote {
+  return {
+    designCopyId: copy.id,
+    priceMinor: 1500_00,
+    deliveryFeeMinor: 100_00,
+    deliveryAt: windowIn(market, 3),
+    foodSafety: {
+      confirmedRestrictions: listRestrictions(copy.cake),
+      kitchenAnswers: listExcludedIngredients(copy.cake).map((ingredient) => ({
+        ingredient,
+        isHandled: true,
+      })),
+      vegMark: 'veg',
+    },
+  };
+}
+
 export async function openQuote(market: Market, given: Given = {}) {
   const shared = await sharedDesign(market, given);
   const quote = await shared.baker.sendQuote({
     conversationId: shared.conversationId,
     id: randomUUID(),
-    designCopyId: shared.copy.id,
-    priceMinor: 1500_00,
-    deliveryFeeMinor: 100_00,
-    deliveryAt: windowIn(market, 3),
+    ...buildQuoteTerms(market, shared.copy),
     ...given.terms,
   });
   return { ...shared, quote };

@@ -1,4 +1,3 @@
-import { createOrder } from '../../server/src/features/orders/createOrder';
 import { lockOrder, markOrderRefunded } from '../../server/src/features/orders/lifecycle';
 import { answerPayPage, openQuote } from './journey';
 import type { Market } from './market';
@@ -11,23 +10,9 @@ export async function payOrder(customer: Person, orderId: string) {
 
 /** A paid order that the customer collects. */
 export async function createCollectionOrder(market: Market) {
-  const { customer, baker, design, copy, conversationId, quote } = await openQuote(market);
-  const orderId = await market.services.transact((tx) =>
-    createOrder(tx, {
-      quoteId: quote.id,
-      conversationId,
-      customerId: customer.id,
-      bakerId: baker.id,
-      designId: design.id,
-      designCopyId: copy.id,
-      priceMinor: quote.priceMinor,
-      deliveryFeeMinor: 0,
-      deliveryAt: new Date(quote.deliveryAt),
-      quotedLocality: null,
-      isCollection: true,
-      dropUnpaidOrder: false,
-    }),
-  );
+  const terms = { isCollection: true, deliveryFeeMinor: 0 };
+  const { customer, baker, quote } = await openQuote(market, { terms });
+  const { id: orderId } = await customer.acceptQuote({ id: quote.id });
   return { customer, baker, order: await payOrder(customer, orderId) };
 }
 

@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -70,6 +72,23 @@ export function ChoiceRow({
         ) : null}
       </Stack>
       {props.selected && <Icon glyph={CircleCheck} size={22} color="accent" />}
+    </Choice>
+  );
+}
+
+export function CheckboxRow(props: Omit<ChoiceProps, 'role'>): ReactNode {
+  const styles = useStyles();
+  const { label, selected } = props;
+  return (
+    <Choice {...props} role="checkbox" style={styles.row}>
+      <Icon
+        glyph={selected ? SquareCheck : Square}
+        size={22}
+        color={selected ? 'accent' : 'muted'}
+      />
+      <Text variant="strong" grow>
+        {label}
+      </Text>
     </Choice>
   );
 }

@@ -61,6 +61,9 @@ export const tones = {
 } as const satisfies Record<string, { ink: ColorName; ground: ColorName }>;
 export type Tone = keyof typeof tones;
 
+/** FSSAI prescribes green and brown, so the symbol keeps a white background in dark mode. */
+export const vegSymbolColors = { veg: '#00843d', nonVeg: '#8b4513', background: '#ffffff' };
+
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 36 };
 export type Space = keyof typeof space;
 

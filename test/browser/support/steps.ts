@@ -3,6 +3,7 @@ import type { Role } from '@cake-market/contract';
 import type { Page } from '@playwright/test';
 import { newEmail, PASSWORD } from '../../support/people';
 import { button, expect, field, shown, tab } from './fixtures';
+import { answerFoodSafety } from './foodSafety';
 
 const roleLabels = { customer: 'Customer', baker: 'Baker', delivery: 'Delivery' };
 
@@ -136,11 +137,19 @@ export async function sendMessage(page: Page, body: string) {
 }
 
 /** In a chat whose request has a window. An omitted amount keeps the form's default. */
-export async function sendQuote(page: Page, { price, fee }: { price?: string; fee?: string } = {}) {
+export async function sendQuote(
+  page: Page,
+  {
+    price,
+    fee,
+    handledIngredients,
+  }: { price?: string; fee?: string; handledIngredients?: string[] } = {},
+) {
   await button(page, 'Send quote').click();
   await expect(field(page, 'Cake price in ₹')).toBeVisible();
   if (price) await field(page, 'Cake price in ₹').fill(price);
   if (fee) await field(page, 'Delivery fee in ₹').fill(fee);
+  await answerFoodSafety(page, handledIngredients);
   await button(page, 'Send quote').click();
   await expect(field(page, 'Cake price in ₹')).toBeHidden();
 }

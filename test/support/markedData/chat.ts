@@ -18,6 +18,7 @@ async function createMarkedDesign(customer: Person, baker: Person) {
     theme: text,
     message: text,
     notes: text,
+    allergens: ['sesame'],
     referencePhotoIds: [await uploadPhoto(customer), portfolio.items[0].image.id],
   });
   await runGeneration(customer, id);
@@ -39,5 +40,5 @@ export async function createMarkedChat(customer: Person, baker: Person) {
     designId,
     requestedLocality: markedLocality,
   });
-  return { conversationId, designCopyId: design.id };
+  return { conversationId, copy: design };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { windowIn } from '../journey';
+import { buildQuoteTerms } from '../journey';
 import type { Market } from '../market';
 import { markedLocality } from './chat';
 import { marks } from './marks';
@@ -8,13 +8,11 @@ import { marks } from './marks';
 export async function acceptMarkedQuote(market: Market, { customer, baker }, chat) {
   const sendQuote = () =>
     baker.sendQuote({
-      ...chat,
+      ...buildQuoteTerms(market, chat.copy),
+      conversationId: chat.conversationId,
       id: randomUUID(),
       description: `${marks.baker.text} for ${marks.customer.text}`,
       locality: markedLocality,
-      priceMinor: 1500_00,
-      deliveryFeeMinor: 100_00,
-      deliveryAt: windowIn(market, 3),
     });
   await customer.declineQuote({ id: (await sendQuote()).id, reason: marks.customer.text });
   return customer.acceptQuote({ id: (await sendQuote()).id });

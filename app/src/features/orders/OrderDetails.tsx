@@ -2,6 +2,7 @@ import type { Order } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout';
 import { OrderPaymentSection } from '../payments/OrderPaymentSection';
+import { QuoteTerms } from '../quotes/QuoteTerms';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { AssignRiderSection } from '../staff/AssignRiderSection';
 import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
@@ -18,6 +19,12 @@ import { ProgressCard } from './ProgressCard';
 export function OrderDetails({ order }: { order: Order }): ReactNode {
   // Once the cake is baked, its delivery takes precedence over its specification.
   const isBaked = order.history.some((entry) => entry.status === 'ready');
+  const specification = (
+    <>
+      <QuoteTerms order={order} />
+      <CakeSection order={order} />
+    </>
+  );
   return (
     <>
       <Stack gap="lg">
@@ -27,10 +34,10 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
         <OrderPhotoButton order={order} />
       </Stack>
       <OrderReviewSection order={order} />
-      {!isBaked && <CakeSection order={order} />}
+      {!isBaked && specification}
       <AssignRiderSection order={order} />
       <DeliverySection order={order} />
-      {isBaked && <CakeSection order={order} />}
+      {isBaked && specification}
       <Stack>
         <ContactCard
           party={order.customer}

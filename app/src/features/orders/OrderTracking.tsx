@@ -6,6 +6,7 @@ import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useStartDesign } from '../designs/useStartDesign';
 import { OrderPaymentSection } from '../payments/OrderPaymentSection';
+import { QuoteTerms } from '../quotes/QuoteTerms';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
 import { CakeSection } from './CakeSection';
@@ -68,6 +69,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
           conversationId={order.conversationId}
         />
       </Stack>
+      <QuoteTerms order={order} />
       <DeliverySection order={order} />
       <OrderPaymentSection order={order} />
       <CakeSection order={order} />

@@ -99,8 +99,6 @@ export const t = defineWords('orders', {
   'photo.replace': 'Replace the photo',
   'photo.saved': 'The customer can see your photo now.',
 
-  'quote.title': 'Agreed in the quote',
-  'quote.weight': 'Weight: {{weight}} kg',
   'section.delivery': 'Delivery',
   'section.collection': 'Collection',
   'address.landmark': 'Landmark: {{landmark}}',

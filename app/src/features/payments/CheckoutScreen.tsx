@@ -8,6 +8,7 @@ import { Section } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { transitionOrder, useOrder } from '../orders/queries';
+import { QuoteTerms } from '../quotes/QuoteTerms';
 import { getPriceLines } from './amountLines';
 import { AmountTable } from './AmountTable';
 import { CheckoutFooter } from './CheckoutFooter';
@@ -52,6 +53,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
         {(order) => (
           <>
             <CheckoutSummary order={order} />
+            <QuoteTerms order={order} />
             <DeliverySection order={order} />
             <Section title={t('bill')}>
               <Card>

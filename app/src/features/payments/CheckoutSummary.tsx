@@ -12,7 +12,6 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { DietaryTags } from '../designs/DietaryTags';
 import { t as designWords } from '../designs/words';
 import { t } from './words';
 
@@ -39,7 +38,6 @@ export function CheckoutSummary({ order }: { order: Order }): ReactNode {
       {design?.cake.message ? (
         <Text variant="small">{t('cakeMessage', { message: design.cake.message })}</Text>
       ) : null}
-      {design && <DietaryTags cake={design.cake} />}
       {design?.preview && (
         <Text variant="caption" color="muted">
           {designWords('preview.disclaimer')}

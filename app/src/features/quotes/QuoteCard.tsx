@@ -7,6 +7,7 @@ import {
   type Conversation,
   type Quote,
 } from '@cake-market/contract';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { CakePicture } from '../../ui/CakePicture';
 import { Row, Stack } from '../../ui/layout';
@@ -19,6 +20,7 @@ import { DesignDetailsButton } from '../chat/DesignDetailsButton';
 import { DetailRow } from '../chat/DetailRow';
 import { useQuote } from './queries';
 import { QuoteActions, type QuoteProps } from './QuoteActions';
+import { QuotedCake } from './QuotedCake';
 import { t } from './words';
 
 const statusTones: Record<Quote['status'], Tone> = {
@@ -36,10 +38,12 @@ function PriceBreakdown({ quote }: { quote: Quote }): ReactNode {
   return (
     <Stack gap="xs" style={styles.breakdown}>
       <DetailRow label={t('price')} value={formatRupees(priceMinor)} />
-      <DetailRow
-        label={t('fee')}
-        value={deliveryFeeMinor ? formatRupees(deliveryFeeMinor) : t('noFee')}
-      />
+      {!quote.isCollection && (
+        <DetailRow
+          label={t('fee')}
+          value={deliveryFeeMinor ? formatRupees(deliveryFeeMinor) : t('noFee')}
+        />
+      )}
       <Row justify="space-between">
         <Text variant="strong">{t('total')}</Text>
         <Text variant="title" style={isVoid && styles.voidTotal}>
@@ -51,7 +55,7 @@ function PriceBreakdown({ quote }: { quote: Quote }): ReactNode {
 }
 
 function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
-  const { design, description, weightKg, locality, status } = quote;
+  const { design, isCollection, locality, status } = quote;
   const isOpen = status === 'open';
   return (
     <Stack gap="sm">
@@ -69,16 +73,13 @@ function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
           )}
         </Stack>
       </Row>
-      {description ? (
-        <Text variant="small" selectable>
-          {description}
-        </Text>
-      ) : null}
+      <QuotedCake quote={quote} />
       <Stack gap="xs">
-        {weightKg !== null && (
-          <DetailRow label={t('weight')} value={t('weightKg', { weight: weightKg })} />
-        )}
-        <DetailRow label={t('delivery')} value={formatWindow(quote.deliveryAt)} />
+        <DetailRow
+          label={t(isCollection ? 'collection' : 'delivery')}
+          value={formatWindow(quote.deliveryAt)}
+        />
+        {isCollection && <Notice icon={Store} text={t('collection.note')} />}
         {locality && (
           <DetailRow label={t('locality')} value={formatShortPlaceName(locality.name)} />
         )}

@@ -7,15 +7,17 @@ import {
 } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Card } from '../../ui/Card';
 import { Field, FormScreen, SubmitButton } from '../../ui/Form';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
 import { DetailRow } from '../chat/DetailRow';
 import { RequestSummary } from '../chat/RequestSummary';
 import { PlaceField } from '../places/PlaceField';
 import { BakerWindowPicker } from '../schedule/BakerWindowPicker';
+import { FoodSafetyFields } from './foodSafety/FoodSafetyFields';
+import { PriceFields } from './PriceFields';
 import { useQuoteForm, type QuoteContext } from './quoteForm';
 import { QuoteTotals } from './QuoteTotals';
 import { t } from './words';
@@ -28,6 +30,8 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
   const form = useQuoteForm(context, () => navigation.goBack());
   const deliveryAt = useController({ control: form.control, name: 'deliveryAt' });
   const locality = useController({ control: form.control, name: 'locality' });
+  const foodSafety = useController({ control: form.control, name: 'foodSafety' });
+  const isCollection = useWatch({ control: form.control, name: 'isCollection' });
 
   const { requestedDeliveryAt } = conversation;
   const windowHint =
@@ -57,41 +61,30 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
         </Stack>
         <DesignDetailsButton design={design} />
       </Card>
-      <Row gap="md" align="flex-start">
-        <Stack grow>
-          <Field
-            selectTextOnFocus
-            form={form}
-            name="priceMinor"
-            kind="amount"
-            label={t('form.price')}
-          />
-        </Stack>
-        <Stack grow>
-          <Field
-            selectTextOnFocus
-            form={form}
-            name="deliveryFeeMinor"
-            kind="amount"
-            label={t('form.fee')}
-          />
-        </Stack>
-      </Row>
+      <PriceFields form={form} />
+      <FoodSafetyFields
+        cake={design.cake}
+        value={foodSafety.field.value}
+        onChange={foodSafety.field.onChange}
+        showsErrors={foodSafety.formState.isSubmitted}
+      />
       <BakerWindowPicker
         bookingKind="quote"
-        label={t('delivery')}
+        label={t(isCollection ? 'collection' : 'delivery')}
         value={deliveryAt.field.value}
         onChange={deliveryAt.field.onChange}
         minLeadTime={MIN_QUOTE_LEAD_TIME}
         hint={windowHint}
         error={deliveryAt.fieldState.error?.message}
       />
-      <PlaceField
-        optional
-        label={t('form.locality')}
-        value={locality.field.value}
-        onChange={locality.field.onChange}
-      />
+      {!isCollection && (
+        <PlaceField
+          optional
+          label={t('form.locality')}
+          value={locality.field.value}
+          onChange={locality.field.onChange}
+        />
+      )}
       <Field optional form={form} name="weightKg" kind="amount" label={t('form.weight')} />
       <Field
         optional

@@ -1,10 +1,13 @@
 import {
+  assertFoodSafety,
   estimateWeightKg,
   feeRange,
+  FoodSafetyDraft,
   formatAmount,
   formatCakeSize,
   formatCakeTitle,
   isQuotableWindow,
+  listExcludedIngredients,
   Place,
   priceRange,
   QuoteDescription,
@@ -14,6 +17,7 @@ import {
   type Cake,
   type Conversation,
   type DesignCopy,
+  type KitchenAnswer,
   type Quote,
 } from '@cake-market/contract';
 import { type } from 'arktype';
@@ -22,6 +26,7 @@ import { useRef } from 'react';
 import { accountAtom } from '../../platform/accountStorage';
 import { newId } from '../../platform/ids';
 import { useForm, type Form } from '../../ui/useForm';
+import { mergeKitchenAnswers, savedKitchenAnswersAtom } from './foodSafety/kitchenAnswers';
 import { sendQuote } from './queries';
 import { t } from './words';
 
@@ -32,6 +37,8 @@ const QuoteSchema = type({
   locality: Place.or('null'),
   weightKg: WeightInput,
   description: QuoteDescription,
+  isCollection: 'boolean',
+  foodSafety: FoodSafetyDraft,
 });
 
 type QuoteValues = typeof QuoteSchema.inferIn;
@@ -56,13 +63,27 @@ function estimatePrice(cake: Cake, basePriceMinor: number): number {
   return basePriceMinor + Math.round(surchargeMinor / PRICE_STEP_MINOR) * PRICE_STEP_MINOR;
 }
 
+/** Only kitchen answers carry over. The baker declares the rest for every quote. */
+function createFoodSafetyDraft(cake: Cake, savedAnswers: KitchenAnswer[]): FoodSafetyDraft {
+  const ingredients = listExcludedIngredients(cake);
+  return {
+    confirmedRestrictions: [],
+    kitchenAnswers: savedAnswers.filter(({ ingredient }) => ingredients.includes(ingredient)),
+    vegMark: null,
+  };
+}
+
 /** Starts from the previous quote if it priced the same design copy, and otherwise from the request. */
-function getDefaultValues(context: QuoteContext, lastFeeMinor: number): QuoteValues {
+function getDefaultTerms(
+  context: QuoteContext,
+  lastFeeMinor: number,
+): Omit<QuoteValues, 'foodSafety'> {
   const { conversation, design, basePriceMinor, previousQuote } = context;
   const { cake } = design;
   const requestTerms = {
     priceMinor: basePriceMinor && estimatePrice(cake, basePriceMinor),
     deliveryFeeMinor: lastFeeMinor,
+    isCollection: false,
     deliveryAt: conversation.requestedDeliveryAt ?? '',
     locality: conversation.requestedLocality,
     weightKg: estimateWeightKg(cake),
@@ -76,7 +97,8 @@ function getDefaultValues(context: QuoteContext, lastFeeMinor: number): QuoteVal
     priceMinor: terms.priceMinor ? formatAmount(terms.priceMinor) : '',
     deliveryFeeMinor: formatAmount(terms.deliveryFeeMinor),
     deliveryAt: isQuotableWindow(terms.deliveryAt, new Date()) ? terms.deliveryAt : '',
-    locality: terms.locality,
+    isCollection: terms.isCollection,
+    locality: terms.locality ?? conversation.requestedLocality,
     weightKg: String(terms.weightKg ?? ''),
     description: terms.description,
   };
@@ -85,19 +107,29 @@ function getDefaultValues(context: QuoteContext, lastFeeMinor: number): QuoteVal
 export function useQuoteForm(context: QuoteContext, onSent: () => void): QuoteForm {
   const [lastFeeMinor, setLastFeeMinor] = useAtom(lastFeeAtom);
   const lastAttempt = useRef<{ id: string; termsJson: string }>(null);
+  const [savedAnswers, setSavedAnswers] = useAtom(savedKitchenAnswersAtom);
+  const { cake } = context.design;
+  const defaultValues = {
+    ...getDefaultTerms(context, lastFeeMinor),
+    foodSafety: createFoodSafetyDraft(cake, savedAnswers),
+  };
 
-  return useForm(QuoteSchema, getDefaultValues(context, lastFeeMinor), async (terms) => {
+  return useForm(QuoteSchema, defaultValues, async (terms) => {
+    const { foodSafety } = terms;
+    assertFoodSafety(cake, foodSafety);
     // A retry reuses the id. Edited terms need a new one, or the server would return the old quote.
     const termsJson = JSON.stringify(terms);
     if (lastAttempt.current?.termsJson !== termsJson)
       lastAttempt.current = { id: newId(), termsJson };
     await sendQuote({
       ...terms,
+      foodSafety,
       id: lastAttempt.current.id,
       conversationId: context.conversation.id,
       designCopyId: context.design.id,
     });
-    setLastFeeMinor(terms.deliveryFeeMinor);
+    if (!terms.isCollection) setLastFeeMinor(terms.deliveryFeeMinor);
+    setSavedAnswers(mergeKitchenAnswers(savedAnswers, foodSafety.kitchenAnswers));
     onSent();
   });
 }

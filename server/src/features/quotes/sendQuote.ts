@@ -1,4 +1,5 @@
 import {
+  assertFoodSafety,
   calculateQuoteDeadline,
   isQuotableWindow,
   notFound,
@@ -16,17 +17,23 @@ import { selectOpenQuotes } from './quotes';
 type QuoteInput = NewQuote & { id: string; conversationId: string };
 
 async function replaceOpenQuote(tx: Tx, input: QuoteInput): Promise<{ totalMinor: number }> {
-  const { conversationId, designCopyId } = input;
+  const { conversationId, designCopyId, isCollection } = input;
   const deliveryAt = new Date(input.deliveryAt);
   const sentAt = tx.clock.now();
   if (!isQuotableWindow(deliveryAt, sentAt)) {
     throw Refusal.ofField('deliveryAt', 'delivery_too_soon');
   }
-  const { requestedLocality } = await tx.db
+  if (isCollection && input.deliveryFeeMinor > 0) {
+    throw Refusal.ofField('deliveryFeeMinor', 'collection_has_fee');
+  }
+  const { requestedLocality, cake } = await tx.db
     .selectFrom('messages')
-    .select('requestedLocality')
+    .innerJoin('designCopies', 'designCopies.id', 'messages.designCopyId')
+    .select(['requestedLocality', 'cake'])
     .where((eb) => eb.and({ conversationId, designCopyId }))
     .executeTakeFirstOrThrow(() => new Refusal('quote_needs_design'));
+  assertFoodSafety(cake, input.foodSafety);
+  const { locality = requestedLocality } = input;
 
   const previous = await selectOpenQuotes(tx)
     .where('conversationId', '=', conversationId)
@@ -36,8 +43,8 @@ async function replaceOpenQuote(tx: Tx, input: QuoteInput): Promise<{ totalMinor
   return tx.db
     .insertInto('quotes')
     .values({
-      locality: requestedLocality,
       ...input,
+      locality: isCollection ? null : locality,
       deliveryAt,
       sentAt,
       expiresAt: calculateQuoteDeadline(sentAt, deliveryAt),

@@ -437,7 +437,12 @@ export interface Quotes {
   description: Generated<string>;
   designCopyId: string | null;
   expiresAt: Date;
+  /**
+   * FoodSafety
+   */
+  foodSafety: contract.FoodSafety | null | null;
   id: string;
+  isCollection: Generated<boolean>;
   /**
    * Place
    */

@@ -15,6 +15,13 @@ export const quotePolicies = {
         .set({ description: '', locality: null })
         .whereRef('conversations.id', '=', 'quotes.conversationId')
         .where((eb) => eb.or({ customerId: userId, bakerId: userId })),
+      // The answers reveal the customer's allergies.
+      db
+        .updateTable('quotes')
+        .from('conversations')
+        .set({ foodSafety: null })
+        .whereRef('conversations.id', '=', 'quotes.conversationId')
+        .where('customerId', '=', userId),
     ],
   },
 } satisfies TablePolicies;
