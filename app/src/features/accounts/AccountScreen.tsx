@@ -19,6 +19,7 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { AboutRow } from '../about/AboutLinks';
 import { PendingDeletionNotice } from '../privacy/PendingDeletionNotice';
+import { BlockedUsersLink } from '../support/BlockedUsersScreen';
 import { ConfirmEmailInvite } from './ConfirmEmailInvite';
 import { SignOutButton } from './SignOutButton';
 import { t } from './words';
@@ -79,6 +80,7 @@ export function AccountScreen(): ReactNode {
           title={t('notifications')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        {role !== 'delivery' && <BlockedUsersLink />}
         <ListRow
           icon={Shield}
           title={t('privacy')}

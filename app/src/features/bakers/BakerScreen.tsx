@@ -18,6 +18,7 @@ import { RecentReviews } from '../reviews/RecentReviews';
 import { RatingSummary } from '../reviews/Stars';
 import { AvailabilitySection } from '../schedule/AvailabilitySection';
 import { PausedBakerNotice } from '../schedule/PausedBakerNotice';
+import { BakerMenu } from '../support/UserMenus';
 import { deliverToAtom } from './deliverTo';
 import { formatLocality } from './format';
 import { PortfolioGallery } from './portfolio/PortfolioGallery';
@@ -84,6 +85,7 @@ export function BakerProfile({ bakerId }: { bakerId: string }): ReactNode {
   return (
     <Screen
       title={t(user?.id === bakerId ? 'baker.previewTitle' : 'baker.title')}
+      actions={query.data && <BakerMenu baker={query.data} />}
       footer={canOrder && <StartOrderButton bakerId={bakerId} />}
     >
       <Loaded query={query}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../platform/routes';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { ChatMenu } from '../support/UserMenus';
 import { ConversationView } from './ConversationView';
 import { HeaderAction } from './HeaderAction';
 import { useConversation } from './queries';
@@ -16,7 +17,14 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNod
       fixed
       title={data ? displayName(data.other.name) : t('chat')}
       subtitle={data?.design ? formatCakeTitle(data.design.cake) : undefined}
-      actions={data && <HeaderAction conversation={data} />}
+      actions={
+        data && (
+          <>
+            <HeaderAction conversation={data} />
+            <ChatMenu conversation={data} />
+          </>
+        )
+      }
     >
       <Loaded query={query}>
         {(conversation) => (

@@ -8,6 +8,8 @@ import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { space, themedStyles } from '../../ui/theme';
 import { RequestActions } from '../quotes/RequestActions';
+import { BlockedNotice } from '../support/BlockedNotice';
+import { MessageSelectionBanner } from '../support/MessageSelection';
 import { Composer } from './Composer';
 import { getMessages, getOlderCursor } from './messageCache';
 import { MessageList } from './MessageList';
@@ -39,6 +41,11 @@ function Timeline({ conversation }: { conversation: Conversation }): ReactNode {
   return <MessageList conversation={conversation} items={items} olderCursor={olderCursor} />;
 }
 
+function ClosedNotice({ conversation }: { conversation: Conversation }): ReactNode {
+  if (conversation.isOtherBlocked) return <BlockedNotice user={conversation.other} />;
+  return <Notice text={describeProblem({ code: 'chat_closed' })} />;
+}
+
 interface ConversationViewProps {
   conversation: Conversation;
   /** Called when a design shared here is stored in another conversation. */
@@ -61,12 +68,13 @@ export function ConversationView({ conversation, onRedirect }: ConversationViewP
 
   return (
     <Stack key={id} gap="none" grow style={styles.frame}>
+      <MessageSelectionBanner />
       <Stack grow>
         <Timeline conversation={conversation} />
       </Stack>
       <Stack gap="sm" style={styles.footer}>
         {isClosed ? (
-          <Notice text={describeProblem({ code: 'chat_closed' })} />
+          <ClosedNotice conversation={conversation} />
         ) : (
           <>
             {role === 'baker' && requestStatus === 'pending' && (

@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { ReportMessageButton } from '../support/MessageSelection';
 import { MessageContent } from './MessageContent';
 import type { MessageEntry } from './messageOutbox';
 import type { TimelineItem } from './timeline';
@@ -45,6 +46,7 @@ function SendFailure({ entry }: { entry: MessageEntry }): ReactNode {
 }
 
 export const MessageBubble = memo(function MessageBubble({
+  id,
   content,
   status,
   sentAt,
@@ -71,6 +73,7 @@ export const MessageBubble = memo(function MessageBubble({
           <DeliveryStatus status={status} sentAt={sentAt} />
         </View>
       </View>
+      {status === 'received' && content.type !== 'hidden' && <ReportMessageButton messageId={id} />}
       {outboxEntry && <SendFailure entry={outboxEntry} />}
     </Stack>
   );

@@ -13,8 +13,16 @@ import {
 
 const getConversationKey = (id: string): QueryKey => ['conversations', id];
 
+/** Call it before `conversation` replaces the cached one. */
+function evictHiddenMessages({ id, contentRevision }: Conversation): void {
+  const cachedRevision = getCachedConversation(id)?.contentRevision ?? 0;
+  if (contentRevision > cachedRevision)
+    void queryClient.resetQueries({ queryKey: getMessagesKey(id) });
+}
+
 /** Lets the chat screen render without waiting for its own request, and offline. */
 function cacheConversation(conversation: Conversation): void {
+  evictHiddenMessages(conversation);
   const queryKey = getConversationKey(conversation.id);
   // An open chat fetches for itself, and may hold a newer version.
   const isOpen = queryClient.getQueryCache().find({ queryKey })?.isActive();
@@ -39,6 +47,7 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
     queryKey: getConversationKey(id),
     async queryFn() {
       const conversation = await api.getConversation({ id });
+      evictHiddenMessages(conversation);
       evictErasedMessages(conversation);
       return conversation;
     },

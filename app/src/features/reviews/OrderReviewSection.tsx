@@ -23,7 +23,7 @@ function DeliveredOrderReview({
       {({ review }) =>
         review ? (
           <Section title={t(`order.${role}`)}>
-            <ReviewCard review={review} canReply={role === 'baker'} />
+            <ReviewCard review={review} canReply={role === 'baker'} isOwn={role === 'customer'} />
           </Section>
         ) : (
           canReview && <ReviewForm key={order.id} orderId={order.id} />

@@ -3,11 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { PhotoViewer } from '../../ui/PhotoViewer';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { ReviewMenu } from '../support/ContentMenus';
 import { ReplyButton } from './ReplyButton';
 import { Stars } from './Stars';
 import { t } from './words';
@@ -32,12 +34,15 @@ function ReviewPhoto({ image, label }: { image: Image; label: string }): ReactNo
 export function ReviewCard({
   review,
   canReply,
+  isOwn,
 }: {
   review: Review;
   canReply?: boolean;
+  isOwn?: boolean;
 }): ReactNode {
   const styles = useStyles();
   const name = displayName(review.authorName);
+  if (review.isHidden) return <Notice text={t('hidden')} />;
   return (
     <Card>
       <Row gap="md">
@@ -50,7 +55,10 @@ export function ReviewCard({
             {formatDate(review.createdAt)}
           </Text>
         </Stack>
-        <Stars rating={review.rating} />
+        <Row gap="none">
+          <Stars rating={review.rating} />
+          <ReviewMenu review={review} isOwn={isOwn} />
+        </Row>
       </Row>
       {review.text ? <Text>{review.text}</Text> : null}
       {review.photo && <ReviewPhoto image={review.photo} label={t('openPhoto', { name })} />}

@@ -29,5 +29,6 @@ export const t = defineWords('reviews', {
   'reply.label': 'Your reply',
   'reply.hint': 'Your reply is public, and can’t be changed later.',
   'reply.submit': 'Post reply',
+  hidden: 'Cake Market removed this review. It doesn’t count toward the rating.',
   'reply.heading': 'Baker’s reply',
 });

@@ -1,15 +1,14 @@
 import { displayName, type Image, type Review } from '@cake-market/contract';
-import { useAtomValue } from 'jotai';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { userAtom } from '../../platform/currentUser';
 import { Menu, ReportMenuItem } from './Menu';
+import { useCanReport } from './useCanReport';
 import { t } from './words';
 
 export function ReviewMenu({ review, isOwn }: { review: Review; isOwn?: boolean }): ReactNode {
-  const isSignedIn = useAtomValue(userAtom) !== null;
+  const canReport = useCanReport();
   const { id, reply, authorName } = review;
-  if (!isSignedIn || (isOwn && !reply)) return null;
+  if (!canReport || (isOwn && !reply)) return null;
   return (
     <Menu title={t('menu.review')} label={t('menu.reviewLabel', { name: displayName(authorName) })}>
       {!isOwn && <ReportMenuItem subjectType="review" subjectId={id} />}

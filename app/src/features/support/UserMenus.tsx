@@ -1,13 +1,14 @@
 import { displayName, type Baker, type Conversation, type Party } from '@cake-market/contract';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
-import { userAtom } from '../../platform/currentUser';
+import { useOptionalUser } from '../../platform/currentUser';
 import { useAction } from '../../platform/queries';
 import { Menu, MenuItem, ReportMenuItem } from './Menu';
 import { isSelectingMessageAtom } from './MessageSelection';
 import { setBlocked, useBlock } from './queries';
+import { useCanReport } from './useCanReport';
 import { t } from './words';
 
 function BlockMenuItem({ user }: { user: Party }): ReactNode {
@@ -41,12 +42,13 @@ export function ChatMenu({ conversation: { other } }: { conversation: Conversati
 }
 
 export function BakerMenu({ baker: { id, businessName } }: { baker: Baker }): ReactNode {
-  const viewer = useAtomValue(userAtom);
-  if (!viewer || viewer.id === id) return null;
+  const viewer = useOptionalUser();
+  const canReport = useCanReport();
+  if (!canReport || viewer?.id === id) return null;
   return (
     <Menu title={t('menu.user')}>
       <ReportMenuItem subjectType="profile" subjectId={id} />
-      {viewer.role === 'customer' && <BlockMenuItem user={{ id, name: businessName }} />}
+      {viewer?.role === 'customer' && <BlockMenuItem user={{ id, name: businessName }} />}
     </Menu>
   );
 }

@@ -9,6 +9,7 @@ import { Row, Stack } from '../../../ui/layout';
 import { Picture } from '../../../ui/Picture';
 import { Text } from '../../../ui/Text';
 import { radius, space } from '../../../ui/theme';
+import { PreviewMenu } from '../../support/ContentMenus';
 import { getSelectedPreview } from '../designView';
 import { selectPreview } from '../queries';
 import { t } from '../words';
@@ -50,6 +51,7 @@ export function PreviewPicker({ design }: { design: Design }): ReactNode {
             onPress={() => selectImage(null)}
           />
         )}
+        <PreviewMenu previews={design.previews} />
       </Row>
       {!selectedId && <Text variant="small">{t('preview.unselected')}</Text>}
     </Stack>
