@@ -17,6 +17,7 @@ import { privacyEndpoints, privacyProblems } from './privacy';
 import { quoteEndpoints, quoteNotices, quoteProblems } from './quotes';
 import { reviewEndpoints, reviewNotices, reviewProblems } from './reviews';
 import { dayOrderEndpoints, scheduleEndpoints, scheduleProblems } from './schedule';
+import { shopLinkEndpoints } from './shopLinks';
 import { siteEndpoints } from './site';
 import { staffEndpoints, staffNotices, staffProblems } from './staff';
 import { supportEndpoints, supportNotices, supportProblems } from './support';
@@ -29,6 +30,7 @@ export const endpoints = {
   ...notificationEndpoints,
   ...designEndpoints,
   ...bakerEndpoints,
+  ...shopLinkEndpoints,
   ...chatEndpoints,
   ...quoteEndpoints,
   ...orderEndpoints,

@@ -26,6 +26,7 @@ export * from './privacy';
 export * from './quotes';
 export * from './reviews';
 export * from './schedule';
+export * from './shopLinks';
 export * from './site';
 export * from './staff';
 export * from './support';

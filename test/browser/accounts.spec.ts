@@ -46,6 +46,7 @@ test('a link opens after signing in, and leaving its form asks first', async ({
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
+  await tab(page, 'Account').click();
   await expect(shown(page, 'Sample Renamed')).toBeVisible();
 });
 

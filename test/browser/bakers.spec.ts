@@ -112,6 +112,10 @@ test('a new baker sets up her bakery, base prices and portfolio', async ({ openA
 
   await button(page, 'Back').click();
   await expect(button(page, /Sample Oven/)).toContainText('From ₹1,200');
+  await button(page, 'Share your shop link').click();
+  await button(page, 'Save QR code').click();
+  await button(page, 'Back').click();
+  await expect(tab(page, 'Profile')).toBeVisible();
   await expect(shown(page, 'Complete your profile')).toBeHidden();
   expect(await baker.getBakery()).toMatchObject({
     radiusKm: 7.5,

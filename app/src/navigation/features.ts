@@ -11,6 +11,7 @@ import { payments } from '../features/payments/screens';
 import { privacy } from '../features/privacy/screens';
 import { quotes } from '../features/quotes/screens';
 import { reviews } from '../features/reviews/screens';
+import { shop } from '../features/shop/screens';
 import { staff } from '../features/staff/screens';
 import type { AppFeature, Audience, Routes, ScreenEntry, TabEntry } from '../platform/routes';
 
@@ -28,6 +29,7 @@ export const features: AppFeature[] = [
   privacy,
   quotes,
   reviews,
+  shop,
   staff,
 ];
 

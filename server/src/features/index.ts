@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts/routes';
 import { bakers } from './bakers/routes';
+import { shopLinks } from './bakers/shop/routes';
 import { chat } from './chat/routes';
 import { designs } from './designs/routes';
 import { earnings } from './earnings/routes';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   places,
   notifications,
   bakers,
+  shopLinks,
   schedule,
   designs,
   chat,

@@ -8,6 +8,7 @@ import {
 import { jsonb } from '../../platform/database/sql';
 import type { Reader, Tx } from '../../platform/services';
 import { toBakerSummary, toDietaryBits } from './columns';
+import { ensureShopLink } from './shop/links';
 
 export async function getBakery({ db }: Reader, bakerId: string): Promise<Bakery> {
   const row = await db
@@ -67,6 +68,7 @@ export async function saveBakery(tx: Tx, bakerId: string, details: BakeryDetails
     .values({ userId: bakerId, ...columns })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
     .execute();
+  await ensureShopLink(tx, bakerId, details.businessName);
   tx.hint([bakerId], ['me'], ['bakers']);
   return getBakery(tx, bakerId);
 }

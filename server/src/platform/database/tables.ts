@@ -531,6 +531,12 @@ export interface Sessions {
   userId: string;
 }
 
+export interface ShopLinks {
+  bakerId: string;
+  isShared: Generated<boolean>;
+  slug: string;
+}
+
 export interface Users {
   createdAt: Date;
   deletionRequestedAt: Date | null;
@@ -593,5 +599,6 @@ export interface DB {
   riderLinks: RiderLinks;
   scheduleSettings: ScheduleSettings;
   sessions: Sessions;
+  shopLinks: ShopLinks;
   users: Users;
 }

@@ -8,6 +8,7 @@ import { Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
+import { useShopLink } from '../../shop/queries';
 import { ProgressBar } from '../ProgressBar';
 import { t } from '../words';
 
@@ -19,11 +20,15 @@ interface ProfileChecklistProps {
 /** Lists the incomplete steps. Renders nothing once all are complete. */
 export function ProfileChecklist({ bakery, photoCount }: ProfileChecklistProps): ReactNode {
   const navigation = useNavigation();
+  const { data: shopLink } = useShopLink();
+  if (!shopLink) return null;
+
   const steps = [
     { name: 'photos', route: 'Portfolio', isComplete: photoCount >= CARD_PHOTO_COUNT },
     { name: 'prices', route: 'BasePrices', isComplete: bakery.basePrices.length > 0 },
     { name: 'bio', route: 'EditBakery', isComplete: bakery.bio !== '' },
     { name: 'fssai', route: 'EditBakery', isComplete: bakery.fssaiNumber !== null },
+    { name: 'shopLink', route: 'ShopLink', isComplete: shopLink.isShared },
   ] as const;
   const remainingSteps = steps.filter((step) => !step.isComplete);
   if (remainingSteps.length === 0) return null;

@@ -7,6 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
@@ -40,6 +41,14 @@ function ProfileContent({ bakery, portfolio }: ProfileContentProps): ReactNode {
     <>
       {isUnlisted && <Notice tone="warning" text={t('profile.unlisted')} />}
       <ProfileChecklist bakery={bakery} photoCount={portfolio.length} />
+      <Card flush>
+        <ListRow
+          icon={QrCode}
+          title={t('profile.shopLink')}
+          detail={t('profile.shopLinkDetail')}
+          onPress={() => navigation.navigate('ShopLink')}
+        />
+      </Card>
       <Section title={t('profile.preview')}>
         <BakerCard baker={{ ...bakery, fromPriceMinor, photos }} />
         <UploadControls photoCount={portfolio.length} />

@@ -12,6 +12,11 @@ export const bakerPolicies = {
       db.selectFrom('portfolioItems').selectAll().where('bakerId', '=', userId),
     buildErasure: () => [],
   },
+  shopLinks: {
+    buildExport: (db, userId) =>
+      db.selectFrom('shopLinks').selectAll().where('bakerId', '=', userId),
+    buildErasure: () => [],
+  },
   reviews: {
     buildExport: (db, userId) =>
       db
