@@ -13,6 +13,7 @@ import { quotes } from '../features/quotes/screens';
 import { reviews } from '../features/reviews/screens';
 import { shop } from '../features/shop/screens';
 import { staff } from '../features/staff/screens';
+import { support } from '../features/support/screens';
 import type { AppFeature, Audience, Routes, ScreenEntry, TabEntry } from '../platform/routes';
 
 /** The first screen that an audience has is the one it starts on. */
@@ -31,6 +32,7 @@ export const features: AppFeature[] = [
   reviews,
   shop,
   staff,
+  support,
 ];
 
 export const tabEntries: Record<string, TabEntry> = Object.fromEntries(
