@@ -9,7 +9,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { pageWidth, space, themedStyles } from './theme';
+import { HEADER_HEIGHT, pageWidth, space, themedStyles } from './theme';
 import { t } from './words';
 
 /** Set around the tabs, whose screens have no Back and sit on the tab bar. */
@@ -107,7 +107,7 @@ const useStyles = themedStyles((colors) => ({
   column: { width: '100%', maxWidth: pageWidth.narrow, alignSelf: 'center' },
   wide: { maxWidth: pageWidth.wide },
   header: {
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: space.lg,
     paddingRight: space.sm,
     paddingVertical: space.sm,

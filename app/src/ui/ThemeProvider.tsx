@@ -1,16 +1,18 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { useColors, useIsDark } from './theme';
 
 /** Dresses Paper's components in our colours. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
-  const base = useIsDark() ? MD3DarkTheme : MD3LightTheme;
+  const isDark = useIsDark();
   const theme = useMemo(
     () => ({
-      ...base,
+      ...DefaultTheme,
+      dark: isDark,
       colors: {
-        ...base.colors,
+        ...DefaultTheme.colors,
         primary: colors.accent,
         onPrimary: colors.onAccent,
         background: colors.surface,
@@ -18,12 +20,14 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
         surfaceVariant: colors.sunken,
         onSurface: colors.text,
         onSurfaceVariant: colors.muted,
+        surfaceDisabled: colors.border,
+        onSurfaceDisabled: colors.muted,
         outline: colors.outline,
         outlineVariant: colors.border,
         error: colors.danger,
       },
     }),
-    [base, colors],
+    [isDark, colors],
   );
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }
