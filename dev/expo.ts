@@ -35,9 +35,10 @@ export async function forwardToExpo(http: FastifyInstance, port: number): Promis
     disableRequestLogging: true,
     undici: { headersTimeout: 5 * MINUTE },
   });
-  // Fast Refresh evaluates code, which the content security policy forbids.
-  http.get('/*', { helmet: false, schema: { hide: true } }, (request, reply) => {
+  http.get('/*', { schema: { hide: true } }, (request, reply) => {
     if (request.url.startsWith(API_PREFIX)) throw notFound();
+    // Fast Refresh evaluates code, which the content security policy forbids.
+    reply.raw.removeHeader('content-security-policy');
     return reply.from(undefined, {
       rewriteRequestHeaders: (_, { origin: _origin, ...headers }) => headers,
     });

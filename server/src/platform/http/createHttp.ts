@@ -1,10 +1,10 @@
 import { API_PREFIX, MINUTE, notFound, Refusal } from '@cake-market/contract';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../../settings';
 import type { Services } from '../services';
 import { sendError } from './errors';
@@ -13,9 +13,10 @@ import { serveWebApp } from './webApp';
 const JSON_BODY_BYTES = 128 * 1024;
 const SOCKET_MESSAGE_BYTES = 1024;
 
-async function addSecurityHeaders(http: FastifyInstance, { mapTiles }: Settings): Promise<void> {
+/** Uses helmet directly, because @fastify/helmet rebuilds the middleware for every request. */
+function addSecurityHeaders(http: FastifyInstance, { mapTiles }: Settings): void {
   const tileHosts = mapTiles ? [new URL(mapTiles.url.replace('{s}', '*')).origin] : [];
-  await http.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:', ...tileHosts],
@@ -24,6 +25,9 @@ async function addSecurityHeaders(http: FastifyInstance, { mapTiles }: Settings)
     },
     // OpenStreetMap's tile policy asks for a Referer.
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
+  });
+  http.addHook('onRequest', (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }
 
@@ -74,7 +78,7 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   logRequests(http);
-  await addSecurityHeaders(http, settings);
+  addSecurityHeaders(http, settings);
   await http.register(cookie);
   await http.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
   await http.register(rateLimit, {
