@@ -27,11 +27,18 @@ if (env.METRICS_PORT) {
   await startMetricsServer(server.http, pool, { host: env.METRICS_HOST, port: env.METRICS_PORT });
 }
 
-closeWithGrace({ delay: SHUTDOWN_TIMEOUT, logger: log }, async ({ err, signal }) => {
-  if (err) log.error({ err }, 'Uncaught error');
-  log.info({ signal }, 'Shutting down');
-  await server.close();
-});
+// graphile-worker doesn't await the query that records a job's result, so a lost database
+// connection causes an unhandled rejection. `unlockAbandonedJobs` recovers the job.
+process.on('unhandledRejection', (err) => log.error({ err }, 'Unhandled rejection'));
+
+closeWithGrace(
+  { delay: SHUTDOWN_TIMEOUT, logger: log, skip: ['unhandledRejection'] },
+  async ({ err, signal }) => {
+    if (err) log.error({ err }, 'Uncaught error');
+    log.info({ signal }, 'Shutting down');
+    await server.close();
+  },
+);
 
 await server.sweepEveryMinute();
 await server.http.listen({ host: env.HOST, port: env.PORT });

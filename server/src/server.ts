@@ -5,6 +5,7 @@ import { forgetOldTries } from './platform/allowance';
 import { migrate } from './platform/database/migrate';
 import { createHttp } from './platform/http/createHttp';
 import { serveRoutes } from './platform/http/serveRoutes';
+import { deleteExhaustedJobs, unlockAbandonedJobs } from './platform/jobRecovery';
 import { runSweeps, scheduleSweeps, startJobs } from './platform/jobs';
 import { serveLiveUpdates } from './platform/live/sockets';
 import { createServices, type Installation, type Services } from './platform/services';
@@ -22,7 +23,12 @@ export interface Server {
 
 const routes = features.flatMap((feature) => feature.routes);
 const jobs = features.flatMap((feature) => feature.jobs ?? []);
-const sweeps = [...features.flatMap((feature) => feature.sweeps ?? []), forgetOldTries];
+const sweeps = [
+  unlockAbandonedJobs,
+  ...features.flatMap((feature) => feature.sweeps ?? []),
+  forgetOldTries,
+  deleteExhaustedJobs,
+];
 
 /** Migrates the database and puts the server together. */
 export async function createServer(installation: Installation): Promise<Server> {

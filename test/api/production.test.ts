@@ -2,9 +2,10 @@ import { execSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../dev/databases';
 import { httpClient } from '../../dev/httpClient';
+import { createPool } from '../../server/src/platform/database/connect';
 import { listenAs } from '../support/api';
 import { newCustomer, PASSWORD } from '../support/people';
 import { findFreePort, SERVER_BUNDLE, startProductionServer } from '../support/productionServer';
@@ -124,4 +125,24 @@ test('SIGTERM lets an in-flight request finish, then exits with code 0', async (
   const [response] = await once(login, 'response');
   expect(response.resume().statusCode).toBe(200);
   expect(await exitCode).toBe(0);
+});
+
+test('the process survives a connection that is cut while a job completes', async () => {
+  const ownDatabase = await createScratchDatabase();
+  const server = await startProductionServer({ DATABASE_URL: ownDatabase.url });
+  const pool = createPool(ownDatabase.url, console);
+  onTestFinished(async () => {
+    await Promise.all([server.stop(), pool.end()]);
+    await ownDatabase.drop();
+  });
+  await pool.query(`
+    create function cut_connection() returns trigger language plpgsql
+      as 'begin perform pg_terminate_backend(pg_backend_pid()); return null; end';
+    create trigger cut_on_completion before delete on graphile_worker._private_jobs
+      for each row execute function cut_connection()`);
+
+  await pool.query("select graphile_worker.add_job('dispatch-notifications')");
+
+  await expect.poll(server.getOutput).toContain('Unhandled rejection');
+  expect((await fetch(`${server.url}/readyz`)).status).toBe(200);
 });

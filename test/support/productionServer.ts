@@ -43,6 +43,7 @@ export async function startProductionServer(variables: Record<string, string>) {
   return {
     url,
     env,
+    exited,
     getOutput: () => output,
     /** Resolves with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {

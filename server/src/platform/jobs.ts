@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@cake-market/contract';
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { sql } from 'kysely';
+import type pg from 'pg';
 import { createPool } from './database/connect';
 import type { Services, Tx } from './services';
 
@@ -54,11 +56,27 @@ export function runSweeps(services: Services, sweeps: readonly Sweep[]): Promise
 
 /** Jobs mostly wait for providers, a preview for up to a minute. */
 const CONCURRENT_JOBS = 16;
+const POOL_DRAIN_POLL_INTERVAL = 10;
 
 function quietLogger({ log }: Services): Logger {
   return new Logger(
     () => (level, message) => log[String(level) === 'error' ? 'warn' : 'debug'](message),
   );
+}
+
+/** graphile-worker caches a failure of its first poll, and would then never run a job. */
+function waitForFirstPoll({ events }: Runner): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) => reject(error));
+  });
+}
+
+/** `end` abandons queued queries, and a stopped runner may still have to record a job's result. */
+async function drainAndEndPool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) await sleep(POOL_DRAIN_POLL_INTERVAL);
+  await pool.end();
 }
 
 async function startRunner(
@@ -74,7 +92,14 @@ async function startRunner(
     logger: quietLogger(services),
     noHandleSignals: true,
   });
-  return { stop: () => runner.stop().finally(() => void pgPool.end()) };
+  const stop = (): Promise<void> => runner.stop().finally(() => drainAndEndPool(pgPool));
+  try {
+    await waitForFirstPoll(runner);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { stop };
 }
 
 export function startJobs(

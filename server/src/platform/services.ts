@@ -57,15 +57,21 @@ export function createServices(installation: Installation): Services {
   const publisher = createPublisher(pool, log);
 
   async function transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    const deliveries: Delivery[] = [];
-    const hint: Tx['hint'] = (userIds, ...hints) => {
-      for (const userId of userIds) if (userId) deliveries.push([userId, hints]);
-    };
-    const result = await runTransaction(pool, (transaction, connection) =>
-      work({ db: transaction, connection, settings, clock, hint }),
-    );
-    publisher.publish(deliveries);
-    return result;
+    let commitDeliveries: Delivery[] = [];
+    try {
+      return await runTransaction(pool, log, async (transaction, connection) => {
+        const deliveries: Delivery[] = [];
+        const hint: Tx['hint'] = (userIds, ...hints) => {
+          for (const userId of userIds) if (userId) deliveries.push([userId, hints]);
+        };
+        const result = await work({ db: transaction, connection, settings, clock, hint });
+        commitDeliveries = deliveries;
+        return result;
+      });
+    } finally {
+      // A COMMIT whose connection was lost may have been applied, so its hints are published too.
+      publisher.publish(commitDeliveries);
+    }
   }
 
   async function close(): Promise<void> {

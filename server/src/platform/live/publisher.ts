@@ -15,6 +15,8 @@ export interface Publisher {
 const GATHER_MILLISECONDS = 10;
 /** PostgreSQL refuses a payload of 8,000 bytes. */
 const PAYLOAD_BYTES = 7500;
+const MAX_NOTIFY_ATTEMPTS = 3;
+const NOTIFY_RETRY_DELAY = 250;
 
 function toPayloads(deliveries: Delivery[]): string[] {
   const payloads: string[] = [];
@@ -35,13 +37,23 @@ export function createPublisher(pool: pg.Pool, log: Logger): Publisher {
   const waiting: Delivery[][] = [];
   let sending: Promise<void> | undefined;
 
+  /** Retries, because listeners whose own connection is intact can't detect the loss. */
+  async function notifyListeners(payloads: string[]): Promise<void> {
+    for (let attemptCount = 1; attemptCount <= MAX_NOTIFY_ATTEMPTS; attemptCount++) {
+      try {
+        await pool.query('select pg_notify($1, unnest($2::text[]))', [HINT_CHANNEL, payloads]);
+        return;
+      } catch (err) {
+        log.warn({ err, attemptCount }, 'Failed to publish hints');
+        await pause(NOTIFY_RETRY_DELAY);
+      }
+    }
+  }
+
   async function sendWaiting(): Promise<void> {
     while (waiting.length) {
       await pause(GATHER_MILLISECONDS);
-      const payloads = toPayloads(waiting.splice(0).flat());
-      await pool
-        .query('select pg_notify($1, unnest($2::text[]))', [HINT_CHANNEL, payloads])
-        .catch((err: unknown) => log.warn({ err }, 'Hints were lost; apps catch up by refetching'));
+      await notifyListeners(toPayloads(waiting.splice(0).flat()));
     }
     sending = undefined;
   }
