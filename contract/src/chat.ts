@@ -87,7 +87,8 @@ export const Conversation = CakeRequest.merge({
   isOtherBlocked: 'boolean',
   /** Increases when the operator hides content, which invalidates cached messages. */
   contentRevision: 'number.integer',
-  requestStatus: "'none' | 'pending' | 'quoted' | 'rejected'",
+  /** `closed` means that the customer paid another baker for the design. */
+  requestStatus: "'none' | 'pending' | 'quoted' | 'rejected' | 'closed'",
   latestQuoteId: Id.or('null'),
   lastMessage: Message.pick('number', 'senderId', 'type', 'body', 'sentAt').or('null'),
   unreadCount: 'number.integer',

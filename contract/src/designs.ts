@@ -29,6 +29,8 @@ export const Design = Cake.merge({
   id: Id,
   revision: Id,
   status: "'draft' | 'shared' | 'ordered'",
+  /** The number of bakers who were asked to quote for it. */
+  requestCount: 'number.integer',
   referencePhotos: Image.array(),
   previews: Image.array(),
   /** Index into `previews`. An edit that changes the cake's appearance resets it to null. */

@@ -1,4 +1,6 @@
 import { type } from 'arktype';
+import { Baker } from './bakers';
+import { Conversation } from './chat';
 import type { EndpointTable } from './core/endpoint';
 import { Id, text, toLatinDigits, typedField } from './core/fields';
 import { feeRange, paise, priceRange } from './core/money';
@@ -15,6 +17,10 @@ export * from './foodSafety';
 export const MIN_QUOTE_LEAD_TIME = 24 * HOUR;
 const MIN_ACCEPTANCE_LEAD_TIME = 12 * HOUR;
 const QUOTE_TTL = 48 * HOUR;
+
+export const MAX_BAKERS_PER_REQUEST = 3;
+/** Repeated requests can reach more bakers than one request does. */
+export const MAX_COMPARED_REQUESTS = 12;
 
 export const quoteLimits = { description: 500, reason: 300 };
 const weightRangeKg = { min: 0.1, max: 100 };
@@ -39,6 +45,11 @@ export const quoteProblems = {
   quote_is_withdrawn: [409, 'This quote was withdrawn.'],
   quote_is_declined: [409, 'This quote was declined.'],
   quote_is_accepted: [409, 'This quote has already been accepted.'],
+  quote_is_closed: [409, 'This quote closed when another one was paid for.'],
+  request_closed: [
+    409,
+    'The customer ordered this cake from another baker, so this request is closed.',
+  ],
   request_already_quoted: [409, 'You have already quoted for this request.'],
 } as const satisfies ProblemTable;
 
@@ -50,6 +61,7 @@ export const quoteNotices = {
   quote_expired: ['quotes', 'The quote for {{amount}} in your chat with {{name}} has expired'],
   quote_expiring: ['reminders', 'The quote for {{amount}} from {{name}} expires soon'],
   quote_requested: ['quotes', '{{name}} asked for a fresh quote'],
+  request_closed: ['quotes', '{{name}} chose another baker for this cake'],
   request_rejected: ['quotes', '{{name}} can’t take your request'],
 } as const satisfies NoticeTable;
 
@@ -96,11 +108,20 @@ export const Quote = type({
   deliveryAt: Instant,
   /** The locality that the delivery fee covers. */
   locality: Place.or('null'),
-  status: "'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn'",
+  /** `closed` means that another quote for the design was paid. */
+  status: "'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn' | 'closed'",
   expiresAt: Instant,
   orderId: Id.or('null'),
 });
 export type Quote = typeof Quote.infer;
+
+/** One baker's request for a design, with her latest quote. */
+const ComparedRequest = type({
+  baker: Baker.pick('id', 'businessName', 'locality', 'ratingAvg', 'ratingCount'),
+  conversation: Conversation,
+  quote: Quote.or('null'),
+});
+export type ComparedRequest = typeof ComparedRequest.infer;
 
 export const DeclineReason = type({
   'reason?': text({ max: quoteLimits.reason, multiline: true }),
@@ -121,6 +142,13 @@ export const quoteEndpoints = {
     path: '/quotes/:id',
     access: ['customer', 'baker'],
     output: Quote,
+  },
+  listComparedRequests: {
+    summary: 'The most recently active requests for one of my designs, with their latest quotes',
+    method: 'GET',
+    path: '/designs/:designId/requests',
+    access: ['customer'],
+    output: type({ items: ComparedRequest.array() }),
   },
   acceptQuote: {
     summary: 'Accept a quote, which creates the order. Accepting again returns the same order',

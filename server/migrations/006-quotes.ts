@@ -1,5 +1,7 @@
 export default /* sql */ `
-  create type quote_status as enum ('open', 'accepted', 'declined', 'expired', 'withdrawn');
+  create type quote_status as enum (
+    'open', 'accepted', 'declined', 'expired', 'withdrawn', 'closed'
+  );
 
   create table quotes (
     id uuid primary key,
@@ -27,5 +29,6 @@ export default /* sql */ `
   create index on quotes (conversation_id, sent_at);
   create index on quotes (design_copy_id);
 
+  alter type request_status add value 'closed';
   alter table messages add foreign key (quote_id) references quotes;
 `;

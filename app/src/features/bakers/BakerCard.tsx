@@ -8,6 +8,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { DietaryTags } from '../designs/DietaryTags';
 import { RatingSummary } from '../reviews/Stars';
 import { formatFromPrice, formatLocality } from './format';
@@ -33,37 +34,42 @@ interface BakerCardProps {
   baker: Omit<NearbyBaker, 'distanceKm'> & { distanceKm?: number };
   /** Renders one thumbnail and no dietary tags, to leave room for a map. */
   compact?: boolean;
+  /** A control below the pressable area. */
+  footer?: ReactNode;
 }
 
-export function BakerCard({ baker, compact }: BakerCardProps): ReactNode {
+export function BakerCard({ baker, compact, footer }: BakerCardProps): ReactNode {
   const navigation = useNavigation();
   const [mainPhoto] = baker.photos;
   return (
-    <Card flush onPress={() => navigation.navigate('Baker', { bakerId: baker.id })}>
-      {!compact && <PhotoCollage photos={baker.photos} />}
-      <Row gap="md" align="flex-start" style={styles.details}>
-        {!mainPhoto && <Avatar name={baker.businessName} />}
-        {compact && mainPhoto && (
-          <Picture image={mainPhoto} description="" style={styles.thumbnail} />
-        )}
-        <Stack gap="sm" grow>
-          <Stack gap="none">
-            <Text variant="heading" numberOfLines={compact ? 1 : 2}>
-              {baker.businessName}
-            </Text>
-            <Text variant="small" color="muted">
-              {formatLocality(baker.locality, baker.distanceKm)}
-            </Text>
+    <Card flush>
+      <Touchable onPress={() => navigation.navigate('Baker', { bakerId: baker.id })}>
+        {!compact && <PhotoCollage photos={baker.photos} />}
+        <Row gap="md" align="flex-start" style={styles.details}>
+          {!mainPhoto && <Avatar name={baker.businessName} />}
+          {compact && mainPhoto && (
+            <Picture image={mainPhoto} description="" style={styles.thumbnail} />
+          )}
+          <Stack gap="sm" grow>
+            <Stack gap="none">
+              <Text variant="heading" numberOfLines={compact ? 1 : 2}>
+                {baker.businessName}
+              </Text>
+              <Text variant="small" color="muted">
+                {formatLocality(baker.locality, baker.distanceKm)}
+              </Text>
+            </Stack>
+            <Row wrap justify="space-between">
+              <RatingSummary baker={baker} />
+              {baker.fromPriceMinor !== null && (
+                <Text variant="strong">{formatFromPrice(baker.fromPriceMinor)}</Text>
+              )}
+            </Row>
+            {!compact && <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />}
           </Stack>
-          <Row wrap justify="space-between">
-            <RatingSummary baker={baker} />
-            {baker.fromPriceMinor !== null && (
-              <Text variant="strong">{formatFromPrice(baker.fromPriceMinor)}</Text>
-            )}
-          </Row>
-          {!compact && <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />}
-        </Stack>
-      </Row>
+        </Row>
+      </Touchable>
+      {footer}
     </Card>
   );
 }

@@ -3,6 +3,13 @@ import { defineWords } from '@cake-market/contract';
 export const t = defineWords('bakers', {
   save: 'Save',
 
+  'selection.add': 'Ask for a quote and compare',
+  'selection.addBaker': 'Ask for a quote and compare: {{name}}',
+  'selection.full': 'You can ask {{max}} bakers at once.',
+  'selection.clear': 'Clear the chosen bakers',
+  'selection.ask_one': 'Ask {{count}} baker',
+  'selection.ask_other': 'Ask {{count}} bakers',
+
   'search.title': 'Bakers',
   'search.open': 'Search by name',
   'search.close': 'Close search',

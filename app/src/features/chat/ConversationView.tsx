@@ -1,13 +1,13 @@
 import { describeProblem, type Conversation } from '@cake-market/contract';
 import { useAtomValue } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { store, useUser } from '../../platform/currentUser';
+import { store } from '../../platform/currentUser';
 import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { space, themedStyles } from '../../ui/theme';
-import { RequestActions } from '../quotes/RequestActions';
+import { RequestFooter } from '../quotes/RequestFooter';
 import { BlockedNotice } from '../support/BlockedNotice';
 import { MessageSelectionBanner } from '../support/MessageSelection';
 import { Composer } from './Composer';
@@ -54,8 +54,7 @@ interface ConversationViewProps {
 
 export function ConversationView({ conversation, onRedirect }: ConversationViewProps): ReactNode {
   const styles = useStyles();
-  const { role } = useUser();
-  const { id, isClosed, requestStatus } = conversation;
+  const { id, isClosed } = conversation;
 
   useEffect(
     () =>
@@ -77,9 +76,7 @@ export function ConversationView({ conversation, onRedirect }: ConversationViewP
           <ClosedNotice conversation={conversation} />
         ) : (
           <>
-            {role === 'baker' && requestStatus === 'pending' && (
-              <RequestActions conversationId={id} />
-            )}
+            <RequestFooter conversation={conversation} />
             <Composer conversation={conversation} />
           </>
         )}

@@ -22,6 +22,6 @@ export function HeaderAction({ conversation }: { conversation: Conversation }): 
     );
   }
   // A pending request has this button above the composer.
-  if (!design || requestStatus === 'pending') return null;
+  if (!design || requestStatus === 'pending' || requestStatus === 'closed') return null;
   return <SendQuoteButton kind="secondary" conversationId={id} />;
 }

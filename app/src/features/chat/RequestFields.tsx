@@ -2,12 +2,10 @@ import {
   BudgetInput,
   formatAmount,
   businessDay,
-  getRequestProblem,
   isQuotableWindow,
   Place,
   Refusal,
   type Conversation,
-  type NewDesignMessage,
 } from '@cake-market/contract';
 import { type } from 'arktype';
 import { useAtom } from 'jotai';
@@ -18,9 +16,10 @@ import { Field } from '../../ui/Form';
 import { useForm, type Form } from '../../ui/useForm';
 import { deliverToAtom } from '../bakers/deliverTo';
 import { PlaceField } from '../places/PlaceField';
-import { useAvailability } from '../schedule/queries';
 import { getWindowOnDay, useRequestedDay } from '../schedule/requestedDay';
 import { RequestWindowPicker } from '../schedule/RequestWindowPicker';
+import { useRequestProblems } from '../schedule/useRequestProblems';
+import type { RequestDetails } from './designRequests';
 import { t } from './words';
 
 const RequestSchema = type({
@@ -30,21 +29,20 @@ const RequestSchema = type({
 });
 
 type RequestForm = Form<typeof RequestSchema.inferIn>;
-type RequestDetails = Omit<NewDesignMessage, 'type' | 'designId'>;
 
 /** Prefills the form for the next baker. The locality is kept in `deliverToAtom`. */
 const lastRequestAtom = accountAtom<Omit<RequestDetails, 'requestedLocality'>>('lastRequest', {});
 
 /** Starts from the request in `conversation`, or else from the last request and the searched day. */
 export function useRequestForm(
-  bakerId: string,
+  bakerIds: string[],
   conversation: Conversation | undefined,
   onSubmit: (details: RequestDetails) => Promise<void>,
 ): RequestForm {
   const [lastRequest, setLastRequest] = useAtom(lastRequestAtom);
   const [deliverTo, setDeliverTo] = useAtom(deliverToAtom);
   const [requestedDay, setRequestedDay] = useRequestedDay();
-  const { data: availability } = useAvailability(bakerId);
+  const listProblems = useRequestProblems(bakerIds);
   const [openedAt] = useState(() => new Date());
   const requestedDeliveryAt = requestedDay
     ? getWindowOnDay(requestedDay, lastRequest.requestedDeliveryAt)
@@ -60,9 +58,11 @@ export function useRequestForm(
   };
   return useForm(RequestSchema, defaultValues, ({ deliveryAt, locality, budget }) => {
     // The request goes through the outbox, so the server's refusal would arrive after the form closes.
-    const problem =
-      availability && deliveryAt && getRequestProblem(availability, deliveryAt, new Date());
-    if (problem) throw Refusal.ofField('deliveryAt', problem.code, problem.params);
+    const problems = listProblems(deliveryAt);
+    const [problem] = problems;
+    if (problem && problems.every(Boolean)) {
+      throw Refusal.ofField('deliveryAt', problem.code, problem.params);
+    }
     const request = {
       requestedDeliveryAt: deliveryAt || undefined,
       budgetMinor: budget ?? undefined,
@@ -76,17 +76,17 @@ export function useRequestForm(
 
 export function RequestFields({
   form,
-  bakerId,
+  bakerIds,
 }: {
   form: RequestForm;
-  bakerId: string;
+  bakerIds: string[];
 }): ReactNode {
   const deliveryAt = useController({ control: form.control, name: 'deliveryAt' });
   const { field: locality } = useController({ control: form.control, name: 'locality' });
   return (
     <>
       <RequestWindowPicker
-        bakerId={bakerId}
+        bakerIds={bakerIds}
         optional
         label={t('request.when')}
         value={deliveryAt.field.value}

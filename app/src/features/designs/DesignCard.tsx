@@ -12,6 +12,7 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { CompareQuotesButton } from '../quotes/comparison/CompareQuotesButton';
 import { isShareable, type DesignView } from './designView';
 import { deleteDesign } from './drafts';
 import { useSyncLabel } from './useSyncLabel';
@@ -44,35 +45,38 @@ export function DesignCard({ design }: { design: DesignView }): ReactNode {
 
   return (
     <Card flush>
-      <Touchable onPress={openBuilder} style={styles.content}>
-        <CakePicture design={design} size={120} />
-        <Stack gap="sm" justify="space-between" grow>
-          <Stack gap="none">
-            <Text variant="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            <Text variant="small" color="muted">
-              {formatCakeSize(cake)}
-            </Text>
-            <Text variant="small" color="muted">
-              {formatCakeServings(cake)}
-            </Text>
+      <View>
+        <Touchable onPress={openBuilder} style={styles.content}>
+          <CakePicture design={design} size={120} />
+          <Stack gap="sm" justify="space-between" grow>
+            <Stack gap="none">
+              <Text variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="small" color="muted">
+                {formatCakeSize(cake)}
+              </Text>
+              <Text variant="small" color="muted">
+                {formatCakeServings(cake)}
+              </Text>
+            </Stack>
+            <Row wrap gap="xs" style={styles.tags}>
+              <Tag label={t(`status.${status}`)} tone={statusTones[status]} />
+              {preview && <Tag label={t('preview.badge')} />}
+              {draft && <Tag label={syncLabel} tone={draft.problem ? 'danger' : 'warning'} />}
+            </Row>
           </Stack>
-          <Row wrap gap="xs" style={styles.tags}>
-            <Tag label={t(`status.${status}`)} tone={statusTones[status]} />
-            {preview && <Tag label={t('preview.badge')} />}
-            {draft && <Tag label={syncLabel} tone={draft.problem ? 'danger' : 'warning'} />}
-          </Row>
-        </Stack>
-      </Touchable>
-      <View style={styles.deleteButton}>
-        <IconButton
-          icon={Trash}
-          color="muted"
-          label={t('delete.label', { title })}
-          onPress={() => confirmDeletion(design)}
-        />
+        </Touchable>
+        <View style={styles.deleteButton}>
+          <IconButton
+            icon={Trash}
+            color="muted"
+            label={t('delete.label', { title })}
+            onPress={() => confirmDeletion(design)}
+          />
+        </View>
       </View>
+      <CompareQuotesButton design={design.saved} style={styles.compareButton} />
     </Card>
   );
 }
@@ -80,5 +84,6 @@ export function DesignCard({ design }: { design: DesignView }): ReactNode {
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: space.md, padding: space.md },
   tags: { marginRight: space.xxl },
+  compareButton: { paddingHorizontal: space.md, paddingBottom: space.md },
   deleteButton: { position: 'absolute', right: space.xs, bottom: space.xs },
 });

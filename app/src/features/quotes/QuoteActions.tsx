@@ -36,26 +36,44 @@ async function withdrawWithConfirmation(id: string): Promise<void> {
   if (isConfirmed) await withdrawQuote({ id });
 }
 
-function ResponseButtons({ quoteId }: { quoteId: string }): ReactNode {
+export function AcceptButton({ quoteId, grow }: { quoteId: string; grow?: boolean }): ReactNode {
   const navigation = useNavigation();
   const acceptance = useAction(async () => {
     const order = await acceptWithConfirmation(quoteId);
     if (order) navigation.navigate('Checkout', { orderId: order.id });
   });
   return (
+    <Button
+      small
+      needsConnection
+      grow={grow}
+      label={t('accept')}
+      busy={acceptance.isPending}
+      onPress={acceptance.mutate}
+    />
+  );
+}
+
+export function ViewOrderButton({ orderId }: { orderId: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Button
+      kind="secondary"
+      small
+      label={t('viewOrder')}
+      onPress={() => navigation.navigate('Order', { orderId })}
+    />
+  );
+}
+
+function ResponseButtons({ quoteId }: { quoteId: string }): ReactNode {
+  return (
     <Row align="flex-start">
       <ReasonButton
         action="decline"
         onConfirm={(reason) => declineQuote({ id: quoteId, reason })}
       />
-      <Button
-        small
-        grow
-        needsConnection
-        label={t('accept')}
-        busy={acceptance.isPending}
-        onPress={acceptance.mutate}
-      />
+      <AcceptButton grow quoteId={quoteId} />
     </Row>
   );
 }
@@ -80,19 +98,9 @@ export interface QuoteProps {
 }
 
 export function QuoteActions({ quote, conversation }: QuoteProps): ReactNode {
-  const navigation = useNavigation();
   const isCustomer = useUser().role === 'customer';
   const { id, status, orderId } = quote;
-  if (orderId) {
-    return (
-      <Button
-        kind="secondary"
-        small
-        label={t('viewOrder')}
-        onPress={() => navigation.navigate('Order', { orderId })}
-      />
-    );
-  }
+  if (orderId) return <ViewOrderButton orderId={orderId} />;
   if (conversation.isClosed) return null;
   if (status === 'open') {
     return isCustomer ? <ResponseButtons quoteId={id} /> : <WithdrawButton quoteId={id} />;

@@ -29,6 +29,7 @@ const statusTones: Record<Quote['status'], Tone> = {
   declined: 'neutral',
   expired: 'neutral',
   withdrawn: 'neutral',
+  closed: 'neutral',
 };
 
 function PriceBreakdown({ quote }: { quote: Quote }): ReactNode {

@@ -1,4 +1,4 @@
-import type { Hint, Quote } from '@cake-market/contract';
+import type { ComparedRequest, Hint, Quote } from '@cake-market/contract';
 import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
 import { changing, useLiveQuery } from '../../platform/queries';
@@ -9,6 +9,14 @@ export function useQuote(id: string | null): UseQueryResult<Quote> {
     queryFn: id ? () => api.getQuote({ id }) : skipToken,
     // Keeps the quote form mounted when sending changes the conversation's latest quote id.
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useComparedRequests(designId: string): UseQueryResult<ComparedRequest[]> {
+  return useLiveQuery({
+    queryKey: ['conversations', 'comparison', designId],
+    queryFn: async () => (await api.listComparedRequests({ designId })).items,
+    staleTime: 0,
   });
 }
 

@@ -7,6 +7,7 @@ export const t = defineWords('quotes', {
   'status.declined': 'Declined',
   'status.expired': 'Expired',
   'status.withdrawn': 'Withdrawn',
+  'status.closed': 'Closed',
   weight: 'Weight',
   weightKg: '{{weight}} kg',
   delivery: 'Delivery',
@@ -41,6 +42,7 @@ export const t = defineWords('quotes', {
   'reject.reason': 'Reason',
   'reject.hint': 'The customer sees this in the chat.',
   'reject.confirm': 'Turn down request',
+  closedRequest: 'This request closed when you paid another baker for the cake.',
   requestFresh: 'Ask for a fresh quote',
 
   send: 'Send quote',

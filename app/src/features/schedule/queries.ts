@@ -7,9 +7,9 @@ import {
   type OutsideOrder,
   type Schedule,
 } from '@cake-market/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, queryClient, useLiveQuery } from '../../platform/queries';
+import { changing, queryClient, useIsOnScreen, useLiveQuery } from '../../platform/queries';
 
 const CALENDAR_HISTORY = 60 * DAY;
 
@@ -44,11 +44,21 @@ export function cacheOutsideOrder(order: OutsideOrder): void {
   queryClient.setQueryData(['orders', 'outside', order.id], order);
 }
 
-export function useAvailability(bakerId: string): UseQueryResult<Availability> {
-  return useLiveQuery({
+function getAvailabilityOptions(bakerId: string): UseQueryOptions<Availability> {
+  return {
     queryKey: ['bakers', bakerId, 'availability'],
     queryFn: () => api.getAvailability({ bakerId }),
-  });
+  };
+}
+
+export function useAvailability(bakerId: string): UseQueryResult<Availability> {
+  return useLiveQuery(getAvailabilityOptions(bakerId));
+}
+
+/** In the order of `bakerIds`. An entry is undefined until it has loaded. */
+export function useAvailabilities(bakerIds: string[]): (Availability | undefined)[] {
+  const queries = bakerIds.map(getAvailabilityOptions);
+  return useQueries({ queries, subscribed: useIsOnScreen() }).map(({ data }) => data);
 }
 
 export const saveScheduleSettings = changing([['orders'], ['bakers']], api.saveScheduleSettings);

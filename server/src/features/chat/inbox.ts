@@ -101,6 +101,21 @@ export async function getConversation(
   return toConversation(reader, row);
 }
 
+/** The viewer's conversations that hold a request for `designId`, latest message first. */
+export async function listDesignConversations(
+  reader: Reader,
+  viewer: Viewer,
+  { designId, limit }: { designId: string; limit: number },
+): Promise<Served<Conversation>[]> {
+  const rows = await selectInbox(reader, viewer)
+    .where('conversations.designId', '=', designId)
+    .where('requestStatus', '!=', 'none')
+    .orderBy('lastMessageAt', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => toConversation(reader, row));
+}
+
 /** A cursor has one numeric sort key, so `awaitsBaker` is encoded as an offset above any timestamp. */
 const AWAITS_BAKER_OFFSET = 1e14;
 

@@ -10,6 +10,7 @@ import type { Served } from '../../platform/http/route';
 import type { Services, Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { createDesignCopy } from '../designs/copies';
+import { isPaidToOtherBaker } from '../designs/paidOrder';
 import { requireOwnImage } from '../media/images';
 import { assertRequestAllowed } from '../schedule/assertions';
 import { appendMessage } from './appendMessage';
@@ -33,6 +34,9 @@ async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope)
   await requireOpenForBusiness(tx, senderId, source.bakerId);
   await assertRequestAllowed(tx, source.bakerId, requestedDeliveryAt);
   const designCopyId = await createDesignCopy(tx, senderId, designId);
+  if (await isPaidToOtherBaker(tx, designId, source.bakerId)) {
+    throw new Refusal('design_already_ordered');
+  }
   await appendMessage(tx, {
     ...message,
     designCopyId,

@@ -10,6 +10,7 @@ import { selectGenerationState } from './generationState';
 
 interface DesignRow extends Pick<Design, 'id' | 'revision' | 'status' | 'selectedPreview'> {
   cake: Cake;
+  requestCount: number;
   referencePhotoIds: string[];
   previewIds: string[];
   generation: { state: GenerationState; start: string } | null;
@@ -24,6 +25,10 @@ const designStatus = sql<Design['status']>`case
   when exists (select from design_copies where design_id = designs.id) then 'shared'
   else 'draft'
 end`;
+
+const requestCount = sql<number>`(
+  select count(*) from conversations where design_id = designs.id and request_status <> 'none'
+)`;
 
 function selectImageIds(kind: DesignImageKind): RawBuilder<string[]> {
   return sql`array(
@@ -41,6 +46,7 @@ function selectDesigns(
     .select(['id', 'revision', 'cake', 'selectedPreview', 'updatedAt'])
     .select((eb) => [
       designStatus.as('status'),
+      requestCount.as('requestCount'),
       selectImageIds('reference').as('referencePhotoIds'),
       selectImageIds('preview').as('previewIds'),
       jsonObjectFrom(

@@ -2,12 +2,14 @@ import type { Tx } from '../../platform/services';
 import type { Capture } from '../../providers';
 import { postCapture } from '../ledger/postings';
 import { lockOrder, transitionOrder } from '../orders/lifecycle';
+import { closeCompetingRequests, lockCompetingRequests } from '../quotes/competingRequests';
 import type { AttemptRow } from './attempts';
 import { insertRefund } from './refunds';
 
 /** Confirms the order with `capture`, or refunds `capture` if it can't be applied. Idempotent. */
 export async function recordCapture(tx: Tx, attempt: AttemptRow, capture: Capture): Promise<void> {
   const { ref, amountMinor, feeMinor } = capture;
+  const competingRequests = await lockCompetingRequests(tx, attempt.orderId);
   const order = await lockOrder(tx, attempt.orderId);
   const isApplied = order.status === 'pending_payment' && amountMinor === order.totalMinor;
   const inserted = await tx.db
@@ -28,6 +30,10 @@ export async function recordCapture(tx: Tx, attempt: AttemptRow, capture: Captur
   if (!inserted) return;
 
   await postCapture(tx, order, { id: inserted.id, amountMinor, feeMinor, isApplied });
-  if (isApplied) await transitionOrder(tx, order, { status: 'confirmed', actor: 'system' });
-  else await insertRefund(tx, order, inserted, { reason: 'unapplied_payment' });
+  if (isApplied) {
+    await transitionOrder(tx, order, { status: 'confirmed', actor: 'system' });
+    await closeCompetingRequests(tx, competingRequests);
+  } else {
+    await insertRefund(tx, order, inserted, { reason: 'unapplied_payment' });
+  }
 }

@@ -1,5 +1,5 @@
 import { notFound, Refusal, type Quote } from '@cake-market/contract';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { DB, Quotes, QuoteStatus } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader, Tx } from '../../platform/services';
@@ -24,10 +24,12 @@ export function selectOpenQuotes(reader: Reader): QuoteQuery {
   return selectQuotes(reader).where('status', '=', 'open');
 }
 
+function selectOwnQuotes(reader: Reader, userId: string): QuoteQuery {
+  return selectQuotes(reader).where((eb) => eb.or({ customerId: userId, bakerId: userId }));
+}
+
 function selectOwnQuote(reader: Reader, userId: string, id: string): QuoteQuery {
-  return selectQuotes(reader)
-    .where('quotes.id', '=', id)
-    .where((eb) => eb.or({ customerId: userId, bakerId: userId }));
+  return selectOwnQuotes(reader, userId).where('quotes.id', '=', id);
 }
 
 /** Applies the deadline, which the stored status reflects only after the next sweep. */
@@ -35,19 +37,35 @@ function getCurrentStatus({ clock }: Reader, { status, expiresAt }: QuoteRow): Q
   return status === 'open' && expiresAt <= clock.now() ? 'expired' : status;
 }
 
-export async function getQuote(reader: Reader, userId: string, id: string): Promise<Served<Quote>> {
-  const row = await selectOwnQuote(reader, userId, id)
+/** Omits any of `ids` that is not in one of `userId`'s conversations. */
+export async function listQuotes(
+  reader: Reader,
+  userId: string,
+  ids: string[],
+): Promise<Served<Quote>[]> {
+  const rows = await selectOwnQuotes(reader, userId)
+    .where('quotes.id', '=', sql<string>`any(${ids})`)
     .select((eb) => [
       selectDesignCopy(eb.ref('quotes.designCopyId')).as('design'),
-      eb.selectFrom('orders').select('orders.id').where('quoteId', '=', id).as('orderId'),
+      eb
+        .selectFrom('orders')
+        .select('orders.id')
+        .whereRef('quoteId', '=', 'quotes.id')
+        .as('orderId'),
     ])
-    .executeTakeFirstOrThrow(notFound);
-  return {
+    .execute();
+  return rows.map((row) => ({
     ...row,
     design: toDesignCopy(reader, row.design),
     status: getCurrentStatus(reader, row),
     currency: 'INR',
-  };
+  }));
+}
+
+export async function getQuote(reader: Reader, userId: string, id: string): Promise<Served<Quote>> {
+  const [quote] = await listQuotes(reader, userId, [id]);
+  if (!quote) throw notFound();
+  return quote;
 }
 
 export function requireQuote(reader: Reader, userId: string, id: string): Promise<QuoteRow> {
@@ -66,10 +84,12 @@ export async function lockQuote(tx: Tx, userId: string, id: string): Promise<Quo
 
 export function publishQuoteChange(tx: Tx, { id, customerId, bakerId }: QuoteRow): void {
   tx.hint([customerId, bakerId], ['quotes', id]);
+  tx.hint([customerId], ['conversations', 'comparison']);
 }
 
 const closedQuoteProblems = {
   accepted: 'quote_is_accepted',
+  closed: 'quote_is_closed',
   declined: 'quote_is_declined',
   expired: 'quote_expired',
   withdrawn: 'quote_is_withdrawn',

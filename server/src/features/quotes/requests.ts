@@ -3,6 +3,7 @@ import type { Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { appendMessage } from '../chat/appendMessage';
 import { lockConversation, requireConversation } from '../chat/conversations';
+import { findPaidBakerId } from '../designs/paidOrder';
 import { assertRequestAllowed } from '../schedule/assertions';
 import { closeQuote, selectOpenQuotes, type QuoteRow } from './quotes';
 
@@ -25,13 +26,7 @@ export async function requestFreshQuote(
   if (requestStatus === 'none') throw new Refusal('quote_needs_design');
   if (requestStatus === 'pending' || (await lockAcceptableQuote(tx, conversationId))) return;
 
-  const paidOrder = await tx.db
-    .selectFrom('orders')
-    .select('id')
-    .where((eb) => eb.and({ designId, closedAt: null }))
-    .where('status', '!=', 'pending_payment')
-    .executeTakeFirst();
-  if (paidOrder) throw new Refusal('design_already_ordered');
+  if (await findPaidBakerId(tx, designId)) throw new Refusal('design_already_ordered');
   await assertRequestAllowed(tx, bakerId);
 
   await appendMessage(
@@ -50,6 +45,7 @@ export async function rejectRequest(
   const { requestStatus } = await lockConversation(tx, bakerId, conversationId);
   if (requestStatus === 'rejected') return;
   if (requestStatus === 'none') throw new Refusal('quote_needs_design');
+  if (requestStatus === 'closed') throw new Refusal('request_closed');
   if (requestStatus === 'quoted') throw new Refusal('request_already_quoted');
 
   const openQuote = await lockAcceptableQuote(tx, conversationId);

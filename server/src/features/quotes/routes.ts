@@ -2,6 +2,7 @@ import { quoteEndpoints, Refusal } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
 import { getOrder } from '../orders/queries';
+import { listComparedRequests } from './comparison';
 import { expireOverdueQuotes, sendExpiryReminders } from './expiry';
 import { getQuote } from './quotes';
 import { rejectRequest, requestFreshQuote } from './requests';
@@ -15,6 +16,9 @@ export const quotes: Feature = {
       return getQuote(services, viewer.id, input.id);
     },
     getQuote: ({ services, viewer, input }) => getQuote(services, viewer.id, input.id),
+    async listComparedRequests({ services, viewer, input }) {
+      return { items: await listComparedRequests(services, viewer, input.designId) };
+    },
     async acceptQuote({ services, viewer, input }) {
       if (!services.providers.payments) throw new Refusal('payments_unavailable');
       const orderId = await services.transact((tx) => acceptQuote(tx, viewer.id, input));

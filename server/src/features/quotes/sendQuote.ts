@@ -9,7 +9,8 @@ import {
 import type { Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { appendMessage } from '../chat/appendMessage';
-import { lockConversation, requireConversation } from '../chat/conversations';
+import { lockConversation, requireConversation, type ConversationRow } from '../chat/conversations';
+import { isPaidToOtherBaker } from '../designs/paidOrder';
 import { assertDayAvailable } from '../schedule/assertions';
 import { expireQuote } from './expiry';
 import { selectOpenQuotes } from './quotes';
@@ -65,12 +66,20 @@ async function assertQuotedDayAvailable(tx: Tx, bakerId: string, input: QuoteInp
   await assertDayAvailable(tx, { bakerId, deliveryAt, excludedOrderId: unpaidOrder?.id });
 }
 
+/** A payment locks all the design's conversations, so the result holds while one is locked. */
+async function assertRequestOpen(tx: Tx, conversation: ConversationRow): Promise<void> {
+  const { requestStatus, designId, bakerId } = conversation;
+  if (requestStatus === 'closed' || (await isPaidToOtherBaker(tx, designId, bakerId))) {
+    throw new Refusal('request_closed');
+  }
+}
+
 /** Idempotent by `input.id`. */
 export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Promise<void> {
   const { id, conversationId } = input;
   const { customerId } = await requireConversation(tx, bakerId, conversationId);
   await requireOpenForBusiness(tx, bakerId, customerId);
-  await lockConversation(tx, bakerId, conversationId);
+  const conversation = await lockConversation(tx, bakerId, conversationId);
 
   const stored = await tx.db
     .selectFrom('quotes')
@@ -79,6 +88,7 @@ export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Pro
     .executeTakeFirst();
   if (stored?.conversationId === conversationId) return;
   if (stored) throw notFound();
+  await assertRequestOpen(tx, conversation);
 
   const { totalMinor } = await replaceOpenQuote(tx, input);
   // The lock order puts the baker after the replaced quote.

@@ -31,7 +31,7 @@ export type OrderStatus = "baking" | "cancelled" | "confirmed" | "delivered" | "
 
 export type PayoutStatus = "paid" | "released" | "reserved";
 
-export type QuoteStatus = "accepted" | "declined" | "expired" | "open" | "withdrawn";
+export type QuoteStatus = "accepted" | "closed" | "declined" | "expired" | "open" | "withdrawn";
 
 export type RefundReason = "baker" | "cancellation" | "operator" | "overdue" | "unapplied_payment";
 
@@ -41,7 +41,7 @@ export type ReportStatus = "dismissed" | "hidden" | "open";
 
 export type ReportSubjectType = "message" | "preview" | "profile" | "review" | "review_reply";
 
-export type RequestStatus = "none" | "pending" | "quoted" | "rejected";
+export type RequestStatus = "closed" | "none" | "pending" | "quoted" | "rejected";
 
 export type Role = "baker" | "customer" | "delivery";
 

@@ -9,6 +9,7 @@ import { BakerCard } from '../BakerCard';
 import { useNearbyBakers } from '../queries';
 import { t } from '../words';
 import { BakerMap } from './BakerMap';
+import { BakerCheckbox } from './BakerSelection';
 
 interface BakerResultsProps {
   deliverTo: Place;
@@ -43,7 +44,9 @@ export function BakerResults({
           key={JSON.stringify(search)}
           query={query}
           header={listHeader}
-          renderItem={(baker) => <BakerCard baker={baker} />}
+          renderItem={(baker) => (
+            <BakerCard baker={baker} footer={<BakerCheckbox baker={baker} />} />
+          )}
           empty={
             <EmptyState
               icon={Store}

@@ -20,15 +20,18 @@ import { deliverToAtom } from '../deliverTo';
 import { DietaryChips } from '../DietaryChips';
 import { t } from '../words';
 import { BakerResults } from './BakerResults';
+import { BakerSelectionFooter } from './BakerSelection';
 import { DeliverToButton } from './DeliverToButton';
 import { DeliverToForm } from './DeliverToForm';
 import { SelectedDesignBanner, useSelectedDesign } from './SelectedDesign';
 import { SortButton } from './SortButton';
+import { useBakerSelection } from './useBakerSelection';
 
 const NAME_DEBOUNCE_MS = 300;
 
 function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: DesignView }): ReactNode {
   const isWide = useIsWide();
+  const [selectedBakers] = useBakerSelection();
   const [view, setView] = useState<'list' | 'map'>('list');
   const [sort, setSort] = useState<BakerSort>('distance');
   const [dietary, setDietary] = useState(design?.cake.dietary ?? []);
@@ -69,7 +72,13 @@ function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: Design
     );
 
   return (
-    <Screen fixed wide={isWide} title={t('search.title')} actions={searchToggle}>
+    <Screen
+      fixed
+      wide={isWide}
+      title={t('search.title')}
+      actions={searchToggle}
+      footer={selectedBakers.length > 0 && <BakerSelectionFooter />}
+    >
       <Stack gap="sm" style={styles.controls}>
         <Row>
           <DeliverToButton deliverTo={deliverTo} />

@@ -1,0 +1,73 @@
+import { MAX_BAKERS_PER_REQUEST } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { toast } from '../../../platform/toast';
+import { Button, IconButton } from '../../../ui/Button';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { space, themedStyles, TOUCH_SIZE } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { t } from '../words';
+import { useBakerSelection, type SelectedBaker } from './useBakerSelection';
+
+export function BakerCheckbox({ baker }: { baker: SelectedBaker }): ReactNode {
+  const styles = useStyles();
+  const [bakers, setBakers] = useBakerSelection();
+  const { id, businessName } = baker;
+  const isSelected = bakers.some((other) => other.id === id);
+
+  function toggleBaker(): void {
+    if (isSelected) setBakers(bakers.filter((other) => other.id !== id));
+    else if (bakers.length < MAX_BAKERS_PER_REQUEST) setBakers([...bakers, { id, businessName }]);
+    else toast.error(t('selection.full', { max: MAX_BAKERS_PER_REQUEST }));
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={t('selection.addBaker', { name: businessName })}
+      onPress={toggleBaker}
+      style={[styles.checkbox, isSelected && styles.selected]}
+    >
+      <Icon glyph={isSelected ? SquareCheck : Square} color="accent" />
+      <Text variant="label" color="accent">
+        {t('selection.add')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function BakerSelectionFooter(): ReactNode {
+  const navigation = useNavigation();
+  const [bakers, setBakers] = useBakerSelection();
+  return (
+    <Row>
+      <IconButton icon={X} label={t('selection.clear')} onPress={() => setBakers([])} />
+      <Text variant="caption" color="muted" numberOfLines={3} grow>
+        {bakers.map(({ businessName }) => businessName).join(', ')}
+      </Text>
+      <Button
+        label={t('selection.ask', { count: bakers.length })}
+        onPress={() => navigation.navigate('AskBakers')}
+      />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+}));

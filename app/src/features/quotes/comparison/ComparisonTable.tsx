@@ -1,0 +1,127 @@
+import type { ComparedRequest } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Avatar } from '../../../ui/Avatar';
+import { Button } from '../../../ui/Button';
+import { Row, Stack } from '../../../ui/layout';
+import { CountBadge } from '../../../ui/Tag';
+import { Text } from '../../../ui/Text';
+import { radius, space, themedStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { deliverToAtom } from '../../bakers/deliverTo';
+import { AcceptButton, ViewOrderButton } from '../QuoteActions';
+import { ComparisonCell } from './ComparisonCell';
+import { buildComparisonRows, getCurrentQuote } from './rows';
+import { t } from './words';
+
+/** Three columns fit a 320-point screen. Further ones scroll horizontally. */
+const MIN_COLUMN_WIDTH = 106;
+
+function BakerHeader({
+  request: { baker, conversation },
+}: {
+  request: ComparedRequest;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label={t('chatWith', { name: baker.businessName })}
+      onPress={() => navigation.navigate('Chat', { conversationId: conversation.id })}
+      style={styles.baker}
+    >
+      <View>
+        <Avatar name={baker.businessName} size={36} />
+        <View style={styles.unreadCount}>
+          <CountBadge count={conversation.unreadCount} />
+        </View>
+      </View>
+      <Text center variant="label" color="accent" numberOfLines={2}>
+        {baker.businessName}
+      </Text>
+    </Touchable>
+  );
+}
+
+function RequestAction({ request }: { request: ComparedRequest }): ReactNode {
+  const navigation = useNavigation();
+  const quote = getCurrentQuote(request);
+  if (quote?.orderId) return <ViewOrderButton orderId={quote.orderId} />;
+  if (quote) return <AcceptButton quoteId={quote.id} />;
+  return (
+    <Button
+      small
+      kind="secondary"
+      label={t('openChat')}
+      onPress={() => navigation.navigate('Chat', { conversationId: request.conversation.id })}
+    />
+  );
+}
+
+/** One column per baker. The names and the actions stay in view while the rows scroll. */
+export function ComparisonTable({ requests }: { requests: ComparedRequest[] }): ReactNode {
+  const styles = useStyles();
+  const rows = buildComparisonRows(requests, useAtomValue(deliverToAtom));
+  const width = requests.length * MIN_COLUMN_WIDTH;
+  return (
+    <ScrollView horizontal bounces={false} contentContainerStyle={[styles.columns, { width }]}>
+      <Stack gap="none" grow>
+        <Row gap="xs" align="flex-start" style={styles.header}>
+          {requests.map((request) => (
+            <BakerHeader key={request.baker.id} request={request} />
+          ))}
+        </Row>
+        <ScrollView role="table" aria-label={t('title')} tabIndex={0} style={styles.body}>
+          {rows.map(({ label, createCell }) => (
+            <View key={label} role="row">
+              <Text role="rowheader" variant="caption" color="muted" style={styles.rowLabel}>
+                {label}
+              </Text>
+              <Row gap="xs" align="flex-start" style={styles.cells}>
+                {requests.map((request) => (
+                  <ComparisonCell
+                    key={request.baker.id}
+                    cell={createCell(request)}
+                    bakerName={request.baker.businessName}
+                    rowLabel={label}
+                  />
+                ))}
+              </Row>
+            </View>
+          ))}
+        </ScrollView>
+        <Row align="flex-start" style={styles.actions}>
+          {requests.map((request) => (
+            <Stack key={request.baker.id} grow role="group" aria-label={request.baker.businessName}>
+              <RequestAction request={request} />
+            </Stack>
+          ))}
+        </Row>
+      </Stack>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  columns: { flexGrow: 1 },
+  header: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+  baker: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radius.md,
+  },
+  unreadCount: { position: 'absolute', top: -space.xs, right: -space.sm },
+  body: { flex: 1, backgroundColor: colors.surface },
+  rowLabel: { paddingHorizontal: space.lg, paddingVertical: 2, backgroundColor: colors.sunken },
+  cells: { padding: space.sm },
+  actions: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

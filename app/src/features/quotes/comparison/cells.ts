@@ -1,0 +1,107 @@
+import {
+  formatRupees,
+  formatWindow,
+  getDistanceKm,
+  type ComparedRequest,
+  type Ingredient,
+  type Place,
+  type Quote,
+  type VegMark,
+} from '@cake-market/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { Glyph } from '../../../ui/Icon';
+import type { ColorName, Tone } from '../../../ui/theme';
+import { formatDistance } from '../../places/formatDistance';
+import { t as reviewWords } from '../../reviews/words';
+import { getRestrictionLabel } from '../foodSafety/labels';
+import { t as foodSafetyWords } from '../foodSafety/words';
+import { t as quoteWords } from '../words';
+import { t } from './words';
+
+export interface Cell {
+  text: string;
+  variant?: 'title';
+  color?: ColorName;
+  icon?: Glyph;
+  vegMark?: VegMark;
+  detail?: string;
+  tag?: { label: string; tone: Tone };
+}
+
+/** Says why `request` has no quote to compare. */
+export function createStatusCell({ conversation, quote }: ComparedRequest): Cell {
+  const { isClosed, requestStatus } = conversation;
+  if (isClosed || requestStatus === 'closed') return { text: t('status.closed'), color: 'muted' };
+  if (requestStatus === 'rejected') return { text: t('status.rejected'), color: 'muted' };
+  if (requestStatus === 'pending' || !quote) {
+    return { text: t('status.pending'), color: 'muted', icon: Clock };
+  }
+  return { text: quoteWords(`status.${quote.status}`), color: 'muted' };
+}
+
+function formatFee({ isCollection, deliveryFeeMinor }: Quote): string {
+  if (isCollection) return t('total.collection');
+  if (!deliveryFeeMinor) return t('total.noFee');
+  return t('total.withFee', { fee: formatRupees(deliveryFeeMinor) });
+}
+
+export function createTotalCell(
+  quote: Quote,
+  { conversation }: ComparedRequest,
+  isLowest: boolean,
+): Cell {
+  const cell: Cell = {
+    text: formatRupees(quote.totalMinor),
+    variant: 'title',
+    detail: formatFee(quote),
+  };
+  if (quote.design?.id !== conversation.design?.id) {
+    return { ...cell, tag: { label: t('total.outdated'), tone: 'warning' } };
+  }
+  return isLowest ? { ...cell, tag: { label: t('total.lowest'), tone: 'success' } } : cell;
+}
+
+export function createTimeCell({ deliveryAt }: Quote, { conversation }: ComparedRequest): Cell {
+  const text = formatWindow(deliveryAt);
+  const { requestedDeliveryAt } = conversation;
+  if (!requestedDeliveryAt || requestedDeliveryAt === deliveryAt) return { text };
+  return { text, tag: { label: t('time.differs'), tone: 'warning' } };
+}
+
+export function createVegMarkCell({ foodSafety }: Quote): Cell | null {
+  if (!foodSafety) return null;
+  return { text: foodSafetyWords(`vegMark.${foodSafety.vegMark}`), vegMark: foodSafety.vegMark };
+}
+
+export function createRestrictionsCell({ foodSafety }: Quote): Cell {
+  const text = foodSafety?.confirmedRestrictions.map(getRestrictionLabel).join('\n');
+  if (!text) return { text: t('notAsked'), color: 'warning' };
+  return { text, color: 'success', icon: CircleCheck };
+}
+
+export function createKitchenCell({ foodSafety }: Quote, ingredient: Ingredient): Cell {
+  const answer = foodSafety?.kitchenAnswers.find((other) => other.ingredient === ingredient);
+  if (!answer) return { text: t('notAsked'), color: 'warning' };
+  return answer.isHandled
+    ? { text: t('kitchen.handled'), color: 'warning', icon: TriangleAlert }
+    : { text: t('kitchen.notHandled'), color: 'success', icon: ShieldCheck };
+}
+
+export function createRatingCell({ baker }: ComparedRequest): Cell {
+  if (baker.ratingAvg === null) return { text: reviewWords('unrated'), color: 'muted' };
+  const detail = reviewWords('reviewCount', { count: baker.ratingCount });
+  return { text: baker.ratingAvg.toFixed(1), icon: Star, detail };
+}
+
+/** Measures to the requested locality, or to `deliverTo` if the request has none. */
+export function createDistanceCell(
+  { baker, conversation }: ComparedRequest,
+  deliverTo: Place | null,
+): Cell | null {
+  const destination = conversation.requestedLocality ?? deliverTo;
+  return destination && { text: formatDistance(getDistanceKm(baker.locality, destination)) };
+}
