@@ -11,6 +11,7 @@ import { payments } from '../features/payments/screens';
 import { privacy } from '../features/privacy/screens';
 import { quotes } from '../features/quotes/screens';
 import { reviews } from '../features/reviews/screens';
+import { schedule } from '../features/schedule/screens';
 import { shop } from '../features/shop/screens';
 import { staff } from '../features/staff/screens';
 import { support } from '../features/support/screens';
@@ -30,6 +31,7 @@ export const features: AppFeature[] = [
   privacy,
   quotes,
   reviews,
+  schedule,
   shop,
   staff,
   support,

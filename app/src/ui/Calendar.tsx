@@ -39,7 +39,7 @@ export interface DayNote {
 export interface CalendarProps {
   selectedDay?: string;
   minDay: string;
-  /** Drawn with an outline. */
+  /** Drawn with an outline. Without `selectedDay`, its month is shown first. */
   today?: string;
   /** `button` for a calendar whose days trigger an action and have no selected state. */
   dayRole?: 'radio' | 'button';
@@ -155,7 +155,7 @@ function MonthGrid({ month, ...props }: CalendarProps & { month: string }): Reac
 
 export function Calendar(props: CalendarProps): ReactNode {
   const minMonth = toMonth(props.minDay);
-  const [month, setMonth] = useState(toMonth(props.selectedDay ?? props.minDay));
+  const [month, setMonth] = useState(toMonth(props.selectedDay ?? props.today ?? props.minDay));
   const [isMonthListOpen, setIsMonthListOpen] = useState(false);
 
   function selectMonth(selectedMonth: string): void {

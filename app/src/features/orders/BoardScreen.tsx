@@ -11,6 +11,8 @@ import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles, useIsWide } from '../../ui/theme';
+import { CalendarButton } from '../schedule/CalendarScreen';
+import { ScheduleOverview } from '../schedule/ScheduleOverview';
 import { BoardCard } from './BoardCard';
 import { useOrderCounts, useOrders } from './queries';
 import { t } from './words';
@@ -26,6 +28,7 @@ const columnStatuses: OrderStatus[] = [
 ];
 
 const COLUMN_WIDTH = 316;
+const CALENDAR_PANE_WIDTH = 372;
 
 function sortColumns(counts: OrderCount[]): OrderCount[] {
   return columnStatuses.flatMap((status) => counts.filter((column) => column.status === status));
@@ -105,25 +108,39 @@ function EmptyBoard(): ReactNode {
 }
 
 export function BoardScreen(): ReactNode {
+  const styles = useStyles();
   const countsQuery = useOrderCounts();
   const isWide = useIsWide();
   const Board = isWide ? MultiColumnBoard : SingleColumnBoard;
   return (
-    <Screen title={t('orders')} fixed wide={isWide}>
-      <Loaded query={countsQuery}>
-        {({ items }) =>
-          items.some(({ count }) => count > 0) ? (
-            <Board columns={sortColumns(items)} />
-          ) : (
-            <EmptyBoard />
-          )
-        }
-      </Loaded>
+    <Screen title={t('orders')} fixed wide={isWide} actions={!isWide && <CalendarButton />}>
+      <View style={styles.panes}>
+        <View style={styles.boardPane}>
+          <Loaded query={countsQuery}>
+            {({ items }) =>
+              items.some(({ count }) => count > 0) ? (
+                <Board columns={sortColumns(items)} />
+              ) : (
+                <EmptyBoard />
+              )
+            }
+          </Loaded>
+        </View>
+        {isWide && (
+          <ScrollView style={styles.calendarPane} contentContainerStyle={styles.calendarContent}>
+            <ScheduleOverview />
+          </ScrollView>
+        )}
+      </View>
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  boardPane: { flex: 1 },
+  calendarPane: { flexGrow: 0, width: CALENDAR_PANE_WIDTH },
+  calendarContent: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   columns: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   column: {

@@ -19,6 +19,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { PauseControl } from '../../schedule/PauseControl';
 import { BakerCard } from '../BakerCard';
 import { formatFromPrice } from '../format';
 import { UploadControls } from '../portfolio/UploadControls';
@@ -40,6 +41,7 @@ function ProfileContent({ bakery, portfolio }: ProfileContentProps): ReactNode {
   return (
     <>
       {isUnlisted && <Notice tone="warning" text={t('profile.unlisted')} />}
+      {bakery.isPaused && <PauseControl />}
       <ProfileChecklist bakery={bakery} photoCount={portfolio.length} />
       <Card flush>
         <ListRow
