@@ -50,19 +50,29 @@ export async function selectWindow(page: Page) {
   await getRadio(page, '4–6 pm').click();
 }
 
-/** Starts on Welcome. Returns the new account's e-mail address. */
-export async function signUp(page: Page, role: Role, name: string) {
-  const email = newEmail();
-  await button(page, 'Get started').click();
-  await getRadio(page, new RegExp(`^${roleLabels[role]}`)).click();
-  await field(page, 'E-mail').fill(email);
-  await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Create account').click();
+/** On "Set up your profile". */
+export async function setUpProfile(page: Page, name: string) {
   await field(page, 'Your name').fill(name);
   await field(page, 'Phone').fill('98765 43210');
   await button(page, 'Continue').click();
   await expect(field(page, 'Your name')).toBeHidden();
+}
+
+/** Starts on the sign-up form. Returns the new account's e-mail address. */
+export async function createAccount(page: Page, role: Role, name: string) {
+  const email = newEmail();
+  await getRadio(page, new RegExp(`^${roleLabels[role]}`)).click();
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await setUpProfile(page, name);
   return email;
+}
+
+/** Starts on Welcome. Returns the new account's e-mail address. */
+export async function signUp(page: Page, role: Role, name: string) {
+  await button(page, 'Get started').click();
+  return createAccount(page, role, name);
 }
 
 /** Starts where `signUp` leaves a baker. */
