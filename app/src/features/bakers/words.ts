@@ -56,7 +56,7 @@ export const t = defineWords('bakers', {
   'profile.title': 'Profile',
   'profile.preview': 'How customers see you',
   'profile.shopLink': 'Shop link and QR code',
-  'profile.shopLinkDetail': 'For Instagram, WhatsApp and your cake boxes',
+  'profile.shopLinkDetail': 'For Instagram and WhatsApp',
   'profile.reviews': 'Reviews',
   'profile.reviewsDetail': 'Read and reply',
   'profile.detailsDetail': 'Name, address, delivery area and bio',

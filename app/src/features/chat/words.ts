@@ -60,7 +60,7 @@ export const t = defineWords('chat', {
   'share.budget': 'Budget in ₹',
   'share.submit': 'Ask for a quote',
   'share.askQuestion': 'Just ask a question',
-  'share.empty.title': 'No design is ready to share',
+  'share.empty.title': 'First, design your cake',
   'share.empty.body': 'A baker needs a size, a shape and a flavor to quote.',
   'share.startDesign': 'Start a design',
 });
