@@ -1,15 +1,13 @@
 import { describeProblem } from '@cake-market/contract';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useController, useFormState, type FieldValues, type Path } from 'react-hook-form';
 import { Button, type ButtonProps } from './Button';
-import { confirm } from './confirm';
 import { Stack } from './layout';
 import { Notice } from './Notice';
 import { Screen, type FrameProps } from './Screen';
 import { TextField, type TextFieldProps } from './TextField';
 import type { Form } from './useForm';
-import { t } from './words';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface Of<Values extends FieldValues> {
   form: Form<Values>;
@@ -66,18 +64,7 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...frame
 }: PropsWithChildren<Of<Values> & FrameProps & { submitLabel: string }>): ReactNode {
-  const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
-    void confirm({
-      title: t('leave.title'),
-      body: t('leave.body'),
-      confirmLabel: t('leave.confirm'),
-      cancelLabel: t('leave.cancel'),
-      danger: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
-  });
+  useLeaveGuard(form);
 
   return (
     <Screen footer={<SubmitButton form={form} label={submitLabel} />} {...frame}>

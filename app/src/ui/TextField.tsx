@@ -1,10 +1,18 @@
 import { countCharacters } from '@cake-market/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { IconButton } from './Button';
+import { useScrollToView } from './FormScrollView';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, SANS, space, TOUCH_SIZE } from './theme';
@@ -62,7 +70,7 @@ export interface TextFieldProps
   extends Omit<TextInputProps, 'label' | 'error' | 'ref'>, Omit<LabelledProps, 'aside'> {
   /** Shows a count. Typing goes on past it, so that a pasted text loses nothing. */
   limit?: number;
-  ref?: Ref<NativeTextInput>;
+  ref?: Ref<Pick<NativeTextInput, 'focus'>>;
 }
 
 export function TextField({
@@ -76,36 +84,53 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactNode {
   const [revealed, setRevealed] = useState(false);
+  const containerRef = useRef<View>(null);
+  const inputRef = useRef<NativeTextInput>(null);
+  const scrollToView = useScrollToView();
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus(): void {
+        inputRef.current?.focus();
+        // Focus alone reveals only the input, and not the error below it.
+        scrollToView(containerRef.current);
+      },
+    }),
+    [scrollToView],
+  );
+
   const counter = limit ? <Counter text={input.value ?? ''} limit={limit} /> : null;
   return (
-    <Labelled label={label} optional={optional} hint={hint} error={error} aside={counter}>
-      <View>
-        <TextInput
-          {...input}
-          ref={ref as TextInputProps['ref']}
-          mode="outlined"
-          aria-label={label}
-          error={Boolean(error)}
-          secureTextEntry={secureTextEntry && !revealed}
-          outlineStyle={styles.outline}
-          contentStyle={[
-            styles.text,
-            input.multiline && styles.tall,
-            secureTextEntry && styles.besideButton,
-          ]}
-        />
-        {secureTextEntry && (
-          <View style={styles.reveal}>
-            <IconButton
-              icon={revealed ? EyeOff : Eye}
-              color="muted"
-              label={t(revealed ? 'hidePassword' : 'showPassword')}
-              onPress={() => setRevealed(!revealed)}
-            />
-          </View>
-        )}
-      </View>
-    </Labelled>
+    <View ref={containerRef} collapsable={false}>
+      <Labelled label={label} optional={optional} hint={hint} error={error} aside={counter}>
+        <View>
+          <TextInput
+            {...input}
+            ref={inputRef as TextInputProps['ref']}
+            mode="outlined"
+            aria-label={label}
+            error={Boolean(error)}
+            secureTextEntry={secureTextEntry && !revealed}
+            outlineStyle={styles.outline}
+            contentStyle={[
+              styles.text,
+              input.multiline && styles.tall,
+              secureTextEntry && styles.besideButton,
+            ]}
+          />
+          {secureTextEntry && (
+            <View style={styles.reveal}>
+              <IconButton
+                icon={revealed ? EyeOff : Eye}
+                color="muted"
+                label={t(revealed ? 'hidePassword' : 'showPassword')}
+                onPress={() => setRevealed(!revealed)}
+              />
+            </View>
+          )}
+        </View>
+      </Labelled>
+    </View>
   );
 }
 

@@ -13,6 +13,7 @@ import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
 import { useForm } from '../../ui/useForm';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { reviewOrder } from './queries';
 import { StarInput } from './Stars';
 import { t } from './words';
@@ -60,6 +61,7 @@ export function ReviewForm({ orderId }: { orderId: string }): ReactNode {
       toast.success(t('form.submitted'));
     },
   );
+  useLeaveGuard(form);
   const { field: rating } = useController({ control: form.control, name: 'rating' });
   return (
     <Card>
