@@ -26,10 +26,11 @@ const config: ExpoConfig = {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // On Android 9 and older, expo-image-picker opens the camera only with both permissions.
+    permissions: ['android.permission.CAMERA', 'android.permission.WRITE_EXTERNAL_STORAGE'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     intentFilters: appLinkHosts.map((host) => ({
       action: 'VIEW',
@@ -46,7 +47,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Choose photos of cakes for a chat or your portfolio.',
-        cameraPermission: false,
+        cameraPermission: 'Take a photo of a finished or delivered cake for the customer.',
         microphonePermission: false,
       },
     ],

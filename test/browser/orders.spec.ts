@@ -74,17 +74,19 @@ test('the baker cancels only with a reason', async ({ openApp, market }) => {
   await expect(shown(page, 'Cancelled by you')).toBeVisible();
 });
 
-test('the baker adds a photo of the finished cake', async ({ openApp, market }) => {
-  const { baker, order } = await orderIn(market, 'ready');
-  const page = await openApp({ as: baker, path: `/orders/${order.id}` });
-  const file = { name: 'cake.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+for (const label of ['Take a photo', 'Choose a photo']) {
+  test(`"${label}" adds a photo of the finished cake`, async ({ openApp, market }) => {
+    const { baker, order } = await orderIn(market, 'ready');
+    const page = await openApp({ as: baker, path: `/orders/${order.id}` });
+    const file = { name: 'cake.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await button(page, 'Add a photo').click();
-  await (await fileChooser).setFiles(file);
+    const fileChooser = page.waitForEvent('filechooser');
+    await button(page, label).click();
+    await (await fileChooser).setFiles(file);
 
-  await expect(button(page, 'Enlarge: The finished cake')).toBeVisible();
-});
+    await expect(button(page, 'Enlarge: The finished cake')).toBeVisible();
+  });
+}
 
 test('Advance is disabled offline and says why', async ({ openApp, market }) => {
   const { baker } = await orderIn(market, 'confirmed');

@@ -4,6 +4,7 @@ import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { api } from './api';
 import { toast } from './toast';
 import { t } from './words';
@@ -40,19 +41,40 @@ async function shrink({ uri, width, height }: ImagePicker.ImagePickerAsset): Pro
   return `data:image/jpeg;base64,${base64}`;
 }
 
+function reportUnreadablePhoto(): undefined {
+  toast.error(t('photoUnreadable'));
+}
+
 export async function pickPhotos(limit: number): Promise<Photo[]> {
-  const complain = (): void => void toast.error(t('photoUnreadable'));
   const picked = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
-  }).catch(complain);
+  }).catch(reportUnreadablePhoto);
   const photos: Photo[] = [];
   // One at a time, because a cheap phone can't hold several decoded photos.
   for (const asset of picked?.assets?.slice(0, limit) ?? []) {
-    await shrink(asset).then((photo) => photos.push(photo), complain);
+    await shrink(asset).then((photo) => photos.push(photo), reportUnreadablePhoto);
   }
   return photos;
+}
+
+/** Requests the camera permission first. Returns undefined on denial, cancellation or failure. */
+export async function takePhoto(): Promise<Photo | undefined> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) {
+    toast.error(t('cameraDenied'), {
+      action: { label: t('openSettings'), onClick: () => void Linking.openSettings() },
+    });
+    return undefined;
+  }
+  // Rejects without a camera app, and on Android 9 or older if storage access is denied.
+  const result = await ImagePicker.launchCameraAsync({
+    mediaTypes: 'images',
+    cameraType: ImagePicker.CameraType.back,
+  }).catch(() => void toast.error(t('cameraFailed')));
+  const asset = result?.assets?.[0];
+  return asset && shrink(asset).catch(reportUnreadablePhoto);
 }
 
 export function uploadPhoto(photo: Photo): Promise<Image> {

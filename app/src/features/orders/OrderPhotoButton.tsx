@@ -1,38 +1,52 @@
 import type { Order } from '@cake-market/contract';
 import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
-import { pickPhotos, uploadPhoto, useCanPickPhotos } from '../../platform/photos';
+import { pickPhotos, takePhoto, uploadPhoto, useCanPickPhotos } from '../../platform/photos';
 import { useAction } from '../../platform/queries';
 import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
 import { setOrderPhoto } from './queries';
 import { t } from './words';
 
-async function pickOrderPhoto(orderId: string): Promise<void> {
-  const [photo] = await pickPhotos(1);
+type PhotoSource = 'camera' | 'library';
+
+const sourceIcons = { camera: Camera, library: ImagePlus };
+
+async function addOrderPhoto(orderId: string, source: PhotoSource): Promise<void> {
+  const photo = source === 'camera' ? await takePhoto() : (await pickPhotos(1))[0];
   if (!photo) return;
   const image = await uploadPhoto(photo);
   await setOrderPhoto({ id: orderId, imageId: image.id });
   toast.success(t('photo.saved'));
 }
 
-/** Renders nothing unless the viewer has the `add_photo` action and photo access. */
+/** Renders nothing unless the viewer has the `add_photo` action. */
 export function OrderPhotoButton({ order }: { order: Order }): ReactNode {
   const { role } = useUser();
-  const canPickPhotos = useCanPickPhotos();
-  const upload = useAction(pickOrderPhoto);
-  if (!canPickPhotos || !order.actions.includes('add_photo')) return null;
+  const sources: PhotoSource[] = useCanPickPhotos() ? ['camera', 'library'] : ['camera'];
+  const upload = useAction((source: PhotoSource) => addOrderPhoto(order.id, source));
+  if (!order.actions.includes('add_photo')) return null;
 
   const currentPhoto = role === 'baker' ? order.readyPhoto : order.deliveryPhoto;
   return (
-    <Button
-      kind="secondary"
-      icon={Camera}
-      label={t(currentPhoto ? 'photo.replace' : 'photo.add')}
-      needsConnection
-      busy={upload.isPending}
-      onPress={() => upload.mutate(order.id)}
-    />
+    <Row align="flex-start">
+      {sources.map((source) => (
+        <Button
+          key={source}
+          kind="secondary"
+          icon={sourceIcons[source]}
+          label={t(currentPhoto ? `photo.replace.${source}` : `photo.add.${source}`)}
+          small
+          grow
+          needsConnection
+          disabled={upload.isPending}
+          busy={upload.isPending && upload.variables === source}
+          onPress={() => upload.mutate(source)}
+        />
+      ))}
+    </Row>
   );
 }

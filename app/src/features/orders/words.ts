@@ -95,8 +95,10 @@ export const t = defineWords('orders', {
   'photo.ready': 'The finished cake',
   'photo.delivery': 'At the door',
   'photo.open': 'Enlarge: {{caption}}',
-  'photo.add': 'Add a photo',
-  'photo.replace': 'Replace the photo',
+  'photo.add.camera': 'Take a photo',
+  'photo.add.library': 'Choose a photo',
+  'photo.replace.camera': 'Retake photo',
+  'photo.replace.library': 'Choose another',
   'photo.saved': 'The customer can see your photo now.',
 
   'section.delivery': 'Delivery',
