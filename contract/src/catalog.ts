@@ -10,12 +10,14 @@ import { designEndpoints, designProblems } from './designs';
 import { earningsEndpoints, earningsNotices, earningsProblems } from './earnings';
 import { mediaEndpoints, mediaProblems } from './media';
 import { notificationEndpoints } from './notifications';
+import { orderChangeEndpoints, orderChangeNotices, orderChangeProblems } from './orderChanges';
 import { orderEndpoints, orderNotices, orderProblems } from './orders';
 import { paymentEndpoints, paymentNotices, paymentProblems } from './payments';
 import { placeEndpoints } from './places';
 import { privacyEndpoints, privacyProblems } from './privacy';
 import { quoteEndpoints, quoteNotices, quoteProblems } from './quotes';
 import { reviewEndpoints, reviewNotices, reviewProblems } from './reviews';
+import { savedReplyEndpoints, savedReplyProblems } from './savedReplies';
 import { dayOrderEndpoints, scheduleEndpoints, scheduleProblems } from './schedule';
 import { shopLinkEndpoints } from './shopLinks';
 import { siteEndpoints } from './site';
@@ -32,8 +34,10 @@ export const endpoints = {
   ...bakerEndpoints,
   ...shopLinkEndpoints,
   ...chatEndpoints,
+  ...savedReplyEndpoints,
   ...quoteEndpoints,
   ...orderEndpoints,
+  ...orderChangeEndpoints,
   ...scheduleEndpoints,
   ...dayOrderEndpoints,
   ...paymentEndpoints,
@@ -55,8 +59,10 @@ export const problems = {
   ...designProblems,
   ...bakerProblems,
   ...chatProblems,
+  ...savedReplyProblems,
   ...quoteProblems,
   ...orderProblems,
+  ...orderChangeProblems,
   ...scheduleProblems,
   ...paymentProblems,
   ...staffProblems,
@@ -71,6 +77,7 @@ export const notices = {
   ...chatNotices,
   ...quoteNotices,
   ...orderNotices,
+  ...orderChangeNotices,
   ...paymentNotices,
   ...staffNotices,
   ...reviewNotices,

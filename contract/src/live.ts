@@ -17,6 +17,7 @@ export type Topic =
   | 'bakers'
   | 'conversations'
   | 'messages'
+  | 'savedReplies'
   | 'quotes'
   | 'orders'
   | 'staff'

@@ -21,6 +21,8 @@ export const orderActions = [
   'review',
   'request_quote',
   'add_photo',
+  'propose_change',
+  'answer_change',
 ] as const;
 export type OrderAction = (typeof orderActions)[number];
 

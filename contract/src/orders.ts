@@ -1,10 +1,11 @@
 import { type } from 'arktype';
 import { Party, PersonName, Phone } from './accounts';
+import { Cake } from './cake';
 import { roles, type EndpointTable } from './core/endpoint';
 import { Id, text } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import type { ProblemTable } from './core/refusal';
-import { Instant, later, MINUTE, type Moment } from './core/time';
+import { Instant, later, MINUTE, WindowStart, type Moment } from './core/time';
 import { DesignCopy } from './designs';
 import { Image } from './media';
 import type { NoticeTable } from './notifications';
@@ -64,6 +65,31 @@ export const Address = type({
 });
 export type Address = typeof Address.infer;
 
+export const changeFields = ['message', 'deliveryAt', 'address', 'recipient'] as const;
+export type ChangeField = (typeof changeFields)[number];
+
+/** The fields of a paid order that its parties can change by agreement. */
+export const ChangeValues = type({
+  'message?': Cake.get('message'),
+  'deliveryAt?': WindowStart,
+  'address?': Address.pick('building', 'street', 'landmark', 'locality'),
+  'recipient?': Address.pick('recipientName', 'recipientPhone'),
+});
+export type ChangeValues = typeof ChangeValues.infer;
+
+export const OrderChange = type({
+  id: Id,
+  proposerId: Id,
+  /** `expired` means that the order was picked up or closed before an answer. */
+  status: "'open' | 'accepted' | 'declined' | 'withdrawn' | 'expired'",
+  fields: type.enumerated(...changeFields).array(),
+  /** Both omit a field whose value is erased, or hidden from the viewer. */
+  oldValues: ChangeValues,
+  newValues: ChangeValues,
+  resolvedAt: Instant.or('null'),
+});
+export type OrderChange = typeof OrderChange.infer;
+
 /** A field that the viewer may not see is null. */
 export const OrderSummary = type({
   id: Id,
@@ -75,6 +101,7 @@ export const OrderSummary = type({
   refunded: 'boolean',
   /** The customer collects the cake, so the order has no address and no rider. */
   isCollection: 'boolean',
+  /** The quoted copy, with the cake's message replaced if a change to it was accepted. */
   design: DesignCopy.or('null'),
   deliveryAt: Instant,
   customer: Party,
@@ -107,6 +134,8 @@ export const Order = OrderSummary.merge({
   readyPhoto: Image.or('null'),
   deliveryPhoto: Image.or('null'),
   history: type({ status: Status, at: Instant, by: type.enumerated(...actors) }).array(),
+  /** Oldest first. At most one is open. */
+  changes: OrderChange.array(),
 });
 export type Order = typeof Order.infer;
 

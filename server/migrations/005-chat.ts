@@ -52,4 +52,12 @@ export default /* sql */ `
   create index on messages (sender_id);
   create index on messages (image_id) where image_id is not null;
   create index on messages (design_copy_id) where design_copy_id is not null;
+
+  create table saved_replies (
+    id uuid primary key,
+    baker_id uuid not null references users,
+    body text not null,
+    created_at timestamptz not null
+  );
+  create index on saved_replies (baker_id, created_at);
 `;

@@ -18,6 +18,8 @@ export default /* sql */ `
     rider_id uuid references users,
     design_id uuid references designs on delete set null,
     design_copy_id uuid references design_copies on delete set null,
+    -- Overrides the design copy's message after an accepted change.
+    cake_message text,
     price_minor integer not null,
     delivery_fee_minor integer not null,
     total_minor integer not null generated always as (price_minor + delivery_fee_minor) stored,
@@ -29,6 +31,8 @@ export default /* sql */ `
     status order_status not null default 'pending_payment',
     refunded boolean not null default false,
     cancel_reason text,
+    -- The party who must answer the open row of order_changes. Denormalized for the order lists.
+    change_responder_id uuid check (change_responder_id in (customer_id, baker_id)),
     ready_photo_id uuid references images,
     delivery_photo_id uuid references images,
     created_at timestamptz not null,
@@ -75,4 +79,27 @@ export default /* sql */ `
     created_at timestamptz not null,
     primary key (order_id, status)
   );
+
+  create type change_status as enum ('open', 'accepted', 'declined', 'withdrawn', 'expired');
+
+  -- Rows are written under the lock of their order.
+  create table order_changes (
+    id uuid primary key,
+    order_id uuid not null references orders,
+    proposer_id uuid not null references users,
+    status change_status not null default 'open',
+    -- The keys of old_values and new_values. It is kept when erasure empties those.
+    fields text[] not null,
+    old_values jsonb not null,
+    new_values jsonb not null,
+    created_at timestamptz not null,
+    resolved_at timestamptz,
+    check ((status = 'open') = (resolved_at is null))
+  );
+  comment on column order_changes.fields is 'ChangeField[]';
+  comment on column order_changes.old_values is 'ChangeValues';
+  comment on column order_changes.new_values is 'ChangeValues';
+  create unique index one_open_change on order_changes (order_id) where status = 'open';
+  create index on order_changes (order_id, created_at);
+  create index on order_changes (proposer_id);
 `;

@@ -3,9 +3,11 @@ import { payBaker } from '../earnings';
 import type { Market } from '../market';
 import { createMarkedChat } from './chat';
 import type { MarkedOrder } from './marks';
+import { addMarkedOrderChanges } from './orderChanges';
 import { confirmMarkedOrder, deliverMarkedOrder } from './orders';
 import { createMarkedPeople } from './profiles';
 import { acceptMarkedQuote } from './quotes';
+import { addMarkedSavedReply } from './savedReplies';
 import { addMarkedScheduleData } from './schedule';
 import { addMarkedSupportData } from './support';
 
@@ -16,6 +18,8 @@ export async function createMarkedData(market: Market): Promise<MarkedOrder> {
   const { id: orderId } = await acceptMarkedQuote(market, people, chat);
   const order = { ...people, conversationId: chat.conversationId, orderId };
   await confirmMarkedOrder(order);
+  await addMarkedOrderChanges(order);
+  await addMarkedSavedReply(order);
   await addMarkedScheduleData(market, order);
   await addMarkedSupportData(market, order);
   await deliverMarkedOrder(order);

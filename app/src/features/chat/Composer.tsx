@@ -20,6 +20,7 @@ import { Notice } from '../../ui/Notice';
 import { useIsWide } from '../../ui/theme';
 import { enqueueMessage } from './messageOutbox';
 import { PillInput } from './PillInput';
+import { SavedRepliesButton } from './savedReplies/SavedRepliesButton';
 import { t } from './words';
 
 const MAX_PHOTOS_PER_SELECTION = 5;
@@ -36,9 +37,14 @@ function isSendShortcut(event: {
 interface AttachmentButtonsProps {
   conversation: Conversation;
   hasDraft: boolean;
+  onSelectReply: (body: string) => void;
 }
 
-function AttachmentButtons({ conversation, hasDraft }: AttachmentButtonsProps): ReactNode {
+function AttachmentButtons({
+  conversation,
+  hasDraft,
+  onSelectReply,
+}: AttachmentButtonsProps): ReactNode {
   const navigation = useNavigation();
   const { role } = useUser();
   const canPickPhotos = useCanPickPhotos();
@@ -59,6 +65,7 @@ function AttachmentButtons({ conversation, hasDraft }: AttachmentButtonsProps): 
           onPress={() => navigation.navigate('ShareDesign', { bakerId: other.id, conversationId })}
         />
       )}
+      {role === 'baker' && <SavedRepliesButton onSelect={onSelectReply} />}
       {canPickPhotos && (
         <IconButton
           icon={ImagePlus}
@@ -87,6 +94,10 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
     setDraft(undefined);
   }
 
+  function appendReply(reply: string): void {
+    setDraft(body ? `${body} ${reply}` : reply);
+  }
+
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     if (!isWide || !isSendShortcut(event.nativeEvent)) return;
     event.preventDefault();
@@ -108,7 +119,13 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           value={draft}
           onChangeText={setDraft}
           onKeyPress={handleKeyPress}
-          trailing={<AttachmentButtons conversation={conversation} hasDraft={draft !== ''} />}
+          trailing={
+            <AttachmentButtons
+              conversation={conversation}
+              hasDraft={draft !== ''}
+              onSelectReply={appendReply}
+            />
+          }
         />
         <IconButton
           kind="primary"

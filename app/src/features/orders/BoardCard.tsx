@@ -22,6 +22,7 @@ import { space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DietaryTags } from '../designs/DietaryTags';
 import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
+import { OpenChangeTag } from './changes/OpenChangeTag';
 import { getDisplayStatus } from './displayStatus';
 import { formatOrderTitle } from './formatOrderTitle';
 import { isAwaitingRider } from './isAwaitingRider';
@@ -71,6 +72,7 @@ export function BoardCard({ order, statusRow }: BoardCardProps): ReactNode {
   return (
     <Card flush testID={`order-${number}`} style={urgency && styles[urgency]}>
       <Touchable style={styles.body} onPress={openOrder}>
+        <OpenChangeTag order={order} />
         <Row gap="md">
           <CakePicture design={design} size={80} />
           <Stack gap="none" grow>

@@ -8,6 +8,8 @@ import { AssignRiderSection } from '../staff/AssignRiderSection';
 import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
+import { OpenChangeCard } from './changes/OpenChangeCard';
+import { ProposeChangeRow } from './changes/ProposeChangeRow';
 import { ContactCard } from './ContactCard';
 import { DeliverySection } from './DeliverySection';
 import { OrderGallery } from './OrderGallery';
@@ -30,6 +32,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
       <Stack gap="lg">
         <DeliveryFailureNotice order={order} />
         <OrderNotice order={order} />
+        <OpenChangeCard order={order} />
         <OrderGallery order={order} />
         <OrderPhotoButton order={order} />
       </Stack>
@@ -45,6 +48,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
           conversationId={order.conversationId}
         />
         <ProgressCard order={order} />
+        <ProposeChangeRow order={order} />
       </Stack>
       <OrderPaymentSection order={order} />
       <CancelOrderButton order={order} />

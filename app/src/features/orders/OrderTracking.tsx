@@ -11,6 +11,8 @@ import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
+import { OpenChangeCard } from './changes/OpenChangeCard';
+import { ProposeChangeRow } from './changes/ProposeChangeRow';
 import { ContactCard } from './ContactCard';
 import { DeliverySection } from './DeliverySection';
 import { getDisplayStatus } from './displayStatus';
@@ -55,6 +57,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
   return (
     <>
       <Stack gap="lg">
+        <OpenChangeCard order={order} />
         <OrderGallery order={order} />
         <Headline order={order} />
         <DeliveryFailureNotice order={order} />
@@ -63,6 +66,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
       <OrderReviewSection order={order} />
       <Stack>
         <ProgressCard order={order} />
+        <ProposeChangeRow order={order} />
         <ContactCard
           party={order.baker}
           phone={order.bakerPhone}

@@ -12,6 +12,7 @@ import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { OpenChangeTag } from './changes/OpenChangeTag';
 import { formatOrderTitle } from './formatOrderTitle';
 import { OrderStatusTag } from './OrderStatusTag';
 import { useOrders } from './queries';
@@ -39,6 +40,7 @@ function OrderCard({ order }: { order: OrderSummary }): ReactNode {
               {t('card.reference', { number: order.number, name: displayName(order.baker.name) })}
             </Text>
           </Stack>
+          <OpenChangeTag order={order} />
           {order.actions.includes('review') && (
             <Tag icon={Star} tone="accent" label={t('card.review')} />
           )}

@@ -18,4 +18,6 @@ export function useOrderCounts(): UseQueryResult<{ items: OrderCount[] }> {
 }
 
 export const transitionOrder = changing([['orders'], ['designs']], api.moveOrder);
+export const proposeOrderChange = changing([['orders']], api.proposeOrderChange);
+export const resolveOrderChange = changing([['orders']], api.resolveOrderChange);
 export const setOrderPhoto = changing([['orders']], api.setOrderPhoto);

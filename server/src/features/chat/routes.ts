@@ -5,6 +5,7 @@ import { openConversation } from './conversations';
 import { getConversation, listConversations } from './inbox';
 import { listMessages } from './messages';
 import { countUnreadMessages, markMessagesRead } from './readReceipts';
+import { savedReplyRoutes } from './savedReplies';
 import { sendMessage } from './sendMessage';
 
 export const chat: Feature = {
@@ -23,5 +24,5 @@ export const chat: Feature = {
     markMessagesRead: ({ services, viewer, input }) =>
       services.transact((tx) => markMessagesRead(tx, viewer.id, input)),
     countUnreadMessages: ({ services, viewer }) => countUnreadMessages(services, viewer.id),
-  }),
+  }).concat(savedReplyRoutes),
 };

@@ -1,26 +1,40 @@
-import { isPaidStatus, orderActions, type OrderAction, type Role } from '@cake-market/contract';
+import {
+  isChangeable,
+  isPaidStatus,
+  orderActions,
+  type OrderAction,
+  type Role,
+} from '@cake-market/contract';
 import { isInRiderGracePeriod, type VisibilityInput } from './visibility';
 
 interface ActionInput extends VisibilityInput {
   refunded: boolean;
   isReviewable: boolean;
+  customerId: string;
+  bakerId: string;
+  changeResponderId: string | null;
 }
 
 /** Returns the operations, other than transitions, that `role` may perform on `order`. */
 export function getAllowedActions(order: ActionInput, role: Role, now: Date): OrderAction[] {
   const { status } = order;
   const isOpen = !order.closedAt;
+  const canProposeChange = isChangeable({ status, isOpen }) && !order.changeResponderId;
   const rules: Record<Role, Partial<Record<OrderAction, boolean>>> = {
     customer: {
       pay: isOpen && status === 'pending_payment',
       review: order.isReviewable,
       request_quote: status === 'cancelled',
+      propose_change: canProposeChange,
+      answer_change: order.changeResponderId === order.customerId,
     },
     baker: {
       assign: isOpen && isPaidStatus(status) && !order.isCollection,
       refund: isPaidStatus(status) && !order.refunded,
       // Includes `picked_up`, because the rider may leave while the upload is in progress.
       add_photo: isOpen && (status === 'ready' || status === 'picked_up'),
+      propose_change: canProposeChange,
+      answer_change: order.changeResponderId === order.bakerId,
     },
     delivery: { add_photo: isInRiderGracePeriod(order, now) },
   };

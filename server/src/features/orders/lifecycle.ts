@@ -10,6 +10,7 @@ import type { Orders } from '../../platform/database/tables';
 import { enqueue } from '../../platform/jobs';
 import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
+import { expireOpenChange } from './changes/expireChange';
 import { insertHistoryEntry } from './history';
 import { participantColumns, type OrderViewer } from './visibility';
 
@@ -138,6 +139,7 @@ export async function transitionOrder(
   );
   await insertHistoryEntry(tx, order.id, request);
   await notifyParticipants(tx, updated, actorId);
+  await expireOpenChange(tx, updated);
   if (status === 'cancelled') {
     await enqueue(tx, { name: ORDER_CANCELLED_JOB, maxAttempts: 1 }, { orderId: order.id });
   }
@@ -150,7 +152,10 @@ export async function markOrderRefunded(tx: Tx, order: OrderRow): Promise<OrderR
     // A rider receives no payment details, so the closed job is reported as cancelled.
     await notifyUser(tx, order.riderId, { kind: 'order_cancelled', orderId: order.id });
   }
-  return updateOrder(tx, order, { refunded: true, closedAt: order.closedAt ?? tx.clock.now() });
+  const closedAt = order.closedAt ?? tx.clock.now();
+  const updated = await updateOrder(tx, order, { refunded: true, closedAt });
+  await expireOpenChange(tx, updated);
+  return updated;
 }
 
 /** Assigns a locked order to `riderId`, or unassigns it. The caller locks and checks the link. */

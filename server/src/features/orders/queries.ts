@@ -9,6 +9,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { privateImage } from '../media/links';
+import { listChanges } from './changes/listChanges';
 import { listHistory } from './history';
 import { selectSummaries, toOrderSummary } from './summaries';
 import { getVisibility, participantColumns, type OrderViewer } from './visibility';
@@ -74,5 +75,6 @@ export async function getOrder(
     readyPhoto: row.readyPhotoId ? privateImage(reader, row.readyPhotoId) : null,
     deliveryPhoto: deliveryPhotoId ? privateImage(reader, deliveryPhotoId) : null,
     history: await listHistory(reader, orderId),
+    changes: await listChanges(reader, orderId, visibility),
   };
 }

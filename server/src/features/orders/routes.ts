@@ -3,6 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { implement, type Served } from '../../platform/http/route';
 import type { Services, Tx } from '../../platform/services';
 import { listRecentAddresses, setOrderAddress } from './addresses';
+import { orderChangeRoutes } from './changes/routes';
 import { dayOrderRoutes } from './dayOrders';
 import { lockOwnOrder, transitionOrder, type OrderRow } from './lifecycle';
 import { countOrders, listOrders } from './listOrders';
@@ -44,7 +45,7 @@ export const orders: Feature = {
       mutateOwnOrder(services, viewer, id, (tx, order) =>
         setOrderPhoto(tx, viewer, order, imageId),
       ),
-  }).concat(dayOrderRoutes),
+  }).concat(dayOrderRoutes, orderChangeRoutes),
   jobs: [mailOverdueAlert],
   sweeps: [sendDueReminders, sendOverdueAlerts],
 };

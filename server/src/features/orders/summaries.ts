@@ -18,6 +18,8 @@ const summaryColumns = [
   'customerId',
   'bakerId',
   'riderId',
+  'changeResponderId',
+  'cakeMessage',
   'totalMinor',
   'deliveryAt',
   'createdAt',
@@ -66,6 +68,11 @@ export function selectSummaries(db: Database): SelectQueryBuilder<DB, 'orders', 
     ]);
 }
 
+function getCurrentDesign({ design, cakeMessage }: SummaryRow): DesignCopyRow | null {
+  if (!design || cakeMessage === null) return design;
+  return { ...design, cake: { ...design.cake, message: cakeMessage } };
+}
+
 function redactDesign(design: DesignCopyRow | null): DesignCopyRow | null {
   return design && { ...design, cake: { ...design.cake, notes: '' }, referencePhotoIds: [] };
 }
@@ -75,6 +82,7 @@ export function toOrderSummary(reader: Reader, row: SummaryRow, role: Role): Ser
   const visibility = getVisibility(row, role, now);
   const { status, isCollection, bakerHasRider } = row;
   const isOpen = !row.closedAt;
+  const design = getCurrentDesign(row);
   return {
     id: row.id,
     number: row.number,
@@ -82,7 +90,7 @@ export function toOrderSummary(reader: Reader, row: SummaryRow, role: Role): Ser
     isOpen,
     refunded: row.refunded,
     isCollection,
-    design: toDesignCopy(reader, visibility.terms ? row.design : redactDesign(row.design)),
+    design: toDesignCopy(reader, visibility.terms ? design : redactDesign(design)),
     deliveryAt: row.deliveryAt,
     customer: { id: row.customerId, name: row.customerName },
     baker: { id: row.bakerId, name: row.bakerName },

@@ -41,16 +41,20 @@ export const mailOverdueAlert: Job<{ orderId: string }> = {
   },
 };
 
-/** Sets `column` if it is null on an open order. Only one of several concurrent sweeps gets the row. */
+/**
+ * Sets `column` if it is null on an open order whose `deliveryAt` has not changed since it was
+ * selected. Only one of several concurrent sweeps gets the row.
+ */
 function claimNotification(
   { db, clock }: Tx,
-  orderId: string,
+  { id, deliveryAt }: Pick<OrderRow, 'id' | 'deliveryAt'>,
   column: 'dueReminderSentAt' | 'overdueAlertSentAt',
 ): Promise<OrderRow | undefined> {
   return db
     .updateTable('orders')
     .set(column, clock.now())
-    .where('id', '=', orderId)
+    .where('id', '=', id)
+    .where('deliveryAt', '=', deliveryAt)
     .where('closedAt', 'is', null)
     .where(column, 'is', null)
     .returningAll()
@@ -68,16 +72,16 @@ export async function sendDueReminders(services: Services): Promise<void> {
   const endOfTomorrow = atBusinessHour(businessDay(later(now, DAY)), 24);
   const dueOrders = await services.db
     .selectFrom('orders')
-    .select('id')
+    .select(['id', 'deliveryAt'])
     .where('closedAt', 'is', null)
     .where('status', '!=', 'pending_payment')
     .where('dueReminderSentAt', 'is', null)
     .where('deliveryAt', '>', now)
     .where('deliveryAt', '<', endOfTomorrow)
     .execute();
-  await eachInTurn(services, dueOrders, ({ id }) =>
+  await eachInTurn(services, dueOrders, (dueOrder) =>
     services.transact(async (tx) => {
-      const order = await claimNotification(tx, id, 'dueReminderSentAt');
+      const order = await claimNotification(tx, dueOrder, 'dueReminderSentAt');
       if (!order) return;
       // After downtime the reminder can fall on the delivery day itself.
       const isDueToday = businessDay(order.deliveryAt) === businessDay(now);
@@ -93,18 +97,18 @@ export async function sendDueReminders(services: Services): Promise<void> {
 export async function sendOverdueAlerts(services: Services): Promise<void> {
   const overdueOrders = await services.db
     .selectFrom('orders')
-    .select('id')
+    .select(['id', 'deliveryAt'])
     .where('closedAt', 'is', null)
     .where('status', '!=', 'pending_payment')
     .where('overdueAlertSentAt', 'is', null)
     .where('deliveryAt', '<=', later(services.clock.now(), -(WINDOW_LENGTH + DAY)))
     .execute();
-  await eachInTurn(services, overdueOrders, ({ id }) =>
+  await eachInTurn(services, overdueOrders, (overdueOrder) =>
     services.transact(async (tx) => {
-      const order = await claimNotification(tx, id, 'overdueAlertSentAt');
+      const order = await claimNotification(tx, overdueOrder, 'overdueAlertSentAt');
       if (!order) return;
       await notifyCustomerAndBaker(tx, order, 'order_overdue');
-      await enqueue(tx, mailOverdueAlert, { orderId: id });
+      await enqueue(tx, mailOverdueAlert, { orderId: order.id });
     }),
   );
 }

@@ -10,6 +10,14 @@ export const participantColumns = {
   delivery: 'riderId',
 } as const satisfies Record<Role, string>;
 
+/** Returns the baker's id if `partyId` is the customer's, and otherwise the customer's. */
+export function getOtherPartyId(
+  order: { customerId: string; bakerId: string },
+  partyId: string,
+): string {
+  return partyId === order.customerId ? order.bakerId : order.customerId;
+}
+
 const RIDER_GRACE_PERIOD = HOUR;
 
 export interface VisibilityInput {

@@ -3,6 +3,8 @@
 import type * as contract from "@cake-market/contract";
 import type { ColumnType } from "kysely";
 
+export type ChangeStatus = "accepted" | "declined" | "expired" | "open" | "withdrawn";
+
 export type ComplaintAuthor = "baker" | "customer" | "operator";
 
 export type ComplaintCategory = "damaged" | "not_delivered" | "other" | "payment" | "quality" | "wrong_cake";
@@ -277,6 +279,27 @@ export interface OperatorActions {
   systemUserName: string;
 }
 
+export interface OrderChanges {
+  createdAt: Date;
+  /**
+   * ChangeField[]
+   */
+  fields: contract.ChangeField[];
+  id: string;
+  /**
+   * ChangeValues
+   */
+  newValues: contract.ChangeValues;
+  /**
+   * ChangeValues
+   */
+  oldValues: contract.ChangeValues;
+  orderId: string;
+  proposerId: string;
+  resolvedAt: Date | null;
+  status: Generated<ChangeStatus>;
+}
+
 export interface OrderHistory {
   actor: OrderActor;
   actorId: string | null;
@@ -291,7 +314,9 @@ export interface Orders {
    */
   address: contract.Address | null | null;
   bakerId: string;
+  cakeMessage: string | null;
   cancelReason: string | null;
+  changeResponderId: string | null;
   closedAt: Date | null;
   commissionMinor: number;
   conversationId: string;
@@ -517,6 +542,13 @@ export interface RiderLinks {
   riderId: string;
 }
 
+export interface SavedReplies {
+  bakerId: string;
+  body: string;
+  createdAt: Date;
+  id: string;
+}
+
 export interface ScheduleSettings {
   bakerId: string;
   dailyCapacity: number | null;
@@ -577,6 +609,7 @@ export interface DB {
   notifications: Notifications;
   notificationSettings: NotificationSettings;
   operatorActions: OperatorActions;
+  orderChanges: OrderChanges;
   orderHistory: OrderHistory;
   orders: Orders;
   outsideOrders: OutsideOrders;
@@ -597,6 +630,7 @@ export interface DB {
   reports: Reports;
   reviews: Reviews;
   riderLinks: RiderLinks;
+  savedReplies: SavedReplies;
   scheduleSettings: ScheduleSettings;
   sessions: Sessions;
   shopLinks: ShopLinks;

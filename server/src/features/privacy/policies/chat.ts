@@ -13,4 +13,9 @@ export const chatPolicies = {
         .orderBy('number'),
     buildErasure: (db, userId) => [db.deleteFrom('messages').where('senderId', '=', userId)],
   },
+  savedReplies: {
+    buildExport: (db, userId) =>
+      db.selectFrom('savedReplies').selectAll().where('bakerId', '=', userId),
+    buildErasure: (db, userId) => [db.deleteFrom('savedReplies').where('bakerId', '=', userId)],
+  },
 } satisfies TablePolicies;

@@ -1,4 +1,15 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { TablePolicies } from './policy';
+
+/** Only the customer's export has the address and the recipient. */
+function selectChangeValues(
+  column: 'oldValues' | 'newValues',
+  userId: string,
+): RawBuilder<unknown> {
+  const values = sql.ref(column);
+  return sql`case when customer_id = ${userId}
+    then ${values} else ${values} - 'address' - 'recipient' end`;
+}
 
 export const orderPolicies = {
   orders: {
@@ -20,7 +31,7 @@ export const orderPolicies = {
     buildErasure: (db, userId) => [
       db
         .updateTable('orders')
-        .set({ address: null, quotedLocality: null })
+        .set({ address: null, quotedLocality: null, cakeMessage: null })
         .where('customerId', '=', userId),
       db
         .updateTable('orders')
@@ -30,4 +41,29 @@ export const orderPolicies = {
     ],
   },
   orderHistory: 'no_personal_data',
+  orderChanges: {
+    buildExport: (db, userId) =>
+      db
+        .selectFrom('orderChanges')
+        .innerJoin('orders', 'orders.id', 'orderChanges.orderId')
+        .select([
+          'orderId',
+          'proposerId',
+          'orderChanges.status',
+          'fields',
+          selectChangeValues('oldValues', userId).as('oldValues'),
+          selectChangeValues('newValues', userId).as('newValues'),
+          'orderChanges.createdAt',
+          'resolvedAt',
+        ])
+        .where((eb) => eb.or({ customerId: userId, bakerId: userId })),
+    buildErasure: (db, userId) => {
+      const clearValues = db.updateTable('orderChanges').set({ oldValues: {}, newValues: {} });
+      const ownOrderIds = db.selectFrom('orders').select('id').where('customerId', '=', userId);
+      return [
+        clearValues.where('orderId', 'in', ownOrderIds),
+        clearValues.where('proposerId', '=', userId),
+      ];
+    },
+  },
 } satisfies TablePolicies;

@@ -1,0 +1,15 @@
+import type { SavedReply } from '@cake-market/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { api } from '../../../platform/api';
+import { changing, useLiveQuery } from '../../../platform/queries';
+
+export function useSavedReplies(): UseQueryResult<SavedReply[]> {
+  return useLiveQuery({
+    queryKey: ['savedReplies'],
+    queryFn: async () => (await api.listSavedReplies()).items,
+    refetchInterval: false,
+  });
+}
+
+export const setSavedReply = changing([['savedReplies']], api.setSavedReply);
+export const deleteSavedReply = changing([['savedReplies']], api.deleteSavedReply);

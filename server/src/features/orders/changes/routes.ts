@@ -1,0 +1,38 @@
+import { notFound, orderChangeEndpoints } from '@cake-market/contract';
+import { implement } from '../../../platform/http/route';
+import type { Tx } from '../../../platform/services';
+import { lockBaker } from '../../bakers/profiles';
+import { lockOrder, type OrderRow } from '../lifecycle';
+import { getOrder } from '../queries';
+import { participantColumns, type OrderViewer } from '../visibility';
+import { proposeChange } from './proposeChange';
+import { resolveChange } from './resolveChange';
+
+/** The capacity check locks the baker, who precedes the order in the lock order. */
+async function lockBakerAndOwnOrder(
+  tx: Tx,
+  viewer: OrderViewer,
+  orderId: string,
+): Promise<OrderRow> {
+  const { bakerId } = await tx.db
+    .selectFrom('orders')
+    .select('bakerId')
+    .where('id', '=', orderId)
+    .where(participantColumns[viewer.role], '=', viewer.id)
+    .executeTakeFirstOrThrow(notFound);
+  await lockBaker(tx, bakerId);
+  return lockOrder(tx, orderId);
+}
+
+export const orderChangeRoutes = implement(orderChangeEndpoints, {
+  proposeOrderChange: ({ services, viewer, input: { orderId, ...proposal } }) =>
+    services.transact(async (tx) => {
+      await proposeChange(tx, viewer, await lockBakerAndOwnOrder(tx, viewer, orderId), proposal);
+      return getOrder(tx, viewer, orderId);
+    }),
+  resolveOrderChange: ({ services, viewer, input: { orderId, ...resolution } }) =>
+    services.transact(async (tx) => {
+      await resolveChange(tx, viewer, await lockBakerAndOwnOrder(tx, viewer, orderId), resolution);
+      return getOrder(tx, viewer, orderId);
+    }),
+});
