@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
-import { openQuote, orderIn, sharedDesign, windowIn } from '../support/journey';
+import { buildQuoteTerms, openQuote, orderIn, sharedDesign } from '../support/journey';
 import { bandra, newBaker, newCustomer } from '../support/people';
 
 const market = await marketForFile();
@@ -41,10 +41,7 @@ describe.each([
     const request = chat.baker.sendQuote({
       conversationId: chat.conversationId,
       id: randomUUID(),
-      designCopyId: chat.copy.id,
-      priceMinor: 900_00,
-      deliveryFeeMinor: 0,
-      deliveryAt: windowIn(market, 3),
+      ...buildQuoteTerms(market, chat.copy),
     });
     await expectRefusal(request, getExpectedCode('baker'));
   });

@@ -5,7 +5,7 @@ export interface Subject {
   conversationId?: string;
 }
 
-const SUBJECT_ROUTE_NAMES: string[] = ['Order', 'Job', 'Chat'];
+const SUBJECT_ROUTE_NAMES: string[] = ['Order', 'Complaints', 'Job', 'Chat'];
 
 /** Returns the id of the order or conversation that the top screen shows, if any. */
 export function useVisibleSubject(): Subject | undefined {

@@ -6,6 +6,7 @@ import { QuoteTerms } from '../quotes/QuoteTerms';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { AssignRiderSection } from '../staff/AssignRiderSection';
 import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
+import { LatestComplaintCard } from '../support/OrderComplaints';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
 import { OpenChangeCard } from './changes/OpenChangeCard';
@@ -32,6 +33,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
       <Stack gap="lg">
         <DeliveryFailureNotice order={order} />
         <OrderNotice order={order} />
+        <LatestComplaintCard orderId={order.id} />
         <OpenChangeCard order={order} />
         <OrderGallery order={order} />
         <OrderPhotoButton order={order} />

@@ -9,6 +9,7 @@ import { OrderPaymentSection } from '../payments/OrderPaymentSection';
 import { QuoteTerms } from '../quotes/QuoteTerms';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
 import { DeliveryFailureNotice } from '../staff/DeliveryFailureNotice';
+import { LatestComplaintCard, ReportProblemButton } from '../support/OrderComplaints';
 import { CakeSection } from './CakeSection';
 import { CancelOrderButton } from './CancelOrderButton';
 import { OpenChangeCard } from './changes/OpenChangeCard';
@@ -62,6 +63,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
         <Headline order={order} />
         <DeliveryFailureNotice order={order} />
         <OrderNotice order={order} />
+        <LatestComplaintCard orderId={order.id} />
       </Stack>
       <OrderReviewSection order={order} />
       <Stack>
@@ -79,6 +81,7 @@ export function OrderTracking({ order }: { order: Order }): ReactNode {
       <CakeSection order={order} />
       <CancelOrderButton order={order} />
       <OrderAgainButton order={order} />
+      <ReportProblemButton order={order} />
     </>
   );
 }

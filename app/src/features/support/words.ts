@@ -13,7 +13,7 @@ export const t = defineWords('support', {
   'complaint.refunded': 'Refund: {{amount}}',
   'complaint.refunded.help': 'The order’s Payment section shows its progress.',
   'complaint.next.customer':
-    'Your baker and Cake Market have been told. Their answers will appear here.',
+    'Your baker and Cake Market have been told. Close the complaint once you’re happy. Otherwise Cake Market will settle it.',
   'complaint.next.baker':
     'Answer or refund the customer. Unpaid earnings from this order wait until the complaint is closed.',
   'complaint.empty.title': 'No problems reported',
