@@ -4,23 +4,20 @@ import { button, expect, field, shown, signIn, tab, test } from './support/fixtu
 
 const API_URL = '**/api/**';
 const SEND_URL = '**/conversations/*/messages/*';
-const UNSENT_TEXT = 'Is Saturday free?';
+const MESSAGE_TEXT = 'Is Saturday free?';
+const REFUSED_RESPONSE = {
+  status: 429,
+  json: { error: { code: 'too_many_tries', params: { minutes: 1 } } },
+};
 
-const getUnsentBubble = (page) => page.getByRole('article').filter({ hasText: UNSENT_TEXT });
+const getMessageBubble = (page) => page.getByRole('article').filter({ hasText: MESSAGE_TEXT });
 
 /** The send is refused, so the message stays in the outbox. */
 async function openChatWithUnsentMessage(market, openApp) {
   const chat = await sharedDesign(market);
   const page = await openApp({ as: chat.customer, path: `/chats/${chat.conversationId}` });
-  await page
-    .context()
-    .route(SEND_URL, (route) =>
-      route.fulfill({
-        status: 429,
-        json: { error: { code: 'too_many_tries', params: { minutes: 1 } } },
-      }),
-    );
-  await field(page, 'Message').fill(UNSENT_TEXT);
+  await page.context().route(SEND_URL, (route) => route.fulfill(REFUSED_RESPONSE));
+  await field(page, 'Message').fill(MESSAGE_TEXT);
   await button(page, 'Send').click();
   await expect(button(page, 'Send again')).toBeVisible();
   return { ...chat, page };
@@ -38,7 +35,7 @@ async function expireSessionWithQueuedMessage(market, openApp) {
     },
     { times: 1 },
   );
-  await field(page, 'Message').fill(UNSENT_TEXT);
+  await field(page, 'Message').fill(MESSAGE_TEXT);
   await button(page, 'Send').click();
   await expect(button(page, 'Get started')).toBeVisible();
   return { customer, conversationId, page };
@@ -74,7 +71,7 @@ test('after an expired session the same account resumes its chat and sends its m
 }) => {
   const { customer, page } = await expireSessionWithQueuedMessage(market, openApp);
   await signIn(page, customer.email);
-  await expect(field(getUnsentBubble(page), 'Sent')).toBeVisible();
+  await expect(field(getMessageBubble(page), 'Sent')).toBeVisible();
 });
 
 test('another account neither sees nor sends an expired session’s work', async ({
@@ -116,7 +113,7 @@ test('signing out with an unsent message warns, then deletes it', async ({ marke
 test('a message removed in one tab is removed in the other', async ({ market, openApp }) => {
   const { page } = await openChatWithUnsentMessage(market, openApp);
   await button(await openSecondTab(page), 'Remove').click();
-  await expect(getUnsentBubble(page)).toHaveCount(0);
+  await expect(getMessageBubble(page)).toHaveCount(0);
 });
 
 test('only one of two tabs sends a queued message', async ({ market, openApp }) => {
@@ -129,7 +126,7 @@ test('only one of two tabs sends a queued message', async ({ market, openApp }) 
     return route.continue();
   });
   await button(page, 'Send again').click();
-  await expect(field(getUnsentBubble(secondTab), 'Sent')).toBeVisible();
+  await expect(field(getMessageBubble(secondTab), 'Sent')).toBeVisible();
   expect(requestCount).toBe(1);
 });
 
@@ -137,4 +134,27 @@ test('signing in in one tab signs in the other', async ({ market, openApp }) => 
   const page = await openApp();
   await signIn(await openSecondTab(page), (await newCustomer(market)).email);
   await expect(tab(page, 'Account')).toBeVisible();
+});
+
+test('a late refusal does not restore a message that has left the outbox', async ({
+  market,
+  openApp,
+}) => {
+  const { page } = await openChatWithUnsentMessage(market, openApp);
+  await page.context().unroute(SEND_URL);
+  const heldRoutes = [];
+  await page.route(SEND_URL, (route) =>
+    heldRoutes.length ? route.continue() : heldRoutes.push(route),
+  );
+  await button(page, 'Send again').click();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await expect(field(getMessageBubble(await openSecondTab(page)), 'Sent')).toBeVisible();
+
+  await heldRoutes[0].fulfill(REFUSED_RESPONSE);
+
+  // Signing out asks for confirmation unless the outbox is empty.
+  await button(page, 'Back').click();
+  await tab(page, 'Account').click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Get started')).toBeVisible();
 });
