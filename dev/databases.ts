@@ -8,25 +8,31 @@ export const databaseUrl: string =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/cake_market';
 
 const NO_SUCH_DATABASE = '3D000';
+const MAINTENANCE_DATABASE = 'postgres';
+
+const getName = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
+const quoteName = (url: string): string => pg.escapeIdentifier(getName(url));
 
 function withName(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
-async function runOn(connectionString: string, statement: string): Promise<void> {
+export async function runStatement(
+  connectionString: string,
+  statement: string,
+): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {
-    await client.query(statement);
+    return await client.query(statement);
   } finally {
     await client.end();
   }
 }
 
 /** A database can't be made or dropped from inside itself. */
-function administer(url: string, statement: (name: string) => string): Promise<void> {
-  const name = pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
-  return runOn(withName(url, 'postgres'), statement(name));
+async function administer(url: string, statement: (name: string) => string): Promise<void> {
+  await runStatement(withName(url, MAINTENANCE_DATABASE), statement(quoteName(url)));
 }
 
 const create = (name: string): string =>
@@ -34,11 +40,35 @@ const create = (name: string): string =>
 
 export async function ensureDatabase(url: string): Promise<void> {
   try {
-    await runOn(url, 'select 1');
+    await runStatement(url, 'select 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
     await administer(url, create);
   }
+}
+
+async function isReplaceable(url: string): Promise<boolean> {
+  const { rowCount } = await runStatement(url, 'select from pg_stat_user_tables');
+  return rowCount === 0 && getName(url) !== MAINTENANCE_DATABASE;
+}
+
+/**
+ * Does nothing if the database has any table. `seed` fills a staging database, which then replaces
+ * the empty one, so an interrupted run leaves it empty and the next run starts over.
+ */
+export async function seedEmptyDatabase(
+  url: string,
+  seed: (stagingUrl: string) => Promise<void>,
+): Promise<void> {
+  if (!(await isReplaceable(url))) return;
+  const stagingUrl = withName(url, `${getName(url)}_demo_seed`);
+  await administer(stagingUrl, (name) => `drop database if exists ${name}`);
+  await administer(stagingUrl, create);
+  await seed(stagingUrl);
+  // Another process may have migrated the database during `seed`.
+  if (!(await isReplaceable(url))) return;
+  await administer(url, (name) => `drop database ${name} with (force)`);
+  await administer(stagingUrl, (name) => `alter database ${name} rename to ${quoteName(url)}`);
 }
 
 export interface ScratchDatabase {

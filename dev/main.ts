@@ -3,7 +3,9 @@ import { renderUnicodeCompact } from 'uqr';
 import { systemClock } from '../server/src/platform/services';
 import { createServer } from '../server/src/server';
 import { defaultSettings } from '../server/src/settings';
-import { databaseUrl } from './databases';
+import { databaseUrl, seedEmptyDatabase } from './databases';
+import { formatDemoInstructions } from './demo/instructions';
+import { seedDemoData } from './demo/seed';
 import { forwardToExpo, startExpo, untilExpoAnswers } from './expo';
 import { requireDatabase, requireFreePort } from './preflight';
 import { startStandIns } from './stand-ins';
@@ -33,6 +35,10 @@ await requireFreePort(host, expoPort, 'EXPO_PORT');
 await requireDatabase(databaseUrl);
 
 const standIns = await startStandIns(env.MEDIA_DIR ?? '.data/media');
+await seedEmptyDatabase(databaseUrl, (stagingUrl) => {
+  console.log('Adding sample data…');
+  return seedDemoData(stagingUrl, standIns);
+});
 const server = await createServer({
   settings: {
     ...defaultSettings,
@@ -67,7 +73,7 @@ Cake Market is running. Ctrl-C stops it.
                  On the same Wi-Fi, scan the code with Expo Go for SDK 57,
                  or enter the address in a development build.
   Mail it sends  ${localUrl}${MAILBOX_PATH}
-`);
+${await formatDemoInstructions(server.services)}`);
 // What Expo has said so far names its own port, where the app can't reach the API.
 expo.stdout?.read();
 expo.stdout?.pipe(process.stdout);

@@ -1,9 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createAdjustableClock } from '../../dev/adjustableClock';
 import { createScratchDatabase } from '../../dev/databases';
 import { httpClient } from '../../dev/httpClient';
-import { startStandIns } from '../../dev/stand-ins';
+import { startStandIns, type StandIns } from '../../dev/stand-ins';
 import type { Providers } from '../../server/src/providers';
 import { createServer } from '../../server/src/server';
 import { defaultSettings, type Settings } from '../../server/src/settings';
@@ -11,16 +12,8 @@ import { defaultSettings, type Settings } from '../../server/src/settings';
 export interface MarketOptions {
   settings?: Partial<Settings>;
   providers?: Partial<Providers>;
-}
-
-/** Runs like a real clock, and can be put forward. */
-function createClock() {
-  let offset = 0;
-  return {
-    now: () => new Date(Date.now() + offset),
-    advance: (milliseconds: number) => void (offset += milliseconds),
-    set: (moment: Date | string) => void (offset = new Date(moment).getTime() - Date.now()),
-  };
+  /** Fills the database before the server starts. */
+  seed?: (databaseUrl: string, standIns: StandIns) => Promise<void>;
 }
 
 /** The real server on a port and a database of its own. Sweeps run only when a test asks. */
@@ -28,7 +21,8 @@ export async function startMarket(options: MarketOptions = {}) {
   const database = await createScratchDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'cake-market-'));
   const standIns = await startStandIns(mediaDir);
-  const clock = createClock();
+  await options.seed?.(database.url, standIns);
+  const clock = createAdjustableClock();
   const providers = { ...standIns.providers, ...options.providers };
   const settings: Settings = {
     ...defaultSettings,
