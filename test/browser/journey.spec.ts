@@ -76,8 +76,12 @@ test('a starter becomes a sent request in at most 12 taps', async ({ openApp, ma
   expect(tapCount).toBeLessThanOrEqual(12);
 });
 
-test('a request in the inbox becomes a quote in at most 4 taps', async ({ openApp, market }) => {
+test('a request in the inbox is quoted at the base price in at most 4 taps', async ({
+  openApp,
+  market,
+}) => {
   const baker = await newBaker(market, { locality: madurai });
+  await baker.saveBasePrices({ basePrices: [{ size: '8', priceMinor: 1500_00 }] });
   const customerPage = await openApp({ as: await newCustomer(market), ...locatedAt(madurai) });
   await steps.startDesign(customerPage);
   await steps.findBakers(customerPage);
@@ -86,7 +90,7 @@ test('a request in the inbox becomes a quote in at most 4 taps', async ({ openAp
 
   const tapCount = await countTaps(bakerPage, async () => {
     await steps.openChat(bakerPage, 'Sample Customer');
-    await steps.sendQuote(bakerPage, { price: '1500' });
+    await steps.sendQuote(bakerPage);
   });
 
   await expect(steps.getQuoteCard(customerPage, '₹1,500')).toBeVisible();

@@ -6,6 +6,7 @@ import { bandra, PASSWORD } from '../../support/people';
 const webRoot = fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
 
 const TILES = 'https://tiles.example';
+export const mapTiles = { url: `${TILES}/{z}/{x}/{y}`, attribution: 'Sample tiles' };
 const SAMPLE_TILE = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
   <path d="M0 0h256v256H0z" fill="#ece7dc"/>
   <path d="M0 64h256M0 192h256M64 0v256M192 0v256" stroke="#fff" stroke-width="3"/>
@@ -55,7 +56,6 @@ export const test = base.extend<
   market: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
     async ({}, provide) => {
-      const mapTiles = { url: `${TILES}/{z}/{x}/{y}`, attribution: 'Sample tiles' };
       const market = await startMarket({ settings: { webRoot, mapTiles } });
       await provide(market);
       await market.close();
