@@ -34,7 +34,7 @@ const PRINT_STYLE = `
   .cake { flex: 1 }
   .cake img { height: 20mm; margin-right: 2mm }
   .label { color: #555 }
-  .message { padding: 0 2mm; border: 1px dashed; font: 15pt/1.6 Georgia, serif }
+  .message { display: inline-block; padding: 0 2mm; border: 1px dashed; font: 15pt/1.6 Georgia, serif }
   strong { font-size: 12pt }`;
 
 /** Escapes `text`, and returns an empty string for an empty one. */
