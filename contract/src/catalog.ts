@@ -8,6 +8,7 @@ import { generalProblems } from './core/refusal';
 import { timeProblems } from './core/time';
 import { designEndpoints, designProblems } from './designs';
 import { earningsEndpoints, earningsNotices, earningsProblems } from './earnings';
+import { foodSafetyProblems } from './foodSafety';
 import { mediaEndpoints, mediaProblems } from './media';
 import { notificationEndpoints } from './notifications';
 import { orderChangeEndpoints, orderChangeNotices, orderChangeProblems } from './orderChanges';
@@ -60,6 +61,7 @@ export const problems = {
   ...bakerProblems,
   ...chatProblems,
   ...savedReplyProblems,
+  ...foodSafetyProblems,
   ...quoteProblems,
   ...orderProblems,
   ...orderChangeProblems,

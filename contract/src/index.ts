@@ -15,6 +15,7 @@ export * from './chat';
 export * from './client';
 export * from './designs';
 export * from './earnings';
+export * from './foodSafety';
 export * from './live';
 export * from './media';
 export * from './notifications';

@@ -7,12 +7,10 @@ import { feeRange, paise, priceRange } from './core/money';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { HOUR, Instant, later, WindowStart, type Moment } from './core/time';
 import { DesignCopy } from './designs';
-import { FoodSafety, foodSafetyProblems } from './foodSafety';
+import { FoodSafety } from './foodSafety';
 import type { NoticeTable } from './notifications';
 import { Order } from './orders';
 import { Place } from './places';
-
-export * from './foodSafety';
 
 export const MIN_QUOTE_LEAD_TIME = 24 * HOUR;
 const MIN_ACCEPTANCE_LEAD_TIME = 12 * HOUR;
@@ -36,7 +34,6 @@ export function calculateQuoteDeadline(sentAt: Moment, deliveryAt: Moment): Date
 }
 
 export const quoteProblems = {
-  ...foodSafetyProblems,
   delivery_too_soon: [400, 'Delivery must be at least 24 hours from now.'],
   weight_invalid: [400, 'Enter kilograms from {{min}} to {{max}}, such as 1.5.'],
   collection_has_fee: [400, 'A cake that is collected has no delivery fee.'],

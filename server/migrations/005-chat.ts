@@ -1,5 +1,5 @@
 export default /* sql */ `
-  create type request_status as enum ('none', 'pending', 'quoted', 'rejected');
+  create type request_status as enum ('none', 'pending', 'quoted', 'rejected', 'closed');
 
   create table conversations (
     id uuid primary key default gen_random_uuid(),

@@ -29,6 +29,5 @@ export default /* sql */ `
   create index on quotes (conversation_id, sent_at);
   create index on quotes (design_copy_id);
 
-  alter type request_status add value 'closed';
   alter table messages add foreign key (quote_id) references quotes;
 `;

@@ -126,6 +126,11 @@ describe('after a customer is erased', () => {
     });
   });
 
+  test('the quote loses the food safety answers, which reveal her allergies', async () => {
+    const { quoteId } = await marked.baker.getOrder({ id: marked.orderId });
+    expect(await marked.baker.getQuote({ id: quoteId })).toMatchObject({ foodSafety: null });
+  });
+
   test('the photos that others took of her cake are deleted', async () => {
     expect(await listFilesOfImages(orderPhotoIds)).toEqual([]);
   });

@@ -95,14 +95,14 @@ test('@compare an eggless, nut-free gift for 20 is ordered from one of three bak
   await test.step('the comparison updates live', async () => {
     const expectedCells = [
       ['Sample Crumbs', 'Total', /₹1,800.*Lowest/],
-      ['Sample Crumbs', 'Peanuts in the kitchen', 'Also handled'],
+      ['Sample Crumbs', 'Peanuts in the kitchen', 'Handled'],
       ['Sample Oven', 'Total', '₹2,100'],
       ['Sample Oven', 'When', formatWindow(getSaturdayWindow())],
       ['Sample Oven', 'Veg or non-veg', /^Veg$/],
       ['Sample Oven', 'Peanuts in the kitchen', 'Not used'],
       ['Sample Oven', 'Weight', '2.5 kg'],
       ['Sample Oven', 'Rating', 'New'],
-      ['Sample Oven', 'Distance', /^[12](\.\d)? km$/],
+      ['Sample Oven', 'Distance', /^2 km$/],
       ['Sample Whisk', 'Total', 'No answer yet'],
     ];
     for (const [businessName, label, expected] of expectedCells) {
@@ -201,6 +201,7 @@ test('a quote for collection is paid with no fee and no address', async ({ marke
   await button(bakerPage, 'Send quote').click();
 
   const page = await openApp({ as: customer, path, viewport });
+  await expect(steps.getQuoteCard(page, '₹1,500')).toContainText('Collect fromBandra West');
   await steps.acceptQuote(page, '₹1,500');
   await steps.payOrder(page, '₹1,500');
 

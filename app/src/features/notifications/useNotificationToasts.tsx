@@ -7,6 +7,7 @@ import {
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
+import { isInComparison } from '../quotes/queries';
 import { useUnreadNotifications } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 import { useVisibleSubject, type Subject } from './useVisibleSubject';
@@ -15,7 +16,9 @@ import { t } from './words';
 const TOAST_DURATION = 5 * SECOND;
 
 function isAbout({ orderId, conversationId }: Notification, subject?: Subject): boolean {
-  return orderId ? orderId === subject?.orderId : conversationId === subject?.conversationId;
+  if (orderId) return orderId === subject?.orderId;
+  if (subject?.designId) return isInComparison(subject.designId, conversationId);
+  return conversationId === subject?.conversationId;
 }
 
 function showToast(notification: Notification, onOpen: () => void): void {

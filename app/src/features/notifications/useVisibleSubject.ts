@@ -3,11 +3,13 @@ import { useNavigationState } from '@react-navigation/native';
 export interface Subject {
   orderId?: string;
   conversationId?: string;
+  /** The design whose quotes are being compared. */
+  designId?: string;
 }
 
-const SUBJECT_ROUTE_NAMES: string[] = ['Order', 'Complaints', 'Job', 'Chat'];
+const SUBJECT_ROUTE_NAMES: string[] = ['Order', 'Complaints', 'Job', 'Chat', 'CompareQuotes'];
 
-/** Returns the id of the order or conversation that the top screen shows, if any. */
+/** Returns the id of the order, conversation or comparison that the top screen shows, if any. */
 export function useVisibleSubject(): Subject | undefined {
   return useNavigationState(({ routes, index }) => {
     const route = routes[index];

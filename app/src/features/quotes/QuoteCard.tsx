@@ -7,8 +7,8 @@ import {
   type Conversation,
   type Quote,
 } from '@cake-market/contract';
-import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
+import { useUser } from '../../platform/currentUser';
 import { CakePicture } from '../../ui/CakePicture';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
@@ -16,6 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space, themedStyles, type Tone } from '../../ui/theme';
+import { useBaker } from '../bakers/queries';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
 import { DetailRow } from '../chat/DetailRow';
 import { useQuote } from './queries';
@@ -55,6 +56,16 @@ function PriceBreakdown({ quote }: { quote: Quote }): ReactNode {
   );
 }
 
+/** Shows the baker's public locality, because her address is private until baking starts. */
+function CollectionLocalityRow({ conversation }: { conversation: Conversation }): ReactNode {
+  const user = useUser();
+  const { data: baker } = useBaker(user.role === 'baker' ? user.id : conversation.other.id);
+  if (!baker) return null;
+  return (
+    <DetailRow label={t('collection.locality')} value={formatShortPlaceName(baker.locality.name)} />
+  );
+}
+
 function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
   const { design, isCollection, locality, status } = quote;
   const isOpen = status === 'open';
@@ -80,11 +91,12 @@ function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
           label={t(isCollection ? 'collection' : 'delivery')}
           value={formatWindow(quote.deliveryAt)}
         />
-        {isCollection && <Notice icon={Store} text={t('collection.note')} />}
+        {isCollection && <CollectionLocalityRow conversation={conversation} />}
         {locality && (
           <DetailRow label={t('locality')} value={formatShortPlaceName(locality.name)} />
         )}
       </Stack>
+      {isCollection && <Tag tone="warning" label={t('collection.note')} />}
       <PriceBreakdown quote={quote} />
       {isOpen && design && design.id !== conversation.design?.id && (
         <Notice tone="warning" text={t('outdatedDesign')}>

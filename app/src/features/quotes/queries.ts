@@ -1,7 +1,12 @@
 import type { ComparedRequest, Hint, Quote } from '@cake-market/contract';
-import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery } from '../../platform/queries';
+import { changing, queryClient, useLiveQuery } from '../../platform/queries';
 
 export function useQuote(id: string | null): UseQueryResult<Quote> {
   return useLiveQuery({
@@ -12,12 +17,19 @@ export function useQuote(id: string | null): UseQueryResult<Quote> {
   });
 }
 
+const getComparisonKey = (designId: string): QueryKey => ['conversations', 'comparison', designId];
+
 export function useComparedRequests(designId: string): UseQueryResult<ComparedRequest[]> {
   return useLiveQuery({
-    queryKey: ['conversations', 'comparison', designId],
+    queryKey: getComparisonKey(designId),
     queryFn: async () => (await api.listComparedRequests({ designId })).items,
     staleTime: 0,
   });
+}
+
+export function isInComparison(designId: string, conversationId: string | null): boolean {
+  const requests = queryClient.getQueryData<ComparedRequest[]>(getComparisonKey(designId)) ?? [];
+  return requests.some(({ conversation }) => conversation.id === conversationId);
 }
 
 const chatHints: Hint[] = [['quotes'], ['messages'], ['conversations']];

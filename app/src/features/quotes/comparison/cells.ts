@@ -8,8 +8,6 @@ import {
   type Quote,
   type VegMark,
 } from '@cake-market/contract';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -38,7 +36,7 @@ export function createStatusCell({ conversation, quote }: ComparedRequest): Cell
   if (isClosed || requestStatus === 'closed') return { text: t('status.closed'), color: 'muted' };
   if (requestStatus === 'rejected') return { text: t('status.rejected'), color: 'muted' };
   if (requestStatus === 'pending' || !quote) {
-    return { text: t('status.pending'), color: 'muted', icon: Clock };
+    return { text: t('status.pending'), color: 'muted' };
   }
   return { text: quoteWords(`status.${quote.status}`), color: 'muted' };
 }
@@ -80,7 +78,7 @@ export function createVegMarkCell({ foodSafety }: Quote): Cell | null {
 export function createRestrictionsCell({ foodSafety }: Quote): Cell {
   const text = foodSafety?.confirmedRestrictions.map(getRestrictionLabel).join('\n');
   if (!text) return { text: t('notAsked'), color: 'warning' };
-  return { text, color: 'success', icon: CircleCheck };
+  return { text, color: 'success' };
 }
 
 export function createKitchenCell({ foodSafety }: Quote, ingredient: Ingredient): Cell {
@@ -102,6 +100,8 @@ export function createDistanceCell(
   { baker, conversation }: ComparedRequest,
   deliverTo: Place | null,
 ): Cell | null {
-  const destination = conversation.requestedLocality ?? deliverTo;
+  const requested = conversation.requestedLocality ?? deliverTo;
+  // A request's coordinates are rounded, so `deliverTo` gives the distance that the search showed.
+  const destination = requested?.name === deliverTo?.name ? deliverTo : requested;
   return destination && { text: formatDistance(getDistanceKm(baker.locality, destination)) };
 }

@@ -33,7 +33,7 @@ export const t = defineWords('comparison', {
   vegMark: 'Veg or non-veg',
   restrictions: 'Baker confirms',
   kitchen: '{{ingredient}} in the kitchen',
-  'kitchen.handled': 'Also handled',
+  'kitchen.handled': 'Handled',
   'kitchen.notHandled': 'Not used',
   notAsked: 'Not asked',
   weight: 'Weight',

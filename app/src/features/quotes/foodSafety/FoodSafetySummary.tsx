@@ -3,15 +3,29 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Stack } from '../../../ui/layout';
-import { Notice } from '../../../ui/Notice';
-import { radius, space, themedStyles } from '../../../ui/theme';
+import { Icon, type Glyph } from '../../../ui/Icon';
+import { Row, Stack } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { radius, space, themedStyles, tones, useColors, type Tone } from '../../../ui/theme';
 import { getIngredientLabel, getRestrictionLabel } from './labels';
 import { VegMarkLabel } from './VegSymbol';
 import { t } from './words';
 
 function formatIngredients(answers: KitchenAnswer[]): string {
   return answers.map(({ ingredient }) => getIngredientLabel(ingredient)).join(', ');
+}
+
+function AnswerRow({ text, tone, icon }: { text: string; tone: Tone; icon: Glyph }): ReactNode {
+  const styles = useStyles();
+  const backgroundColor = useColors()[tones[tone].ground];
+  return (
+    <Row align="flex-start" style={[styles.row, { backgroundColor }]}>
+      <Icon glyph={icon} size={18} color={tones[tone].ink} />
+      <Text variant="small" grow>
+        {text}
+      </Text>
+    </Row>
+  );
 }
 
 export function FoodSafetySummary({ foodSafety }: { foodSafety: FoodSafety }): ReactNode {
@@ -21,29 +35,37 @@ export function FoodSafetySummary({ foodSafety }: { foodSafety: FoodSafety }): R
   const handled = formatIngredients(kitchenAnswers.filter(({ isHandled }) => isHandled));
   const notHandled = formatIngredients(kitchenAnswers.filter(({ isHandled }) => !isHandled));
   return (
-    <Stack gap="xs" role="group" aria-label={t('title')}>
-      <Stack style={styles.vegMark}>
+    <Stack gap="none" style={styles.frame} role="group" aria-label={t('title')}>
+      <Stack style={styles.row}>
         <VegMarkLabel vegMark={vegMark} />
       </Stack>
       {restrictions ? (
-        <Notice tone="success" icon={CircleCheck} text={t('confirmed', { restrictions })} />
+        <AnswerRow tone="success" icon={CircleCheck} text={t('confirmed', { restrictions })} />
       ) : null}
       {handled ? (
-        <Notice tone="warning" icon={TriangleAlert} text={t('handled', { ingredients: handled })} />
+        <AnswerRow
+          tone="warning"
+          icon={TriangleAlert}
+          text={t('handled', { ingredients: handled })}
+        />
       ) : null}
       {notHandled ? (
-        <Notice icon={ShieldCheck} text={t('notHandled', { ingredients: notHandled })} />
+        <AnswerRow
+          tone="neutral"
+          icon={ShieldCheck}
+          text={t('notHandled', { ingredients: notHandled })}
+        />
       ) : null}
     </Stack>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  vegMark: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+  frame: {
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.md,
+    overflow: 'hidden',
   },
+  row: { paddingHorizontal: space.md, paddingVertical: space.sm },
 }));
