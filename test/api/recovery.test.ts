@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { requestDeletion } from '../../server/src/features/privacy/deletionRequests';
 import { startJobs } from '../../server/src/platform/jobs';
 import { createPublisher } from '../../server/src/platform/live/publisher';
 import { listenAs, marketForFile } from '../support/api';
-import { sharedDesign } from '../support/journey';
+import { buildQuoteTerms, openQuote, sharedDesign } from '../support/journey';
 import { mailsTo } from '../support/mail';
 import { newCustomer } from '../support/people';
 
@@ -100,6 +101,11 @@ describe('transactions', () => {
     expect(outcomes).toEqual(['committed', 'committed']);
   });
 
+  test('an idle transaction has a timeout, so a lost host releases its locks', async () => {
+    const { rows } = await pool.query('show idle_in_transaction_session_timeout');
+    expect(rows).toEqual([{ idle_in_transaction_session_timeout: '30s' }]);
+  });
+
   test('a message is not stored without its notification', async () => {
     const { customer, baker, conversationId } = await sharedDesign(market);
     await rejectInsertsInto('notifications');
@@ -109,6 +115,24 @@ describe('transactions', () => {
 
     const { items } = await customer.listMessages({ conversationId });
     expect(items.map((item) => item.type)).toEqual(['design']);
+  });
+});
+
+describe('a retry after the other party stopped taking new business', () => {
+  test('of acceptQuote returns the same order', async () => {
+    const { customer, baker, quote } = await openQuote(market);
+    const { id } = await customer.acceptQuote({ id: quote.id });
+    await services.transact((tx) => requestDeletion(tx, baker.id));
+
+    expect(await customer.acceptQuote({ id: quote.id })).toMatchObject({ id });
+  });
+
+  test('of sendQuote returns the same quote', async () => {
+    const { customer, baker, quote, copy, conversationId } = await openQuote(market);
+    await services.transact((tx) => requestDeletion(tx, customer.id));
+
+    const request = { id: quote.id, conversationId, ...buildQuoteTerms(market, copy) };
+    expect(await baker.sendQuote(request)).toMatchObject({ id: quote.id });
   });
 });
 

@@ -74,20 +74,28 @@ async function assertRequestOpen(tx: Tx, conversation: ConversationRow): Promise
   }
 }
 
-/** Idempotent by `input.id`. */
-export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Promise<void> {
-  const { id, conversationId } = input;
-  const { customerId } = await requireConversation(tx, bakerId, conversationId);
-  await requireOpenForBusiness(tx, bakerId, customerId);
-  const conversation = await lockConversation(tx, bakerId, conversationId);
-
-  const stored = await tx.db
+/** Throws `not_found` if `id` belongs to a quote of another conversation. */
+async function isQuoteStored({ db }: Tx, { id, conversationId }: QuoteInput): Promise<boolean> {
+  const stored = await db
     .selectFrom('quotes')
     .select('conversationId')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (stored?.conversationId === conversationId) return;
-  if (stored) throw notFound();
+  if (stored && stored.conversationId !== conversationId) throw notFound();
+  return stored !== undefined;
+}
+
+/** Idempotent by `input.id`. */
+export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Promise<void> {
+  const { id, conversationId } = input;
+  const { customerId } = await requireConversation(tx, bakerId, conversationId);
+  // A retry succeeds even if either party has stopped taking new business since.
+  if (await isQuoteStored(tx, input)) return;
+
+  await requireOpenForBusiness(tx, bakerId, customerId);
+  const conversation = await lockConversation(tx, bakerId, conversationId);
+  // A concurrent retry may have committed while this one waited for the lock.
+  if (await isQuoteStored(tx, input)) return;
   await assertRequestOpen(tx, conversation);
 
   const { totalMinor } = await replaceOpenQuote(tx, input);

@@ -5,7 +5,11 @@ import { appendMessage } from '../chat/appendMessage';
 import { lockDesign } from '../designs/designs';
 import { createOrder } from '../orders/createOrder';
 import { notifyQuoteParty } from './notices';
-import { closeQuote, getQuote, lockQuote, requireQuote } from './quotes';
+import { closeQuote, lockQuote, requireQuote } from './quotes';
+
+function findQuoteOrder({ db }: Tx, quoteId: string): Promise<{ id: string } | undefined> {
+  return db.selectFrom('orders').select('id').where('quoteId', '=', quoteId).executeTakeFirst();
+}
 
 /** Returns the order's id, which is the same on every repeat. */
 export async function acceptQuote(
@@ -14,13 +18,16 @@ export async function acceptQuote(
   { id, dropUnpaidOrder }: { id: string; dropUnpaidOrder: boolean },
 ): Promise<string> {
   const { bakerId, designId, designCopyId } = await requireQuote(tx, customerId, id);
+  // A retry succeeds even if either party has stopped taking new business since.
+  const previousOrder = await findQuoteOrder(tx, id);
+  if (previousOrder) return previousOrder.id;
+
   await requireOpenForBusiness(tx, customerId, bakerId);
   if (!designId || !designCopyId) throw new Refusal('quote_needs_design');
   await lockDesign(tx, customerId, designId);
   const quote = await lockQuote(tx, customerId, id);
-
-  const { orderId } = await getQuote(tx, customerId, id);
-  if (orderId) return orderId;
+  const concurrentOrder = await findQuoteOrder(tx, id);
+  if (concurrentOrder) return concurrentOrder.id;
 
   await closeQuote(tx, quote, 'accepted');
   await notifyQuoteParty(tx, quote, 'baker', 'quote_accepted');
