@@ -1,6 +1,7 @@
 import {
+  formatDay,
   formatPhone,
-  formatWindow,
+  formatWindowHours,
   type ChangeField,
   type ChangeValues,
 } from '@cake-market/contract';
@@ -25,7 +26,7 @@ export function formatChangeValue(values: ChangeValues, field: ChangeField): str
     case 'message':
       return message === undefined ? undefined : formatMessage(message);
     case 'deliveryAt':
-      return deliveryAt && formatWindow(deliveryAt);
+      return deliveryAt && `${formatDay(deliveryAt)}\n${formatWindowHours(deliveryAt)}`;
     case 'address':
       return address && formatAddress(address);
     case 'recipient':
