@@ -1,4 +1,5 @@
 import {
+  formatMoment,
   formatRupees,
   formatWindow,
   getDistanceKm,
@@ -63,8 +64,17 @@ export function createTotalCell(
   return isLowest ? { ...cell, tag: { label: t('total.lowest'), tone: 'success' } } : cell;
 }
 
+/** Prevents a narrow column from wrapping inside the time of "Sat 9 Jan, 4–6 pm". */
+function insertBreakAfterDate(dateAndTime: string): string {
+  return dateAndTime.replace(', ', ',\n');
+}
+
+export function createDeadlineCell({ status, expiresAt }: Quote): Cell | null {
+  return status === 'open' ? { text: insertBreakAfterDate(formatMoment(expiresAt)) } : null;
+}
+
 export function createTimeCell({ deliveryAt }: Quote, { conversation }: ComparedRequest): Cell {
-  const text = formatWindow(deliveryAt);
+  const text = insertBreakAfterDate(formatWindow(deliveryAt));
   const { requestedDeliveryAt } = conversation;
   if (!requestedDeliveryAt || requestedDeliveryAt === deliveryAt) return { text };
   return { text, tag: { label: t('time.differs'), tone: 'warning' } };

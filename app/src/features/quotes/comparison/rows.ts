@@ -1,7 +1,8 @@
-import { formatMoment, type ComparedRequest, type Place, type Quote } from '@cake-market/contract';
+import type { ComparedRequest, Place, Quote } from '@cake-market/contract';
 import { getIngredientLabel } from '../foodSafety/labels';
 import { t as quoteWords } from '../words';
 import {
+  createDeadlineCell,
   createDistanceCell,
   createKitchenCell,
   createRatingCell,
@@ -85,9 +86,7 @@ export function buildComparisonRows(
     ),
     { label: t('rating'), createCell: createRatingCell },
     { label: t('distance'), createCell: (request) => createDistanceCell(request, deliverTo) },
-    createQuoteRow(t('deadline'), ({ status, expiresAt }) =>
-      status === 'open' ? { text: formatMoment(expiresAt) } : null,
-    ),
+    createQuoteRow(t('deadline'), createDeadlineCell),
   ];
   return rows.filter((row) => requests.some((request) => row.createCell(request)));
 }
