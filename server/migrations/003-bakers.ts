@@ -32,13 +32,23 @@ export default /* sql */ `
     from_price_minor integer generated always as (get_lowest_price(base_prices)) stored,
     is_paused boolean not null default false,
     rating_sum integer not null default 0,
-    rating_count integer not null default 0
+    rating_count integer not null default 0,
+    -- The search's bands, from 0 to 100: steps of 0.05 stars down from 5, and of 50 rupees up.
+    rating_band integer not null generated always as (
+      (500 - rating_sum * 100 / greatest(rating_count, 1)) / 5
+    ) stored,
+    price_band integer not null generated always as (
+      least(get_lowest_price(base_prices) / 5000, 100)
+    ) stored
   );
   comment on column bakers.base_prices is 'Bakery["basePrices"]';
-  -- Covers the nearby search's filters and sort keys, so that it is an index-only scan.
-  create index bakers_search_index on bakers (lat, lon) include (
-    radius_km, dietary_bits, user_id, rating_sum, rating_count, from_price_minor, search_name
-  );
+  -- One index per sort. Each covers the search's filters and its sort key, for an index-only scan.
+  create index bakers_by_location on bakers (lat, lon)
+    include (radius_km, user_id, dietary_bits, search_name);
+  create index bakers_by_rating on bakers (rating_band, lat, lon)
+    include (radius_km, user_id, rating_sum, rating_count, dietary_bits, search_name);
+  create index bakers_by_price on bakers (price_band, lat, lon)
+    include (radius_km, user_id, from_price_minor, dietary_bits, search_name);
 
   -- Display names: the business name for a baker, otherwise the user's name.
   create view parties as

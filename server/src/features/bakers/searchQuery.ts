@@ -1,19 +1,13 @@
-import { CARD_PHOTO_COUNT, priceRange, type BakerSort, type Point } from '@cake-market/contract';
+import { CARD_PHOTO_COUNT, type Point } from '@cake-market/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { prepared } from '../../platform/database/prepared';
+import type { Database } from '../../platform/database/connect';
+import { hideFromPlanner, prepared, type SlotOf } from '../../platform/database/prepared';
 import type { Reader } from '../../platform/services';
 import { isRequestable } from '../schedule/dayStatus';
 import { summaryColumns, type SummaryRow } from './columns';
+import { searchOrders, type SearchOrder } from './searchOrder';
 
-export interface BoundingBox {
-  minLat: number;
-  maxLat: number;
-  minLon: number;
-  maxLon: number;
-}
-
-interface SearchParameters extends Point, BoundingBox {
-  maxDistanceKm: number;
+interface SearchParameters extends Point {
   dietaryBits: number;
   name: string;
   availableOn: string | undefined;
@@ -25,106 +19,100 @@ interface SearchParameters extends Point, BoundingBox {
   rowLimit: number;
 }
 
-export interface SearchRow extends SummaryRow {
+type Bind = SlotOf<SearchParameters>;
+
+interface Candidate {
+  bakerId: string;
   distanceKm: number;
   sortKey: number;
+}
+
+export interface SearchRow extends SummaryRow, Omit<Candidate, 'bakerId'> {
   fromPriceMinor: number | null;
   imageIds: string[];
 }
 
-interface QueryVariant {
-  filtersByDay: boolean;
-}
-
 type SearchQuery = (reader: Reader, parameters: SearchParameters) => Promise<SearchRow[]>;
 
-/**
- * Ascending keys. The cursor holds one number, so rating and price are an integer rank times 100
- * plus the distance, which is under 100 and breaks ties. No rating or no price ranks last.
- */
-const sortKeys: Record<BakerSort, RawBuilder<number>> = {
-  distance: sql`distance_km`,
-  rating: sql`(500 - rating_sum * 100 / greatest(rating_count, 1)) * 100 + distance_km`,
-  price: sql`coalesce(from_price_minor, ${sql.lit(priceRange.max + 1)})::float8 * 100 + distance_km`,
-};
+/** Rounded down from 111.195, so that a bounding box always contains its circle. */
+const KM_PER_DEGREE = 111;
 
-function prepareSearchQuery(sort: BakerSort, { filtersByDay }: QueryVariant): SearchQuery {
-  return prepared<SearchParameters>()((db, parameter) => {
-    const bakersInBox = db
+function isInBoundingBox(bind: Bind, radiusKm: RawBuilder<number>): RawBuilder<boolean> {
+  const latDelta = sql`${radiusKm} / ${sql.lit(KM_PER_DEGREE)}::float8`;
+  const lonDelta = sql`${latDelta} / cos(radians(${bind('lat')}))`;
+  return sql`lat between ${bind('lat')} - ${latDelta} and ${bind('lat')} + ${latDelta}
+    and lon between ${bind('lon')} - ${lonDelta} and ${bind('lon')} + ${lonDelta}`;
+}
+
+/** The current band's bakers after the cursor, sorted. It reads only an index. */
+function selectCandidates(db: Database, bind: Bind, order: SearchOrder): RawBuilder<Candidate> {
+  const { sortKey, bandRadiusKm, bandColumn, distanceCondition = sql`true` } = order;
+  const bakersInBox = db
+    .selectFrom('bakers')
+    .select(['userId as bakerId', 'radiusKm', 'ratingSum', 'ratingCount', 'fromPriceMinor'])
+    .select(sql`haversine_km(${bind('lat')}, ${bind('lon')}, lat, lon)`.as('distanceKm'))
+    .where(bandColumn ? sql<boolean>`${sql.ref(bandColumn)} = band` : sql.lit(true))
+    .where(isInBoundingBox(bind, bandRadiusKm))
+    .where(sql<boolean>`(${bind('dietaryBits')} & ~dietary_bits) = 0`)
+    // An empty `name` matches every row.
+    .where(sql<boolean>`strpos(search_name, (select to_search_name(${bind('name')}))) > 0`)
+    // OFFSET 0 prevents subquery inlining, which would compute the distance once per reference.
+    .offset(sql.lit(0));
+
+  return sql`(
+    select baker_id, distance_km, ${sortKey} as sort_key
+    from ${bakersInBox} as bakers_in_box
+    where distance_km <= least(radius_km, ${bandRadiusKm}) and ${distanceCondition}
+      and (${sortKey}, baker_id) > (${bind('cursorSortKey')}, ${bind('cursorId')})
+    order by sort_key, baker_id
+  )`;
+}
+
+const cardImageIds = sql<string[]>`to_json(array(
+  select image_id from portfolio_items where portfolio_items.baker_id = bakers.user_id
+  order by created_at desc, image_id desc limit ${sql.lit(CARD_PHOTO_COUNT)}
+))`;
+
+function prepareSearchQuery(order: SearchOrder, filtersByDay: boolean): SearchQuery {
+  return prepared<SearchParameters>()((db, bind) => {
+    const bakerDay = { bakerId: sql.ref<string>('bakers.userId'), day: bind('availableOn') };
+    const blockedIds = sql`array(
+      select blocks.baker_id from blocks where customer_id = ${bind('customerId')}
+    )`;
+    const listedBaker = db
       .selectFrom('bakers')
-      .select(['userId as bakerId', 'radiusKm', 'ratingSum', 'ratingCount', 'fromPriceMinor'])
-      .select(
-        sql<number>`haversine_km(${parameter('lat')}, ${parameter('lon')}, lat, lon)`.as(
-          'distanceKm',
-        ),
-      )
-      .where((eb) => eb.between('lat', parameter('minLat'), parameter('maxLat')))
-      .where((eb) => eb.between('lon', parameter('minLon'), parameter('maxLon')))
-      .where(sql<boolean>`(${parameter('dietaryBits')} & ~dietary_bits) = 0`)
-      // An empty `name` matches every row.
-      .where(sql<boolean>`strpos(search_name, (select to_search_name(${parameter('name')}))) > 0`)
-      // OFFSET 0 prevents subquery inlining, which would compute the distance once per reference.
+      .innerJoin('users', 'users.id', 'bakers.userId')
+      .select([...summaryColumns, 'fromPriceMinor', cardImageIds.as('imageIds')])
+      .where('bakers.userId', '=', sql.ref<string>('candidates.bakerId'))
+      .where('users.takesNewBusiness', 'is', true)
+      .where('bakers.isPaused', 'is', false)
+      .where(sql<boolean>`bakers.user_id <> all(${blockedIds})`)
+      .where((eb) => eb.or([eb('fssaiNumber', 'is not', null), eb.not(bind('requireFssai'))]))
+      .$if(filtersByDay, (query) => query.where(isRequestable(bakerDay, bind('now'))))
       .offset(sql.lit(0));
 
-    const sortedBakers = db
-      .selectFrom(bakersInBox.as('bakersInBox'))
-      .select(['bakerId', 'distanceKm', sortKeys[sort].as('sortKey')])
-      .where('distanceKm', '<=', sql<number>`least(radius_km, ${parameter('maxDistanceKm')})`)
-      .where(
-        sql`(${sortKeys[sort]}, baker_id)`,
-        '>',
-        sql`(${parameter('cursorSortKey')}, ${parameter('cursorId')})`,
-      )
-      .orderBy('sortKey')
-      .orderBy('bakerId');
-
-    // The joins read sorted input, so they stop after `rowLimit` matches.
-    return (
-      db
-        .selectFrom(sortedBakers.as('sortedBakers'))
-        .innerJoin('bakers', 'bakers.userId', 'bakerId')
-        .innerJoin('users', 'users.id', 'bakerId')
-        .select([...summaryColumns, 'fromPriceMinor', 'distanceKm', 'sortKey'])
-        .select(
-          sql<string[]>`to_json(array(
-          select image_id from portfolio_items where portfolio_items.baker_id = bakers.user_id
-          order by created_at desc, image_id desc limit ${sql.lit(CARD_PHOTO_COUNT)}
-        ))`.as('imageIds'),
-        )
-        .where('users.takesNewBusiness', 'is', true)
-        // The array is computed once per statement. An anti-join could lose the sort order.
-        .where(
-          sql<boolean>`users.id <> all(array(
-          select blocks.baker_id from blocks where customer_id = ${parameter('customerId')}
-        ))`,
-        )
-        .where('bakers.isPaused', 'is', false)
-        .$if(filtersByDay, (query) =>
-          query.where((eb) =>
-            isRequestable(
-              { bakerId: eb.ref('bakers.userId'), day: parameter('availableOn') },
-              parameter('now'),
-            ),
-          ),
-        )
-        .where((eb) =>
-          eb.or([eb('fssaiNumber', 'is not', null), eb.not(parameter('requireFssai'))]),
-        )
-        .orderBy('sortKey')
-        .orderBy('bakerId')
-        .limit(parameter('rowLimit'))
-    );
+    // Neither subquery can be inlined, so both joins are nested loops, which keep the order of
+    // their input and stop at the limit. An ORDER BY here would read every band.
+    return db
+      .selectFrom(sql<object>`generate_series(0, ${sql.lit(order.lastBand)})`.as('band'))
+      .crossJoinLateral(selectCandidates(db, bind, order).as('candidates'))
+      .crossJoinLateral(listedBaker.as('listedBaker'))
+      .select([...summaryColumns, 'fromPriceMinor', 'imageIds', 'distanceKm', 'sortKey'])
+      .limit(hideFromPlanner(bind('rowLimit'), 'integer'));
   });
 }
 
-function prepareSearchQueries(variant: QueryVariant): Record<BakerSort, SearchQuery> {
+function prepareSearchQueries(
+  filtersByDay: boolean,
+): Record<keyof typeof searchOrders, SearchQuery> {
   return {
-    distance: prepareSearchQuery('distance', variant),
-    rating: prepareSearchQuery('rating', variant),
-    price: prepareSearchQuery('price', variant),
+    distance: prepareSearchQuery(searchOrders.distance, filtersByDay),
+    unbandedDistance: prepareSearchQuery(searchOrders.unbandedDistance, filtersByDay),
+    rating: prepareSearchQuery(searchOrders.rating, filtersByDay),
+    price: prepareSearchQuery(searchOrders.price, filtersByDay),
   };
 }
 
 // Separate statements keep the schedule subqueries out of the unfiltered search's plan.
-export const searchQueries = prepareSearchQueries({ filtersByDay: false });
-export const dayFilteredSearchQueries = prepareSearchQueries({ filtersByDay: true });
+export const searchQueries = prepareSearchQueries(false);
+export const dayFilteredSearchQueries = prepareSearchQueries(true);

@@ -7,9 +7,9 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
-type SlotOf<Args> = <Name extends keyof Args & string>(name: Name) => RawBuilder<Args[Name]>;
+export type SlotOf<Args> = <Name extends keyof Args & string>(name: Name) => RawBuilder<Args[Name]>;
 
-type Prepared<Args, Row> = (reader: Reader, args: Args) => Promise<Row[]>;
+export type Prepared<Args, Row> = (reader: Reader, args: Args) => Promise<Row[]>;
 
 interface Statement {
   name: string;
@@ -55,4 +55,15 @@ export function prepared<Args extends object>() {
       });
     };
   };
+}
+
+/**
+ * Hides a parameter's value from the planner. PostgreSQL replans a prepared statement on every
+ * execution if a known LIMIT or array length makes its estimated cost much lower.
+ */
+export function hideFromPlanner<Value>(
+  parameter: RawBuilder<Value>,
+  sqlType: 'integer' | 'bytea[]',
+): RawBuilder<Value> {
+  return sql`(select ${parameter}::${sql.raw(sqlType)})::${sql.raw(sqlType)}`;
 }

@@ -64,7 +64,9 @@ export interface Bakers {
   lon: number;
   pickupLat: number;
   pickupLon: number;
+  priceBand: Generated<number>;
   radiusKm: number;
+  ratingBand: Generated<number>;
   ratingCount: Generated<number>;
   ratingSum: Generated<number>;
   searchName: Generated<string>;
