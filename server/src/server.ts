@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { features } from './features';
-import { findViewer } from './features/accounts/sessions';
+import { createViewerFinder } from './features/accounts/sessions';
 import { forgetOldTries } from './platform/allowance';
 import { migrate } from './platform/database/migrate';
 import { createHttp } from './platform/http/createHttp';
@@ -37,6 +37,7 @@ export async function createServer(installation: Installation): Promise<Server> 
   const runners = [await startJobs(services, jobs)];
 
   const http = await createHttp(services);
+  const findViewer = createViewerFinder(services);
   serveRoutes(http, routes, services, findViewer);
   await serveLiveUpdates(http, services, findViewer);
   for (const { rawRoutes } of features) {

@@ -1,6 +1,7 @@
 import { DAY } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { httpClient } from '../../dev/httpClient';
+import { createViewerFinder } from '../../server/src/features/accounts/sessions';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { newCustomer, newEmail, PASSWORD } from '../support/people';
 
@@ -94,6 +95,20 @@ describe('passwords', () => {
 });
 
 describe('sessions', () => {
+  test('lookups in one batch each get the user of their own token', async () => {
+    const first = await newCustomer(market);
+    const second = await newCustomer(market);
+    const findViewer = createViewerFinder(market.services);
+    const tokens = [second.token, 'unknown', first.token, second.token];
+    const viewers = await Promise.all(tokens.map((token) => findViewer(token)));
+    expect(viewers.map((viewer) => viewer?.id)).toEqual([
+      second.id,
+      undefined,
+      first.id,
+      second.id,
+    ]);
+  });
+
   test('signing out ends one, or all', async () => {
     const customer = await newCustomer(market);
     const [second, third] = [

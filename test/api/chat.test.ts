@@ -105,6 +105,25 @@ describe('inbox', () => {
 });
 
 describe('messages', () => {
+  test('stores no message if its notification cannot be stored', async () => {
+    const chatId = await createChat();
+    await market.services.pool.query(
+      `alter table notifications add check (conversation_id <> '${chatId}' or user_id <> '${customer.id}')`,
+    );
+    await expectRefusal(sendText(baker, chatId), 'server_fault');
+    expect(await listNumbers(chatId)).toEqual([1]);
+  });
+
+  test('a retry publishes the hints again', async () => {
+    const chatId = await createChat();
+    const { id } = await sendText(customer, chatId);
+    // A restart flushes the hints of the first attempt.
+    await market.whileDown(() => {});
+    const { hints } = await listenAs(market, baker);
+    await sendText(customer, chatId, 'Hello', id);
+    await expect.poll(() => hints).toContainEqual(['messages', chatId]);
+  });
+
   test('numbers concurrent messages without gaps', async () => {
     const chatId = await createChat();
     await Promise.all([customer, baker, customer, baker].map((user) => sendText(user, chatId)));

@@ -4,7 +4,7 @@ import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-wo
 import { sql } from 'kysely';
 import type pg from 'pg';
 import { createPool } from './database/connect';
-import type { Services, Tx } from './services';
+import type { Services, Writer } from './services';
 
 /** Work that follows a commit. Its payload holds ids, never personal text. */
 export interface Job<Payload> {
@@ -27,7 +27,7 @@ interface Timing {
 }
 
 export async function enqueue<Payload>(
-  { db }: Tx,
+  { db }: Writer,
   job: Job<Payload> | JobReference,
   payload: Payload,
   { delay = 0, key }: Timing = {},

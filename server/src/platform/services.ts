@@ -29,14 +29,18 @@ export interface Reader {
   clock: Clock;
 }
 
-/** An open transaction. It has no providers, because none may be called while locks are held. */
-export interface Tx extends Reader {
-  db: Transaction<DB>;
-  /** After the commit, tells these users' open apps what changed. */
+/** What a single-statement write needs. On `Services`, the statement commits by itself. */
+export interface Writer extends Reader {
+  /** Tells these users' open apps what changed. A `Tx` defers this until its commit. */
   hint(userIds: readonly (string | null)[], ...hints: Hint[]): void;
 }
 
-export interface Services extends Reader, Installation {
+/** An open transaction. It has no providers, because none may be called while locks are held. */
+export interface Tx extends Writer {
+  db: Transaction<DB>;
+}
+
+export interface Services extends Writer, Installation {
   pool: pg.Pool;
   log: Logger;
   transact<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
@@ -47,6 +51,10 @@ export interface Services extends Reader, Installation {
 function describeError(error: unknown): unknown {
   if (!(error instanceof Error)) return error;
   return { type: error.name, stack: error.stack, cause: describeError(error.cause) };
+}
+
+function toDeliveries(userIds: readonly (string | null)[], hints: Hint[]): Delivery[] {
+  return userIds.filter((userId) => userId !== null).map((userId) => [userId, hints]);
 }
 
 export function createServices(installation: Installation): Services {
@@ -62,7 +70,7 @@ export function createServices(installation: Installation): Services {
       return await runTransaction(pool, log, async (transaction, connection) => {
         const deliveries: Delivery[] = [];
         const hint: Tx['hint'] = (userIds, ...hints) => {
-          for (const userId of userIds) if (userId) deliveries.push([userId, hints]);
+          deliveries.push(...toDeliveries(userIds, hints));
         };
         const result = await work({ db: transaction, connection, settings, clock, hint });
         commitDeliveries = deliveries;
@@ -79,5 +87,14 @@ export function createServices(installation: Installation): Services {
     await pool.end();
   }
 
-  return { ...installation, db, pool, connection: pool, log, transact, close };
+  return {
+    ...installation,
+    db,
+    pool,
+    connection: pool,
+    log,
+    hint: (userIds, ...hints) => publisher.publish(toDeliveries(userIds, hints)),
+    transact,
+    close,
+  };
 }

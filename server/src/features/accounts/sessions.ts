@@ -1,8 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { HOUR, later, Refusal, SESSION_IDLE_LIMIT, type SignedIn } from '@cake-market/contract';
-import { prepared } from '../../platform/database/prepared';
+import DataLoader from 'dataloader';
+import { sql } from 'kysely';
+import { hideFromPlanner, prepared } from '../../platform/database/prepared';
 import type { Served } from '../../platform/http/route';
-import type { Viewer } from '../../platform/http/viewer';
+import type { FindViewer, Viewer } from '../../platform/http/viewer';
 import type { Services, Tx } from '../../platform/services';
 import { presentUser, type Account } from './users';
 
@@ -21,27 +23,56 @@ export async function startSession({ db, clock }: Tx, account: Account): Promise
   return { token, user: presentUser(account) };
 }
 
-const selectSession = prepared<{ tokenHash: Buffer }>()((db, slot) =>
+const querySessions = prepared<{ tokenHashes: Buffer[] }>()((db, bind) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.role', 'sessions.id as sessionId', 'sessions.lastUsedAt'])
-    .where('sessions.tokenHash', '=', slot('tokenHash'))
+    .select(['users.id', 'users.role', 'sessions.id as sessionId', 'lastUsedAt', 'tokenHash'])
+    .where('tokenHash', '=', sql<Buffer>`any(${hideFromPlanner(bind('tokenHashes'), 'bytea[]')})`)
     .where('users.suspendedAt', 'is', null),
 );
 
-export async function findViewer(services: Services, token: string): Promise<Viewer | undefined> {
-  const [session] = await selectSession(services, { tokenHash: hashToken(token) });
-  const now = services.clock.now();
-  if (!session || later(session.lastUsedAt, SESSION_IDLE_LIMIT) <= now) return undefined;
-  if (later(session.lastUsedAt, RECORD_USE_EVERY) <= now) {
-    await services.db
-      .updateTable('sessions')
-      .set({ lastUsedAt: now })
-      .where('id', '=', session.sessionId)
-      .execute();
-  }
-  return session;
+type SessionRow = Viewer & { lastUsedAt: Date };
+
+const MAX_SESSION_BATCH_SIZE = 50;
+
+/** Returns one element per token, in the order of `tokens`. */
+async function findSessions(
+  services: Services,
+  tokens: readonly string[],
+): Promise<(SessionRow | undefined)[]> {
+  const tokenHashes = tokens.map(hashToken);
+  const rows = await querySessions(services, { tokenHashes });
+  return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash.equals(tokenHash)));
+}
+
+/**
+ * The lookups of one event loop iteration share a statement. Nothing is cached: each lookup's
+ * statement starts after its request arrived, so a revoked session is refused at once.
+ */
+export function createViewerFinder(services: Services): FindViewer {
+  const sessionLoader = new DataLoader(
+    (tokens: readonly string[]) => findSessions(services, tokens),
+    {
+      cache: false,
+      maxBatchSize: MAX_SESSION_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    },
+  );
+
+  return async (token) => {
+    const session = await sessionLoader.load(token);
+    const now = services.clock.now();
+    if (!session || later(session.lastUsedAt, SESSION_IDLE_LIMIT) <= now) return undefined;
+    if (later(session.lastUsedAt, RECORD_USE_EVERY) <= now) {
+      await services.db
+        .updateTable('sessions')
+        .set({ lastUsedAt: now })
+        .where('id', '=', session.sessionId)
+        .execute();
+    }
+    return session;
+  };
 }
 
 export async function endSession(tx: Tx, viewer: Viewer): Promise<void> {

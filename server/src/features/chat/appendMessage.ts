@@ -3,12 +3,19 @@ import { Refusal } from '@cake-market/contract';
 import { sql, type Selectable } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Messages, RequestStatus } from '../../platform/database/tables';
-import type { Reader, Tx } from '../../platform/services';
-import { notifyUser, type Notice } from '../notifications/notifyUser';
+import type { Reader, Writer } from '../../platform/services';
+import {
+  buildNotificationUpsert,
+  publishNotification,
+  type Notice,
+  type NotificationValues,
+} from '../notifications/notifyUser';
 import { isClosedByBlock } from './blocking';
 import { requireConversation } from './conversations';
 
 type MessageRow = Selectable<Messages>;
+
+export type MessageEnvelope = Pick<MessageRow, 'conversationId' | 'senderId' | 'recipientId'>;
 
 interface MessageValues extends Omit<MessageRow, 'number' | 'recipientId' | 'readAt'> {
   /** The conversation's next status. Null leaves it unchanged. */
@@ -34,10 +41,11 @@ export const contentColumns = [
 ] as const;
 
 /**
- * One statement that locks the conversation, takes its next number and inserts the message. It
- * returns no row if `id` exists, the sender is not a participant or the recipient is unreachable.
+ * One statement that locks the conversation, takes its next number, inserts the message and upserts
+ * the recipient's notification. It returns no row if `id` exists, the sender is not a participant
+ * or the recipient is unreachable. `isDispatchScheduled` is null if the upsert was a no-op.
  */
-const insertMessage = prepared<MessageValues>()((db, bind) => {
+const insertMessage = prepared<MessageValues & NotificationValues>()((db, bind) => {
   const isFromCustomer = sql<boolean>`customer_id = ${bind('senderId')}`;
   const recipientId = sql<string>`case when ${isFromCustomer} then baker_id else customer_id end`;
   const advanceConversation = db
@@ -57,17 +65,21 @@ const insertMessage = prepared<MessageValues>()((db, bind) => {
     .where('recipient.suspendedAt', 'is', null)
     .where((eb) => eb.not(isClosedByBlock))
     .returning(['lastMessageNumber', 'recipient.id as recipientId']);
-  return db
-    .with('advanced', () => advanceConversation)
+  const content = sql.join(contentColumns.map((column) => bind(column)));
+  const insertRow = db
     .insertInto('messages')
     .columns(['number', 'recipientId', ...contentColumns])
-    .expression((eb) =>
-      eb
-        .selectFrom('advanced')
-        .select(['lastMessageNumber', 'recipientId'])
-        .select(contentColumns.map((column) => bind(column).as(column))),
+    .expression(sql`select last_message_number, recipient_id, ${content} from advanced`)
+    .returning(['number', 'recipientId']);
+  return db
+    .with('advanced', () => advanceConversation)
+    .with('inserted', () => insertRow)
+    .with('notified', () =>
+      buildNotificationUpsert(db, bind, sql`select recipient_id from inserted`),
     )
-    .returning(['number', 'recipientId', 'readAt']);
+    .selectFrom('inserted')
+    .leftJoin('notified', (join) => join.onTrue())
+    .select(['number', 'recipientId', 'isDispatchScheduled']);
 });
 
 function applyDefaults({ clock }: Reader, input: MessageInput): MessageValues {
@@ -86,20 +98,34 @@ function applyDefaults({ clock }: Reader, input: MessageInput): MessageValues {
   };
 }
 
-/** Inserts a message and notifies its recipient. Throws if `input.id` already exists. */
+export function publishMessage(writer: Writer, envelope: MessageEnvelope): void {
+  const { conversationId, senderId, recipientId } = envelope;
+  writer.hint([senderId, recipientId], ['messages', conversationId], ['conversations']);
+}
+
+/** Inserts a message and notifies its recipient, atomically. Throws if `input.id` already exists. */
 export async function appendMessage(
-  tx: Tx,
+  writer: Writer,
   input: MessageInput,
   notice: Notice = { kind: 'message_received' },
 ): Promise<MessageRow> {
   const { conversationId, senderId } = input;
-  const values = applyDefaults(tx, input);
-  const [assigned] = await insertMessage(tx, values);
-  if (!assigned) {
-    await requireConversation(tx, senderId, conversationId);
+  const values = applyDefaults(writer, input);
+  const [result] = await insertMessage(writer, {
+    ...values,
+    ...notice,
+    conversationId,
+    actorId: senderId,
+    createdAt: values.sentAt,
+  });
+  if (!result) {
+    await requireConversation(writer, senderId, conversationId);
     throw new Refusal('chat_closed');
   }
-  tx.hint([senderId, assigned.recipientId], ['messages', conversationId], ['conversations']);
-  await notifyUser(tx, assigned.recipientId, { ...notice, actorId: senderId, conversationId });
-  return { ...values, ...assigned };
+  const { number, recipientId, isDispatchScheduled } = result;
+  publishMessage(writer, { conversationId, senderId, recipientId });
+  if (isDispatchScheduled !== null) {
+    await publishNotification(writer, { userId: recipientId, isDispatchScheduled });
+  }
+  return { ...values, number, recipientId, readAt: null };
 }

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 const conversationBlocks = sql`
   select from blocks
@@ -12,6 +12,6 @@ export const isClosedByBlock = sql<boolean>`exists (
 )`;
 
 /** A condition on `conversations`: `userId` blocked the other party. */
-export function isBlockedBy(userId: string): RawBuilder<boolean> {
+export function isBlockedBy(userId: Expression<string>): RawBuilder<boolean> {
   return sql`exists (${conversationBlocks} and blocker_id = ${userId})`;
 }

@@ -1,6 +1,7 @@
-import { notFound, type Conversation, type Page, type PageQuery } from '@cake-market/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { readCursor, toPage, type Position } from '../../platform/database/paging';
+import { notFound, type Conversation, type Role } from '@cake-market/contract';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../platform/database/connect';
+import { prepared, type Prepared } from '../../platform/database/prepared';
 import type { DB, MessageType } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
@@ -8,7 +9,7 @@ import type { Reader } from '../../platform/services';
 import { selectDesignCopy, toDesignCopy, type DesignCopyRow } from '../designs/copies';
 import { isBlockedBy, isClosedByBlock } from './blocking';
 
-interface InboxRow extends Omit<Served<Conversation>, 'other' | 'design' | 'lastMessage'> {
+export interface InboxRow extends Omit<Served<Conversation>, 'other' | 'design' | 'lastMessage'> {
   otherId: string;
   otherName: string | null;
   design: DesignCopyRow | null;
@@ -32,7 +33,10 @@ const isClosed = sql<boolean>`(
   users.erased_at is not null or users.suspended_at is not null or ${isClosedByBlock}
 )`;
 
-function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
+export function selectInbox(
+  db: Database,
+  viewer: { id: Expression<string>; role: Role },
+): InboxQuery {
   const [viewerColumn, otherColumn] =
     viewer.role === 'baker'
       ? (['conversations.bakerId', 'conversations.customerId'] as const)
@@ -81,7 +85,7 @@ function selectInbox({ db }: Reader, viewer: Viewer): InboxQuery {
     .where(viewerColumn, '=', viewer.id);
 }
 
-function toConversation(reader: Reader, row: InboxRow): Served<Conversation> {
+export function toConversation(reader: Reader, row: InboxRow): Served<Conversation> {
   return {
     ...row,
     other: { id: row.otherId, name: row.otherName },
@@ -90,14 +94,28 @@ function toConversation(reader: Reader, row: InboxRow): Served<Conversation> {
   };
 }
 
+interface ConversationKey {
+  viewerId: string;
+  id: string;
+}
+
+function prepareConversationQuery(role: Role): Prepared<ConversationKey, InboxRow> {
+  return prepared<ConversationKey>()((db, bind) =>
+    selectInbox(db, { role, id: bind('viewerId') }).where('conversations.id', '=', bind('id')),
+  );
+}
+
+const queryBakerConversation = prepareConversationQuery('baker');
+const queryCustomerConversation = prepareConversationQuery('customer');
+
 export async function getConversation(
   reader: Reader,
   viewer: Viewer,
   id: string,
 ): Promise<Served<Conversation>> {
-  const row = await selectInbox(reader, viewer)
-    .where('conversations.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const query = viewer.role === 'baker' ? queryBakerConversation : queryCustomerConversation;
+  const [row] = await query(reader, { viewerId: viewer.id, id });
+  if (!row) throw notFound();
   return toConversation(reader, row);
 }
 
@@ -107,53 +125,11 @@ export async function listDesignConversations(
   viewer: Viewer,
   { designId, limit }: { designId: string; limit: number },
 ): Promise<Served<Conversation>[]> {
-  const rows = await selectInbox(reader, viewer)
+  const rows = await selectInbox(reader.db, { role: viewer.role, id: sql.val(viewer.id) })
     .where('conversations.designId', '=', designId)
     .where('requestStatus', '!=', 'none')
     .orderBy('lastMessageAt', 'desc')
     .limit(limit)
     .execute();
   return rows.map((row) => toConversation(reader, row));
-}
-
-/** A cursor has one numeric sort key, so `awaitsBaker` is encoded as an offset above any timestamp. */
-const AWAITS_BAKER_OFFSET = 1e14;
-
-function getPosition({ id, awaitsBaker, lastMessageAt }: InboxRow): Position {
-  return [lastMessageAt.getTime() + (awaitsBaker ? AWAITS_BAKER_OFFSET : 0), id];
-}
-
-const sortColumns = {
-  customer: ['lastMessageAt', 'conversations.id'],
-  baker: ['awaitsBaker', 'lastMessageAt', 'conversations.id'],
-} as const;
-
-function applyPaging(query: InboxQuery, viewer: Viewer, { cursor, limit }: PageQuery): InboxQuery {
-  const columns = viewer.role === 'baker' ? sortColumns.baker : sortColumns.customer;
-  let sorted = query.limit(limit + 1);
-  for (const column of columns) sorted = sorted.orderBy(column, 'desc');
-  if (!cursor) return sorted;
-  const { sortKey, id } = readCursor(cursor);
-  const lastRow = {
-    awaitsBaker: sortKey >= AWAITS_BAKER_OFFSET,
-    lastMessageAt: new Date(sortKey % AWAITS_BAKER_OFFSET),
-    'conversations.id': id,
-  };
-  return sorted.where(
-    sql`(${sql.join(columns.map((column) => sql.ref(column)))})`,
-    '<',
-    sql`(${sql.join(columns.map((column) => lastRow[column]))})`,
-  );
-}
-
-/** `q` matches a substring of the other party's name, ignoring case. */
-export async function listConversations(
-  reader: Reader,
-  viewer: Viewer,
-  { q, ...page }: PageQuery & { q?: string },
-): Promise<Page<Served<Conversation>>> {
-  let query = selectInbox(reader, viewer).where('lastMessageNumber', '>', 0);
-  if (q) query = query.where(sql`strpos(lower(parties.name), lower(${q}))`, '>', 0);
-  const rows = await applyPaging(query, viewer, page).execute();
-  return toPage(rows, page.limit, getPosition, (row) => toConversation(reader, row));
 }

@@ -8,7 +8,7 @@ import type { Served } from '../../platform/http/route';
 import type { Reader, Services } from '../../platform/services';
 import { selectDesignCopy, toDesignCopy, type DesignCopyRow } from '../designs/copies';
 import { privateImage } from '../media/links';
-import { contentColumns } from './appendMessage';
+import { contentColumns, type MessageEnvelope } from './appendMessage';
 import { requireConversation } from './conversations';
 
 interface MessageRow extends Omit<Served<Message>, 'image' | 'design'> {
@@ -31,9 +31,15 @@ export function toMessage(reader: Reader, row: MessageRow): Served<Message> {
   };
 }
 
-export async function isMessageStored({ db }: Reader, id: string): Promise<boolean> {
-  const row = await db.selectFrom('messages').select('id').where('id', '=', id).executeTakeFirst();
-  return row !== undefined;
+export function findMessageEnvelope(
+  { db }: Reader,
+  id: string,
+): Promise<MessageEnvelope | undefined> {
+  return db
+    .selectFrom('messages')
+    .select(['conversationId', 'senderId', 'recipientId'])
+    .where('id', '=', id)
+    .executeTakeFirst();
 }
 
 /** Throws `not_found` if the message has another sender. */

@@ -1,3 +1,4 @@
+import { prepared } from '../../platform/database/prepared';
 import type { Reader, Tx } from '../../platform/services';
 import { markConversationNotificationsRead } from '../notifications/notifyUser';
 import { lockConversation } from './conversations';
@@ -36,10 +37,18 @@ export async function markMessagesRead(
   }
 }
 
-export function countUnreadMessages({ db }: Reader, userId: string): Promise<{ count: number }> {
-  return db
+const queryUnreadCount = prepared<{ userId: string }>()((db, bind) =>
+  db
     .selectFrom('messages')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where((eb) => eb.and({ recipientId: userId, readAt: null }))
-    .executeTakeFirstOrThrow();
+    .where('recipientId', '=', bind('userId'))
+    .where('readAt', 'is', null),
+);
+
+export async function countUnreadMessages(
+  reader: Reader,
+  userId: string,
+): Promise<{ count: number }> {
+  const [row] = await queryUnreadCount(reader, { userId });
+  return { count: row?.count ?? 0 };
 }

@@ -7,15 +7,15 @@ import {
 } from '@cake-market/contract';
 import { violates } from '../../platform/database/sql';
 import type { Served } from '../../platform/http/route';
-import type { Services, Tx } from '../../platform/services';
+import type { Services, Tx, Writer } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { createDesignCopy } from '../designs/copies';
 import { isPaidToOtherBaker } from '../designs/paidOrder';
 import { requireOwnImage } from '../media/images';
 import { assertRequestAllowed } from '../schedule/assertions';
-import { appendMessage } from './appendMessage';
+import { appendMessage, publishMessage } from './appendMessage';
 import { requireConversation, resolveDesignConversation } from './conversations';
-import { getSentMessage, isMessageStored, toMessage } from './messages';
+import { findMessageEnvelope, getSentMessage, toMessage } from './messages';
 
 interface Envelope {
   id: string;
@@ -47,13 +47,32 @@ async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope)
   });
 }
 
-async function storeMessage(tx: Tx, message: NewMessage & Envelope): Promise<Served<Message>> {
-  if (message.type === 'design') {
-    await appendDesignMessage(tx, message);
-    return getSentMessage(tx, message.senderId, message.id);
+async function appendPlainMessage(
+  writer: Writer,
+  message: Exclude<NewMessage, NewDesignMessage> & Envelope,
+): Promise<Served<Message>> {
+  return toMessage(writer, { ...(await appendMessage(writer, message)), design: null });
+}
+
+function storeMessage(
+  services: Services,
+  message: NewMessage & Envelope,
+): Promise<Served<Message>> {
+  switch (message.type) {
+    case 'text':
+      // It is a single statement, so it needs no transaction.
+      return appendPlainMessage(services, message);
+    case 'image':
+      return services.transact(async (tx) => {
+        await requireOwnImage(tx, message.senderId, message.imageId);
+        return appendPlainMessage(tx, message);
+      });
+    case 'design':
+      return services.transact(async (tx) => {
+        await appendDesignMessage(tx, message);
+        return getSentMessage(tx, message.senderId, message.id);
+      });
   }
-  if (message.type === 'image') await requireOwnImage(tx, message.senderId, message.imageId);
-  return toMessage(tx, { ...(await appendMessage(tx, message)), design: null });
 }
 
 /** Idempotent by `message.id`. A retry is detected after the insert fails, to keep first sends fast. */
@@ -62,10 +81,14 @@ export async function sendMessage(
   message: NewMessage & Envelope,
 ): Promise<Served<Message>> {
   try {
-    return await services.transact((tx) => storeMessage(tx, message));
+    return await storeMessage(services, message);
   } catch (error) {
     const isRejected = error instanceof Refusal || violates(error, 'unique');
-    if (!isRejected || !(await isMessageStored(services, message.id))) throw error;
-    return getSentMessage(services, message.senderId, message.id);
+    const envelope = isRejected && (await findMessageEnvelope(services, message.id));
+    if (!envelope) throw error;
+    const sentMessage = await getSentMessage(services, message.senderId, message.id);
+    // The first attempt may have failed between its commit and its hints.
+    publishMessage(services, envelope);
+    return sentMessage;
   }
 }

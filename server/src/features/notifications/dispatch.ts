@@ -1,6 +1,6 @@
 import { SECOND } from '@cake-market/contract';
 import { enqueue, type Job } from '../../platform/jobs';
-import type { Services, Tx } from '../../platform/services';
+import type { Services, Writer } from '../../platform/services';
 import { selectPendingIds, setPendingChannel } from './pending';
 import { pushJob } from './push';
 
@@ -19,8 +19,8 @@ export const dispatchJob: Job<object> = {
 };
 
 /** Uses no job key: its row lock would last until the caller's commit, and could deadlock. */
-export function scheduleDispatch(tx: Tx): Promise<void> {
-  return enqueue(tx, dispatchJob, {}, { delay: DISPATCH_DELAY });
+export function scheduleDispatch(writer: Writer): Promise<void> {
+  return enqueue(writer, dispatchJob, {}, { delay: DISPATCH_DELAY });
 }
 
 /** Enqueues a push job for one batch, with e-mail as its fallback. Returns the batch's size. */

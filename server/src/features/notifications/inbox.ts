@@ -4,18 +4,19 @@ import {
   type PageQuery,
   type UnreadNotifications,
 } from '@cake-market/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { pagedByTime, toPage } from '../../platform/database/paging';
+import { prepared } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader, Tx } from '../../platform/services';
-import { getNotificationSettings, isMuted } from './settings';
+import { isMuted, selectStoredSettings } from './settings';
 
 const MAX_LATEST_UNREAD = 10;
 
 export function selectNotifications({
   db,
-}: Reader): SelectQueryBuilder<DB, 'notifications', Served<Notification>> {
+}: Pick<Reader, 'db'>): SelectQueryBuilder<DB, 'notifications', Served<Notification>> {
   return db
     .selectFrom('notifications')
     .select((eb) => [
@@ -56,22 +57,26 @@ export async function listNotifications(
   );
 }
 
+const queryLatestUnread = prepared<{ userId: string }>()((db, bind) => {
+  const isUnread = sql<boolean>`user_id = ${bind('userId')} and read_at is null`;
+  return selectNotifications({ db })
+    .select([
+      sql<number>`(select count(*) from notifications where ${isUnread})`.as('unreadCount'),
+      selectStoredSettings(bind('userId')).as('settings'),
+    ])
+    .where(isUnread)
+    .orderBy('createdAt', 'desc')
+    .limit(sql.lit(MAX_LATEST_UNREAD));
+});
+
 export async function getUnreadNotifications(
   reader: Reader,
   userId: string,
 ): Promise<Served<UnreadNotifications>> {
-  const rows = await selectNotifications(reader)
-    .select((eb) => eb.fn.countAll<number>().over().as('unreadCount'))
-    .where('userId', '=', userId)
-    .where('readAt', 'is', null)
-    .orderBy('createdAt', 'desc')
-    .limit(MAX_LATEST_UNREAD)
-    .execute();
-  if (!rows[0]) return { count: 0, latest: [] };
-  const settings = await getNotificationSettings(reader, userId);
+  const rows = await queryLatestUnread(reader, { userId });
   return {
-    count: rows[0].unreadCount,
-    latest: rows.map((row) => ({ ...row, isMuted: isMuted(row.kind, settings) })),
+    count: rows[0]?.unreadCount ?? 0,
+    latest: rows.map((row) => ({ ...row, isMuted: isMuted(row.kind, row.settings) })),
   };
 }
 

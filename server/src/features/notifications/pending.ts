@@ -1,15 +1,9 @@
-import {
-  describeNotice,
-  getNotificationPath,
-  noticeGroups,
-  type PushData,
-} from '@cake-market/contract';
+import { describeNotice, getNotificationPath, type PushData } from '@cake-market/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { DB, DeliveryChannel } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
 import { selectNotifications } from './inbox';
-import { isMuted } from './settings';
+import { isMuted, selectStoredSettings } from './settings';
 
 type IdQuery = SelectQueryBuilder<DB, 'notifications', { id: string }>;
 
@@ -46,14 +40,7 @@ export async function getAlerts(reader: Reader, notificationIds: string[]): Prom
   const rows = await selectNotifications(reader)
     .innerJoin('users', 'users.id', 'notifications.userId')
     .select(['notifications.userId', 'users.role', 'users.email', 'users.emailConfirmedAt'])
-    .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('notificationSettings')
-          .select(noticeGroups)
-          .whereRef('notificationSettings.userId', '=', 'users.id'),
-      ).as('settings'),
-    )
+    .select((eb) => selectStoredSettings(eb.ref('users.id')).as('settings'))
     .where((eb) => eb('notifications.id', '=', eb.fn.any(eb.val(notificationIds))))
     .where('notifications.readAt', 'is', null)
     .where('users.suspendedAt', 'is', null)

@@ -4,6 +4,7 @@ import {
   type NoticeKind,
   type NotificationSettings,
 } from '@cake-market/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Reader, Tx } from '../../platform/services';
 
 const DEFAULT_SETTINGS: NotificationSettings = {
@@ -17,6 +18,13 @@ const DEFAULT_SETTINGS: NotificationSettings = {
 export function isMuted(kind: NoticeKind, settings: NotificationSettings | null): boolean {
   const [group] = notices[kind];
   return !(settings ?? DEFAULT_SETTINGS)[group];
+}
+
+/** JSON subquery for the `settings` argument of `isMuted`. */
+export function selectStoredSettings(
+  userId: Expression<string>,
+): RawBuilder<NotificationSettings | null> {
+  return sql`(select to_json(stored) from notification_settings stored where user_id = ${userId})`;
 }
 
 export async function getNotificationSettings(

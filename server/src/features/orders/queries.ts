@@ -6,6 +6,7 @@ import {
   type Role,
 } from '@cake-market/contract';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { prepared } from '../../platform/database/prepared';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { privateImage } from '../media/links';
@@ -23,13 +24,8 @@ function toVisibleAddress(
   return { ...address, recipientPhone: customerPhone ?? '' };
 }
 
-/** Returns the order as `viewer` may see it. Throws `not_found` for a non-participant. */
-export async function getOrder(
-  reader: Reader,
-  viewer: OrderViewer,
-  orderId: string,
-): Promise<Served<Order>> {
-  const row = await selectSummaries(reader.db)
+const queryOrder = prepared<{ orderId: string }>()((db, bind) =>
+  selectSummaries(db)
     .innerJoin('users as customer', 'customer.id', 'orders.customerId')
     .innerJoin('users as baker', 'baker.id', 'orders.bakerId')
     .select((eb) => [
@@ -52,9 +48,17 @@ export async function getOrder(
           .whereRef('bakers.userId', '=', 'orders.bakerId'),
       ).as('pickup'),
     ])
-    .where('orders.id', '=', orderId)
-    .where(`orders.${participantColumns[viewer.role]}`, '=', viewer.id)
-    .executeTakeFirstOrThrow(notFound);
+    .where('orders.id', '=', bind('orderId')),
+);
+
+/** Returns the order as `viewer` may see it. Throws `not_found` for a non-participant. */
+export async function getOrder(
+  reader: Reader,
+  viewer: OrderViewer,
+  orderId: string,
+): Promise<Served<Order>> {
+  const [row] = await queryOrder(reader, { orderId });
+  if (!row || row[participantColumns[viewer.role]] !== viewer.id) throw notFound();
 
   const visibility = getVisibility(row, viewer.role, reader.clock.now());
   const deliveryPhotoId = visibility.deliveryAddress ? row.deliveryPhotoId : null;

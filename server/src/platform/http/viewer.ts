@@ -10,7 +10,7 @@ export interface Viewer {
   sessionId: string;
 }
 
-export type FindViewer = (services: Services, token: string) => Promise<Viewer | undefined>;
+export type FindViewer = (token: string) => Promise<Viewer | undefined>;
 
 export const SESSION_COOKIE = 'session';
 
@@ -60,7 +60,7 @@ export async function admit(
   findViewer: FindViewer,
 ): Promise<Viewer> {
   const token = tokenOf(request, services.settings);
-  const viewer = token ? await findViewer(services, token) : undefined;
+  const viewer = token ? await findViewer(token) : undefined;
   const expectedId = request.headers[ACCOUNT_HEADER] ?? viewer?.id;
   if (!viewer || viewer.id !== expectedId) throw new Refusal('signed_out');
   if (!roles.includes(viewer.role)) throw new Refusal('wrong_role');

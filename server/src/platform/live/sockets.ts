@@ -33,7 +33,7 @@ export async function serveLiveUpdates(
   /** Closes the socket unless its session is good. */
   async function userOf({ socket, token }: Connection): Promise<string | undefined> {
     try {
-      const viewer = await findViewer(services, token);
+      const viewer = await findViewer(token);
       if (!viewer) socket.close(CLOSE_SIGNED_OUT);
       return viewer?.id;
     } catch (err) {
