@@ -18,8 +18,14 @@ async function isReady(url: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Runs the built production entry in a child process, and waits until it is ready. */
-export async function startProductionServer(variables: Record<string, string>) {
+/**
+ * Runs the built production entry in a child process, and waits until it is ready.
+ * With `logFileDescriptor`, its log goes to that file instead of `getOutput`.
+ */
+export async function startProductionServer(
+  variables: Record<string, string>,
+  logFileDescriptor?: number,
+) {
   const port = variables.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const env = {
@@ -29,11 +35,14 @@ export async function startProductionServer(variables: Record<string, string>) {
     SECRET_KEY: 'a secret key that only the tests use',
     ...variables,
   };
-  const child = spawn(process.execPath, [SERVER_BUNDLE], { env });
+  const child = spawn(process.execPath, [SERVER_BUNDLE], {
+    env,
+    stdio: ['ignore', logFileDescriptor ?? 'pipe', 'pipe'],
+  });
   const exited = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (chunk) => (output += chunk));
+    stream?.setEncoding('utf8').on('data', (chunk) => (output += chunk));
   }
   while (!(await isReady(url))) {
     if (child.exitCode !== null)
