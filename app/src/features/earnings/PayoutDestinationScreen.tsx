@@ -1,4 +1,5 @@
 import { DESTINATION_HOLD_DURATION, HOUR, PayoutDestinationInput } from '@cake-market/contract';
+import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useUser } from '../../platform/currentUser';
@@ -11,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { Labelled } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
 import { ConfirmEmailInvite } from '../accounts/ConfirmEmailInvite';
-import { savePayoutDestination } from './queries';
+import { savePayoutDestination, useEarnings } from './queries';
 import { t } from './words';
 
 const payoutMethods = ['upi', 'bank'] as const;
@@ -21,6 +22,7 @@ export function PayoutDestinationScreen({
   navigation,
 }: ScreenProps<'PayoutDestination'>): ReactNode {
   const { name } = useUser();
+  const destination = useEarnings().data?.destinationLabel;
   const form = useForm(
     PayoutDestinationInput,
     { ...blankFields, method: 'upi', holderName: name ?? '' },
@@ -35,6 +37,9 @@ export function PayoutDestinationScreen({
   return (
     <FormScreen form={form} title={t('destination.title')} submitLabel={t('destination.save')}>
       <ConfirmEmailInvite reason={t('destination.confirmEmail')} />
+      {destination ? (
+        <Notice icon={Landmark} text={t('destination.current', { destination })} />
+      ) : null}
       <Labelled label={t('destination.method')}>
         <Row wrap role="radiogroup" aria-label={t('destination.method')}>
           {payoutMethods.map((method) => (
@@ -56,6 +61,7 @@ export function PayoutDestinationScreen({
           kind="email"
           autoComplete="off"
           label={t('destination.upiId')}
+          hint={t('destination.upiId.hint')}
         />
       )}
       {selectedMethod === 'bank' && (

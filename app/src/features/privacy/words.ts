@@ -21,6 +21,6 @@ export const t = defineWords('privacy', {
   'confirm.button': 'Delete on {{date}}',
   'pending.title': 'Your data will be deleted',
   'pending.body':
-    'We erase it on {{date}}, or once your open orders, complaints and payments are settled.',
+    'We erase it on {{date}}, or later if an order, a complaint or a payment is still open.',
   'pending.undo': 'Keep my account',
 });
