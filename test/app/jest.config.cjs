@@ -40,9 +40,11 @@ const project = (platform) => ({
   ],
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   setupFilesAfterEnv: [
+    '<rootDir>/test/app/support/consoleErrors.ts',
     '<rootDir>/test/app/support/device.ts',
     '<rootDir>/test/app/support/maps.tsx',
     '<rootDir>/test/app/support/notifications.ts',
+    '<rootDir>/test/app/support/photos.ts',
   ],
 });
 

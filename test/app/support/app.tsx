@@ -27,6 +27,8 @@ export const network = setupServer(http.all(`${market.url}/*`, passthrough));
 
 beforeAll(() => network.listen({ onUnhandledRequest: 'error' }));
 beforeEach(async () => {
+  // A real server updates the app at any time, so its updates can't be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   network.resetHandlers();
   setOnline(true);
   await Storage.clear();
@@ -42,6 +44,10 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function fill(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function expectText(text: string | RegExp) {
+  expect(await screen.findAllByText(text)).not.toHaveLength(0);
 }
 
 export async function openTab(name: string) {

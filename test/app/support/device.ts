@@ -20,6 +20,7 @@ jest.mock(
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

@@ -13,7 +13,15 @@ export function setDeviceLocation(overrides: Partial<typeof DEFAULT_LOCATION>) {
   Object.assign(mockLocation, overrides);
 }
 
-beforeEach(() => setDeviceLocation(DEFAULT_LOCATION));
+/** Simulates a build with or without a Google Maps key, until the end of the current test. */
+export function setHasMapsKey(hasMapsKey: boolean) {
+  require('expo-constants').default.expoConfig.extra.hasMapsKey = hasMapsKey;
+}
+
+beforeEach(() => {
+  setDeviceLocation(DEFAULT_LOCATION);
+  setHasMapsKey(true);
+});
 
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },

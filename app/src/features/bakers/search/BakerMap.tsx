@@ -44,7 +44,11 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
 
   return (
     <Stack grow gap="sm" style={styles.container}>
-      <Stack grow onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}>
+      <Stack
+        grow
+        testID="baker-map"
+        onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+      >
         {mapHeight > 0 && (
           <PlaceMap
             markers={[destination, ...bakers.map(toMarker)]}
