@@ -1,13 +1,12 @@
 import type { Conversation, Image } from '@cake-market/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Photo } from '../../platform/photos';
+import { EnlargeablePhoto } from '../../ui/EnlargeablePhoto';
 import { Stack } from '../../ui/layout';
-import { PhotoViewer } from '../../ui/PhotoViewer';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { QuoteCard } from '../quotes/QuoteCard';
 import { DesignDetailsButton } from './DesignDetailsButton';
 import { RequestSummary } from './RequestSummary';
@@ -15,14 +14,10 @@ import type { TimelineItem } from './timeline';
 import { t } from './words';
 
 function PhotoContent({ image }: { image: Image | Photo }): ReactNode {
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   return (
-    <>
-      <Touchable aria-label={t('openPhoto')} onPress={() => setViewerIndex(0)}>
-        <Picture image={image} description={t('type.image')} style={styles.photo} />
-      </Touchable>
-      <PhotoViewer photos={[{ image }]} index={viewerIndex} onClose={() => setViewerIndex(null)} />
-    </>
+    <EnlargeablePhoto image={image} label={t('openPhoto')}>
+      <Picture image={image} description={t('type.image')} style={styles.photo} />
+    </EnlargeablePhoto>
   );
 }
 

@@ -12,12 +12,12 @@ import {
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { CakePicture } from '../../ui/CakePicture';
+import { DetailRow } from '../../ui/DetailRow';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useBakery } from '../bakers/queries';
 import { DietaryTags } from '../designs/DietaryTags';
 import { formatDistance } from '../places/formatDistance';
-import { DetailRow } from './DetailRow';
 import { t } from './words';
 
 function DistanceRow({ locality }: { locality: Place }): ReactNode {

@@ -8,7 +8,7 @@ import {
   type Cake,
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { DetailRow } from '../../ui/DetailRow';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { ColorDot } from './ColorDot';
@@ -17,25 +17,10 @@ import { DietaryTags } from './DietaryTags';
 import { ReferencePhotos } from './ReferencePhotos';
 import { t } from './words';
 
-/** Renders nothing for an empty `value`. */
-function DetailRow({ label, value }: { label: string; value: ReactNode }): ReactNode {
-  if (!value) return null;
-  return (
-    <Row align="flex-start" gap="md">
-      <Text variant="small" color="muted" style={styles.label}>
-        {label}
-      </Text>
-      <Stack gap="xs" grow>
-        {typeof value === 'string' ? (
-          <Text variant="label" selectable>
-            {value}
-          </Text>
-        ) : (
-          value
-        )}
-      </Stack>
-    </Row>
-  );
+const LABEL_WIDTH = 92;
+
+function FieldRow(props: { label: string; value: ReactNode }): ReactNode {
+  return <DetailRow {...props} labelWidth={LABEL_WIDTH} />;
 }
 
 function ColorList({ colors }: Pick<Cake, 'colors'>): ReactNode {
@@ -70,24 +55,24 @@ export function CakeDetails({ design }: CakeDetailsProps): ReactNode {
         </Text>
       )}
       <DietaryTags cake={cake} />
-      <DetailRow label={t('field.size')} value={cake.size && formatCakeSize(cake)} />
-      <DetailRow label={t('field.weight')} value={formatCakeServings(cake)} />
-      <DetailRow label={t('field.shape')} value={formatShape(cake)} />
-      <DetailRow label={t('field.flavor')} value={cake.flavor} />
-      <DetailRow
+      <FieldRow label={t('field.size')} value={cake.size && formatCakeSize(cake)} />
+      <FieldRow label={t('field.weight')} value={formatCakeServings(cake)} />
+      <FieldRow label={t('field.shape')} value={formatShape(cake)} />
+      <FieldRow label={t('field.flavor')} value={cake.flavor} />
+      <FieldRow
         label={t('field.frosting')}
         value={cake.frosting && getFrostingLabel(cake.frosting)}
       />
-      <DetailRow
+      <FieldRow
         label={t('field.colors')}
         value={cake.colors.length > 0 && <ColorList colors={cake.colors} />}
       />
-      <DetailRow
+      <FieldRow
         label={t('field.decorations')}
         value={cake.decorations.map(getDecorationLabel).join(', ')}
       />
-      <DetailRow label={t('field.theme')} value={cake.theme} />
-      <DetailRow
+      <FieldRow label={t('field.theme')} value={cake.theme} />
+      <FieldRow
         label={t('field.message')}
         value={
           cake.message && (
@@ -97,13 +82,11 @@ export function CakeDetails({ design }: CakeDetailsProps): ReactNode {
           )
         }
       />
-      <DetailRow label={t('field.notes')} value={cake.notes} />
-      <DetailRow
+      <FieldRow label={t('field.notes')} value={cake.notes} />
+      <FieldRow
         label={t('field.referencePhotos')}
         value={referencePhotos.length > 0 && <ReferencePhotos photos={referencePhotos} />}
       />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ label: { width: 92 } });

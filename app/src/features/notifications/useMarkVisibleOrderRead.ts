@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { useIsAppActive } from '../../platform/useIsAppActive';
 import { markReadInBackground, useUnreadNotifications } from './queries';
-import { useIsAppActive } from './useIsAppActive';
 import { useVisibleSubject } from './useVisibleSubject';
 
 /** Marks the notifications of the order on screen as read. The chat screen marks its own. */

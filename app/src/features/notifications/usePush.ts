@@ -5,9 +5,9 @@ import { accountAtom } from '../../platform/accountStorage';
 import { api } from '../../platform/api';
 import { useOnline } from '../../platform/connection';
 import { store, useUser } from '../../platform/currentUser';
+import { useIsAppActive } from '../../platform/useIsAppActive';
 import { pushClient } from './pushClient';
 import type { PushPermission } from './pushTypes';
-import { useIsAppActive } from './useIsAppActive';
 import { useOpenNotificationPath } from './useOpenNotification';
 import { useVisibleSubject } from './useVisibleSubject';
 

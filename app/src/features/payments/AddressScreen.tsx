@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { FormScreen } from '../../ui/Form';
-import { Loaded } from '../../ui/Loaded';
-import { Screen } from '../../ui/Screen';
+import { FormLoader } from '../../ui/FormLoader';
 import { useForm } from '../../ui/useForm';
 import { useOrder } from '../orders/queries';
 import { AddressFields } from './AddressFields';
@@ -31,18 +30,11 @@ function AddressForm({ order, onSaved }: { order: Order; onSaved: () => void }):
 }
 
 export function AddressScreen({ navigation, route }: ScreenProps<'CheckoutAddress'>): ReactNode {
-  const orderQuery = useOrder(route.params.orderId);
-  if (orderQuery.data) {
-    return (
-      <AddressForm
-        order={orderQuery.data}
-        onSaved={() => navigation.popTo('Checkout', route.params)}
-      />
-    );
-  }
   return (
-    <Screen title={t('address.title')}>
-      <Loaded query={orderQuery}>{() => null}</Loaded>
-    </Screen>
+    <FormLoader title={t('address.title')} query={useOrder(route.params.orderId)}>
+      {(order) => (
+        <AddressForm order={order} onSaved={() => navigation.popTo('Checkout', route.params)} />
+      )}
+    </FormLoader>
   );
 }

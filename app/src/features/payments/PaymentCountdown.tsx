@@ -1,6 +1,7 @@
 import { formatTime, MINUTE, PAYMENT_TIMEOUT, SECOND, type Instant } from '@cake-market/contract';
 import Clock from 'lucide-react-native/icons/clock';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useNow } from '../../platform/useNow';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -11,11 +12,7 @@ const WARNING_THRESHOLD = 5 * MINUTE;
 
 /** Display only: the device clock may be wrong, so the server enforces `deadline`. */
 export function PaymentCountdown({ deadline }: { deadline: Instant }): ReactNode {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), UPDATE_INTERVAL);
-    return (): void => clearInterval(timer);
-  }, []);
+  const now = useNow(UPDATE_INTERVAL);
 
   const remainingTime = Math.min(Date.parse(deadline) - now, PAYMENT_TIMEOUT);
   const params = { minutes: Math.ceil(remainingTime / MINUTE), time: formatTime(deadline) };

@@ -1,21 +1,18 @@
-import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { printHtml } from '../../platform/print';
-import { useAction } from '../../platform/queries';
 import type { ScreenProps } from '../../platform/routes';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DetailRow } from '../../ui/DetailRow';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
+import { PrintButton } from '../../ui/PrintButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useOrder } from '../orders/queries';
 import { AmountTable } from './AmountTable';
 import { useOrderPayment } from './queries';
-import { createReceipt, renderReceiptHtml, type Receipt } from './receipt';
+import { createReceipt, createReceiptDocument, type Receipt } from './receipt';
 import { t } from './words';
 
 function ReceiptView({ receipt }: { receipt: Receipt | null }): ReactNode {
@@ -32,14 +29,7 @@ function ReceiptView({ receipt }: { receipt: Receipt | null }): ReactNode {
     <Stack>
       <Card>
         {receipt.details.map(({ label, value }) => (
-          <Row key={label} align="flex-start">
-            <Text variant="small" color="muted" style={styles.label}>
-              {label}
-            </Text>
-            <Text variant="label" grow selectable>
-              {value}
-            </Text>
-          </Row>
+          <DetailRow key={label} label={label} value={value} labelWidth="38%" />
         ))}
       </Card>
       <Card>
@@ -52,30 +42,26 @@ function ReceiptView({ receipt }: { receipt: Receipt | null }): ReactNode {
   );
 }
 
-function PrintButton({ receipt }: { receipt: Receipt }): ReactNode {
-  const printAction = useAction(() => printHtml(renderReceiptHtml(receipt)));
-  return (
-    <Button
-      icon={Printer}
-      label={t('receipt.print')}
-      busy={printAction.isPending}
-      onPress={printAction.mutate}
-    />
-  );
-}
-
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const orderQuery = useOrder(route.params.orderId);
   const paymentQuery = useOrderPayment(route.params.orderId);
   const receipt =
     orderQuery.data && paymentQuery.data ? createReceipt(orderQuery.data, paymentQuery.data) : null;
   return (
-    <Screen title={t('receipt')} footer={receipt && <PrintButton receipt={receipt} />}>
+    <Screen
+      title={t('receipt')}
+      footer={
+        receipt && (
+          <PrintButton
+            label={t('receipt.print')}
+            createDocument={() => createReceiptDocument(receipt)}
+          />
+        )
+      }
+    >
       <Loaded query={orderQuery}>
         {() => <Loaded query={paymentQuery}>{() => <ReceiptView receipt={receipt} />}</Loaded>}
       </Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ label: { width: '38%' } });

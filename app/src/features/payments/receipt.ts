@@ -12,6 +12,7 @@ import {
   type OrderPayment,
 } from '@cake-market/contract';
 import escapeHtml from 'escape-html';
+import type { PrintDocument } from '../../platform/printDocument';
 import { getCustomerLines, type AmountLine } from './amountLines';
 import { t } from './words';
 
@@ -59,18 +60,15 @@ function renderRow(label: string, value: string, className = ''): string {
   return `<tr class="${className}"><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`;
 }
 
-export function renderReceiptHtml({ details, lines }: Receipt): string {
-  const heading = escapeHtml(t('receipt.heading'));
+export function createReceiptDocument({ details, lines }: Receipt): PrintDocument {
+  const title = t('receipt.heading');
   const detailRows = details.map(({ label, value }) => renderRow(label, value));
   const amountRows = lines.map(({ label, amountMinor, isTotal }) =>
     renderRow(label, formatRupees(amountMinor), isTotal ? 'total' : ''),
   );
-  return `<!doctype html>
-    <meta charset="utf-8">
-    <title>${heading}</title>
-    <style>${PRINT_STYLE}</style>
-    <h1>${heading}</h1>
+  const bodyHtml = `<h1>${escapeHtml(title)}</h1>
     <table>${detailRows.join('')}</table>
     <table>${amountRows.join('')}</table>
     <p>${escapeHtml(t('receipt.taxNote'))}</p>`;
+  return { title, css: PRINT_STYLE, bodyHtml };
 }

@@ -1,7 +1,7 @@
 import { MAX_PLACE_QUERY_LENGTH, type Place } from '@cake-market/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { api } from '../../platform/api';
+import { useDebouncedValue } from '../../platform/useDebouncedValue';
 
 const DEBOUNCE_MS = 200;
 
@@ -19,16 +19,11 @@ function truncateQuery(query: string): string {
 }
 
 export function usePlaceSearch(query: string): PlaceSearch {
-  const [debouncedQuery, setDebouncedQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, DEBOUNCE_MS);
 
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: ['places', debouncedQuery],
     queryFn: () => api.searchPlaces({ q: truncateQuery(debouncedQuery) }),
-    enabled: debouncedQuery !== '',
     placeholderData: keepPreviousData,
     refetchInterval: false,
     // Otherwise every typed prefix would stay in the persisted query cache.

@@ -10,6 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { CakePicture } from '../../ui/CakePicture';
+import { DetailRow } from '../../ui/DetailRow';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
@@ -18,7 +19,6 @@ import { Text } from '../../ui/Text';
 import { space, themedStyles, type Tone } from '../../ui/theme';
 import { useBaker } from '../bakers/queries';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
-import { DetailRow } from '../chat/DetailRow';
 import { useQuote } from './queries';
 import { QuoteActions, type QuoteProps } from './QuoteActions';
 import { QuotedCake } from './QuotedCake';

@@ -1,7 +1,7 @@
 import type { Quote } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { DetailRow } from '../../ui/DetailRow';
 import { Text } from '../../ui/Text';
-import { DetailRow } from '../chat/DetailRow';
 import { FoodSafetySummary } from './foodSafety/FoodSafetySummary';
 import { t } from './words';
 

@@ -1,14 +1,13 @@
 import { displayName, formatDate, type Image, type Review } from '@cake-market/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
+import { EnlargeablePhoto } from '../../ui/EnlargeablePhoto';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { PhotoViewer } from '../../ui/PhotoViewer';
 import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { ReviewMenu } from '../support/ContentMenus';
 import { ReplyButton } from './ReplyButton';
 import { Stars } from './Stars';
@@ -16,17 +15,11 @@ import { t } from './words';
 
 function ReviewPhoto({ image, label }: { image: Image; label: string }): ReactNode {
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
   return (
     <Row>
-      <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={styles.photo}>
+      <EnlargeablePhoto image={image} label={label} style={styles.photo}>
         <Picture image={image} description="" style={styles.photo} />
-      </Touchable>
-      <PhotoViewer
-        photos={[{ image }]}
-        index={isOpen ? 0 : null}
-        onClose={() => setIsOpen(false)}
-      />
+      </EnlargeablePhoto>
     </Row>
   );
 }

@@ -1,57 +1,20 @@
 import { MAX_REVIEW_LENGTH, reviewEndpoints } from '@cake-market/contract';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { pickPhotos, uploadPhoto, useCanPickPhotos, type Photo } from '../../platform/photos';
+import { uploadPhoto, type Photo } from '../../platform/photos';
 import { toast } from '../../platform/toast';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Field, SubmitButton } from '../../ui/Form';
-import { Row } from '../../ui/layout';
-import { Picture } from '../../ui/Picture';
+import { PhotoInput } from '../../ui/PhotoInput';
 import { Text } from '../../ui/Text';
-import { radius } from '../../ui/theme';
 import { useForm } from '../../ui/useForm';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { reviewOrder } from './queries';
 import { StarInput } from './Stars';
 import { t } from './words';
 
-interface PhotoInputProps {
-  photo: Photo | undefined;
-  onChange: (photo: Photo | undefined) => void;
-}
-
-function PhotoInput({ photo, onChange }: PhotoInputProps): ReactNode {
-  const canPickPhotos = useCanPickPhotos();
-  if (photo) {
-    return (
-      <Row>
-        <Picture image={photo} description={t('form.photo')} style={styles.photo} />
-        <Button
-          small
-          kind="quiet"
-          label={t('form.removePhoto')}
-          onPress={() => onChange(undefined)}
-        />
-      </Row>
-    );
-  }
-  if (!canPickPhotos) return null;
-  return (
-    <Button
-      small
-      kind="secondary"
-      icon={ImagePlus}
-      label={t('form.addPhoto')}
-      onPress={async () => onChange((await pickPhotos(1))[0])}
-    />
-  );
-}
-
 export function ReviewForm({ orderId }: { orderId: string }): ReactNode {
-  const [photo, setPhoto] = useState<Photo>();
+  const [photo, setPhoto] = useState<Photo | null>(null);
   const form = useForm(
     reviewEndpoints.reviewOrder.input,
     { rating: 0, text: '' },
@@ -81,12 +44,19 @@ export function ReviewForm({ orderId }: { orderId: string }): ReactNode {
             multiline
             optional
           />
-          <PhotoInput photo={photo} onChange={setPhoto} />
+          <PhotoInput
+            value={photo}
+            labels={{
+              photo: t('form.photo'),
+              add: t('form.addPhoto'),
+              remove: t('form.removePhoto'),
+            }}
+            onPick={setPhoto}
+            onRemove={() => setPhoto(null)}
+          />
           <SubmitButton form={form} label={t('form.submit')} />
         </>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ photo: { width: 80, height: 80, borderRadius: radius.md } });

@@ -1,14 +1,13 @@
 import { DailyCapacityInput, ScheduleSettings } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { toast } from '../../platform/toast';
 import { formatWeekday, weekdayIndexes } from '../../ui/Calendar';
+import { ChipField } from '../../ui/ChipField';
 import { Field, FormScreen } from '../../ui/Form';
 import { FormLoader } from '../../ui/FormLoader';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
-import { OptionChips, toggleValue } from '../designs/builder/OptionChips';
 import { saveScheduleSettings, useSchedule } from './queries';
 import { t } from './words';
 
@@ -28,8 +27,7 @@ function AvailabilityForm({ settings }: { settings: ScheduleSettings }): ReactNo
     toast.success(t('settings.saved'));
     navigation.goBack();
   });
-  const { field: daysOff } = useController({ control: form.control, name: 'daysOff' });
-  const { field: noticeDays } = useController({ control: form.control, name: 'noticeDays' });
+
   return (
     <FormScreen form={form} title={t('settings.title')} submitLabel={t('save')}>
       <Text color="muted">{t('settings.help')}</Text>
@@ -40,22 +38,21 @@ function AvailabilityForm({ settings }: { settings: ScheduleSettings }): ReactNo
         label={t('settings.capacity')}
         hint={t('settings.capacity.hint')}
       />
-      <OptionChips
-        role="checkbox"
+      <ChipField
+        multiple
+        form={form}
+        name="daysOff"
         label={t('settings.daysOff')}
         options={weekdayIndexes}
-        selectedOptions={daysOff.value}
         getLabel={formatWeekday}
-        onPress={(weekday) => daysOff.onChange(toggleValue(daysOff.value, weekday))}
       />
-      <OptionChips
-        role="radio"
+      <ChipField
+        form={form}
+        name="noticeDays"
         label={t('settings.notice')}
         hint={t('settings.notice.hint')}
         options={NOTICE_DAY_OPTIONS}
-        selectedOptions={[noticeDays.value]}
         getLabel={(count) => t('settings.noticeDays', { count })}
-        onPress={noticeDays.onChange}
       />
     </FormScreen>
   );

@@ -1,21 +1,20 @@
 import { getDayStatus, isCalendarDay, type DayOrders, type Schedule } from '@cake-market/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { printHtml } from '../../platform/print';
 import { useAction } from '../../platform/queries';
 import type { ScreenProps } from '../../platform/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
+import { PrintButton } from '../../ui/PrintButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { getFirstWindowDay } from '../../ui/WindowPicker';
 import { BoardCard } from '../orders/BoardCard';
 import { OrderStatusTag } from '../orders/OrderStatusTag';
 import { AddOutsideOrderButton } from './AddOutsideOrderButton';
-import { renderBakeSheetHtml } from './bakeSheet';
+import { createBakeSheetDocument } from './bakeSheet';
 import { CalendarScreen } from './CalendarScreen';
 import { isMarketOrder, mergeByDueTime, type DayEntry } from './dayEntries';
 import { formatDayLoad, getDayLoad } from './dayLoad';
@@ -59,14 +58,11 @@ function CloseDayButton({ schedule, day }: { schedule: Schedule; day: string }):
   );
 }
 
-function PrintButton({ day, dayOrders }: { day: string; dayOrders: DayOrders }): ReactNode {
-  const printAction = useAction(() => printHtml(renderBakeSheetHtml(day, dayOrders, new Date())));
+function BakeSheetButton({ day, dayOrders }: { day: string; dayOrders: DayOrders }): ReactNode {
   return (
-    <Button
-      icon={Printer}
+    <PrintButton
       label={t('day.print')}
-      busy={printAction.isPending}
-      onPress={printAction.mutate}
+      createDocument={() => createBakeSheetDocument(day, dayOrders, new Date())}
     />
   );
 }
@@ -80,7 +76,9 @@ function DayView({ day }: { day: string }): ReactNode {
     <Screen
       title={formatCalendarDay(day)}
       subtitle={schedule && formatDayLoad(getDayLoad(schedule, day))}
-      footer={query.data && entries.length > 0 && <PrintButton day={day} dayOrders={query.data} />}
+      footer={
+        query.data && entries.length > 0 && <BakeSheetButton day={day} dayOrders={query.data} />
+      }
     >
       <Loaded query={query}>
         {() => (

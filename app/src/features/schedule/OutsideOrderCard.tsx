@@ -10,7 +10,7 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { DietaryTags } from '../designs/DietaryTags';
-import { t as tOrders } from '../orders/words';
+import { t as orderWords } from '../orders/words';
 import { formatSizeAndWeight } from './format';
 import { cacheOutsideOrder } from './queries';
 import { t } from './words';
@@ -41,7 +41,7 @@ export function OutsideOrderCard({ order }: { order: OutsideOrder }): ReactNode 
         <Tag icon={NotebookPen} label={t('outside.title')} />
         <Text variant="label">{formatSizeAndWeight(cake, order.weightKg)}</Text>
       </Row>
-      {message ? <Text variant="strong">{tOrders('card.message', { message })}</Text> : null}
+      {message ? <Text variant="strong">{orderWords('card.message', { message })}</Text> : null}
       <DietaryTags cake={cake} />
       {order.notes ? (
         <Text variant="small" color="muted">

@@ -11,9 +11,10 @@ import {
 } from '@cake-market/contract';
 import { renderCakeSvg } from '@cake-market/sketch';
 import escapeHtml from 'escape-html';
+import type { PrintDocument } from '../../platform/printDocument';
 import { serverUrl } from '../../platform/server';
 import { formatShape } from '../designs/CakeDetails';
-import { t as tDesigns } from '../designs/words';
+import { t as designWords } from '../designs/words';
 import { toBakeSheetItem, type BakeSheetItem } from './bakeSheetItems';
 import { mergeByDueTime } from './dayEntries';
 import { formatCalendarDay, formatSizeAndWeight, joinParts } from './format';
@@ -58,7 +59,7 @@ function renderPicture({ picture, cake }: BakeSheetItem): string {
 }
 
 function formatRestrictions({ dietary, allergens }: Cake): string {
-  const allergenLabels = allergens.map((allergen) => tDesigns(`avoid.${allergen}`));
+  const allergenLabels = allergens.map((allergen) => designWords(`avoid.${allergen}`));
   return joinParts([...allergenLabels, ...dietary.map(getDietaryLabel)]);
 }
 
@@ -86,7 +87,7 @@ function renderItem(item: BakeSheetItem): string {
       <p>${renderText('strong', formatRestrictions(cake))}</p>
       ${renderDetail(t('sheet.message'), cake.message, 'message')}
       ${renderText('p', formatAppearance(cake))}
-      ${renderDetail(tDesigns('field.theme'), cake.theme)}
+      ${renderDetail(designWords('field.theme'), cake.theme)}
       ${renderDetail(t('sheet.notes'), cake.notes)}
       ${renderDetail(t('sheet.quote'), item.quoteDescription)}
       ${item.referencePhotos.map(renderImage).join('')}
@@ -95,20 +96,21 @@ function renderItem(item: BakeSheetItem): string {
 }
 
 /** Unpaid orders are counted in a note and not listed, so that nobody bakes them. */
-export function renderBakeSheetHtml(day: string, dayOrders: DayOrders, printedAt: Date): string {
+export function createBakeSheetDocument(
+  day: string,
+  dayOrders: DayOrders,
+  printedAt: Date,
+): PrintDocument {
   const paidOrders = dayOrders.orders.filter((order) => order.status !== 'pending_payment');
   const unpaidCount = dayOrders.orders.length - paidOrders.length;
   const items = mergeByDueTime({ ...dayOrders, orders: paidOrders }).map(toBakeSheetItem);
   const title = t('sheet.title', { day: formatCalendarDay(day) });
   const summary = t('sheet.summary', { count: items.length, printedAt: formatMoment(printedAt) });
-  return `<!doctype html>
-    <meta charset="utf-8">
-    ${renderText('title', title)}
-    <style>${PRINT_STYLE}</style>
-    <header>
+  const bodyHtml = `<header>
       ${renderText('h1', title)}
       ${renderText('p', summary)}
       ${unpaidCount ? renderText('p', t('sheet.unpaid', { count: unpaidCount })) : ''}
     </header>
     ${items.map(renderItem).join('')}`;
+  return { title, css: PRINT_STYLE, bodyHtml };
 }

@@ -5,7 +5,7 @@ import {
   type Image,
   type OutsideOrder,
 } from '@cake-market/contract';
-import { t as tOrders } from '../orders/words';
+import { t as orderWords } from '../orders/words';
 import { isMarketOrder, type DayEntry, type MarketOrder } from './dayEntries';
 import { t } from './words';
 
@@ -24,8 +24,8 @@ export interface BakeSheetItem {
 }
 
 function formatDelivery({ isCollection, rider }: MarketOrder): string {
-  if (isCollection) return tOrders('card.collection');
-  return rider ? t('sheet.rider', { name: displayName(rider.name) }) : tOrders('card.noRider');
+  if (isCollection) return orderWords('card.collection');
+  return rider ? t('sheet.rider', { name: displayName(rider.name) }) : orderWords('card.noRider');
 }
 
 function toMarketItem(order: MarketOrder): BakeSheetItem {

@@ -2,13 +2,12 @@ import {
   handlingInstructions,
   HandlingNotes,
   MAX_HANDLING_NOTE_LENGTH,
-  type HandlingInstruction,
 } from '@cake-market/contract';
 import Package from 'lucide-react-native/icons/package';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Choice';
+import { CheckboxChips } from '../../ui/ChipGroup';
 import { Field, SubmitButton } from '../../ui/Form';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -21,22 +20,14 @@ import { t } from './words';
 function InstructionChips({ form }: { form: Form<HandlingNotes> }): ReactNode {
   const { field } = useController({ control: form.control, name: 'instructions' });
 
-  function toggleInstruction(instruction: HandlingInstruction): void {
-    const others = field.value.filter((selected) => selected !== instruction);
-    field.onChange(field.value.includes(instruction) ? others : [...others, instruction]);
-  }
-
   return (
     <Row wrap>
-      {handlingInstructions.map((instruction) => (
-        <Chip
-          key={instruction}
-          role="checkbox"
-          label={t(`handling.${instruction}`)}
-          selected={field.value.includes(instruction)}
-          onPress={() => toggleInstruction(instruction)}
-        />
-      ))}
+      <CheckboxChips
+        options={handlingInstructions}
+        getLabel={(instruction) => t(`handling.${instruction}`)}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Row>
   );
 }

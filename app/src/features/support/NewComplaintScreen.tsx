@@ -2,9 +2,9 @@ import { complaintCategories, NewComplaint, supportLimits } from '@cake-market/c
 import { useState, type ReactNode } from 'react';
 import { newId } from '../../platform/ids';
 import type { ScreenProps } from '../../platform/routes';
+import { ChipField } from '../../ui/ChipField';
 import { Field, FormScreen, SubmitButton } from '../../ui/Form';
 import { useForm } from '../../ui/useForm';
-import { ChipField } from './ChipField';
 import { AttachmentsField, useAttachments } from './ComplaintPhotos';
 import { createComplaint } from './queries';
 import { t } from './words';
@@ -31,7 +31,8 @@ export function NewComplaintScreen({ route, navigation }: ScreenProps<'NewCompla
         form={form}
         name="category"
         label={t('complaint.category')}
-        options={complaintCategories.map((value) => ({ value, label: t(`category.${value}`) }))}
+        options={complaintCategories}
+        getLabel={(category) => t(`category.${category}`)}
       />
       <Field
         form={form}

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { api } from '../../platform/api';
 import type { ScreenProps } from '../../platform/routes';
 import { toast } from '../../platform/toast';
+import { ChipField } from '../../ui/ChipField';
 import { Field, FormScreen } from '../../ui/Form';
 import { Notice } from '../../ui/Notice';
 import { useForm } from '../../ui/useForm';
-import { ChipField } from './ChipField';
 import { t } from './words';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactNode {
@@ -26,7 +26,8 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
         form={form}
         name="reason"
         label={t('report.reason')}
-        options={reportReasons.map((value) => ({ value, label: t(`reason.${value}`) }))}
+        options={reportReasons}
+        getLabel={(reason) => t(`reason.${reason}`)}
       />
       <Field
         form={form}

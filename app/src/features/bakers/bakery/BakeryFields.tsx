@@ -1,6 +1,8 @@
 import {
-  BakeryDetails,
   bakerLimits,
+  BakeryDetails,
+  dietaryFlags,
+  getDietaryLabel,
   RadiusKmText,
   SEARCH_RADIUS_KM,
   type Place,
@@ -8,13 +10,12 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useSite } from '../../../platform/queries';
+import { ChipField } from '../../../ui/ChipField';
 import { Field } from '../../../ui/Form';
-import { Row, Section, Stack } from '../../../ui/layout';
-import { Labelled } from '../../../ui/TextField';
+import { Section, Stack } from '../../../ui/layout';
 import type { Form } from '../../../ui/useForm';
 import { PinPicker } from '../../places/PinPicker';
 import { PlaceField } from '../../places/PlaceField';
-import { DietaryChips } from '../DietaryChips';
 import { t } from '../words';
 
 export const BakeryFormSchema = BakeryDetails.merge({ radiusKm: RadiusKmText });
@@ -47,17 +48,6 @@ function LocalityField({ form }: FieldsProps): ReactNode {
       onChange={changeLocality}
       error={fieldState.error && t('details.localityRequired')}
     />
-  );
-}
-
-function DietaryField({ form }: FieldsProps): ReactNode {
-  const { field } = useController({ control: form.control, name: 'dietarySupport' });
-  return (
-    <Labelled label={t('details.dietary')}>
-      <Row wrap role="group" aria-label={t('details.dietary')}>
-        <DietaryChips value={field.value} onChange={field.onChange} />
-      </Row>
-    </Labelled>
   );
 }
 
@@ -104,7 +94,14 @@ export function BakeryFields({ form }: FieldsProps): ReactNode {
           multiline
           optional
         />
-        <DietaryField form={form} />
+        <ChipField
+          multiple
+          form={form}
+          name="dietarySupport"
+          label={t('details.dietary')}
+          options={dietaryFlags}
+          getLabel={getDietaryLabel}
+        />
         <Field
           form={form}
           name="fssaiNumber"

@@ -4,12 +4,12 @@ import { type } from 'arktype';
 import type { ReactNode } from 'react';
 import { toast } from '../../../platform/toast';
 import { Field, FormScreen } from '../../../ui/Form';
+import { FormLoader } from '../../../ui/FormLoader';
 import { Text } from '../../../ui/Text';
 import { useForm } from '../../../ui/useForm';
 import { formatBaseServings } from '../format';
-import { saveBasePrices } from '../queries';
+import { saveBasePrices, useBakery } from '../queries';
 import { t } from '../words';
-import { BakeryLoader } from './BakeryLoader';
 
 /** Blank input parses to null. */
 const OptionalPrice = type('string')
@@ -59,8 +59,8 @@ function BasePricesForm({ bakery }: { bakery: Bakery }): ReactNode {
 
 export function BasePricesScreen(): ReactNode {
   return (
-    <BakeryLoader title={t('prices.title')}>
+    <FormLoader query={useBakery()} title={t('prices.title')}>
       {(bakery) => <BasePricesForm bakery={bakery} />}
-    </BakeryLoader>
+    </FormLoader>
   );
 }

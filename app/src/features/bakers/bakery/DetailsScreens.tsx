@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { toast } from '../../../platform/toast';
 import { FormScreen } from '../../../ui/Form';
+import { FormLoader } from '../../../ui/FormLoader';
 import { useForm } from '../../../ui/useForm';
 import { SignOutButton } from '../../accounts/SignOutButton';
-import { saveBakery } from '../queries';
+import { saveBakery, useBakery } from '../queries';
 import { t } from '../words';
 import { BakeryFields, BakeryFormSchema } from './BakeryFields';
-import { BakeryLoader } from './BakeryLoader';
 
 const DEFAULT_RADIUS_KM = '10';
 
@@ -53,8 +53,8 @@ function EditBakeryForm({ bakery }: { bakery: Bakery }): ReactNode {
 
 export function EditBakeryScreen(): ReactNode {
   return (
-    <BakeryLoader title={t('details.title')}>
+    <FormLoader query={useBakery()} title={t('details.title')}>
       {(bakery) => <EditBakeryForm bakery={bakery} />}
-    </BakeryLoader>
+    </FormLoader>
   );
 }

@@ -1,4 +1,10 @@
-import { bakerLimits, type BakerSort, type Place } from '@cake-market/contract';
+import {
+  bakerLimits,
+  dietaryFlags,
+  getDietaryLabel,
+  type BakerSort,
+  type Place,
+} from '@cake-market/contract';
 import { useAtom } from 'jotai';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,6 +14,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDebouncedValue } from '../../../platform/useDebouncedValue';
 import { Button, IconButton } from '../../../ui/Button';
+import { CheckboxChips } from '../../../ui/ChipGroup';
 import { Row, Stack } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
@@ -17,7 +24,6 @@ import type { DesignView } from '../../designs/designView';
 import { DateFilterChip } from '../../schedule/DateFilterChip';
 import { useRequestedDay } from '../../schedule/requestedDay';
 import { deliverToAtom } from '../deliverTo';
-import { DietaryChips } from '../DietaryChips';
 import { t } from '../words';
 import { BakerResults } from './BakerResults';
 import { BakerSelectionFooter } from './BakerSelection';
@@ -104,7 +110,12 @@ function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: Design
         >
           <SortButton value={sort} onChange={setSort} />
           <DateFilterChip value={availableOn} onChange={setAvailableOn} />
-          <DietaryChips value={dietary} onChange={setDietary} />
+          <CheckboxChips
+            options={dietaryFlags}
+            getLabel={getDietaryLabel}
+            value={dietary}
+            onChange={setDietary}
+          />
         </ScrollView>
       </Stack>
       <BakerResults

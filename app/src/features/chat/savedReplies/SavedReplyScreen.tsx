@@ -2,8 +2,7 @@ import { MAX_SAVED_REPLY_LENGTH, NewSavedReply, type SavedReply } from '@cake-ma
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../platform/routes';
 import { Field, FormScreen } from '../../../ui/Form';
-import { Loaded } from '../../../ui/Loaded';
-import { Screen } from '../../../ui/Screen';
+import { FormLoader } from '../../../ui/FormLoader';
 import { useForm } from '../../../ui/useForm';
 import { setSavedReply, useSavedReplies } from './queries';
 import { t } from './words';
@@ -31,14 +30,14 @@ function ReplyForm({ reply, onSaved }: { reply: SavedReply; onSaved: () => void 
 /** Edits the reply with id `replyId`, or creates it if it does not exist. */
 export function SavedReplyScreen({ navigation, route }: ScreenProps<'SavedReply'>): ReactNode {
   const { replyId } = route.params;
-  const query = useSavedReplies();
-  if (query.data) {
-    const reply = query.data.find(({ id }) => id === replyId) ?? { id: replyId, body: '' };
-    return <ReplyForm reply={reply} onSaved={() => navigation.goBack()} />;
-  }
   return (
-    <Screen title={t('title')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <FormLoader title={t('title')} query={useSavedReplies()}>
+      {(replies) => (
+        <ReplyForm
+          reply={replies.find(({ id }) => id === replyId) ?? { id: replyId, body: '' }}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </FormLoader>
   );
 }

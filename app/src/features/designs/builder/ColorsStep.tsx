@@ -16,9 +16,9 @@ import { CountBadge } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
+import { toggleValue } from '../../../ui/toggleValue';
 import { ColorDot } from '../ColorDot';
 import { t } from '../words';
-import { toggleValue } from './OptionChips';
 import type { StepProps } from './steps';
 
 const swatchColors = Object.values(swatches);

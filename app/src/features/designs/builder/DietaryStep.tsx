@@ -1,28 +1,26 @@
 import { allergens, dietaryFlags, getAllergenLabel, getDietaryLabel } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { CheckboxChipGroup } from '../../../ui/ChipGroup';
 import { t } from '../words';
-import { OptionChips, toggleValue } from './OptionChips';
 import type { StepProps } from './steps';
 
 export function DietaryStep({ design: { cake }, onCakeChange }: StepProps): ReactNode {
   return (
     <>
-      <OptionChips
-        role="checkbox"
+      <CheckboxChipGroup
         label={t('field.dietary')}
         options={dietaryFlags}
-        selectedOptions={cake.dietary}
         getLabel={getDietaryLabel}
-        onPress={(flag) => onCakeChange({ dietary: toggleValue(cake.dietary, flag) })}
+        value={cake.dietary}
+        onChange={(dietary) => onCakeChange({ dietary })}
       />
-      <OptionChips
-        role="checkbox"
+      <CheckboxChipGroup
         label={t('field.allergens')}
         hint={t('allergens.help')}
         options={allergens}
-        selectedOptions={cake.allergens}
         getLabel={getAllergenLabel}
-        onPress={(allergen) => onCakeChange({ allergens: toggleValue(cake.allergens, allergen) })}
+        value={cake.allergens}
+        onChange={(selected) => onCakeChange({ allergens: selected })}
       />
     </>
   );

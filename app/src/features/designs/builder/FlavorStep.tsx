@@ -1,20 +1,19 @@
 import { suggestedFlavors } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { RadioChipGroup } from '../../../ui/ChipGroup';
 import { t } from '../words';
 import { CakeTextField } from './CakeTextField';
-import { OptionChips } from './OptionChips';
 import type { StepProps } from './steps';
 
 export function FlavorStep({ design, onCakeChange }: StepProps): ReactNode {
   return (
     <>
-      <OptionChips
-        role="radio"
+      <RadioChipGroup
         label={t('flavor.suggestions')}
         options={suggestedFlavors}
-        selectedOptions={[design.cake.flavor]}
+        value={design.cake.flavor}
         getLabel={(flavor) => flavor}
-        onPress={(flavor) => onCakeChange({ flavor })}
+        onChange={(flavor) => onCakeChange({ flavor })}
       />
       <CakeTextField field="flavor" design={design} onCakeChange={onCakeChange} />
     </>

@@ -5,32 +5,28 @@ import {
   getFrostingLabel,
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { CheckboxChipGroup, RadioChipGroup } from '../../../ui/ChipGroup';
 import { t } from '../words';
-import { OptionChips, toggleValue } from './OptionChips';
 import type { StepProps } from './steps';
 
 export function FrostingStep({ design: { cake }, onCakeChange }: StepProps): ReactNode {
   return (
     <>
-      <OptionChips
-        role="radio"
+      <RadioChipGroup
         label={t('field.frosting')}
         options={frostings}
-        selectedOptions={[cake.frosting]}
         getLabel={getFrostingLabel}
-        onPress={(frosting) =>
+        value={cake.frosting}
+        onChange={(frosting) =>
           onCakeChange({ frosting: frosting === cake.frosting ? null : frosting })
         }
       />
-      <OptionChips
-        role="checkbox"
+      <CheckboxChipGroup
         label={t('field.decorations')}
         options={decorations}
-        selectedOptions={cake.decorations}
         getLabel={getDecorationLabel}
-        onPress={(decoration) =>
-          onCakeChange({ decorations: toggleValue(cake.decorations, decoration) })
-        }
+        value={cake.decorations}
+        onChange={(selected) => onCakeChange({ decorations: selected })}
       />
     </>
   );

@@ -16,9 +16,8 @@ import type { ScreenProps } from '../../../platform/routes';
 import { toast } from '../../../platform/toast';
 import { Card } from '../../../ui/Card';
 import { FormScreen } from '../../../ui/Form';
+import { FormLoader } from '../../../ui/FormLoader';
 import { ListRow } from '../../../ui/ListRow';
-import { Loaded } from '../../../ui/Loaded';
-import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { useForm } from '../../../ui/useForm';
 import { proposeOrderChange, useOrder } from '../queries';
@@ -83,15 +82,11 @@ function ChangeForm({ order, onSubmitted }: { order: Order; onSubmitted: () => v
 }
 
 export function OrderChangeScreen({ navigation, route }: ScreenProps<'OrderChange'>): ReactNode {
-  const query = useOrder(route.params.orderId);
-  if (query.data) {
-    return (
-      <ChangeForm order={query.data} onSubmitted={() => navigation.popTo('Order', route.params)} />
-    );
-  }
   return (
-    <Screen title={t('propose')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <FormLoader title={t('propose')} query={useOrder(route.params.orderId)}>
+      {(order) => (
+        <ChangeForm order={order} onSubmitted={() => navigation.popTo('Order', route.params)} />
+      )}
+    </FormLoader>
   );
 }

@@ -16,6 +16,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row, Section, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
+import { toggleValue } from '../../../ui/toggleValue';
 import { mergeKitchenAnswers } from './kitchenAnswers';
 import { getIngredientLabel, getRestrictionLabel } from './labels';
 import { VegMarkLabel } from './VegSymbol';
@@ -48,8 +49,7 @@ function Question({
 function RestrictionCheckboxes({ cake, value, onChange }: AnswerProps): ReactNode {
   return listRestrictions(cake).map((restriction) => {
     const isConfirmed = value.confirmedRestrictions.includes(restriction);
-    const others = value.confirmedRestrictions.filter((other) => other !== restriction);
-    const confirmedRestrictions = isConfirmed ? others : [...others, restriction];
+    const confirmedRestrictions = toggleValue(value.confirmedRestrictions, restriction);
     return (
       <CheckboxRow
         key={restriction}
