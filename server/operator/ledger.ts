@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { atBusinessHour, businessDay, DAY, formatRupees, later } from '@cake-market/contract';
 import type { Command } from 'commander';
 import { stringify } from 'csv-stringify';
+import { selectAmountSum } from '../src/features/ledger/entries';
 import { csvOptions, formatCreditAndDebit } from '../src/platform/csv';
 import type { Reader } from '../src/platform/services';
 import { parseDay } from './arguments';
@@ -67,14 +68,14 @@ async function printBalances({ services, output }: OperatorContext): Promise<voi
   await recordAction(services, 'ledger balances');
   const balances = await services.db
     .selectFrom('ledgerEntries')
-    .select((eb) => ['account', eb.fn.sum<string>('amountMinor').as('balanceMinor')])
+    .select(['account', selectAmountSum().as('balanceMinor')])
     .groupBy('account')
     .orderBy('account')
     .execute();
   output.table(
     balances.map(({ account, balanceMinor }) => ({
       account,
-      balance: formatRupees(Number(balanceMinor)),
+      balance: formatRupees(balanceMinor),
     })),
   );
 }

@@ -1,5 +1,5 @@
 import type { NotNull } from 'kysely';
-import { sumAmountWhere } from '../src/features/earnings/balances';
+import { selectAmountSum } from '../src/features/ledger/entries';
 import { getPaymentProvider } from '../src/features/payments/provider';
 import type { Reader, Services } from '../src/platform/services';
 import type { Capture } from '../src/providers';
@@ -8,8 +8,8 @@ async function compareCapture({ db }: Reader, capture: Capture): Promise<string[
   const posted = await db
     .selectFrom('ledgerEntries')
     .select((eb) => [
-      eb.neg(sumAmountWhere(eb('kind', '=', 'capture'))).as('amountMinor'),
-      sumAmountWhere(eb('kind', '=', 'gateway_fee')).as('feeMinor'),
+      eb.neg(selectAmountSum(eb('kind', '=', 'capture'))).as('amountMinor'),
+      selectAmountSum(eb('kind', '=', 'gateway_fee')).as('feeMinor'),
     ])
     .where('account', '=', 'gateway')
     .where(

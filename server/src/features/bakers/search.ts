@@ -4,13 +4,13 @@ import {
   type Page,
   type PageQuery,
 } from '@cake-market/contract';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { MIN_UUID, readCursor, toPage } from '../../platform/database/paging';
 import type { Reader } from '../../platform/services';
 import { publicImage } from '../media/links';
 import { toBakerSummary, toDietaryBits } from './columns';
 import { dayFilteredSearchQueries, searchQueries, type SearchRow } from './searchQuery';
 
-const FIRST_PAGE_CURSOR = { sortKey: -1, id: '00000000-0000-0000-0000-000000000000' };
+const FIRST_PAGE_CURSOR = { sortKey: -1, id: MIN_UUID };
 
 export function toSearchPage(reader: Reader, rows: SearchRow[], limit: number): Page<NearbyBaker> {
   return toPage(

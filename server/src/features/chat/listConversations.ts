@@ -1,6 +1,6 @@
 import type { Conversation, Page, PageQuery } from '@cake-market/contract';
 import { sql } from 'kysely';
-import { readCursor, toPage, type Position } from '../../platform/database/paging';
+import { MAX_UUID, readCursor, toPage, type Position } from '../../platform/database/paging';
 import { hideFromPlanner, prepared, type Prepared } from '../../platform/database/prepared';
 import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
@@ -12,7 +12,7 @@ const AWAITS_BAKER_OFFSET = 1e14;
 
 const FIRST_PAGE_CURSOR = {
   sortKey: 2 * AWAITS_BAKER_OFFSET - 1,
-  id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
+  id: MAX_UUID,
 };
 
 function getPosition({ id, awaitsBaker, lastMessageAt }: InboxRow): Position {

@@ -1,20 +1,16 @@
 import { EARNINGS_HOLD_DURATION, later, WINDOW_LENGTH, type Earnings } from '@cake-market/contract';
-import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { DB } from '../../platform/database/tables';
 import type { Reader } from '../../platform/services';
+import { selectAmountSum } from '../ledger/entries';
 
 export type Balances = Pick<
   Earnings,
   'pendingMinor' | 'payableMinor' | 'reservedMinor' | 'paidMinor'
 >;
 
-/** Sums `amount_minor` as a JavaScript number. A plain sum of bigint would arrive as a string. */
-export function sumAmountWhere(condition: Expression<SqlBool>): RawBuilder<number> {
-  return sql`coalesce(sum(amount_minor) filter (where ${condition}), 0)::bigint`;
-}
-
 /** A condition on `orders`: true once the order's earnings can be paid out. */
-export function isOrderPayable(now: Date): Expression<SqlBool> {
+export function isReadyForPayout(now: Date): Expression<SqlBool> {
   const eb = expressionBuilder<DB, 'orders'>();
   const cutoff = later(now, -EARNINGS_HOLD_DURATION);
   const payoutLink = eb
@@ -44,9 +40,9 @@ export async function getBalances({ db, clock }: Reader, bakerId: string): Promi
     .selectFrom('ledgerEntries')
     .leftJoin('orders', 'orders.id', 'ledgerEntries.orderId')
     .select((eb) => [
-      sumAmountWhere(eb('kind', '!=', 'payout')).as('earnedMinor'),
-      sumAmountWhere(isOrderPayable(clock.now())).as('clearedMinor'),
-      sumAmountWhere(eb('kind', '=', 'payout')).as('payoutDebitsMinor'),
+      selectAmountSum(eb('kind', '!=', 'payout')).as('earnedMinor'),
+      selectAmountSum(isReadyForPayout(clock.now())).as('clearedMinor'),
+      selectAmountSum(eb('kind', '=', 'payout')).as('payoutDebitsMinor'),
       reservedAmount.as('reservedMinor'),
     ])
     .where('ledgerEntries.bakerId', '=', bakerId)

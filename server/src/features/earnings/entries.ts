@@ -7,7 +7,7 @@ import {
 import { pagedByTime, toPage } from '../../platform/database/paging';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
-import { sumAmountWhere } from './balances';
+import { selectAmountSum } from '../ledger/entries';
 
 /** Lists one item per capture, refund, chargeback or payout, with its commission netted in. */
 export async function listEarningsEntries(
@@ -29,7 +29,7 @@ export async function listEarningsEntries(
       eb
         .selectFrom('ledgerEntries as related')
         .select((related) =>
-          sumAmountWhere(related('related.account', '=', 'baker')).as('netMinor'),
+          selectAmountSum(related('related.account', '=', 'baker')).as('netMinor'),
         )
         .whereRef('related.sourceId', '=', 'entry.sourceId')
         .as('amountMinor'),

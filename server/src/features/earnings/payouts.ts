@@ -6,7 +6,7 @@ import type { Reader, Tx } from '../../platform/services';
 import { lockAccount, type Account } from '../accounts/users';
 import { postPayout } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
-import { getBalances, isOrderPayable } from './balances';
+import { getBalances, isReadyForPayout } from './balances';
 import { findDestination } from './destinations';
 
 export type PayoutRow = Selectable<Payouts>;
@@ -40,7 +40,7 @@ export async function reservePayout(tx: Tx, bakerId: string): Promise<PayoutRow>
     .selectFrom('orders')
     .select((eb) => ['orders.id', eb.cast(eb.val(payout.id), 'uuid').as('payoutId')])
     .where('bakerId', '=', bakerId)
-    .where(isOrderPayable(now));
+    .where(isReadyForPayout(now));
   await tx.db
     .insertInto('payoutOrders')
     .columns(['orderId', 'payoutId'])

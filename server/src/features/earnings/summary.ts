@@ -2,7 +2,8 @@ import { atBusinessHour, businessDay, type Earnings } from '@cake-market/contrac
 import { sql } from 'kysely';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
-import { getBalances, sumAmountWhere } from './balances';
+import { selectAmountSum } from '../ledger/entries';
+import { getBalances } from './balances';
 import { findDestination, formatMaskedDestination } from './destinations';
 
 const CHART_MONTH_COUNT = 6;
@@ -24,7 +25,7 @@ async function listMonthlyEarnings(
     .selectFrom('ledgerEntries')
     .select((eb) => [
       sql<string>`to_char(created_at at time zone 'Asia/Kolkata', 'YYYY-MM')`.as('month'),
-      sumAmountWhere(eb('kind', '!=', 'payout')).as('amountMinor'),
+      selectAmountSum(eb('kind', '!=', 'payout')).as('amountMinor'),
     ])
     .where('bakerId', '=', bakerId)
     .where('createdAt', '>=', atBusinessHour(`${firstMonth}-01`, 0))

@@ -1,3 +1,4 @@
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { LedgerAccount, LedgerEntryKind } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
 
@@ -36,6 +37,13 @@ export async function insertPosting(
     .execute();
 }
 
+/** Sums `amount_minor` as a JavaScript number. A plain sum of bigint would arrive as a string. */
+export function selectAmountSum(
+  condition: Expression<SqlBool> = sql.lit(true),
+): RawBuilder<number> {
+  return sql`coalesce(sum(amount_minor) filter (where ${condition}), 0)::bigint`;
+}
+
 /** Paise owed to the baker, in total or for `orderId` alone. Payouts affect only the total. */
 export async function getBakerBalance(
   { db }: Reader,
@@ -44,9 +52,9 @@ export async function getBakerBalance(
 ): Promise<number> {
   let query = db
     .selectFrom('ledgerEntries')
-    .select(({ fn }) => fn.sum<string | null>('amountMinor').as('balanceMinor'))
+    .select(selectAmountSum().as('balanceMinor'))
     .where('bakerId', '=', bakerId);
   if (orderId) query = query.where('orderId', '=', orderId);
   const { balanceMinor } = await query.executeTakeFirstOrThrow();
-  return Number(balanceMinor ?? 0);
+  return balanceMinor;
 }

@@ -9,7 +9,7 @@ import {
   type Role,
 } from '@cake-market/contract';
 import { sql } from 'kysely';
-import { readCursor, toPage } from '../../platform/database/paging';
+import { MIN_UUID, readCursor, toPage } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { Served } from '../../platform/http/route';
 import type { Reader, Services } from '../../platform/services';
@@ -18,7 +18,6 @@ import { participantColumns, type OrderViewer } from './visibility';
 
 /** `orders.sort_key` is below this value for an open order, and above it for a closed one. */
 const SORT_KEY_BOUNDARY = 1e14;
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 interface ListParams {
   viewerId: string;
@@ -32,15 +31,15 @@ interface ListParams {
 type ListStatement = (services: Services, params: ListParams) => Promise<SummaryRow[]>;
 
 function prepareStatement(role: Role, filtersByStatus: boolean): ListStatement {
-  return prepared<ListParams>()((db, slot) =>
+  return prepared<ListParams>()((db, bind) =>
     selectSummaries(db)
-      .where(`orders.${participantColumns[role]}`, '=', slot('viewerId'))
-      .$if(filtersByStatus, (query) => query.where(sql`list_status`, '=', slot('status')))
-      .where(sql`(sort_key, orders.id)`, '>', sql`(${slot('afterSortKey')}, ${slot('afterId')})`)
-      .where('sortKey', '<', slot('beforeSortKey'))
+      .where(`orders.${participantColumns[role]}`, '=', bind('viewerId'))
+      .$if(filtersByStatus, (query) => query.where(sql`list_status`, '=', bind('status')))
+      .where(sql`(sort_key, orders.id)`, '>', sql`(${bind('afterSortKey')}, ${bind('afterId')})`)
+      .where('sortKey', '<', bind('beforeSortKey'))
       .orderBy('sortKey')
       .orderBy('orders.id')
-      .limit(slot('rowLimit')),
+      .limit(bind('rowLimit')),
   );
 }
 
@@ -62,7 +61,7 @@ export async function listOrders(
   { open, status, cursor, limit }: PageQuery & OrderFilter,
 ): Promise<Page<Served<OrderSummary>>> {
   const minSortKey = open === false ? SORT_KEY_BOUNDARY : 0;
-  const after = cursor ? readCursor(cursor) : { sortKey: minSortKey, id: NIL_UUID };
+  const after = cursor ? readCursor(cursor) : { sortKey: minSortKey, id: MIN_UUID };
   const statements = status ? statusStatements : unfilteredStatements;
   const rows = await statements[viewer.role](services, {
     viewerId: viewer.id,

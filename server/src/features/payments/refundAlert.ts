@@ -1,5 +1,5 @@
 import { defineWords, formatMoment, formatRupees } from '@cake-market/contract';
-import type { Job } from '../../platform/jobs';
+import { defineOperatorMailJob } from '../../platform/operatorMail';
 
 const t = defineWords('refundAlert', {
   subject: 'A refund for order {{orderNumber}} keeps failing',
@@ -11,12 +11,15 @@ Check the balance of the payment provider account. If the provider can't pay thi
 Check the provider's status and the API keys. Don't pay this refund manually: it may already be paid.`,
 });
 
-export const refundAlertJob: Job<{ refundId: string; cause: 'failed' | 'unresolved' }> = {
-  name: 'refund-alert',
-  maxAttempts: 10,
-  async run({ db, log, settings, providers }, { refundId, cause }) {
+interface RefundAlert {
+  refundId: string;
+  cause: 'failed' | 'unresolved';
+}
+
+export const refundAlertJob = defineOperatorMailJob<RefundAlert>(
+  'refund-alert',
+  async ({ db, log }, { refundId, cause }) => {
     log.error({ refundId, cause }, 'Refund failed repeatedly');
-    if (!settings.operatorEmail || !providers.mailer) return;
     const { orderNumber, amountMinor, failureCount, nextCheckAt } = await db
       .selectFrom('refunds')
       .innerJoin('orders', 'orders.id', 'refunds.orderId')
@@ -25,10 +28,9 @@ export const refundAlertJob: Job<{ refundId: string; cause: 'failed' | 'unresolv
       .executeTakeFirstOrThrow();
     const amount = formatRupees(amountMinor);
     const nextAttempt = formatMoment(nextCheckAt);
-    await providers.mailer.send({
-      to: settings.operatorEmail,
+    return {
       subject: t('subject', { orderNumber }),
       text: t(cause, { refundId, amount, orderNumber, failureCount, nextAttempt }),
-    });
+    };
   },
-};
+);

@@ -1,7 +1,7 @@
 import { notFound, type Page, type PageQuery, type Review } from '@cake-market/contract';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { pagedByTime, toPage } from '../../platform/database/paging';
-import type { DB, Orders, Reviews } from '../../platform/database/tables';
+import type { DB, Reviews } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { publicImage } from '../media/links';
@@ -71,18 +71,4 @@ export async function findOrderReview(
 ): Promise<Served<Review> | null> {
   const row = await selectReviews(reader).where('orderId', '=', orderId).executeTakeFirst();
   return row ? toReview(reader, row) : null;
-}
-
-/** Throws `not_found` unless `userId` is the order's customer or baker. */
-export function getOwnOrder(
-  { db }: Reader,
-  userId: string,
-  orderId: string,
-): Promise<Pick<Selectable<Orders>, 'id' | 'bakerId' | 'status'>> {
-  return db
-    .selectFrom('orders')
-    .select(['id', 'bakerId', 'status'])
-    .where('id', '=', orderId)
-    .where((eb) => eb.or({ customerId: userId, bakerId: userId }))
-    .executeTakeFirstOrThrow(notFound);
 }

@@ -9,7 +9,8 @@ import type { Tx } from '../../platform/services';
 import { addRating, lockBaker } from '../bakers/profiles';
 import { requireOwnImage } from '../media/images';
 import { notifyUser } from '../notifications/notifyUser';
-import { findOrderReview, getOwnOrder, getReview } from './queries';
+import { requireOwnOrder } from '../orders/requireOwnOrder';
+import { findOrderReview, getReview } from './queries';
 
 export async function reviewOrder(
   tx: Tx,
@@ -17,7 +18,11 @@ export async function reviewOrder(
   { orderId, rating, text = '', imageId }: ParsedInputOf<typeof reviewEndpoints.reviewOrder>,
 ): Promise<Served<Review>> {
   // `delivered` is a terminal status, so the order needs no lock.
-  const { bakerId, status } = await getOwnOrder(tx, customerId, orderId);
+  const { bakerId, status } = await requireOwnOrder(
+    tx,
+    { id: customerId, role: 'customer' },
+    orderId,
+  );
   if (status !== 'delivered') throw new Refusal('review_too_early');
 
   // The lock serialises parallel retries, so that only one inserts and counts the rating.

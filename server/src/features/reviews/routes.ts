@@ -1,7 +1,8 @@
 import { reviewEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
-import { findOrderReview, getOwnOrder, listReviews } from './queries';
+import { requireOwnOrder } from '../orders/requireOwnOrder';
+import { findOrderReview, listReviews } from './queries';
 import { replyToReview, reviewOrder } from './reviews';
 
 export const reviews: Feature = {
@@ -9,7 +10,7 @@ export const reviews: Feature = {
     reviewOrder: ({ services, viewer, input }) =>
       services.transact((tx) => reviewOrder(tx, viewer.id, input)),
     async getOrderReview({ services, viewer, input }) {
-      const order = await getOwnOrder(services, viewer.id, input.orderId);
+      const order = await requireOwnOrder(services, viewer, input.orderId);
       return { review: await findOrderReview(services, order.id) };
     },
     replyToReview: ({ services, viewer, input }) =>

@@ -1,7 +1,6 @@
 import { defineWords } from '@cake-market/contract';
-import type { Job } from '../../platform/jobs';
+import { defineOperatorMailJob } from '../../platform/operatorMail';
 
-// The mails contain no user text, because erasure cannot reach a mailbox.
 const t = defineWords('supportMail', {
   'complaint.subject': 'Complaint {{number}} about order {{orderNumber}}',
   'complaint.text': `The customer of order {{orderNumber}} reported a problem ({{category}}). To read it, run:
@@ -13,39 +12,27 @@ npm run operator -- complaints show {{number}}`,
 npm run operator -- reports show {{number}}`,
 });
 
-export const complaintMailJob: Job<{ complaintId: string }> = {
-  name: 'mail-complaint',
-  maxAttempts: 10,
-  async run({ db, providers, settings }, { complaintId }) {
-    if (!settings.operatorEmail) return;
+export const complaintMailJob = defineOperatorMailJob<{ complaintId: string }>(
+  'mail-complaint',
+  async ({ db }, { complaintId }) => {
     const complaint = await db
       .selectFrom('complaints')
       .innerJoin('orders', 'orders.id', 'complaints.orderId')
       .select(['complaints.number', 'category', 'orders.number as orderNumber'])
       .where('complaints.id', '=', complaintId)
       .executeTakeFirstOrThrow();
-    await providers.mailer?.send({
-      to: settings.operatorEmail,
-      subject: t('complaint.subject', complaint),
-      text: t('complaint.text', complaint),
-    });
+    return { subject: t('complaint.subject', complaint), text: t('complaint.text', complaint) };
   },
-};
+);
 
-export const reportMailJob: Job<{ reportId: string }> = {
-  name: 'mail-report',
-  maxAttempts: 10,
-  async run({ db, providers, settings }, { reportId }) {
-    if (!settings.operatorEmail) return;
+export const reportMailJob = defineOperatorMailJob<{ reportId: string }>(
+  'mail-report',
+  async ({ db }, { reportId }) => {
     const report = await db
       .selectFrom('reports')
       .select(['number', 'subjectType', 'reason'])
       .where('id', '=', reportId)
       .executeTakeFirstOrThrow();
-    await providers.mailer?.send({
-      to: settings.operatorEmail,
-      subject: t('report.subject', report),
-      text: t('report.text', report),
-    });
+    return { subject: t('report.subject', report), text: t('report.text', report) };
   },
-};
+);

@@ -2,7 +2,7 @@ import { DAY, supportEndpoints, supportLimits } from '@cake-market/contract';
 import { spendTry, type Allowance } from '../../platform/allowance';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
-import { getOwnOrder } from '../reviews/queries';
+import { requireOwnOrder } from '../orders/requireOwnOrder';
 import { blockUser, hasBlocked, listBlockedUsers, unblockUser } from './blocks';
 import { getComplaint, listComplaints } from './complaintQueries';
 import { addComplaintEntry, createComplaint, resolveComplaint } from './complaints';
@@ -19,7 +19,7 @@ export const support: Feature = {
       return getComplaint(services, input.id);
     },
     async listComplaints({ services, viewer, input }) {
-      const order = await getOwnOrder(services, viewer.id, input.orderId);
+      const order = await requireOwnOrder(services, viewer, input.orderId);
       return { items: await listComplaints(services, order.id) };
     },
     async addComplaintEntry({ services, viewer, input }) {

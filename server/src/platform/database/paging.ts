@@ -19,6 +19,10 @@ export function toPage<Row, Item>(
   };
 }
 
+/** Cursor ids for a first page: `MIN_UUID` in ascending order, and `MAX_UUID` in descending. */
+export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+export const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
 const LARGEST_SORT_KEY = Date.UTC(9999, 0);
 
 export function readCursor(cursor: string): { sortKey: number; id: string } {

@@ -1,10 +1,11 @@
-import { notFound, orderChangeEndpoints } from '@cake-market/contract';
+import { orderChangeEndpoints } from '@cake-market/contract';
 import { implement } from '../../../platform/http/route';
 import type { Tx } from '../../../platform/services';
 import { lockBaker } from '../../bakers/profiles';
 import { lockOrder, type OrderRow } from '../lifecycle';
 import { getOrder } from '../queries';
-import { participantColumns, type OrderViewer } from '../visibility';
+import { requireOwnOrder } from '../requireOwnOrder';
+import type { OrderViewer } from '../visibility';
 import { proposeChange } from './proposeChange';
 import { resolveChange } from './resolveChange';
 
@@ -14,12 +15,7 @@ async function lockBakerAndOwnOrder(
   viewer: OrderViewer,
   orderId: string,
 ): Promise<OrderRow> {
-  const { bakerId } = await tx.db
-    .selectFrom('orders')
-    .select('bakerId')
-    .where('id', '=', orderId)
-    .where(participantColumns[viewer.role], '=', viewer.id)
-    .executeTakeFirstOrThrow(notFound);
+  const { bakerId } = await requireOwnOrder(tx, viewer, orderId);
   await lockBaker(tx, bakerId);
   return lockOrder(tx, orderId);
 }
