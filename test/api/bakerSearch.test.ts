@@ -6,7 +6,7 @@ import { toDietaryBits } from '../../server/src/features/bakers/columns';
 import { jsonb } from '../../server/src/platform/database/sql';
 import { expectFieldRefusal, marketForFile } from '../support/api';
 import { bandra, newBaker, newCustomer, northOf } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { uploadSamplePhoto } from '../support/pictures';
 
 const market = await marketForFile();
 const customer = await newCustomer(market);
@@ -176,7 +176,7 @@ describe('a result', () => {
     const baker = await newBaker(market);
     const imageIds = [];
     for (let count = 0; count < 4; count++) {
-      const { id } = await baker.uploadImage({ bytes: await samplePhoto() });
+      const { id } = await uploadSamplePhoto(baker);
       await baker.savePortfolioItem({ imageId: id });
       imageIds.unshift(id);
     }

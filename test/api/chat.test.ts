@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, listenAs, marketForFile } from '../support/api';
 import { openQuote, sampleCake, sharedDesign, windowIn } from '../support/journey';
 import { bandra, newBaker, newCustomer } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { uploadSamplePhoto } from '../support/pictures';
 
 const market = await marketForFile();
 const customer = await newCustomer(market);
@@ -132,7 +132,7 @@ describe('messages', () => {
 
   test.each(['text', 'image', 'design'])('stores a retried %s message once', async (type) => {
     const { conversationId, design } = await sharedDesign(market, { customer, baker });
-    const image = await customer.uploadImage({ bytes: await samplePhoto() });
+    const image = await uploadSamplePhoto(customer);
     const content = { body: 'Hello', imageId: image.id, designId: design.id };
     const input = { conversationId, id: randomUUID(), type, ...content };
     const replies = await Promise.all([1, 2, 3].map(() => customer.sendMessage(input)));
@@ -212,7 +212,7 @@ describe('access', () => {
   });
 
   test('rejects another user’s image', async () => {
-    const { id: imageId } = await outsider.uploadImage({ bytes: await samplePhoto() });
+    const { id: imageId } = await uploadSamplePhoto(outsider);
     const input = { conversationId: await createChat(), id: randomUUID(), type: 'image', imageId };
     await expectRefusal(customer.sendMessage(input), 'not_found');
   });

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn, sampleCake, sharedDesign } from '../support/journey';
 import { newBaker, newCustomer } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { uploadSamplePhoto } from '../support/pictures';
 import { runGeneration } from '../support/previews';
 
 const market = await marketForFile();
@@ -14,7 +14,6 @@ const baker = await newBaker(market);
 
 const createDesign = (fields = {}, owner = customer) =>
   owner.saveDesign({ id: randomUUID(), ...sampleCake, ...fields });
-const uploadPhoto = async (owner) => owner.uploadImage({ bytes: await samplePhoto() });
 const shareDesign = (cake = {}) => sharedDesign(market, { customer, baker, cake });
 const getImageStatus = async (image) => (await fetch(market.url + image.url)).status;
 const getSharedCopy = async (conversationId) =>
@@ -110,7 +109,7 @@ describe('conflicts', () => {
 
 describe('reference photos', () => {
   test('rejects another user’s private image', async () => {
-    const photo = await uploadPhoto(baker);
+    const photo = await uploadSamplePhoto(baker);
     await expectRefusal(
       createDesign({ referencePhotoIds: [photo.id] }),
       'reference_photo_unavailable',
@@ -118,7 +117,7 @@ describe('reference photos', () => {
   });
 
   test('a portfolio image stays usable after the baker removes it', async () => {
-    const photo = await uploadPhoto(baker);
+    const photo = await uploadSamplePhoto(baker);
     await baker.savePortfolioItem({ imageId: photo.id, caption: '' });
     const { id } = await createDesign({ referencePhotoIds: [photo.id] });
     await baker.deletePortfolioItem({ imageId: photo.id });
@@ -128,7 +127,7 @@ describe('reference photos', () => {
   });
 
   test('deleting a draft deletes its photo files', async () => {
-    const photo = await uploadPhoto(customer);
+    const photo = await uploadSamplePhoto(customer);
     const { id } = await createDesign({ referencePhotoIds: [photo.id] });
     await customer.deleteDesign({ id });
     await market.sweep();
@@ -142,7 +141,7 @@ describe('sharing', () => {
   });
 
   test('a later edit does not change the copy', async () => {
-    const photo = await uploadPhoto(customer);
+    const photo = await uploadSamplePhoto(customer);
     const { design, conversationId } = await shareDesign({ referencePhotoIds: [photo.id] });
     await customer.saveDesign({ id: design.id, flavor: 'Mango' });
     await market.sweep();

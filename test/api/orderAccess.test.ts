@@ -5,7 +5,7 @@ import { expectRefusal, marketForFile } from '../support/api';
 import { orderIn, sampleAddress } from '../support/journey';
 import { createCollectionOrder, markRefunded, payOrder } from '../support/orders';
 import { bandra, newBaker, newCustomer, newRider } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { uploadSamplePhoto } from '../support/pictures';
 
 const market = await marketForFile();
 
@@ -102,7 +102,7 @@ describe('the assigned rider', () => {
 
   test('sees no reference photos', async () => {
     const customer = await newCustomer(market);
-    const image = await customer.uploadImage({ bytes: await samplePhoto() });
+    const image = await uploadSamplePhoto(customer);
     const cake = { referencePhotoIds: [image.id] };
     const { rider, order } = await createAssignedOrder('confirmed', { customer, cake });
     expect(order.design.referencePhotos).toHaveLength(1);
@@ -160,7 +160,7 @@ describe('the assigned rider', () => {
 
 describe('photos', () => {
   async function addPhoto(person, orderId) {
-    const image = await person.uploadImage({ bytes: await samplePhoto() });
+    const image = await uploadSamplePhoto(person);
     await person.setOrderPhoto({ id: orderId, imageId: image.id });
     return image;
   }
@@ -193,7 +193,7 @@ describe('photos', () => {
 
   test('an image of another user is rejected', async () => {
     const { customer, baker, order } = await orderIn(market, 'ready');
-    const image = await customer.uploadImage({ bytes: await samplePhoto() });
+    const image = await uploadSamplePhoto(customer);
     await expectRefusal(baker.setOrderPhoto({ id: order.id, imageId: image.id }), 'not_found');
   });
 });

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn, type Given } from '../support/journey';
 import { newBaker, newCustomer, type Person } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { uploadSamplePhoto } from '../support/pictures';
 
 const market = await marketForFile();
 
@@ -59,7 +59,7 @@ describe('review', () => {
 
   test('its photo is public', async () => {
     const { customer, baker, orderId } = await createDeliveredOrder();
-    const image = await customer.uploadImage({ bytes: await samplePhoto() });
+    const image = await uploadSamplePhoto(customer);
     await customer.reviewOrder({ orderId, rating: 5, imageId: image.id });
     const { items } = await market.visitor.listReviews({ bakerId: baker.id });
     const response = await fetch(market.url + items[0].photo!.url);
@@ -89,7 +89,7 @@ describe('an unreviewed order', async () => {
   });
 
   test('rejects another user’s image', async () => {
-    const { id: imageId } = await baker.uploadImage({ bytes: await samplePhoto() });
+    const { id: imageId } = await uploadSamplePhoto(baker);
     await expectRefusal(customer.reviewOrder({ orderId, rating: 5, imageId }), 'not_found');
   });
 

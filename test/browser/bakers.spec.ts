@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { orderIn } from '../support/journey';
 import { newBaker, newCustomer, newPerson, northOf } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { samplePhoto, uploadSamplePhoto } from '../support/pictures';
 import { button, expect, field, locatedAt, shown, tab, test } from './support/fixtures';
 
 // Tests share a database, so each search test uses a city of its own.
@@ -222,7 +222,7 @@ test('"Make one like this" starts a design from the photo in the viewer', async 
   const [customer, baker] = [await newCustomer(market), await newBaker(market)];
   const imageIds = [];
   for (const caption of ['Older cake', 'Newer cake']) {
-    const { id } = await baker.uploadImage({ bytes: await samplePhoto() });
+    const { id } = await uploadSamplePhoto(baker);
     await baker.savePortfolioItem({ imageId: id, caption });
     imageIds.push(id);
   }

@@ -1,13 +1,13 @@
 import { businessDay } from '@cake-market/contract';
 import sharp from 'sharp';
 import { newBaker, newCustomer, newEmail, newPerson, PASSWORD } from '../support/people';
-import { samplePhoto } from '../support/pictures';
+import { uploadSamplePhoto } from '../support/pictures';
 import { button, expect, shown, signIn, tab, test } from './support/fixtures';
 import * as steps from './support/steps';
 
 async function createShop(market, businessName) {
   const baker = await newBaker(market, { businessName });
-  const { id: imageId } = await baker.uploadImage({ bytes: await samplePhoto() });
+  const { id: imageId } = await uploadSamplePhoto(baker);
   await baker.savePortfolioItem({ imageId, caption: 'Sample cake' });
   return { baker, ...(await baker.getShopLink()) };
 }

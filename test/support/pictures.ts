@@ -1,3 +1,4 @@
+import type { Client } from '@cake-market/contract';
 import sharp from 'sharp';
 
 export function blankPicture(width = 640, height = 480) {
@@ -5,3 +6,7 @@ export function blankPicture(width = 640, height = 480) {
 }
 
 export const samplePhoto = () => blankPicture().jpeg().toBuffer();
+
+export async function uploadSamplePhoto(owner: Client) {
+  return owner.uploadImage({ bytes: await samplePhoto() });
+}
