@@ -1,5 +1,6 @@
 import { GENERATION_TIMEOUT, SECOND } from '@cake-market/contract';
 import closeWithGrace from 'close-with-grace';
+import { exitUnlessDatabaseUsable } from './config/databaseCheck';
 import { loadEnvironment } from './config/environment';
 import { createProviders, listDisabledFeatureWarnings } from './config/providers';
 import { createSettings } from './config/settings';
@@ -12,6 +13,7 @@ import { createServer } from './src/server';
 const SHUTDOWN_TIMEOUT = GENERATION_TIMEOUT + 10 * SECOND;
 
 const env = loadEnvironment();
+await exitUnlessDatabaseUsable(env.DATABASE_URL);
 const providers = createProviders(env);
 const server = await createServer({ settings: createSettings(env), providers, clock: systemClock });
 const { log, pool } = server.services;

@@ -1,4 +1,5 @@
 import { describeProblem, Refusal } from '@cake-market/contract';
+import { exitUnlessDatabaseUsable } from '../config/databaseCheck';
 import { loadEnvironment } from '../config/environment';
 import { createProviders } from '../config/providers';
 import { createSettings } from '../config/settings';
@@ -7,6 +8,7 @@ import { CommandError } from './context';
 import { createOperatorProgram } from './program';
 
 const env = loadEnvironment();
+await exitUnlessDatabaseUsable(env.DATABASE_URL);
 const services = createServices({
   settings: createSettings(env),
   providers: createProviders(env),

@@ -30,7 +30,7 @@ afterAll(async () => {
 });
 
 function runServerUntilExit(env: Record<string, string>) {
-  return spawnSync(process.execPath, [SERVER_BUNDLE], { env, encoding: 'utf8' });
+  return spawnSync(process.execPath, [SERVER_BUNDLE], { env, encoding: 'utf8', timeout: 25_000 });
 }
 
 describe('settings', () => {
@@ -55,6 +55,21 @@ describe('settings', () => {
     const { stderr } = runServerUntilExit({ SECRET_KEY: 'hunter2', DATABASE_URL: 'me:hunter2@db' });
     expect(stderr).toContain('SECRET_KEY must be at least 32 random characters');
     expect(stderr).not.toContain('hunter2');
+  });
+
+  test('a missing database is reported in one line', () => {
+    const { status, stderr } = runServerUntilExit({
+      ...first.env,
+      DATABASE_URL: `${database.url}_missing`,
+    });
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/^Cannot use the database at DATABASE_URL: .* does not exist\n$/);
+  });
+
+  test('a port in use ends the process', () => {
+    const { status, stdout } = runServerUntilExit(first.env);
+    expect(status).toBe(1);
+    expect(stdout).toContain('EADDRINUSE');
   });
 
   test('surrounding whitespace is ignored', async () => {
