@@ -49,7 +49,6 @@ export const RiderLink = Party.merge({ phone: 'string | null', away: 'boolean' }
 export type RiderLink = typeof RiderLink.infer;
 
 export const handlingInstructions = ['keep_level', 'keep_cool', 'fragile', 'car_only'] as const;
-export type HandlingInstruction = (typeof handlingInstructions)[number];
 
 export const HandlingNotes = type({
   instructions: defineEnumSet(handlingInstructions),

@@ -19,8 +19,8 @@ export interface OutboxEntry<Payload = unknown> {
 }
 
 const KEY_PREFIX = 'outbox/';
-/** After this many, an entry counts as refused, so that it can't hold up the rest for ever. */
-const MAX_SERVER_FAULTS = 4;
+/** An entry is marked as rejected after this many `server_fault` responses, to unblock the queue. */
+const MAX_SERVER_ERRORS = 4;
 
 const senders = new Map<string, (payload: never, id: string) => Promise<void>>();
 
@@ -85,46 +85,46 @@ function sendEntry({ id, kind, payload }: OutboxEntry): Promise<void> {
 /** Sends the open account's entries one at a time, from the active tab only, until stopped. */
 export function startOutbox(): () => void {
   let state: 'idle' | 'busy' | 'stopped' = 'idle';
-  let serverFaults = 0;
-  let pause: ReturnType<typeof setTimeout> | undefined;
+  let serverErrorCount = 0;
+  let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** Gives the milliseconds to wait before the next try. */
-  async function deliver(entry: OutboxEntry): Promise<number> {
+  /** Returns the delay in milliseconds before the next attempt. */
+  async function deliverEntry(entry: OutboxEntry): Promise<number> {
     try {
       await sendEntry(entry);
       if (state !== 'stopped') await removeFromOutbox(entry.id);
     } catch (error) {
       if (state === 'stopped' || isRefusal(error, 'unreachable') || isRefusal(error, 'signed_out'))
         return backoff(0);
-      if (isRefusal(error, 'server_fault') && ++serverFaults < MAX_SERVER_FAULTS)
-        return backoff(serverFaults);
+      if (isRefusal(error, 'server_fault') && ++serverErrorCount < MAX_SERVER_ERRORS)
+        return backoff(serverErrorCount);
       await updateEntry(entry.id, (current) => ({ ...current, problem: toProblem(error) }));
     }
-    serverFaults = 0;
+    serverErrorCount = 0;
     return 0;
   }
 
-  function resume(): void {
+  function resumeSending(): void {
     if (state === 'busy') state = 'idle';
-    sendNext();
+    sendNextEntry();
   }
 
-  function sendNext(): void {
+  function sendNextEntry(): void {
     const entry = store.get(outboxAtom).find(({ problem }) => !problem);
     if (!entry || state !== 'idle' || !isOnline() || !store.get(isActiveTabAtom)) return;
     state = 'busy';
-    void deliver(entry).then((wait) => (pause = setTimeout(resume, wait)));
+    void deliverEntry(entry).then((delayMs) => (resumeTimer = setTimeout(resumeSending, delayMs)));
   }
 
-  const stops = [
-    store.sub(outboxAtom, sendNext),
-    store.sub(isActiveTabAtom, sendNext),
-    onOnlineChange(sendNext),
+  const unsubscribeFunctions = [
+    store.sub(outboxAtom, sendNextEntry),
+    store.sub(isActiveTabAtom, sendNextEntry),
+    onOnlineChange(sendNextEntry),
   ];
-  sendNext();
+  sendNextEntry();
   return () => {
     state = 'stopped';
-    clearTimeout(pause);
-    for (const stop of stops) stop();
+    clearTimeout(resumeTimer);
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
   };
 }

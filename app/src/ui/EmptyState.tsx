@@ -10,21 +10,17 @@ interface EmptyStateProps {
   /** Says what to do next. */
   body: string;
   icon?: Glyph;
-  /** In place of an icon. */
-  picture?: ReactNode;
 }
 
 export function EmptyState({
   title,
   body,
   icon,
-  picture,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   const styles = useStyles();
   return (
     <Stack align="center" justify="center" gap="lg" style={styles.frame}>
-      {picture}
       {icon && (
         <View style={styles.plate}>
           <Icon glyph={icon} size={36} color="accent" />

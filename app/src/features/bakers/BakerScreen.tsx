@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useOptionalUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { Avatar } from '../../ui/Avatar';
-import { Icon, type Glyph } from '../../ui/Icon';
+import { IconLabel } from '../../ui/IconLabel';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
@@ -27,17 +27,6 @@ import { useBaker } from './queries';
 import { StartOrderButton } from './StartOrderButton';
 import { t } from './words';
 
-function DetailRow({ icon, text }: { icon: Glyph; text: string }): ReactNode {
-  return (
-    <Row>
-      <Icon glyph={icon} size={18} color="muted" />
-      <Text variant="small" color="muted" grow>
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
 function BakerOverview({ baker }: { baker: Baker }): ReactNode {
   const deliverTo = useAtomValue(deliverToAtom);
   const distanceKm = deliverTo ? getDistanceKm(deliverTo, baker.locality) : undefined;
@@ -56,11 +45,12 @@ function BakerOverview({ baker }: { baker: Baker }): ReactNode {
       {baker.bio ? <Text>{baker.bio}</Text> : null}
       <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />
       <Stack gap="sm">
-        <DetailRow icon={MapPin} text={formatLocality(baker.locality, distanceKm)} />
-        <DetailRow icon={Bike} text={t('deliveryRadius', { radius: baker.radiusKm })} />
-        <DetailRow
+        <IconLabel gap="sm" icon={MapPin} label={formatLocality(baker.locality, distanceKm)} />
+        <IconLabel gap="sm" icon={Bike} label={t('deliveryRadius', { radius: baker.radiusKm })} />
+        <IconLabel
+          gap="sm"
           icon={FileText}
-          text={
+          label={
             baker.fssaiNumber ? t('fssai.number', { number: baker.fssaiNumber }) : t('fssai.none')
           }
         />

@@ -5,11 +5,9 @@ import { useWatch } from 'react-hook-form';
 import { useUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { toast } from '../../platform/toast';
-import { Chip } from '../../ui/Choice';
+import { RadioChipGroup } from '../../ui/ChipGroup';
 import { Field, FormScreen } from '../../ui/Form';
-import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Labelled } from '../../ui/TextField';
 import { useForm } from '../../ui/useForm';
 import { ConfirmEmailInvite } from '../accounts/ConfirmEmailInvite';
 import { savePayoutDestination, useEarnings } from './queries';
@@ -40,19 +38,13 @@ export function PayoutDestinationScreen({
       {destination ? (
         <Notice icon={Landmark} text={t('destination.current', { destination })} />
       ) : null}
-      <Labelled label={t('destination.method')}>
-        <Row wrap role="radiogroup" aria-label={t('destination.method')}>
-          {payoutMethods.map((method) => (
-            <Chip
-              key={method}
-              role="radio"
-              label={t(`destination.${method}`)}
-              selected={method === selectedMethod}
-              onPress={() => form.setValue('method', method)}
-            />
-          ))}
-        </Row>
-      </Labelled>
+      <RadioChipGroup
+        label={t('destination.method')}
+        options={payoutMethods}
+        getLabel={(method) => t(`destination.${method}`)}
+        value={selectedMethod}
+        onChange={(method) => form.setValue('method', method)}
+      />
       <Field form={form} name="holderName" kind="name" label={t('destination.holderName')} />
       {selectedMethod === 'upi' && (
         <Field

@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { CakePicture } from '../../ui/CakePicture';
 import { Card } from '../../ui/Card';
-import { Icon, type Glyph } from '../../ui/Icon';
+import { IconLabel } from '../../ui/IconLabel';
 import { Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -32,25 +32,15 @@ import { t } from './words';
 
 const urgencyTones = { late: 'danger', due_soon: 'warning' } as const;
 
-function IconLabel({ icon, label }: { icon: Glyph; label: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Row gap="xs" style={styles.iconLabel}>
-      <Icon glyph={icon} size={16} color="muted" />
-      <Text variant="small" color="muted" numberOfLines={1}>
-        {label}
-      </Text>
-    </Row>
-  );
-}
-
 function DeliverySummary({ order }: { order: OrderSummary }): ReactNode {
   const { isCollection, localityName, rider, actions } = order;
   if (isCollection) return <IconLabel icon={Store} label={t('card.collection')} />;
   return (
     <Row wrap>
-      {localityName && <IconLabel icon={MapPin} label={formatShortPlaceName(localityName)} />}
-      {rider && <IconLabel icon={Bike} label={displayName(rider.name)} />}
+      {localityName && (
+        <IconLabel icon={MapPin} label={formatShortPlaceName(localityName)} numberOfLines={1} />
+      )}
+      {rider && <IconLabel icon={Bike} label={displayName(rider.name)} numberOfLines={1} />}
       {!rider && actions.includes('assign') && <IconLabel icon={Bike} label={t('card.noRider')} />}
     </Row>
   );
@@ -113,7 +103,6 @@ export function BoardCard({ order, statusRow }: BoardCardProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   body: { gap: space.sm, padding: space.md },
   footer: { paddingHorizontal: space.md, paddingBottom: space.md },
-  iconLabel: { maxWidth: '100%' },
   late: { borderColor: colors.danger },
   due_soon: { borderColor: colors.warning },
 }));

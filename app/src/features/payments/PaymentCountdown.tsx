@@ -2,9 +2,7 @@ import { formatTime, MINUTE, PAYMENT_TIMEOUT, SECOND, type Instant } from '@cake
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useNow } from '../../platform/useNow';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { IconLabel } from '../../ui/IconLabel';
 import { t } from './words';
 
 const UPDATE_INTERVAL = 5 * SECOND;
@@ -18,11 +16,11 @@ export function PaymentCountdown({ deadline }: { deadline: Instant }): ReactNode
   const params = { minutes: Math.ceil(remainingTime / MINUTE), time: formatTime(deadline) };
   const color = remainingTime <= WARNING_THRESHOLD ? 'danger' : 'muted';
   return (
-    <Row gap="xs" justify="center">
-      <Icon glyph={Clock} size={16} color={color} />
-      <Text variant="small" color={color}>
-        {t(remainingTime > 0 ? 'timeLeft' : 'timeExpired', params)}
-      </Text>
-    </Row>
+    <IconLabel
+      center
+      icon={Clock}
+      color={color}
+      label={t(remainingTime > 0 ? 'timeLeft' : 'timeExpired', params)}
+    />
   );
 }
