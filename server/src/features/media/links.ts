@@ -1,4 +1,4 @@
-import { API_PREFIX, DAY, type Image } from '@cake-market/contract';
+import { API_PREFIX, DAY, Refusal, type Image } from '@cake-market/contract';
 import type { Reader } from '../../platform/services';
 import { sign, signaturesMatch } from '../../platform/signing';
 
@@ -26,12 +26,22 @@ export function privateImage(signer: Signer, id: string): Image {
   return signedImage(signer, id, String((today + 2) * DAY));
 }
 
-export function isGoodLink(
+export interface SignedQuery {
+  expires?: unknown;
+  signature?: unknown;
+}
+
+/** Throws `image_link_invalid` unless `query` is unexpired and signed for `purpose` and `imageId`. */
+export function assertValidImageLink(
   { settings, clock }: Signer,
-  id: string,
-  expires: string,
-  signature: string,
-): boolean {
+  purpose: 'image' | 'operator-image',
+  imageId: string,
+  query: SignedQuery,
+): void {
+  const expires = String(query.expires);
   const isCurrent = expires === NEVER || clock.now().getTime() < Number(expires);
-  return isCurrent && signaturesMatch(sign(settings, 'image', id, expires), signature);
+  const expectedSignature = sign(settings, purpose, imageId, expires);
+  if (!isCurrent || !signaturesMatch(expectedSignature, String(query.signature))) {
+    throw new Refusal('image_link_invalid');
+  }
 }

@@ -1,27 +1,25 @@
-import { DAY, imageLimits, mediaEndpoints, notFound, Refusal, SECOND } from '@cake-market/contract';
+import { DAY, imageLimits, mediaEndpoints, notFound, SECOND } from '@cake-market/contract';
 import type { FastifyInstance } from 'fastify';
 import { spendTry, type Allowance } from '../../platform/allowance';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
 import { deleteUnusedImages, fileKey, storeImage } from './images';
-import { IMAGE_PATH, isGoodLink, NEVER, privateImage } from './links';
+import { assertValidImageLink, IMAGE_PATH, NEVER, privateImage, type SignedQuery } from './links';
 import { isImageHidden } from './moderation';
 
 const uploads: Allowance = { name: 'upload', tries: imageLimits.uploadsPerDay, per: DAY };
 
 interface FileRequest {
   Params: { id: string; size: string };
-  Querystring: { expires?: unknown; signature?: unknown };
+  Querystring: SignedQuery;
 }
 
 function serveFiles(http: FastifyInstance, services: Services): void {
   const options = { schema: { hide: true }, config: { rateLimit: false } } as const;
   http.get<FileRequest>(`${IMAGE_PATH}/:id/:size`, options, async ({ params, query }, reply) => {
     const { id, size } = params;
-    if (!isGoodLink(services, id, String(query.expires), String(query.signature))) {
-      throw new Refusal('image_link_invalid');
-    }
+    assertValidImageLink(services, 'image', id, query);
     if (await isImageHidden(services, id)) throw notFound();
     const bytes =
       (size === 'full' || size === 'thumbnail') &&

@@ -1,8 +1,9 @@
-import { API_PREFIX, HOUR, notFound, Refusal } from '@cake-market/contract';
+import { API_PREFIX, HOUR, notFound } from '@cake-market/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Reader, Services } from '../../platform/services';
-import { sign, signaturesMatch } from '../../platform/signing';
+import { sign } from '../../platform/signing';
 import { fileKey } from '../media/images';
+import { assertValidImageLink, type SignedQuery } from '../media/links';
 
 const PATH = `${API_PREFIX}/operator-images`;
 const SIGNATURE_PURPOSE = 'operator-image';
@@ -10,7 +11,7 @@ const LINK_TTL = HOUR;
 
 interface ImageRequest {
   Params: { id: string };
-  Querystring: { expires?: unknown; signature?: unknown };
+  Querystring: SignedQuery;
 }
 
 /** Unlike a user's link, this one also opens a hidden image. */
@@ -21,15 +22,10 @@ export function createOperatorImageUrl({ settings, clock }: Reader, id: string):
 }
 
 export function serveOperatorImages(http: FastifyInstance, services: Services): void {
-  const { settings, clock, providers } = services;
   const options = { schema: { hide: true } };
   http.get<ImageRequest>(`${PATH}/:id`, options, async ({ params, query }, reply) => {
-    const expectedSignature = sign(settings, SIGNATURE_PURPOSE, params.id, String(query.expires));
-    const isCurrent = clock.now().getTime() < Number(query.expires);
-    if (!isCurrent || !signaturesMatch(expectedSignature, String(query.signature))) {
-      throw new Refusal('image_link_invalid');
-    }
-    const bytes = await providers.files.read(fileKey(params.id, 'full'));
+    assertValidImageLink(services, SIGNATURE_PURPOSE, params.id, query);
+    const bytes = await services.providers.files.read(fileKey(params.id, 'full'));
     if (!bytes) throw notFound();
     return reply.type('image/webp').header('cache-control', 'no-store').send(bytes);
   });

@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Hint } from '@cake-market/contract';
 import type pg from 'pg';
 import type { Logger } from 'pino';
@@ -12,9 +12,9 @@ export interface Publisher {
   drained(): Promise<void>;
 }
 
-const GATHER_MILLISECONDS = 10;
+const BATCH_DELAY = 10;
 /** PostgreSQL refuses a payload of 8,000 bytes. */
-const PAYLOAD_BYTES = 7500;
+const MAX_PAYLOAD_BYTES = 7500;
 const MAX_NOTIFY_ATTEMPTS = 3;
 const NOTIFY_RETRY_DELAY = 250;
 
@@ -23,7 +23,7 @@ function toPayloads(deliveries: Delivery[]): string[] {
   let batch = '';
   for (const delivery of deliveries) {
     const json = JSON.stringify(delivery);
-    if (batch.length + json.length > PAYLOAD_BYTES) {
+    if (batch.length + json.length > MAX_PAYLOAD_BYTES) {
       payloads.push(`[${batch}]`);
       batch = '';
     }
@@ -34,8 +34,8 @@ function toPayloads(deliveries: Delivery[]): string[] {
 
 /** Sends hints to every process, in batches: a NOTIFY per transaction would serialise commits. */
 export function createPublisher(pool: pg.Pool, log: Logger): Publisher {
-  const waiting: Delivery[][] = [];
-  let sending: Promise<void> | undefined;
+  const queue: Delivery[][] = [];
+  let activeFlush: Promise<void> | undefined;
 
   /** Retries, because listeners whose own connection is intact can't detect the loss. */
   async function notifyListeners(payloads: string[]): Promise<void> {
@@ -45,25 +45,25 @@ export function createPublisher(pool: pg.Pool, log: Logger): Publisher {
         return;
       } catch (err) {
         log.warn({ err, attemptCount }, 'Failed to publish hints');
-        await pause(NOTIFY_RETRY_DELAY);
+        await sleep(NOTIFY_RETRY_DELAY);
       }
     }
   }
 
-  async function sendWaiting(): Promise<void> {
-    while (waiting.length) {
-      await pause(GATHER_MILLISECONDS);
-      await notifyListeners(toPayloads(waiting.splice(0).flat()));
+  async function flushQueue(): Promise<void> {
+    while (queue.length) {
+      await sleep(BATCH_DELAY);
+      await notifyListeners(toPayloads(queue.splice(0).flat()));
     }
-    sending = undefined;
+    activeFlush = undefined;
   }
 
   return {
     publish(deliveries) {
       if (!deliveries.length) return;
-      waiting.push(deliveries);
-      sending ??= sendWaiting();
+      queue.push(deliveries);
+      activeFlush ??= flushQueue();
     },
-    drained: async () => sending,
+    drained: async () => activeFlush,
   };
 }
