@@ -10,10 +10,10 @@ export const databaseUrl: string =
 const NO_SUCH_DATABASE = '3D000';
 const MAINTENANCE_DATABASE = 'postgres';
 
-const getName = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
-const quoteName = (url: string): string => pg.escapeIdentifier(getName(url));
+const getDatabaseName = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
+const quoteDatabaseName = (url: string): string => pg.escapeIdentifier(getDatabaseName(url));
 
-function withName(url: string, name: string): string {
+function replaceDatabaseName(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
@@ -30,12 +30,18 @@ export async function runStatement(
   }
 }
 
-/** A database can't be made or dropped from inside itself. */
-async function administer(url: string, statement: (name: string) => string): Promise<void> {
-  await runStatement(withName(url, MAINTENANCE_DATABASE), statement(quoteName(url)));
+/** Connects to `MAINTENANCE_DATABASE`, because a session cannot create or drop its own database. */
+async function runAdminStatement(
+  url: string,
+  buildStatement: (quotedName: string) => string,
+): Promise<void> {
+  await runStatement(
+    replaceDatabaseName(url, MAINTENANCE_DATABASE),
+    buildStatement(quoteDatabaseName(url)),
+  );
 }
 
-const create = (name: string): string =>
+const buildCreateStatement = (name: string): string =>
   `create database ${name} encoding 'UTF8' template template0`;
 
 export async function ensureDatabase(url: string): Promise<void> {
@@ -43,13 +49,13 @@ export async function ensureDatabase(url: string): Promise<void> {
     await runStatement(url, 'select 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
-    await administer(url, create);
+    await runAdminStatement(url, buildCreateStatement);
   }
 }
 
 async function isReplaceable(url: string): Promise<boolean> {
   const { rowCount } = await runStatement(url, 'select from pg_stat_user_tables');
-  return rowCount === 0 && getName(url) !== MAINTENANCE_DATABASE;
+  return rowCount === 0 && getDatabaseName(url) !== MAINTENANCE_DATABASE;
 }
 
 /**
@@ -61,14 +67,17 @@ export async function seedEmptyDatabase(
   seed: (stagingUrl: string) => Promise<void>,
 ): Promise<void> {
   if (!(await isReplaceable(url))) return;
-  const stagingUrl = withName(url, `${getName(url)}_demo_seed`);
-  await administer(stagingUrl, (name) => `drop database if exists ${name}`);
-  await administer(stagingUrl, create);
+  const stagingUrl = replaceDatabaseName(url, `${getDatabaseName(url)}_demo_seed`);
+  await runAdminStatement(stagingUrl, (name) => `drop database if exists ${name}`);
+  await runAdminStatement(stagingUrl, buildCreateStatement);
   await seed(stagingUrl);
   // Another process may have migrated the database during `seed`.
   if (!(await isReplaceable(url))) return;
-  await administer(url, (name) => `drop database ${name} with (force)`);
-  await administer(stagingUrl, (name) => `alter database ${name} rename to ${quoteName(url)}`);
+  await runAdminStatement(url, (name) => `drop database ${name} with (force)`);
+  await runAdminStatement(
+    stagingUrl,
+    (name) => `alter database ${name} rename to ${quoteDatabaseName(url)}`,
+  );
 }
 
 export interface ScratchDatabase {
@@ -78,7 +87,10 @@ export interface ScratchDatabase {
 
 /** An empty database beside the one at `DATABASE_URL`, which stays untouched. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
-  const url = withName(databaseUrl, `cake_market_scratch_${randomBytes(6).toString('hex')}`);
-  await administer(url, create);
-  return { url, drop: () => administer(url, (name) => `drop database ${name}`) };
+  const url = replaceDatabaseName(
+    databaseUrl,
+    `cake_market_scratch_${randomBytes(6).toString('hex')}`,
+  );
+  await runAdminStatement(url, buildCreateStatement);
+  return { url, drop: () => runAdminStatement(url, (name) => `drop database ${name}`) };
 }

@@ -7,13 +7,14 @@ import {
   GENERATIONS_PER_DAY,
 } from '@cake-market/contract';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { waitForGeneration } from '../../dev/waitForGeneration';
 import { generationJob } from '../../server/src/features/designs/generationJob';
 import { reserveGeneration } from '../../server/src/features/designs/quota';
 import { expectRefusal, listenAs, marketForFile } from '../support/api';
 import { sampleCake } from '../support/journey';
 import { newCustomer, type Person } from '../support/people';
 import { blankPicture } from '../support/pictures';
-import { runGeneration, waitForGeneration } from '../support/previews';
+import { runGeneration } from '../support/previews';
 
 const png = await blankPicture(16, 16).png().toBuffer();
 const generate = vi.fn();

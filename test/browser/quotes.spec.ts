@@ -4,9 +4,7 @@ import { buildQuoteTerms, openQuote, sampleCake, sharedDesign, windowIn } from '
 import { bandra, newBaker, newCustomer } from '../support/people';
 import { button, expect, field, shown, test } from './support/fixtures';
 import { answerFoodSafety } from './support/foodSafety';
-
-const getQuoteCard = (page, total) =>
-  page.getByRole('article').filter({ hasText: `Total${total}` });
+import { getQuoteCard, selectWindow } from './support/steps';
 
 const openChat = (openApp, user, conversationId) =>
   openApp({ as: user, path: `/chats/${conversationId}` });
@@ -21,12 +19,6 @@ const sendSecondQuote = (market, { baker, conversationId, copy }) =>
   });
 
 /** Selects 4–6 pm on the 15th of the next month. */
-async function selectWindow(page) {
-  await button(page, /Choose a date and time/).click();
-  await button(page, 'Next month').click();
-  await page.getByRole('radio', { name: /^15 / }).click();
-  await page.getByRole('radio', { name: '4–6 pm' }).click();
-}
 
 const setVisibility = (page, state) =>
   page.evaluate((value) => {

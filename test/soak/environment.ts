@@ -19,10 +19,7 @@ export async function createEnvironment(options: SoakOptions, onCrash: (error: E
     LOG_LEVEL: 'warn',
     REQUESTS_PER_MINUTE: '1000000',
     COMMISSION_PERCENT: String(COMMISSION_PERCENT),
-    RAZORPAY_API_URL: provider.options.apiUrl,
-    RAZORPAY_KEY_ID: provider.options.keyId,
-    RAZORPAY_KEY_SECRET: provider.options.keySecret,
-    RAZORPAY_WEBHOOK_SECRET: provider.options.webhookSecret,
+    ...provider.variables,
   };
   const servers = createServerPool(variables, onCrash);
 

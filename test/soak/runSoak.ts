@@ -1,11 +1,11 @@
 import { SECOND } from '@cake-market/contract';
+import { waitUntil } from '../../dev/waitUntil';
 import type { SoakClient } from './client';
 import type { Environment } from './environment';
 import { injectInfrastructureFaults } from './faults/infrastructure';
 import { startProviderFaults } from './faults/provider';
 import { startWebhookRelay } from './faults/webhooks';
 import { invariants } from './invariants';
-import { waitUntil } from './polling';
 import { printProgress, printResult, printStatus, printTotals } from './report';
 import { createBatches, runBatches, type Batch } from './scenario/batches';
 import { serverNames } from './serverPool';

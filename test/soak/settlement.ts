@@ -1,5 +1,5 @@
+import { waitUntil } from '../../dev/waitUntil';
 import type { Environment } from './environment';
-import { waitUntil } from './polling';
 import { agePaymentAttemptsByOneDay } from './time';
 
 /** The server polls an attempt for 5 days. */

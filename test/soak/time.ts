@@ -1,5 +1,5 @@
 import type { Environment } from './environment';
-import { startRepeatingTask } from './polling';
+import { startRepeatingTask } from './repeatingTask';
 
 // The production entry uses the system clock, so deadlines are reached by aging rows.
 

@@ -1,8 +1,6 @@
 import { waitForGeneration } from '../../dev/waitForGeneration';
 import type { Person } from './people';
 
-export { waitForGeneration };
-
 export async function runGeneration(customer: Person, id: string) {
   await customer.generatePreviews({ id });
   return waitForGeneration(customer, id);

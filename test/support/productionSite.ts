@@ -23,10 +23,7 @@ export async function startProductionSite(variables: Record<string, string>) {
   ]);
   const server = await startProductionServer({
     DATABASE_URL: database.url,
-    RAZORPAY_API_URL: razorpay.options.apiUrl,
-    RAZORPAY_KEY_ID: razorpay.options.keyId,
-    RAZORPAY_KEY_SECRET: razorpay.options.keySecret,
-    RAZORPAY_WEBHOOK_SECRET: razorpay.options.webhookSecret,
+    ...razorpay.variables,
     IMAGE_API_URL: imageApi.baseUrl,
     IMAGE_API_KEY,
     IMAGE_MODEL: 'sample-model',

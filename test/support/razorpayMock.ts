@@ -142,6 +142,13 @@ export async function startRazorpayMock() {
   return {
     /** The argument for `createRazorpayProvider`. */
     options: { ...credentials, apiUrl },
+    /** The environment variables that connect a production server to this mock. */
+    variables: {
+      RAZORPAY_API_URL: apiUrl,
+      RAZORPAY_KEY_ID: credentials.keyId,
+      RAZORPAY_KEY_SECRET: credentials.keySecret,
+      RAZORPAY_WEBHOOK_SECRET: credentials.webhookSecret,
+    },
     state,
     capturePayment,
     resolveRefund,

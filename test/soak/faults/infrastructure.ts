@@ -1,6 +1,6 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import type { SoakClient } from '../client';
 import type { Environment } from '../environment';
-import { waitUntil } from '../polling';
 import { createRandom } from '../random';
 import { serverNames } from '../serverPool';
 
@@ -11,7 +11,7 @@ export async function injectInfrastructureFaults(environment: Environment, clien
   const { servers, pool, records, seed, orderCount } = environment;
   const random = createRandom(seed, 'infrastructure');
 
-  async function cutDatabaseConnections() {
+  async function terminateDatabaseConnections() {
     await pool.query(
       `select pg_terminate_backend(pid) from pg_stat_activity
        where datname = current_database() and application_name = any($1)`,
@@ -45,7 +45,7 @@ export async function injectInfrastructureFaults(environment: Environment, clien
   }
 
   while (environment.areFaultsEnabled) {
-    for (const injectFault of [cutDatabaseConnections, killAndRestartServer, dropSockets]) {
+    for (const injectFault of [terminateDatabaseConnections, killAndRestartServer, dropSockets]) {
       await waitForNextFault();
       await injectFault();
     }

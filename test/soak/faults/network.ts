@@ -1,6 +1,6 @@
 import { createClient, type ClientRequest } from '@cake-market/contract';
+import { STALL_TIMEOUT, waitUntil } from '../../../dev/waitUntil';
 import type { Environment } from '../environment';
-import { STALL_TIMEOUT, waitUntil } from '../polling';
 import type { Random } from '../random';
 
 const DUPLICATE_PROBABILITY = 0.1;

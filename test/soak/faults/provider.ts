@@ -1,6 +1,6 @@
 import type { Environment } from '../environment';
-import { startRepeatingTask } from '../polling';
 import { createRandom } from '../random';
+import { startRepeatingTask } from '../repeatingTask';
 
 const TIMEOUT_PROBABILITY = 0.01;
 const ERROR_PROBABILITY = 0.06;

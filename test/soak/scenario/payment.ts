@@ -1,5 +1,5 @@
+import { waitUntil } from '../../../dev/waitUntil';
 import { answerPayPage } from '../../support/journey';
-import { waitUntil } from '../polling';
 import { passPaymentDeadline } from '../time';
 import { requestTransition, runRace, type PlacedOrder } from './order';
 

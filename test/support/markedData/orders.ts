@@ -1,4 +1,4 @@
-import { answerPayPage } from '../journey';
+import { payOrder } from '../orders';
 import { markedLocality } from './chat';
 import { marks, uploadPhoto, type MarkedOrder } from './marks';
 
@@ -15,8 +15,7 @@ export async function confirmMarkedOrder({ customer, baker, rider, orderId }: Ma
     recipientName: text,
     recipientPhone: phone,
   });
-  await answerPayPage((await customer.startPayment({ orderId })).url, 'succeed');
-  await customer.checkPayment({ orderId });
+  await payOrder(customer, orderId);
   await baker.assignRider({ orderId, riderId: rider.id });
   await baker.setHandlingNotes({ orderId, instructions: [], note: sharedMark });
 }
