@@ -1,7 +1,14 @@
 import { type } from 'arktype';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { roles, type EndpointTable } from './core/endpoint';
-import { countCharacters, Id, text, toLatinDigits, typedField } from './core/fields';
+import {
+  countCharacters,
+  Id,
+  normalizeInput,
+  text,
+  toLatinDigits,
+  typedField,
+} from './core/fields';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { DAY, Instant, MINUTE } from './core/time';
 
@@ -46,13 +53,15 @@ export function formatPhone(e164: string): string {
 
 export const PersonName = text({ min: 1, max: 80 });
 
-export const Password = typedField((typed) => typed.normalize('NFC') || new Refusal('required'));
+export const Password = typedField(
+  (typed) => normalizeInput(typed, 'NFC') || new Refusal('required'),
+);
 
 const NewPassword = typedField((typed) => {
   const length = countCharacters(typed);
   if (length < passwordLength.min) return new Refusal('too_short', passwordLength);
   if (length > passwordLength.max) return new Refusal('too_long', passwordLength);
-  return typed.normalize('NFC');
+  return normalizeInput(typed, 'NFC');
 });
 
 const Code = typedField((typed) => {

@@ -1,4 +1,4 @@
-import { parse, Phone, Refusal, text } from '@cake-market/contract';
+import { parse, Password, Phone, Refusal, text, toLatinDigits } from '@cake-market/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -40,4 +40,13 @@ test.each([
 test('a foreign phone needs its plus, and a short one is refused', () => {
   expect(parse(Phone, '+44 20 7946 0958')).toBe('+442079460958');
   expect(parse(Phone, '98765 4321')).toMatchObject({ fields: { '': { code: 'phone_invalid' } } });
+});
+
+test.each([
+  ['text', (input) => parse(text({ max: 2000 }), input)],
+  ['Password', (input) => parse(Password, input)],
+  ['toLatinDigits', toLatinDigits],
+])('%s truncates a run of combining marks before it normalizes them', (_name, parseInput) => {
+  const input = `x${'\u0301'.repeat(1000)}${'\u0316'.repeat(1000)}`;
+  expect(parseInput(input)).toBe(`x${'\u0301'.repeat(30)}`);
 });

@@ -30,6 +30,14 @@ export function typedField<Value>(read: (typed: string) => Value | Refusal): Typ
   }) as unknown as TypedField<Value>;
 }
 
+/** 30 is the limit of Unicode's Stream-Safe Text Format. U+FF9E and U+FF9F decompose to marks. */
+const EXCESS_COMBINING_MARKS = /([\uFF9E\uFF9F\p{M}]{30})[\uFF9E\uFF9F\p{M}]+/gu;
+
+/** Truncates each run of combining marks first, because `normalize` sorts it in quadratic time. */
+export function normalizeInput(input: string, form: 'NFC' | 'NFKC'): string {
+  return input.replace(EXCESS_COMBINING_MARKS, '$1').normalize(form);
+}
+
 /** Counts as a reader does: "कि" and a family emoji are one character each. */
 export const countCharacters: (text: string) => number = countGraphemes;
 
@@ -47,7 +55,7 @@ export function text({ max, min = 0, multiline = false }: TextRules): TypedField
   return typedField((typed) => {
     if (typed.trim().length > max * MAX_UNITS_PER_CHARACTER)
       return new Refusal('too_long', { max });
-    const printable = typed.replace(UNPRINTABLE, '').normalize('NFC').trim();
+    const printable = normalizeInput(typed.replace(UNPRINTABLE, ''), 'NFC').trim();
     const clean = multiline ? printable.replace(/\r\n?/g, '\n') : printable.replace(/\s+/g, ' ');
     const length = countCharacters(clean);
     if (length > max) return new Refusal('too_long', { max });
@@ -58,9 +66,9 @@ export function text({ max, min = 0, multiline = false }: TextRules): TypedField
 
 /** Indian scripts keep their digits at places 6 to 15 of a row of sixteen code points. */
 export function toLatinDigits(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .replace(/(?=\p{Nd})[\u0966-\u0DEF]/gu, (digit) => String((digit.charCodeAt(0) % 16) - 6));
+  return normalizeInput(typed, 'NFKC').replace(/(?=\p{Nd})[\u0966-\u0DEF]/gu, (digit) =>
+    String((digit.charCodeAt(0) % 16) - 6),
+  );
 }
 
 export const Id = type(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/).describe('a UUID');
