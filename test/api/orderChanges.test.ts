@@ -1,5 +1,13 @@
-import { DAY, HOUR, businessDay, later, MAX_PROPOSALS_PER_PARTY } from '@cake-market/contract';
+import {
+  DAY,
+  DELETION_GRACE_PERIOD,
+  HOUR,
+  businessDay,
+  later,
+  MAX_PROPOSALS_PER_PARTY,
+} from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
+import { eraseDueAccounts } from '../../server/src/features/privacy/erasure';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn, sampleAddress, sampleCake, windowIn } from '../support/journey';
 import { proposeChange } from '../support/orderChanges';
@@ -318,4 +326,13 @@ describe('a new time', () => {
     await market.sweep();
     expect(await countNotifications(customer, 'order_due_tomorrow')).toBe(2);
   });
+});
+
+test('a proposal for an erased customer’s order is refused', async () => {
+  const { customer, baker, order } = await orderIn(market, 'delivered');
+  await customer.requestDeletion();
+  market.clock.advance(DELETION_GRACE_PERIOD);
+  await eraseDueAccounts(market.services);
+  expect(await baker.getOrder({ id: order.id })).toMatchObject({ design: null });
+  await expectRefusal(proposeChange(baker, order.id, { message }), 'order_status_conflict');
 });

@@ -21,7 +21,8 @@ async function getCurrentValues({ db }: Tx, order: OrderRow): Promise<ChangeValu
     .selectFrom('designCopies')
     .select('cake')
     .where('id', '=', order.designCopyId)
-    .executeTakeFirstOrThrow();
+    // Only a closed order of an erased customer has no copy.
+    .executeTakeFirstOrThrow(() => new Refusal('order_status_conflict'));
   return {
     message: order.cakeMessage ?? cake.message,
     deliveryAt: order.deliveryAt.toISOString(),
