@@ -6,7 +6,17 @@ import { text } from './core/fields';
 export const MAX_PLACE_MATCHES = 5;
 export const MAX_PLACE_QUERY_LENGTH = 300;
 
-export const Point = type({ lat: '-90 <= number <= 90', lon: '-180 <= number <= 180' });
+/** About 0.1 mm. Far smaller values raise an underflow error in PostgreSQL's distance formula. */
+const MIN_COORDINATE_MAGNITUDE = 1e-9;
+
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_COORDINATE_MAGNITUDE ? 0 : degrees;
+}
+
+export const Point = type({
+  lat: type('-90 <= number <= 90').pipe(flushToZero),
+  lon: type('-180 <= number <= 180').pipe(flushToZero),
+});
 export type Point = typeof Point.infer;
 
 /** A locality, named in full: "Bandra West, Mumbai, Maharashtra, India". */
