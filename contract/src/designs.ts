@@ -7,12 +7,14 @@ import type { ProblemTable } from './core/refusal';
 import { Instant, SECOND } from './core/time';
 import { Image } from './media';
 
+export const MAX_DESIGNS_PER_CUSTOMER = 500;
 export const PREVIEWS_PER_GENERATION = 4;
 export const GENERATIONS_PER_DAY = 10;
 export const GENERATION_TIMEOUT = 60 * SECOND;
 
 export const designProblems = {
   design_incomplete: [409, 'Choose a size, a shape and a flavor first.'],
+  design_limit_reached: [409, 'You can keep {{max}} designs. Delete one to save another.'],
   reference_photo_unavailable: [
     404,
     'A reference photo is no longer available. Remove it to save.',

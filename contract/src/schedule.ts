@@ -22,6 +22,7 @@ export const scheduleLimits = {
   noticeDays: 30,
   overrideHorizonDays: 730,
   customerName: 80,
+  outsideOrdersPerDay: 200,
 };
 
 export const scheduleProblems = {
@@ -30,6 +31,7 @@ export const scheduleProblems = {
   day_full: [409, 'The bakery is fully booked on {{day}}, so this cake needs another date.'],
   notice_too_short: [409, 'This baker needs {{days}} days’ notice. Choose a later date.'],
   capacity_invalid: [400, 'Enter a whole number from 1 to {{max}}, or leave it empty.'],
+  outside_order_limit_reached: [409, 'You can add at most {{max}} outside orders to one day.'],
   day_out_of_range: [400, 'Choose a date between today and two years from now.'],
 } as const satisfies ProblemTable;
 

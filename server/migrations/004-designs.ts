@@ -15,9 +15,10 @@ export default /* sql */ `
   create table design_revisions (
     revision uuid not null,
     design_id uuid not null references designs on delete cascade,
-    primary key (revision, design_id)
+    sequence_number bigint generated always as identity,
+  primary key (revision, design_id)
   );
-  create index on design_revisions (design_id);
+  create index on design_revisions (design_id, sequence_number);
 
   create type design_image_kind as enum ('reference', 'preview');
 

@@ -5,4 +5,7 @@ export default /* sql */ `
     slug text collate "C" not null unique,
     is_shared boolean not null default false
   );
+
+-- The slugs of erased bakers. Hashed, because a slug spells a business name.
+create table retired_shop_slugs (slug_hash bytea primary key);
 `;

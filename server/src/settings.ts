@@ -11,7 +11,7 @@ export interface Settings {
   webRoot: string | null;
   /** Addresses or ranges of proxies whose X-Forwarded-For is believed. */
   trustedProxies: string[];
-  /** For one account, or one address when signed out, in one process. */
+  /** Per account or signed-out address, in one process. Raising it also scales the hourly limits. */
   requestsPerMinute: number;
   /** Calls to the image generator for the whole site, failed ones too. */
   previewCallsPerDay: number;

@@ -6,7 +6,9 @@ import sharp from 'sharp';
 import { encode } from 'uqr';
 import { afterAll, describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
-import { newBaker } from '../support/people';
+import { runOperator } from '../support/operator';
+import { bandra, newBaker, newCustomer } from '../support/people';
+import { samplePhoto } from '../support/pictures';
 
 const APP_HTML = '<head><title>Cake Market</title></head><div id="root"></div>';
 
@@ -18,6 +20,12 @@ const market = await marketForFile({ settings: { webRoot } });
 async function createShop(businessName) {
   const baker = await newBaker(market, { businessName });
   return { baker, ...(await baker.getShopLink()) };
+}
+
+async function eraseBaker(baker) {
+  await baker.requestDeletion();
+  market.clock.advance(DELETION_GRACE_PERIOD);
+  await market.sweep();
 }
 
 async function fetchOpenGraphTags(url) {
@@ -95,6 +103,12 @@ describe('page', () => {
     expect(title).toBe('&quot;&gt;&lt;/title&gt;&lt;script&gt;$&amp; $`');
   });
 
+  test('markup in a locality name stays text', async () => {
+    const baker = await newBaker(market, { locality: { ...bandra, name: '"><b>Sample' } });
+    const { description } = await fetchOpenGraphTags((await baker.getShopLink()).url);
+    expect(description).toContain('&quot;&gt;&lt;b&gt;Sample');
+  });
+
   test('the preview is the newest portfolio photo as a JPEG', async () => {
     const { baker, url } = await createShop('Sample Photos');
     for (const background of ['red', 'blue']) {
@@ -122,9 +136,27 @@ describe('page', () => {
 test('erasure removes the link and its preview', async () => {
   const { baker, slug, url } = await createShop('Sample Erased');
   const { image } = await fetchOpenGraphTags(url);
-  await baker.requestDeletion();
-  market.clock.advance(DELETION_GRACE_PERIOD);
-  await market.sweep();
+  await eraseBaker(baker);
   await expectRefusal(market.visitor.resolveShopLink({ slug }), 'not_found');
   expect((await fetch(image)).status).toBe(404);
+});
+
+test('an erased baker’s slug is not given to a new baker of the same name', async () => {
+  const { baker, slug } = await createShop('नमूना Retired');
+  await eraseBaker(baker);
+  expect(await createShop('नमूना Retired')).toMatchObject({ slug: `${slug}-2` });
+});
+
+test('a hidden photo cannot return to the portfolio, where it would become the preview', async () => {
+  const { baker } = await createShop('Sample Hidden');
+  const { id: imageId } = await baker.uploadImage({ bytes: await samplePhoto() });
+  await baker.savePortfolioItem({ imageId });
+  const customer = await newCustomer(market);
+  const report = await customer.createReport({
+    subjectType: 'profile',
+    subjectId: baker.id,
+    reason: 'explicit',
+  });
+  await runOperator(market, 'reports', 'hide', report.number);
+  await expectRefusal(baker.savePortfolioItem({ imageId }), 'not_found');
 });

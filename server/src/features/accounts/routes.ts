@@ -1,5 +1,6 @@
 import { accountEndpoints, type SignedIn } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
+import { getClientAddress } from '../../platform/http/rateLimits';
 import { implement, type Call, type Served } from '../../platform/http/route';
 import { dropSessionInBrowser, keepSessionInBrowser } from '../../platform/http/viewer';
 import { confirmEmail, loginWithCode, mailCode, requestCode, resetPassword } from './codes';
@@ -15,7 +16,8 @@ function welcome({ reply, services }: Call, signedIn: Served<SignedIn>): Served<
 export const accounts: Feature = {
   routes: implement(accountEndpoints, {
     register: async (call) => welcome(call, await register(call.services, call.input)),
-    login: async (call) => welcome(call, await login(call.services, call.input, call.request.ip)),
+    login: async (call) =>
+      welcome(call, await login(call.services, call.input, getClientAddress(call.request))),
     requestCode: ({ services, input }) => requestCode(services, input.email),
     loginWithCode: async (call) => welcome(call, await loginWithCode(call.services, call.input)),
     resetPassword: async (call) => welcome(call, await resetPassword(call.services, call.input)),

@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/services';
 import { lockAccount } from '../accounts/users';
 import { replaceDesignImages, requireReferencePhotoAccess } from './designImages';
 import { lockDesignIfExists, type LockedDesign } from './designs';
+import { assertBelowDesignLimit, deleteOldRevisions } from './limits';
 import { hasSameAppearance } from './prompt';
 
 interface SaveRequest {
@@ -35,12 +36,13 @@ function findAppliedSave(
 }
 
 async function insertDesign(
-  { db, clock }: Tx,
+  tx: Tx,
   { id, customerId, revision, cake }: SaveRequest,
 ): Promise<string> {
-  await db
+  await assertBelowDesignLimit(tx, customerId);
+  await tx.db
     .insertInto('designs')
-    .values({ id, customerId, revision, cake, updatedAt: clock.now() })
+    .values({ id, customerId, revision, cake, updatedAt: tx.clock.now() })
     // A conflict means that another customer inserted the same id concurrently.
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
@@ -86,6 +88,7 @@ export async function saveDesign(tx: Tx, request: SaveRequest): Promise<string> 
   const designId = await writeDesign(tx, request);
   await replaceDesignImages(tx, designId, 'reference', photoIds);
   await tx.db.insertInto('designRevisions').values({ revision, designId }).execute();
+  await deleteOldRevisions(tx, designId);
   tx.hint([customerId], ['designs']);
   return designId;
 }

@@ -28,12 +28,14 @@ export async function storeImage(
   return id;
 }
 
+/** An image that the operator hid counts as missing, so it can't be published again. */
 export async function requireOwnImage({ db }: Tx, ownerId: string, imageId: string): Promise<void> {
   await db
     .selectFrom('images')
     .select('id')
     .where('id', '=', imageId)
     .where('ownerId', '=', ownerId)
+    .where('isHidden', '=', false)
     .forKeyShare()
     .executeTakeFirstOrThrow(notFound);
 }

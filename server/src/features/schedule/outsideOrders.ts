@@ -1,4 +1,11 @@
-import { notFound, type NewOutsideOrder, type OutsideOrder } from '@cake-market/contract';
+import {
+  businessDay,
+  notFound,
+  Refusal,
+  scheduleLimits,
+  type NewOutsideOrder,
+  type OutsideOrder,
+} from '@cake-market/contract';
 import type { Selectable } from 'kysely';
 import type { OutsideOrders } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
@@ -6,7 +13,7 @@ import type { Reader, Tx } from '../../platform/services';
 import { releaseImages, requireOwnImage } from '../media/images';
 import { privateImage } from '../media/links';
 import { isDueOn } from './dayStatus';
-import { requireBakery } from './settings';
+import { getLastSchedulableDay, requireBakery } from './settings';
 
 function toOutsideOrder(reader: Reader, row: Selectable<OutsideOrders>): Served<OutsideOrder> {
   const { bakerId: _bakerId, imageId, ...order } = row;
@@ -53,6 +60,27 @@ async function releaseStoredImage(tx: Tx, bakerId: string, id: string): Promise<
   if (stored?.imageId) await releaseImages(tx, [stored.imageId]);
 }
 
+/** Bounds a day's order list and the public availability, neither of which is paged. */
+async function assertWithinLimits(
+  { db, clock }: Tx,
+  { id, bakerId, day }: { id: string; bakerId: string; day: string },
+): Promise<void> {
+  if (day > getLastSchedulableDay(clock.now())) {
+    throw Refusal.ofField('deliveryAt', 'day_out_of_range');
+  }
+  const { otherOrderCount } = await db
+    .selectFrom('outsideOrders')
+    .select((eb) => eb.fn.countAll<number>().as('otherOrderCount'))
+    .where('bakerId', '=', bakerId)
+    .where('id', '!=', id)
+    .where(isDueOn(day))
+    .executeTakeFirstOrThrow();
+  const max = scheduleLimits.outsideOrdersPerDay;
+  if (otherOrderCount >= max) {
+    throw Refusal.ofField('deliveryAt', 'outside_order_limit_reached', { max });
+  }
+}
+
 /** Checks no capacity: the baker may overbook herself. */
 export async function saveOutsideOrder(
   tx: Tx,
@@ -60,6 +88,7 @@ export async function saveOutsideOrder(
   { id, weightKg = null, imageId = null, ...details }: NewOutsideOrder & { id: string },
 ): Promise<Served<OutsideOrder>> {
   await requireBakery(tx, bakerId);
+  await assertWithinLimits(tx, { id, bakerId, day: businessDay(details.deliveryAt) });
   if (imageId) await requireOwnImage(tx, bakerId, imageId);
   await releaseStoredImage(tx, bakerId, id);
   const columns = { ...details, weightKg, imageId, deliveryAt: new Date(details.deliveryAt) };

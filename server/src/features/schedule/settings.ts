@@ -48,13 +48,17 @@ export async function saveScheduleSettings(
   tx.hint([bakerId], ['orders']);
 }
 
+export function getLastSchedulableDay(now: Date): string {
+  return businessDay(later(now, scheduleLimits.overrideHorizonDays * DAY));
+}
+
 export async function setDayClosed(
   tx: Tx,
   bakerId: string,
   { day, isClosed }: { day: string; isClosed: boolean },
 ): Promise<void> {
   const now = tx.clock.now();
-  const maxDay = businessDay(later(now, scheduleLimits.overrideHorizonDays * DAY));
+  const maxDay = getLastSchedulableDay(now);
   if (day < businessDay(now) || day > maxDay) throw Refusal.ofField('day', 'day_out_of_range');
 
   const { daysOff } = await getScheduleSettings(tx, bakerId);

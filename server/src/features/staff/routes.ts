@@ -1,5 +1,6 @@
 import { staffEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
+import { getClientAddress } from '../../platform/http/rateLimits';
 import { implement } from '../../platform/http/route';
 import { getOrder } from '../orders/queries';
 import { assignRider } from './assignments';
@@ -19,7 +20,7 @@ export const staff: Feature = {
     }),
     createLinkCode: ({ services, viewer }) => createLinkCode(services, viewer.id),
     joinBaker: ({ services, viewer, input, request }) =>
-      joinBaker(services, viewer.id, input.code, request.ip),
+      joinBaker(services, viewer.id, input.code, getClientAddress(request)),
     listLinks: ({ services, viewer, input }) => listLinks(services, viewer, input),
     setRiderAway: ({ services, viewer, input: { userId, away } }) =>
       services.transact((tx) => setRiderAway(tx, { bakerId: viewer.id, riderId: userId }, away)),

@@ -172,6 +172,7 @@ export interface DesignImages {
 export interface DesignRevisions {
   designId: string;
   revision: string;
+  sequenceNumber: Generated<number>;
 }
 
 export interface Designs {
@@ -524,6 +525,10 @@ export interface Reports {
   subjectType: ReportSubjectType;
 }
 
+export interface RetiredShopSlugs {
+  slugHash: Buffer;
+}
+
 export interface Reviews {
   bakerId: string;
   createdAt: Date;
@@ -630,6 +635,7 @@ export interface DB {
   refunds: Refunds;
   reportImages: ReportImages;
   reports: Reports;
+  retiredShopSlugs: RetiredShopSlugs;
   reviews: Reviews;
   riderLinks: RiderLinks;
   savedReplies: SavedReplies;

@@ -1,6 +1,5 @@
 import { API_PREFIX, MINUTE, notFound, Refusal } from '@cake-market/contract';
 import cookie from '@fastify/cookie';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -8,6 +7,7 @@ import helmet from 'helmet';
 import type { Settings } from '../../settings';
 import type { Services } from '../services';
 import { sendError } from './errors';
+import { registerRateLimits } from './rateLimits';
 import { serveWebApp } from './webApp';
 
 const JSON_BODY_BYTES = 128 * 1024;
@@ -81,13 +81,7 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   addSecurityHeaders(http, settings);
   await http.register(cookie);
   await http.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
-  await http.register(rateLimit, {
-    max: settings.requestsPerMinute,
-    timeWindow: MINUTE,
-    // Many phones share one carrier address.
-    keyGenerator: (request) => request.viewer?.id ?? request.ip,
-    errorResponseBuilder: () => new Refusal('too_many_tries', { minutes: 1 }),
-  });
+  await registerRateLimits(http, settings);
   await serveDescription(http);
   serveHealth(http, services);
   if (settings.webRoot) await serveWebApp(http, settings.webRoot);

@@ -1,6 +1,7 @@
 import { notFound, type ShopLink } from '@cake-market/contract';
 import type { Reader, Tx } from '../../../platform/services';
 import { renderQrPng } from './images';
+import { isSlugRetired } from './retiredSlugs';
 import { toBaseSlug, toSlug } from './slugs';
 
 export const SHOP_PATH_PREFIX = '/s/';
@@ -26,7 +27,9 @@ async function findUnusedSlug({ db }: Reader, baseSlug: string): Promise<string>
     .execute();
   const usedSlugs = new Set(links.map((link) => link.slug));
   let slug = baseSlug;
-  for (let suffix = 2; usedSlugs.has(slug); suffix++) slug = `${baseSlug}-${suffix}`;
+  for (let suffix = 2; usedSlugs.has(slug) || (await isSlugRetired(db, slug)); suffix++) {
+    slug = `${baseSlug}-${suffix}`;
+  }
   return slug;
 }
 

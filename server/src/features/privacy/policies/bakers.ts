@@ -1,9 +1,14 @@
+import { buildSlugRetirement } from '../../bakers/shop/retiredSlugs';
 import type { TablePolicies } from './policy';
 
 export const bakerPolicies = {
   bakers: {
     buildExport: (db, userId) => db.selectFrom('bakers').selectAll().where('userId', '=', userId),
-    buildErasure: (db, userId) => [db.deleteFrom('bakers').where('userId', '=', userId)],
+    buildErasure: (db, userId) => [
+      // Runs first, because the deletion cascades to `shop_links`.
+      buildSlugRetirement(db, userId),
+      db.deleteFrom('bakers').where('userId', '=', userId),
+    ],
   },
   // A view of `users` and `bakers`.
   parties: { buildErasure: () => [] },
@@ -17,6 +22,7 @@ export const bakerPolicies = {
       db.selectFrom('shopLinks').selectAll().where('bakerId', '=', userId),
     buildErasure: () => [],
   },
+  retiredShopSlugs: 'no_personal_data',
   reviews: {
     buildExport: (db, userId) =>
       db
