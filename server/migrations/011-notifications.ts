@@ -41,8 +41,10 @@ export default /* sql */ `
   create table push_tickets (
     receipt_id text primary key,
     token text not null references push_tokens on delete cascade,
+    notification_id uuid not null references notifications on delete cascade,
     created_at timestamptz not null
   );
   create index on push_tickets (token);
+  create index on push_tickets (notification_id);
   create index on push_tickets (created_at);
 `;

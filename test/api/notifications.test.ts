@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describeNotice, MINUTE } from '@cake-market/contract';
 import { afterAll, describe, expect, test } from 'vitest';
+import { httpClient } from '../../dev/httpClient';
 import { createExpoPushSender } from '../../server/adapters/expoPush';
 import { markNotificationsRead } from '../../server/src/features/notifications/inbox';
 import {
@@ -12,7 +13,7 @@ import { expectFieldRefusal, marketForFile } from '../support/api';
 import { createErrorBody, createPushToken, startExpoPushMock } from '../support/expoPushMock';
 import { sharedDesign } from '../support/journey';
 import { mailedCode, mailsTo } from '../support/mail';
-import { newCustomer, type Person } from '../support/people';
+import { newCustomer, PASSWORD, type Person } from '../support/people';
 
 const expo = await startExpoPushMock();
 afterAll(() => expo.close());
@@ -283,6 +284,26 @@ describe('e-mail', () => {
     await createNotification(user).then(deliverNotifications);
     expect(getAlertEmails(user)).toEqual([]);
   });
+
+  test.each([
+    { hasOtherDevice: false, expectedMailCount: 1 },
+    { hasOtherDevice: true, expectedMailCount: 0 },
+  ])(
+    'follows a dead token’s receipt only without another device: $hasOtherDevice',
+    async ({ hasOtherDevice, expectedMailCount }) => {
+      const { user, token } = await createUserWithDevice();
+      await confirmEmail(user);
+      if (hasOtherDevice) {
+        const session = await market.visitor.login({ email: user.email, password: PASSWORD });
+        await httpClient(market.url, session.token).setPushToken({ token: createPushToken() });
+      }
+      expo.receiptErrors.set(token, 'DeviceNotRegistered');
+      await createNotification(user).then(deliverNotifications);
+      market.clock.advance(15 * MINUTE);
+      await deliverNotifications();
+      expect(getAlertEmails(user)).toHaveLength(expectedMailCount);
+    },
+  );
 
   test('is sent when the only push token is unregistered', async () => {
     const { user, token } = await createUserWithDevice();

@@ -1,4 +1,4 @@
-import { DAY, later, MINUTE } from '@cake-market/contract';
+import { DAY, later, MINUTE, type PushData } from '@cake-market/contract';
 import type { Services, Tx } from '../../platform/services';
 import { deletePushTokens } from './pushTokens';
 
@@ -10,7 +10,7 @@ const MAX_RECEIPTS_PER_SWEEP = 5000;
 /** Skips a ticket whose token was deleted, by a sign-out, while its message was being sent. */
 export async function saveTickets(
   { db, clock }: Tx,
-  tickets: { token: string; receiptId?: string }[],
+  tickets: { token: string; receiptId?: string; data: PushData }[],
 ): Promise<void> {
   if (!tickets.length) return;
   const tokens = tickets.map((ticket) => ticket.token);
@@ -22,10 +22,35 @@ export async function saveTickets(
     .skipLocked()
     .execute();
   const existingTokens = new Set(existingRows.map((row) => row.token));
-  const rows = tickets.flatMap(({ token, receiptId }) =>
-    receiptId && existingTokens.has(token) ? { token, receiptId, createdAt: clock.now() } : [],
+  const rows = tickets.flatMap(({ token, receiptId, data: { notificationId } }) =>
+    receiptId && existingTokens.has(token)
+      ? { token, receiptId, notificationId, createdAt: clock.now() }
+      : [],
   );
   if (rows.length) await db.insertInto('pushTickets').values(rows).execute();
+}
+
+/** Falls back to e-mail for notifications pushed to `deadTokens`, if their user has no other token. */
+async function restoreEmailFallbacks({ db }: Tx, deadTokens: string[]): Promise<void> {
+  if (!deadTokens.length) return;
+  const undeliveredIds = db
+    .selectFrom('pushTickets')
+    .select('notificationId')
+    .where('token', 'in', deadTokens);
+  await db
+    .updateTable('notifications')
+    .set({ pendingChannel: 'email' })
+    .where('id', 'in', undeliveredIds)
+    .where('pendingChannel', 'is', null)
+    .where((eb) => {
+      const otherTokens = eb
+        .selectFrom('pushTokens')
+        .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
+        .whereRef('sessions.userId', '=', 'notifications.userId')
+        .where('pushTokens.token', 'not in', deadTokens);
+      return eb.not(eb.exists(otherTokens));
+    })
+    .execute();
 }
 
 /** Deletes the tokens that Apple or Google reports as unregistered. */
@@ -56,6 +81,7 @@ export async function processPushReceipts(services: Services): Promise<void> {
     .filter((ticket) => outcomes[ticket.receiptId] === 'dead_token')
     .map((ticket) => ticket.token);
   await services.transact(async (tx) => {
+    await restoreEmailFallbacks(tx, deadTokens);
     await deletePushTokens(tx, deadTokens);
     await tx.db.deleteFrom('pushTickets').where('receiptId', 'in', receiptIds).execute();
   });

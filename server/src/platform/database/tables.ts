@@ -316,6 +316,7 @@ export interface Orders {
    * Address
    */
   address: contract.Address | null | null;
+  bakerFssaiNumber: string | null;
   bakerId: string;
   cakeMessage: string | null;
   cancelReason: string | null;
@@ -449,6 +450,7 @@ export interface PreviewGenerations {
 
 export interface PushTickets {
   createdAt: Date;
+  notificationId: string;
   receiptId: string;
   token: string;
 }
