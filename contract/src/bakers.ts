@@ -74,7 +74,7 @@ export const Baker = PublicDetails.merge({
   basePrices: BasePrices,
   ratingAvg: 'number | null',
   ratingCount: 'number.integer',
-  /** False while the account is suspended or pending deletion. */
+  /** False while the account is suspended, is pending deletion or lacks a required FSSAI number. */
   takesNewBusiness: 'boolean',
   /** Hidden from search and closed to requests. Chats, quotes and orders continue. */
   isPaused: 'boolean',

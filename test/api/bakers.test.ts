@@ -1,6 +1,7 @@
 import { bakerLimits } from '@cake-market/contract';
-import { describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
+import { sharedDesign } from '../support/journey';
 import { bandra, newBaker, newCustomer, newPerson, type Person } from '../support/people';
 import { blankPicture } from '../support/pictures';
 
@@ -157,5 +158,25 @@ describe('portfolio', () => {
     await baker.deletePortfolioItem({ imageId: id });
     await market.sweep();
     expect((await fetch(market.url + image.url)).status).toBe(404);
+  });
+});
+
+describe('with requireFssai', () => {
+  beforeAll(() => void (market.services.settings.requireFssai = true));
+  afterAll(() => void (market.services.settings.requireFssai = false));
+
+  test('the profile of a baker without a number takes no new business', async () => {
+    const { id } = await newBaker(market);
+    expect((await market.visitor.getBaker({ id })).takesNewBusiness).toBe(false);
+  });
+
+  test('a request to a baker without a number is refused', async () => {
+    await expectRefusal(sharedDesign(market), 'no_new_business');
+  });
+
+  test('a request to a baker with a number is delivered', async () => {
+    const baker = await newBaker(market, { fssaiNumber: '21500000000001' });
+    const { conversationId } = await sharedDesign(market, { baker });
+    expect((await baker.getConversation({ id: conversationId })).requestStatus).toBe('pending');
   });
 });

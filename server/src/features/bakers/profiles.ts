@@ -10,7 +10,7 @@ import type { Reader, Tx } from '../../platform/services';
 import { toBakerSummary, toDietaryBits } from './columns';
 import { ensureShopLink } from './shop/links';
 
-export async function getBakery({ db }: Reader, bakerId: string): Promise<Bakery> {
+export async function getBakery({ db, settings }: Reader, bakerId: string): Promise<Bakery> {
   const row = await db
     .selectFrom('bakers')
     .innerJoin('users', 'users.id', 'bakers.userId')
@@ -24,7 +24,7 @@ export async function getBakery({ db }: Reader, bakerId: string): Promise<Bakery
     radiusKm: row.radiusKm,
     fssaiNumber: row.fssaiNumber,
     basePrices: row.basePrices,
-    takesNewBusiness: row.takesNewBusiness,
+    takesNewBusiness: row.takesNewBusiness && (!settings.requireFssai || row.fssaiNumber !== null),
     isPaused: row.isPaused,
     address: row.address,
     pickupPoint: { lat: row.pickupLat, lon: row.pickupLon },

@@ -45,11 +45,12 @@ export async function assertRequestAllowed(
   bakerId: string,
   requestedDeliveryAt?: string,
 ): Promise<void> {
-  const { isPaused } = await reader.db
+  const { isPaused, fssaiNumber } = await reader.db
     .selectFrom('bakers')
-    .select('isPaused')
+    .select(['isPaused', 'fssaiNumber'])
     .where('userId', '=', bakerId)
     .executeTakeFirstOrThrow(notFound);
+  if (reader.settings.requireFssai && !fssaiNumber) throw new Refusal('no_new_business');
   if (isPaused) throw new Refusal('baker_paused');
   if (!requestedDeliveryAt) return;
 
