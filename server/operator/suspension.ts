@@ -1,5 +1,6 @@
 import { endAllSessions } from '../src/features/accounts/sessions';
 import { updateAccount, type Account } from '../src/features/accounts/users';
+import { clearAwaitsBaker } from '../src/features/chat/closedConversations';
 import { transitionOrder } from '../src/features/orders/lifecycle';
 import { refundOrder } from '../src/features/payments/refunds';
 import { expireQuotesOfUser } from '../src/features/quotes/expiry';
@@ -30,6 +31,7 @@ export async function suspendAccount(tx: Tx, { id, role, suspendedAt }: Account)
   if (suspendedAt) return;
   await updateAccount(tx, id, { suspendedAt: tx.clock.now() });
   await endAllSessions(tx, id);
+  if (role === 'customer') await clearAwaitsBaker(tx, { customerId: id });
   await expireQuotesOfUser(tx, id);
   if (role === 'baker') await closeOpenOrders(tx, id);
   if (role === 'delivery') await unlinkUser(tx, id);

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { DELETION_GRACE_PERIOD } from '@cake-market/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
 import { buildQuoteTerms, openQuote, orderIn, sharedDesign } from '../support/journey';
+import { runOperator } from '../support/operator';
 import { bandra, newBaker, newCustomer } from '../support/people';
 
 const market = await marketForFile();
@@ -51,6 +53,10 @@ describe.each([
       chat.customer.acceptQuote({ id: chat.quote.id }),
       getExpectedCode('customer'),
     );
+  });
+
+  test('expires the open quote', async () => {
+    expect((await chat.customer.getQuote({ id: chat.quote.id })).status).toBe('expired');
   });
 
   test('hides the baker from that customer’s search only', async () => {
@@ -111,4 +117,25 @@ test('a baker cannot block a customer who never wrote to her, or herself', async
   const [baker, customer] = await Promise.all([newBaker(market), newCustomer(market)]);
   await expectRefusal(baker.blockUser({ userId: customer.id }), 'not_found');
   await expectRefusal(baker.blockUser({ userId: baker.id }), 'not_found');
+});
+
+async function eraseCustomer({ customer }) {
+  await customer.requestDeletion();
+  market.clock.advance(DELETION_GRACE_PERIOD);
+  await market.sweep();
+}
+
+test.each([
+  ['blocked', ({ baker, customer }) => baker.blockUser({ userId: customer.id })],
+  ['suspended', ({ customer }) => runOperator(market, 'accounts', 'suspend', customer.email)],
+  ['erased', eraseCustomer],
+])('a request leaves the top of the inbox when its customer is %s', async (_state, closeChat) => {
+  const closedChat = await sharedDesign(market);
+  const { baker } = closedChat;
+  const answeredChat = await openQuote(market, { baker });
+  await closeChat(closedChat);
+  expect((await baker.listConversations({})).items).toMatchObject([
+    { id: answeredChat.conversationId },
+    { id: closedChat.conversationId },
+  ]);
 });

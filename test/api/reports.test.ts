@@ -262,3 +262,13 @@ test('erasing a customer clears the snapshots of her review and its reply', asyn
   expect(await showReport(reviewReport.number)).toContain('Content: ""');
   expect(await showReport(replyReport.number)).toContain('Content: ""');
 });
+
+test('the review of an erased customer can still be hidden', async () => {
+  const { customer, baker, review } = await createReview();
+  const { number } = await createReport(baker, 'review', review.id);
+  await customer.requestDeletion();
+  market.clock.advance(31 * DAY);
+  await market.sweep();
+  await runOperator(market, 'reports', 'hide', number);
+  expect((await baker.getBakery()).ratingCount).toBe(0);
+});

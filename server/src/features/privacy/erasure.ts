@@ -1,6 +1,7 @@
 import { DELETION_GRACE_PERIOD, later } from '@cake-market/contract';
 import { eachInTurn } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
+import { clearAwaitsBaker } from '../chat/closedConversations';
 import { releaseImages } from '../media/images';
 import { unlinkUser } from '../staff/links';
 import { isErasureBlocked } from './blockers';
@@ -41,6 +42,7 @@ async function publishErasure(tx: Tx, userId: string): Promise<void> {
 async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   await releaseImages(tx, await listImageIds(tx, userId));
   await releaseImages(tx, await listComplaintImageIds(tx.db, userId));
+  await clearAwaitsBaker(tx, { customerId: userId });
   await unlinkUser(tx, userId);
   for (const policy of Object.values(tablePolicies)) {
     if (policy === 'no_personal_data') continue;

@@ -26,6 +26,18 @@ export async function expireQuotesOfUser(tx: Tx, userId: string): Promise<void> 
   for (const quote of openQuotes) await expireQuote(tx, quote);
 }
 
+/** Expires the open quotes between two users, which a block makes impossible to accept. */
+export async function expireQuotesBetween(
+  tx: Tx,
+  pair: { customerId: string; bakerId: string },
+): Promise<void> {
+  const openQuotes = await selectOpenQuotes(tx)
+    .where((eb) => eb.and(pair))
+    .orderBy('quotes.id')
+    .execute();
+  for (const quote of openQuotes) await expireQuote(tx, quote);
+}
+
 export async function expireOverdueQuotes(services: Services): Promise<void> {
   const overdueQuotes = await selectOpenQuotes(services)
     .where('expiresAt', '<=', services.clock.now())

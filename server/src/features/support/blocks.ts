@@ -3,6 +3,8 @@ import { pagedByTime, toPage } from '../../platform/database/paging';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader, Tx } from '../../platform/services';
 import { lockAccount } from '../accounts/users';
+import { clearAwaitsBaker } from '../chat/closedConversations';
+import { expireQuotesBetween } from '../quotes/expiry';
 import { getVisibleProfile } from './profiles';
 
 function publishBlockChange(tx: Tx, blockerId: string, blockedId: string): void {
@@ -24,6 +26,8 @@ export async function blockUser(tx: Tx, viewer: Viewer, blockedId: string): Prom
     .values({ ...pair, blockerId: viewer.id, createdAt: tx.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await clearAwaitsBaker(tx, pair);
+  await expireQuotesBetween(tx, pair);
   publishBlockChange(tx, viewer.id, blockedId);
 }
 

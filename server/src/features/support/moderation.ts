@@ -2,7 +2,7 @@ import { defineWords } from '@cake-market/contract';
 import type { Selectable } from 'kysely';
 import type { Reports } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
-import { lockAccount, updateAccount } from '../accounts/users';
+import { updateAccount } from '../accounts/users';
 import { removePortfolioImages, replaceBakeryText } from '../bakers/moderation';
 import { hideMessage, invalidateChatsWithImages } from '../chat/moderation';
 import { removeDesignImages } from '../designs/moderation';
@@ -58,7 +58,13 @@ async function hideSubject(
   parts: readonly ProfilePart[],
 ): Promise<void> {
   const { subjectType, subjectId, authorId } = report;
-  const author = await lockAccount(tx, authorId);
+  // `lockAccount` would throw for an erased author, whose star rating can still be hidden.
+  const author = await tx.db
+    .selectFrom('users')
+    .select(['role', 'erasedAt'])
+    .where('id', '=', authorId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
   if (author.erasedAt && subjectType !== 'review') return;
   if (subjectType === 'profile' && author.role === 'baker') return hideBakery(tx, report, parts);
 
