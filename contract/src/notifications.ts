@@ -52,6 +52,7 @@ const pathsByKind: Partial<Record<NoticeKind, `/${string}`>> = {
   rider_left: '/account/riders',
   rider_removed: '/account/bakers',
   job_unassigned: '/jobs',
+  payout_paid: '/account/earnings',
 };
 
 /** The app route that a notification opens, from the list, a toast, a push or an e-mail. */

@@ -1,5 +1,10 @@
 import { roles } from './core/endpoint';
 
+import { HOUR } from './core/time';
+
+/** How long after delivering a rider keeps the job's addresses and phones. */
+export const RIDER_GRACE_PERIOD = HOUR;
+
 export const orderStatuses = [
   'pending_payment',
   'confirmed',
@@ -31,7 +36,7 @@ export interface OrderState {
   /** Not delivered, cancelled or fully refunded. */
   isOpen: boolean;
   isCollection: boolean;
-  /** The baker has a linked rider who is not marked away. */
+  /** The baker has a linked rider who is not marked away and can take this order. */
   bakerHasRider: boolean;
 }
 

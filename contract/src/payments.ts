@@ -85,6 +85,7 @@ export const OrderPayment = type({
   chargebackMinor: 'number.integer',
   /** Net of commission, refunds and chargebacks. Null for the customer. */
   bakerEarningsMinor: 'number.integer | null',
+  /** The number when the order was created. Null if she had none, or is erased. */
   bakerFssaiNumber: 'string | null',
 });
 export type OrderPayment = typeof OrderPayment.infer;

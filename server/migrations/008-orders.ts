@@ -20,6 +20,8 @@ export default /* sql */ `
     design_copy_id uuid references design_copies on delete set null,
     -- Overrides the design copy's message after an accepted change.
     cake_message text,
+    -- The number at the time of sale, for the receipt.
+    baker_fssai_number text,
     price_minor integer not null,
     delivery_fee_minor integer not null,
     total_minor integer not null generated always as (price_minor + delivery_fee_minor) stored,
@@ -45,10 +47,13 @@ export default /* sql */ `
     list_status order_status not null generated always as (
       case when refunded and status <> 'delivered' then 'cancelled' else status end
     ) stored,
-    -- Ascending, it yields open orders by due time (below 1e14), then closed orders newest first
-    -- (above 1e14). Every list is therefore one index range scan.
+    -- Ascending, it yields open orders (below 1e14), then closed orders newest first (above 1e14).
+    -- An open order sorts by its due time, or by its creation time while it awaits payment.
+    -- Every list is therefore one index range scan.
     sort_key double precision not null generated always as (
-      case when closed_at is null
+      case when status = 'pending_payment'
+        then 1000 * extract(epoch from created_at - timestamptz 'epoch')
+      when closed_at is null
         then 1000 * extract(epoch from delivery_at - timestamptz 'epoch')
         else 2e14 - 1000 * extract(epoch from closed_at - timestamptz 'epoch')
       end

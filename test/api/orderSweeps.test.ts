@@ -4,6 +4,7 @@ import { marketForFile } from '../support/api';
 import { orderIn } from '../support/journey';
 import { mailsTo } from '../support/mail';
 import { listOrderNotificationKinds } from '../support/orders';
+import { createJob } from '../support/staff';
 
 const operatorEmail = 'operator@example.com';
 const market = await marketForFile({ settings: { operatorEmail } });
@@ -26,6 +27,12 @@ describe('the due reminder', () => {
     await sweepAt(order, -HOUR);
     expect(await listSweepNotifications(baker, order)).toEqual(['order_due_tomorrow']);
     expect(await listSweepNotifications(customer, order)).toEqual(['order_due_tomorrow']);
+  });
+
+  test('is sent to the assigned rider', async () => {
+    const { rider, order } = await createJob(market, 'confirmed');
+    await sweepAt(order, -DAY);
+    expect(await listSweepNotifications(rider, order)).toEqual(['order_due_tomorrow']);
   });
 
   test.each([

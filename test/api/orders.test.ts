@@ -227,3 +227,13 @@ describe('lists', async () => {
     await expectFieldRefusal(request, 'cursor', 'invalid');
   });
 });
+
+test('an unpaid order is listed before a paid one that is due earlier', async () => {
+  const { customer, order: paidOrder } = await orderIn(market, 'confirmed');
+  const terms = { deliveryAt: windowIn(market, 10) };
+  const { order: unpaidOrder } = await orderIn(market, 'pending_payment', { customer, terms });
+  expect((await customer.listOrders({})).items).toMatchObject([
+    { id: unpaidOrder.id },
+    { id: paidOrder.id },
+  ]);
+});

@@ -13,7 +13,7 @@ import {
   runSweepsAfter,
   startCheckout,
 } from '../support/payments';
-import { newCustomer } from '../support/people';
+import { newBaker, newCustomer } from '../support/people';
 
 const market = await marketForFile({ settings: { logLevel: 'silent' } });
 const standIn = market.standIns.payments;
@@ -245,4 +245,12 @@ describe('a payment after the order was cancelled', () => {
     await runSweepsAfter(market, 10 * DAY);
     expect(verifyPayment).not.toHaveBeenCalledWith(listLinks(checkout.order)[0].ref);
   });
+});
+
+test('a receipt keeps the FSSAI number that the baker had at the time of sale', async () => {
+  const baker = await newBaker(market, { fssaiNumber: '21500000000001' });
+  const { customer, order } = await orderIn(market, 'confirmed', { baker });
+  await baker.saveBakery({ ...(await baker.getBakery()), fssaiNumber: '21500000000002' });
+  const payment = await customer.getOrderPayment({ orderId: order.id });
+  expect(payment.bakerFssaiNumber).toBe('21500000000001');
 });

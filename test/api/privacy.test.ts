@@ -161,6 +161,21 @@ test('a customer’s order stays readable after its baker is erased', async () =
   });
 });
 
+test('the FSSAI number of an erased baker leaves her orders', async () => {
+  const fssaiNumber = '21500000000777';
+  const baker = await newBaker(market, { fssaiNumber });
+  await orderIn(market, 'cancelled', { baker });
+  await eraseAccount(baker);
+  expect(await listTablesContaining(fssaiNumber)).toEqual([]);
+});
+
+test('a delivered order of an erased baker asks for no review', async () => {
+  const { customer, baker, order } = await orderIn(market, 'delivered');
+  await baker.refundOrder({ orderId: order.id, id: randomUUID(), amountMinor: order.totalMinor! });
+  await eraseAccount(baker);
+  expect((await customer.getOrder({ id: order.id })).actions).toEqual([]);
+});
+
 describe('the grace period', () => {
   test('lasts 30 days from the first request', async () => {
     const customer = await newCustomer(market);

@@ -2,6 +2,7 @@ import { HOUR, LINK_CODE_TTL, MINUTE } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { unlinkUser } from '../../server/src/features/staff/links';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
+import { orderIn } from '../support/journey';
 import { newBaker, newPerson, newRider, type Person } from '../support/people';
 import { createJob, getNotifications, getRiderId } from '../support/staff';
 
@@ -154,5 +155,21 @@ describe('links', () => {
     await market.services.transact((tx) => unlinkUser(tx, baker.id));
     expect(await getLinkedIds(rider)).toEqual([]);
     await expectRefusal(rider.joinBaker({ code }), 'link_code_wrong');
+  });
+});
+
+describe('a baker’s only rider is pending deletion', () => {
+  test('the baker delivers an unassigned order herself', async () => {
+    const { baker, order } = await orderIn(market, 'ready');
+    await (await newRider(market, baker)).requestDeletion();
+    const delivered = await baker.moveOrder({ id: order.id, status: 'delivered' });
+    expect(delivered.status).toBe('delivered');
+  });
+
+  test('an assigned job stays the rider’s to deliver', async () => {
+    const { baker, rider, orderId } = await createJob(market, 'ready');
+    await rider.requestDeletion();
+    expect((await baker.getOrder({ id: orderId })).transitions).toEqual([]);
+    expect((await rider.getOrder({ id: orderId })).transitions).toEqual(['picked_up']);
   });
 });

@@ -12,6 +12,8 @@ interface ActionInput extends VisibilityInput {
   isReviewable: boolean;
   customerId: string;
   bakerId: string;
+  /** Null once the baker is erased. */
+  bakerName: string | null;
   changeResponderId: string | null;
 }
 
@@ -23,8 +25,8 @@ export function getAllowedActions(order: ActionInput, role: Role, now: Date): Or
   const rules: Record<Role, Partial<Record<OrderAction, boolean>>> = {
     customer: {
       pay: isOpen && status === 'pending_payment',
-      review: order.isReviewable,
-      request_quote: status === 'cancelled',
+      review: order.isReviewable && order.bakerName !== null,
+      request_quote: status === 'cancelled' && order.bakerName !== null,
       propose_change: canProposeChange,
       answer_change: order.changeResponderId === order.customerId,
     },

@@ -59,6 +59,10 @@ export async function createOrder(tx: Tx, newOrder: NewOrder): Promise<string> {
       conversationId: newOrder.conversationId,
       customerId: newOrder.customerId,
       bakerId,
+      bakerFssaiNumber: tx.db
+        .selectFrom('bakers')
+        .select('fssaiNumber')
+        .where('userId', '=', bakerId),
       designId: newOrder.designId,
       designCopyId: newOrder.designCopyId,
       priceMinor: newOrder.priceMinor,

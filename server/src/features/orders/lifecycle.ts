@@ -12,6 +12,7 @@ import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
 import { expireOpenChange } from './changes/expireChange';
 import { insertHistoryEntry } from './history';
+import { hasAvailableRider } from './riderAvailability';
 import { participantColumns, type OrderViewer } from './visibility';
 
 /** Enqueued with `{ orderId }` on cancellation. The payments feature implements it. */
@@ -79,14 +80,12 @@ async function isTransitionAllowed(
   order: OrderRow,
   { status, actor }: TransitionRequest,
 ): Promise<boolean> {
-  const activeLink = await db
-    .selectFrom('riderLinks')
-    .select('riderId')
-    .where('bakerId', '=', order.bakerId)
-    .where('away', '=', false)
-    .limit(1)
-    .executeTakeFirst();
-  const state = { ...order, isOpen: !order.closedAt, bakerHasRider: Boolean(activeLink) };
+  const { bakerHasRider } = await db
+    .selectFrom('orders')
+    .select(hasAvailableRider.as('bakerHasRider'))
+    .where('id', '=', order.id)
+    .executeTakeFirstOrThrow();
+  const state = { ...order, isOpen: !order.closedAt, bakerHasRider };
   return getAllowedTransitions(state, actor).includes(status);
 }
 

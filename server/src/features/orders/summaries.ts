@@ -6,6 +6,7 @@ import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { selectDesignCopy, toDesignCopy, type DesignCopyRow } from '../designs/copies';
 import { getAllowedActions } from './actions';
+import { hasAvailableRider } from './riderAvailability';
 import type { OrderRow } from './lifecycle';
 import { getVisibility } from './visibility';
 
@@ -59,9 +60,7 @@ export function selectSummaries(db: Database): SelectQueryBuilder<DB, 'orders', 
         where orders.status = 'delivered'
           and order_id = orders.id and status = 'delivered' and actor = 'delivery'
       )`.as('riderDeliveredAt'),
-      sql<boolean>`orders.status = 'ready' and (
-        select rider_id from rider_links where baker_id = orders.baker_id and not away limit 1
-      ) is not null`.as('bakerHasRider'),
+      sql<boolean>`orders.status = 'ready' and ${hasAvailableRider}`.as('bakerHasRider'),
       sql<boolean>`orders.status = 'delivered' and (
         select id from reviews where order_id = orders.id
       ) is null`.as('isReviewable'),

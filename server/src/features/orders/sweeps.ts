@@ -85,11 +85,9 @@ export async function sendDueReminders(services: Services): Promise<void> {
       if (!order) return;
       // After downtime the reminder can fall on the delivery day itself.
       const isDueToday = businessDay(order.deliveryAt) === businessDay(now);
-      await notifyCustomerAndBaker(
-        tx,
-        order,
-        isDueToday ? 'order_due_today' : 'order_due_tomorrow',
-      );
+      const kind = isDueToday ? 'order_due_today' : 'order_due_tomorrow';
+      await notifyCustomerAndBaker(tx, order, kind);
+      if (order.riderId) await notifyUser(tx, order.riderId, { kind, orderId: order.id });
     }),
   );
 }

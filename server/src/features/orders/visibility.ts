@@ -1,4 +1,10 @@
-import { HOUR, isPaidStatus, later, type OrderStatus, type Role } from '@cake-market/contract';
+import {
+  isPaidStatus,
+  later,
+  RIDER_GRACE_PERIOD,
+  type OrderStatus,
+  type Role,
+} from '@cake-market/contract';
 import type { Viewer } from '../../platform/http/viewer';
 
 export type OrderViewer = Pick<Viewer, 'id' | 'role'>;
@@ -17,8 +23,6 @@ export function getOtherPartyId(
 ): string {
   return partyId === order.customerId ? order.bakerId : order.customerId;
 }
-
-const RIDER_GRACE_PERIOD = HOUR;
 
 export interface VisibilityInput {
   status: OrderStatus;

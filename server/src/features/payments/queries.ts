@@ -17,10 +17,9 @@ async function readOrderPayment(
   viewer: Viewer,
   orderId: string,
 ): Promise<Served<OrderPayment>> {
-  const { fssaiNumber } = await reader.db
+  const { bakerFssaiNumber } = await reader.db
     .selectFrom('orders')
-    .leftJoin('bakers', 'bakers.userId', 'orders.bakerId')
-    .select('bakers.fssaiNumber')
+    .select('bakerFssaiNumber')
     .where('orders.id', '=', orderId)
     .where(participantColumns[viewer.role], '=', viewer.id)
     .executeTakeFirstOrThrow(notFound);
@@ -42,7 +41,7 @@ async function readOrderPayment(
       ? capture.amountMinor - capture.refundableMinor - sumAmounts(appliedRefunds)
       : 0,
     bakerEarningsMinor: isBaker ? await getBakerBalance(reader, viewer.id, orderId) : null,
-    bakerFssaiNumber: fssaiNumber,
+    bakerFssaiNumber,
   };
 }
 

@@ -18,6 +18,7 @@ export const orderPolicies = {
       db
         .selectFrom('orders')
         .select(['id', 'number', 'status', 'refunded', 'deliveryAt', 'createdAt', 'closedAt'])
+        .select('bakerFssaiNumber')
         .select((eb) => {
           const isCustomer = eb('customerId', '=', userId);
           const isCustomerOrBaker = isCustomer.or('bakerId', '=', userId);
@@ -37,6 +38,7 @@ export const orderPolicies = {
         .updateTable('orders')
         .set({ cancelReason: null, readyPhotoId: null, deliveryPhotoId: null })
         .where((eb) => eb.or({ customerId: userId, bakerId: userId })),
+      db.updateTable('orders').set({ bakerFssaiNumber: null }).where('bakerId', '=', userId),
       db.updateTable('orders').set({ deliveryPhotoId: null }).where('riderId', '=', userId),
     ],
   },
