@@ -1,4 +1,4 @@
-import { formatMoment, HOUR } from '@cake-market/contract';
+import { formatMoment, HOUR, MINUTE } from '@cake-market/contract';
 import type { Page } from '@playwright/test';
 import { sampleAddress } from '../support/journey';
 import { newBaker, newPerson, newRider } from '../support/people';
@@ -68,6 +68,29 @@ test('a delivered job’s address leaves the device', async ({ market, openApp }
   market.clock.advance(HOUR);
   await tab(page, 'History').click();
   await button(page, new RegExp(order.number)).click();
+  await expect(shown(page, 'Addresses and phone numbers are removed')).toBeVisible();
+});
+
+test('a device that goes offline at delivery loses the address within an hour', async ({
+  market,
+  openApp,
+}) => {
+  const { rider, order } = await createJob(market, 'picked_up');
+  const page = await openApp({ as: rider });
+  await page.clock.install();
+  await button(page, new RegExp(order.number)).click();
+  await expect.poll(() => isAddressStored(page)).toBe(true);
+  await page.route('**/orders/*/status', async (route) => {
+    const response = await route.fetch();
+    await page.route('**/api/**', (laterRoute) => laterRoute.abort());
+    await route.fulfill({ response });
+  });
+
+  await button(page, 'Delivered').click();
+  await expect.poll(() => isAddressStored(page)).toBe(false);
+  await expect(shown(page, sampleAddress.building)).toBeVisible();
+
+  await page.clock.fastForward(HOUR + MINUTE);
   await expect(shown(page, 'Addresses and phone numbers are removed')).toBeVisible();
 });
 

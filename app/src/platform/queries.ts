@@ -15,6 +15,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
+  type QueryMeta,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -28,6 +29,10 @@ declare module '@tanstack/react-query' {
   interface Register {
     /** Starts with a topic, so that the server's hints find it. */
     queryKey: readonly [Topic, ...unknown[]];
+    queryMeta: {
+      /** Returns false to keep `data` in memory only, and out of the device's storage. */
+      shouldPersist?: (data: unknown) => boolean;
+    };
   }
 }
 
@@ -85,9 +90,11 @@ const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] =>
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (page: { cursor?: string }) => Promise<Page<Item>>,
+  meta?: QueryMeta,
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
+    meta,
     queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,

@@ -10,7 +10,8 @@ import { storage } from './storage';
 const KEEP_FOR = 14 * DAY;
 
 /** Data whose refetch failed is still persisted, unless the user has lost access to it. */
-function isPersistable({ state }: Query): boolean {
+function isPersistable({ state, meta }: Query): boolean {
+  if (state.data === undefined || meta?.shouldPersist?.(state.data) === false) return false;
   return state.dataUpdatedAt > Date.now() - KEEP_FOR && !isRefusal(state.error, 'not_found');
 }
 

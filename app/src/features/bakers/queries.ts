@@ -7,8 +7,15 @@ import {
   type PortfolioItem,
 } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import {
+  changing,
+  queryClient,
+  useLiveQuery,
+  usePagedQuery,
+  type PagedQuery,
+} from '../../platform/queries';
 
 /** The signed-in baker's own profile. */
 export function useBakery(): UseQueryResult<Bakery> {
@@ -19,9 +26,24 @@ export function useBaker(id: string): UseQueryResult<Baker> {
   return useLiveQuery({ queryKey: ['bakers', id], queryFn: () => api.getBaker({ id }) });
 }
 
+function evictSearchesExcept({ lat, lon, availableOn }: BakerSearch): void {
+  queryClient.removeQueries({
+    queryKey: ['bakers', 'search'],
+    predicate({ queryKey }) {
+      const search = queryKey.at(-1) as BakerSearch;
+      return search.lat !== lat || search.lon !== lon || search.availableOn !== availableOn;
+    },
+  });
+}
+
+/** The device stores only searches for the current point and day, and no search by name. */
 export function useNearbyBakers(search: BakerSearch): PagedQuery<NearbyBaker> {
-  return usePagedQuery(['bakers', 'search', search], (page) =>
-    api.searchBakers({ ...search, ...page }),
+  const { lat, lon, availableOn, businessName } = search;
+  useEffect(() => evictSearchesExcept({ lat, lon, availableOn }), [lat, lon, availableOn]);
+  return usePagedQuery(
+    ['bakers', 'search', search],
+    (page) => api.searchBakers({ ...search, ...page }),
+    { shouldPersist: () => !businessName },
   );
 }
 

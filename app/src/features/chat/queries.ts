@@ -1,4 +1,4 @@
-import type { Conversation } from '@cake-market/contract';
+import type { Conversation, Page } from '@cake-market/contract';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../platform/api';
@@ -35,10 +35,14 @@ export function getCachedConversation(id: string): Conversation | undefined {
 }
 
 export function useConversations(search: string): PagedQuery<Conversation> {
-  return usePagedQuery(['conversations', 'list', search], async ({ cursor }) => {
+  async function fetchPage({ cursor }: { cursor?: string }): Promise<Page<Conversation>> {
     const page = await api.listConversations({ cursor, q: search });
     page.items.forEach(cacheConversation);
     return page;
+  }
+
+  return usePagedQuery(['conversations', 'list', search], fetchPage, {
+    shouldPersist: () => search === '',
   });
 }
 

@@ -2,6 +2,7 @@ import type { Order, OrderCount, OrderFilter, OrderSummary } from '@cake-market/
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
 import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { updateCachedJob } from '../staff/queries';
 
 export function useOrder(id: string): UseQueryResult<Order> {
   return useLiveQuery({ queryKey: ['orders', id], queryFn: () => api.getOrder({ id }) });
@@ -17,7 +18,11 @@ export function useOrderCounts(): UseQueryResult<{ items: OrderCount[] }> {
   return useLiveQuery({ queryKey: ['orders', 'counts'], queryFn: () => api.countOrders() });
 }
 
-export const transitionOrder = changing([['orders'], ['designs']], api.moveOrder);
+export const transitionOrder = changing(
+  [['orders'], ['designs']],
+  async (request: Parameters<typeof api.moveOrder>[0]) =>
+    updateCachedJob(await api.moveOrder(request)),
+);
 export const proposeOrderChange = changing([['orders']], api.proposeOrderChange);
 export const resolveOrderChange = changing([['orders']], api.resolveOrderChange);
 export const setOrderPhoto = changing([['orders']], api.setOrderPhoto);

@@ -1,7 +1,14 @@
-import { displayName, formatPhone, type Address, type Point } from '@cake-market/contract';
+import {
+  displayName,
+  formatPhone,
+  RIDER_GRACE_PERIOD,
+  type Address,
+  type Point,
+} from '@cake-market/contract';
 import Gift from 'lucide-react-native/icons/gift';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useNow } from '../../platform/useNow';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Section, Stack } from '../../ui/layout';
@@ -64,8 +71,11 @@ function DropOffCard({ job, address }: { job: Job; address: Address }): ReactNod
 
 /** The map and both stops of a job. The next stop comes first. */
 export function JobRoute({ job }: { job: Job }): ReactNode {
-  const { pickup, address } = job;
-  if (!pickup || !address) return <Notice text={t('job.detailsRemoved')} />;
+  const now = useNow();
+  const { pickup, address, closedAt } = job;
+  // The server applies the same deadline, but an offline device never receives its response.
+  const isAccessExpired = closedAt !== null && now >= Date.parse(closedAt) + RIDER_GRACE_PERIOD;
+  if (!pickup || !address || isAccessExpired) return <Notice text={t('job.detailsRemoved')} />;
 
   const isPickedUp = job.status === 'picked_up' || job.status === 'delivered';
   const markers: MapMarker[] = [

@@ -35,7 +35,16 @@ export function useJob(orderId: string): UseQueryResult<Job> {
     queryKey: [...JOB_KEY_PREFIX, orderId],
     queryFn: () => fetchJob(orderId),
     refetchInterval: JOB_REFETCH_INTERVAL,
+    meta: { shouldPersist: (job) => (job as Job).isOpen },
   });
+}
+
+/** Records a transition at once, so that a delivered job closes even if the next refetch fails. */
+export function updateCachedJob(order: Order): void {
+  queryClient.setQueryData<Job>(
+    [...JOB_KEY_PREFIX, order.id],
+    (job) => job && { ...job, ...order },
+  );
 }
 
 /** Removes every other job from the persisted cache, unless it is on screen. */
