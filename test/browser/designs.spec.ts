@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { GENERATIONS_PER_DAY } from '@cake-market/contract';
+import { GENERATION_TIMEOUT, GENERATIONS_PER_DAY } from '@cake-market/contract';
 import type { Page } from '@playwright/test';
-import { sampleCake } from '../support/journey';
-import { newCustomer, newEmail, PASSWORD } from '../support/people';
+import { orderIn, sampleCake, sharedDesign } from '../support/journey';
+import { newBaker, newCustomer, newEmail, PASSWORD } from '../support/people';
 import { samplePhoto } from '../support/pictures';
 import { runGeneration } from '../support/previews';
 import { test as base, button, expect, field, locatedAt, shown, tab } from './support/fixtures';
@@ -127,6 +127,27 @@ test('a failed generation can be retried', async ({ openBuilder, imageGenerator 
   await expect(getRadio(page, 'Preview 1')).toBeChecked();
 });
 
+test('a generation shows its progress, then a timeout, and a refusal of its retry', async ({
+  market,
+  openBuilder,
+  imageGenerator,
+}) => {
+  const { page } = await openBuilder('preview');
+  let finishGeneration;
+  imageGenerator.result = new Promise((resolve) => (finishGeneration = resolve));
+  await button(page, 'Generate preview').click();
+  await expect(shown(page, 'Making your previews…')).toBeVisible();
+
+  market.clock.advance(GENERATION_TIMEOUT);
+  finishGeneration([]);
+  await expect(shown(page, 'The preview took too long.')).toBeVisible();
+
+  imageGenerator.result = 'refused';
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'Try a different theme.')).toBeVisible();
+  await expect(shown(page, '10 of 10 left today')).toBeVisible();
+});
+
 test('an offline draft with a photo survives a reload and syncs once', async ({
   openApp,
   market,
@@ -209,6 +230,56 @@ test('after a conflict the builder continues in the copy', async ({ openBuilder 
     { flavor: 'Coffee' },
     { id, flavor: 'Vanilla' },
   ]);
+});
+
+test('a design shared offline after a conflicting edit is shared as the copy', async ({
+  market,
+  openApp,
+}) => {
+  const { customer, baker, design, conversationId } = await sharedDesign(market);
+  const page = await openApp({ as: customer, path: '/chats' });
+  await expect(button(page, /Sample Bakes/)).toBeVisible();
+  await tab(page, 'Design').click();
+  await shown(page, 'Chocolate cake').first().click();
+  await tab(page, 'Flavor').click();
+  await page.route(API_URL, (route) => route.abort());
+  await getRadio(page, 'Mango').click();
+  await button(page, 'Back').click();
+  await tab(page, 'Chats').click();
+  await button(page, /Sample Bakes/).click();
+  await button(page, 'Share a design').click();
+  await button(page, 'Ask for a quote').click();
+  await customer.saveDesign({ id: design.id, ...sampleCake, flavor: 'Vanilla' });
+
+  await page.unroute(API_URL);
+
+  await expect(page).toHaveURL(new RegExp(`/chats/(?!${conversationId})`));
+  const [request] = (await baker.listConversations({})).items;
+  expect(request.design!.cake.flavor).toBe('Mango');
+  expect(request.design!.designId).not.toBe(design.id);
+});
+
+test('a paid design is not offered for a request to another baker', async ({ market, openApp }) => {
+  const { customer } = await orderIn(market, 'confirmed');
+  await customer.saveDesign({ id: randomUUID(), ...sampleCake, flavor: 'Mango' });
+  const page = await openApp({
+    as: customer,
+    path: `/bakers/${(await newBaker(market)).id}/share`,
+  });
+  await expect(getRadio(page, 'Mango cake')).toBeChecked();
+  await expect(getRadio(page, 'Chocolate cake')).toBeHidden();
+});
+
+test('"Find a baker" copies an ordered design', async ({ market, openApp }) => {
+  const { customer, design } = await orderIn(market, 'confirmed');
+  const page = await openApp({ as: customer, path: `/designs/${design.id}?step=preview` });
+  await button(page, 'Find a baker').click();
+  await expect
+    .poll(async () => (await customer.listDesigns({})).items)
+    .toMatchObject([
+      { status: 'draft', flavor: 'Chocolate' },
+      { status: 'ordered', id: design.id },
+    ]);
 });
 
 test('a rejected draft shows the reason and can be retried', async ({ openBuilder }) => {

@@ -1,6 +1,6 @@
 import { orderIn, sharedDesign } from '../support/journey';
-import { newCustomer } from '../support/people';
-import { button, expect, field, shown, signIn, tab, test } from './support/fixtures';
+import { newBaker, newCustomer } from '../support/people';
+import { button, expect, field, locatedAt, shown, signIn, tab, test } from './support/fixtures';
 
 const API_URL = '**/api/**';
 const SEND_URL = '**/conversations/*/messages/*';
@@ -108,6 +108,38 @@ test('signing out with an unsent message warns, then deletes it', async ({ marke
   await expect(page.getByRole('dialog')).toContainText('Something is still unsent');
   await button(page, 'Sign out anyway').click();
   await expect.poll(() => readDeviceStorage(page)).not.toContain(customer.id);
+});
+
+test('signing out warns about text that was typed in a chat', async ({ market, openApp }) => {
+  const { customer, conversationId } = await sharedDesign(market);
+  const page = await openApp({ as: customer, path: `/chats/${conversationId}` });
+  await field(page, 'Message').fill(MESSAGE_TEXT);
+  await button(page, 'Back').click();
+  await tab(page, 'Account').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Something is still unsent');
+});
+
+test('the device stores the current baker search and no earlier one', async ({
+  market,
+  openApp,
+}) => {
+  const locality = { name: 'Shimla, Himachal Pradesh, India', lat: 31.1, lon: 77.17 };
+  await newBaker(market, { locality, businessName: 'Sample Hill Bakes' });
+  const page = await openApp({
+    as: await newCustomer(market),
+    path: '/bakers',
+    ...locatedAt(locality),
+  });
+  await expect.poll(() => readDeviceStorage(page)).toContain('Sample Hill Bakes');
+
+  await button(page, /^Deliver to/).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Kothrud, Pune');
+  await button(page, /^Kothrud/)
+    .first()
+    .click();
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('Sample Hill Bakes');
 });
 
 test('a message removed in one tab is removed in the other', async ({ market, openApp }) => {

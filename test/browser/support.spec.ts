@@ -70,3 +70,12 @@ test('a reported message leaves a cached chat once hidden, and its sender can be
   await button(page, 'Unblock').click();
   await expect(shown(page, 'Nobody is blocked')).toBeVisible();
 });
+
+test('a baker blocks a customer from the inbox on a wide screen', async ({ market, openApp }) => {
+  const { baker } = await sharedDesign(market);
+  const page = await openApp({ as: baker, viewport: { width: 1280, height: 800 } });
+  await button(page, /Sample Customer/).click();
+  await button(page, 'Report or block').click();
+  await button(page, /^Block Sample Customer/).click();
+  await expect(button(page, 'Unblock')).toBeVisible();
+});

@@ -15,12 +15,15 @@ export function ConfirmEmailInvite({
 }): ReactNode {
   const navigation = useNavigation();
   const site = useSite();
-  const { email, emailConfirmed } = useUser();
+  const { email, emailConfirmed, role } = useUser();
   const send = useAction(async () => {
     await api.requestCode({ email });
     navigation.navigate('ConfirmEmail');
   });
-  if (emailConfirmed || !site?.features.mail) return null;
+  if (emailConfirmed || !site) return null;
+  // Without mail, only a baker needs a confirmed address: payout details require one.
+  if (!site.features.mail)
+    return role === 'baker' && <Notice title={t('confirm.title')} text={t('mailOff')} />;
   return (
     <Notice tone="accent" icon={MailCheck} title={t('confirm.title')} text={reason}>
       <Button

@@ -8,6 +8,7 @@ import { beginSession } from '../../platform/session';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Form';
 import { Stack } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { useForm } from '../../ui/useForm';
 import { typedEmailAtom, VisitorForm } from './VisitorForm';
 import { t } from './words';
@@ -34,6 +35,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         label={t('password')}
         onSubmitEditing={form.submit}
       />
+      {site?.features.mail === false && <Notice text={t('mailOff')} />}
       {site?.features.mail && (
         <Stack gap="none">
           <Button

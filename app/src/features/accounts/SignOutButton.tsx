@@ -6,9 +6,10 @@ import { useAction } from '../../platform/queries';
 import { signOut } from '../../platform/session';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
+import { composerDraftCountAtom } from '../chat/composerDrafts';
 import { t } from './words';
 
-async function isSure(unsentCount: number, everywhere: boolean): Promise<boolean> {
+async function confirmSignOut(unsentCount: number, everywhere: boolean): Promise<boolean> {
   if (unsentCount) {
     return confirm({
       title: t('signOut.unsent.title'),
@@ -26,9 +27,9 @@ export function SignOutButton({
   everywhere = false,
 }: Pick<ButtonProps, 'kind'> & { everywhere?: boolean }): ReactNode {
   const user = useUser();
-  const unsent = useAtomValue(outboxAtom);
+  const unsentCount = useAtomValue(outboxAtom).length + useAtomValue(composerDraftCountAtom);
   const leave = useAction(async () => {
-    if (await isSure(unsent.length, everywhere)) await signOut(user, { everywhere });
+    if (await confirmSignOut(unsentCount, everywhere)) await signOut(user, { everywhere });
   });
   return (
     <Button

@@ -51,6 +51,7 @@ export const t = defineWords('accounts', {
   'email.title': 'Change e-mail',
   'email.saved': 'E-mail changed',
   'email.needsPassword': 'Set a password first. Changing your e-mail asks for it.',
+  mailOff: 'This site sends no e-mail. Contact support to reset a password or confirm an address.',
   'confirm.title': 'Confirm your e-mail',
   'confirm.invite':
     'It lets us reach you about orders, and gets you back in if you forget your password.',

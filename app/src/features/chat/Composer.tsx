@@ -5,19 +5,18 @@ import {
   type Conversation,
 } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useAtom } from 'jotai';
 import Cake from 'lucide-react-native/icons/cake';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
-import { accountAtom } from '../../platform/accountStorage';
 import { useUser } from '../../platform/currentUser';
 import { pickPhotos, useCanPickPhotos } from '../../platform/photos';
 import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useIsWide } from '../../ui/theme';
+import { useComposerDraft } from './composerDrafts';
 import { enqueueMessage } from './messageOutbox';
 import { PillInput } from './PillInput';
 import { SavedRepliesButton } from './savedReplies/SavedRepliesButton';
@@ -80,11 +79,7 @@ function AttachmentButtons({
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const isWide = useIsWide();
-  const draftAtom = useMemo(
-    () => accountAtom(`chatDraft/${conversation.id}`, ''),
-    [conversation.id],
-  );
-  const [draft, setDraft] = useAtom(draftAtom);
+  const [draft, setDraft] = useComposerDraft(conversation.id);
   const body = draft.trim();
   const isTooLong = countCharacters(body) > MAX_MESSAGE_LENGTH;
   const canSend = body !== '' && !isTooLong;

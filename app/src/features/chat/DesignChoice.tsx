@@ -27,13 +27,18 @@ function moveToFront(designs: DesignView[], designId: string | null): DesignView
   ];
 }
 
-/** Selects `preferredId` initially, or else the design that was last used to find a baker. */
+/**
+ * Selects `preferredId` initially, or else the design that was last used to find a baker. Omits
+ * ordered designs other than `preferredId`.
+ */
 export function useDesignChoice(preferredId?: string): DesignChoiceState {
   const query = useDesigns();
   const lastSelectedId = useAtomValue(selectedDesignIdAtom);
   const defaultId = preferredId ?? lastSelectedId;
   const [selectedId, selectDesign] = useState(defaultId);
-  const designs = moveToFront(query.data?.filter(isShareable) ?? [], defaultId);
+  const isSelectable = (design: DesignView): boolean =>
+    isShareable(design) && (design.status !== 'ordered' || design.id === preferredId);
+  const designs = moveToFront(query.data?.filter(isSelectable) ?? [], defaultId);
   const selectedDesign = designs.find(({ id }) => id === selectedId) ?? designs[0];
   return { query, designs, selectedDesign, selectDesign };
 }

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { CountBadge } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles, useIsWide } from '../../ui/theme';
+import { ChatMenu } from '../support/UserMenus';
 import { ConversationList } from './ConversationList';
 import { ConversationView } from './ConversationView';
 import { HeaderAction } from './HeaderAction';
@@ -34,6 +35,7 @@ function DetailPane({ conversationId, onRedirect }: DetailPaneProps): ReactNode 
               {displayName(conversation.other.name)}
             </Text>
             <HeaderAction conversation={conversation} />
+            <ChatMenu conversation={conversation} />
           </Row>
           <ConversationView conversation={conversation} onRedirect={onRedirect} />
         </>

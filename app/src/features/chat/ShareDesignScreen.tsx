@@ -5,6 +5,7 @@ import { Button } from '../../ui/Button';
 import { FormScreen, SubmitButton } from '../../ui/Form';
 import { Screen } from '../../ui/Screen';
 import { useBaker } from '../bakers/queries';
+import { PaymentsOffNotice } from '../quotes/PaymentsOffNotice';
 import { PausedBakerNotice } from '../schedule/PausedBakerNotice';
 import { DesignChoice, useDesignChoice } from './DesignChoice';
 import { enqueueDesignRequest, openDesignConversation } from './designRequests';
@@ -16,7 +17,9 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
   const { bakerId, conversationId: sourceId } = route.params;
   const { data: baker } = useBaker(bakerId);
   const source = sourceId ? getCachedConversation(sourceId) : undefined;
-  const designChoice = useDesignChoice(source?.design?.designId);
+  const designChoice = useDesignChoice(
+    source?.requestStatus === 'closed' ? undefined : source?.design?.designId,
+  );
   const design = designChoice.selectedDesign;
 
   function showChat(conversationId: string): void {
@@ -65,6 +68,7 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
       submitLabel={t('share.submit')}
       footer={footer}
     >
+      <PaymentsOffNotice />
       <DesignChoice state={designChoice} bakerId={bakerId} />
       {design && <RequestFields form={form} bakerIds={[bakerId]} />}
     </FormScreen>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useOnline } from '../../platform/connection';
 import { useUser } from '../../platform/currentUser';
-import { useAction } from '../../platform/queries';
+import { useAction, useSite } from '../../platform/queries';
 import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/Choice';
 import { Section } from '../../ui/layout';
@@ -21,8 +21,10 @@ import { t } from './words';
 const riderGroups: NoticeGroup[] = ['orders', 'reminders'];
 
 function PermissionNotice(): ReactNode {
-  const permission = useAtomValue(pushPermissionAtom);
-  const { emailConfirmed } = useUser();
+  const features = useSite()?.features;
+  const devicePermission = useAtomValue(pushPermissionAtom);
+  const permission = features?.push === false ? 'unsupported' : devicePermission;
+  const emailDeliveryKey = useUser().emailConfirmed ? 'delivery.email' : 'delivery.none';
   const title = t(`permission.${permission}`);
   if (permission === 'granted') {
     return <Notice tone="success" icon={Bell} title={title} text={t('delivery.push')} />;
@@ -31,7 +33,7 @@ function PermissionNotice(): ReactNode {
     <Notice
       tone={permission === 'unsupported' ? 'neutral' : 'warning'}
       title={title}
-      text={t(emailConfirmed ? 'delivery.email' : 'delivery.none')}
+      text={t(features?.mail === false ? 'delivery.appOnly' : emailDeliveryKey)}
     >
       {permission !== 'unsupported' && <EnablePushButton isBlocked={permission === 'blocked'} />}
     </Notice>

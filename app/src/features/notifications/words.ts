@@ -31,6 +31,7 @@ export const t = defineWords('notifications', {
   'permission.openSettings': 'Open settings',
   'delivery.push': 'They reach you even when the app is closed.',
   'delivery.email': 'You’ll see what’s new when you open the app, and we e-mail you what you miss.',
+  'delivery.appOnly': 'You’ll see what’s new when you open the app.',
   'delivery.none':
     'You’ll see what’s new when you open the app. Confirm your e-mail address under Account to get what you miss by e-mail.',
 });

@@ -12,6 +12,7 @@ import { Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
+import { useOrderPayment } from '../payments/queries';
 import { transitionOrder } from './queries';
 import { t } from './words';
 
@@ -26,7 +27,8 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
     (request) => transitionOrder({ id: order.id, ...request }).then(closeSheet),
   );
   const canCancel = order.status === 'confirmed' && order.transitions.includes('cancelled');
-  const amount = formatRupees(order.totalMinor ?? 0);
+  const refundableMinor = useOrderPayment(order.id).data?.capture?.refundableMinor;
+  const amount = formatRupees(refundableMinor ?? order.totalMinor ?? 0);
 
   return (
     <>

@@ -42,6 +42,8 @@ export function PlaceField({ value, onChange, hint, ...fieldProps }: PlaceFieldP
 
   const trimmedQuery = query?.trim() ?? '';
   const isSearching = trimmedQuery.length >= MIN_QUERY_LENGTH;
+  // An optional field gets no validation error for text without a selected match.
+  const searchHint = fieldProps.optional ? t('search.selectMatch') : undefined;
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <TextField
@@ -50,7 +52,7 @@ export function PlaceField({ value, onChange, hint, ...fieldProps }: PlaceFieldP
         onChangeText={changeQuery}
         placeholder={t('search.placeholder')}
 
-        hint={isSearching ? undefined : hint}
+        hint={isSearching ? searchHint : hint}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

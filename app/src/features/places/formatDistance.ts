@@ -1,7 +1,7 @@
 import { t } from './words';
 
-/** "Under 100 m", "2.4 km" or "12 km". */
+/** "Under 1 km", "2.4 km" or "12 km". */
 export function formatDistance(km: number): string {
-  if (km < 0.1) return t('distance.near');
+  if (km < 1) return t('distance.near');
   return t('distance.km', { distance: km < 10 ? Number(km.toFixed(1)) : Math.round(km) });
 }

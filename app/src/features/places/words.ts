@@ -1,6 +1,7 @@
 import { defineWords } from '@cake-market/contract';
 
 export const t = defineWords('places', {
+  'search.selectMatch': 'Choose a match below, or no place is sent.',
   'search.placeholder': 'Locality, city or PIN code',
   'search.loading': 'Searching…',
   'search.empty': 'We couldn’t find that. Try a nearby locality or a PIN code.',
@@ -8,7 +9,7 @@ export const t = defineWords('places', {
   'search.retry': 'Search again',
   'search.credit': 'Includes data from GeoNames (CC BY 4.0)',
   currentLocation: 'Current location',
-  'distance.near': 'Under 100 m',
+  'distance.near': 'Under 1 km',
   'distance.km': '{{distance}} km',
   'map.label': 'Map',
   'map.unavailable': 'The map isn’t available right now.',

@@ -1,17 +1,21 @@
 import { getDayStatus, type Schedule } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { useOnline } from '../../platform/connection';
 import { useAction } from '../../platform/queries';
 import type { DayNote } from '../../ui/Calendar';
 import { Loaded } from '../../ui/Loaded';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { getFirstWindowDay } from '../../ui/WindowPicker';
+import { t as uiWords } from '../../ui/words';
 import { CalendarCard } from './CalendarCard';
 import { getDayLoad, toLoadNote } from './dayLoad';
 import { setDayClosed, useSchedule } from './queries';
 import { t } from './words';
 
 function ClosedDatesCalendar({ schedule }: { schedule: Schedule }): ReactNode {
+  const isOnline = useOnline();
   const closeAction = useAction(setDayClosed);
   const pendingChange = closeAction.isPending ? closeAction.variables : undefined;
 
@@ -27,12 +31,15 @@ function ClosedDatesCalendar({ schedule }: { schedule: Schedule }): ReactNode {
   }
 
   return (
-    <CalendarCard
-      dayRole="button"
-      minDay={getFirstWindowDay(0)}
-      getDayNote={getDayNote}
-      onSelect={(day) => closeAction.mutate({ day, isClosed: !isClosed(day) })}
-    />
+    <>
+      {!isOnline && <Notice tone="warning" text={uiWords('needsConnection')} />}
+      <CalendarCard
+        dayRole="button"
+        minDay={getFirstWindowDay(0)}
+        getDayNote={getDayNote}
+        onSelect={(day) => isOnline && closeAction.mutate({ day, isClosed: !isClosed(day) })}
+      />
+    </>
   );
 }
 

@@ -17,6 +17,7 @@ export function PauseControl(): ReactNode {
   const toggleButton = (
     <Button
       small
+      needsConnection
       kind="secondary"
       label={t(bakery.isPaused ? 'pause.resume' : 'pause.pause')}
       busy={pauseAction.isPending}

@@ -3,8 +3,11 @@ import { useSetAtom } from 'jotai';
 import Ban from 'lucide-react-native/icons/ban';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
+import { useOnline } from '../../platform/connection';
 import { useOptionalUser } from '../../platform/currentUser';
 import { useAction } from '../../platform/queries';
+import { ListRow } from '../../ui/ListRow';
+import { t as uiWords } from '../../ui/words';
 import { Menu, MenuItem, ReportMenuItem } from './Menu';
 import { isSelectingMessageAtom } from './MessageSelection';
 import { setBlocked, useBlock } from './queries';
@@ -14,10 +17,12 @@ import { t } from './words';
 function BlockMenuItem({ user }: { user: Party }): ReactNode {
   const isBlocked = useBlock(user.id).data?.isBlocked ?? false;
   const update = useAction(setBlocked);
+  const title = t(isBlocked ? 'unblock.named' : 'block', { name: displayName(user.name) });
+  if (!useOnline()) return <ListRow icon={Ban} title={title} detail={uiWords('needsConnection')} />;
   return (
     <MenuItem
       icon={Ban}
-      title={t(isBlocked ? 'unblock.named' : 'block', { name: displayName(user.name) })}
+      title={title}
       detail={isBlocked ? undefined : t('block.detail')}
       onPress={() => update.mutate({ user, isBlocked: !isBlocked })}
     />

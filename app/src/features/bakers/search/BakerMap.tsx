@@ -12,6 +12,7 @@ import type { MapMarker } from '../../places/mapTypes';
 import { PlaceMap } from '../../places/PlaceMap';
 import { BakerCard } from '../BakerCard';
 import { t } from '../words';
+import { BakerCheckbox } from './BakerSelection';
 
 function toMarker({ id, businessName, locality }: NearbyBaker): MapMarker {
   return { id, kind: 'baker', label: businessName, lat: locality.lat, lon: locality.lon };
@@ -57,7 +58,9 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
           />
         )}
       </Stack>
-      {selectedBaker && <BakerCard compact baker={selectedBaker} />}
+      {selectedBaker && (
+        <BakerCard compact baker={selectedBaker} footer={<BakerCheckbox baker={selectedBaker} />} />
+      )}
       {/* Bakers in one locality share a point, so their markers alone can't select each of them. */}
       {bakers.length > 1 && (
         <Row justify="space-between">

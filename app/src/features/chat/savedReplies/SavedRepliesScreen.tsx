@@ -3,6 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useOnline } from '../../../platform/connection';
 import { newId } from '../../../platform/ids';
 import { useAction } from '../../../platform/queries';
 import type { ScreenProps } from '../../../platform/routes';
@@ -19,6 +20,7 @@ import { deleteSavedReply, useSavedReplies } from './queries';
 import { t } from './words';
 
 function ReplyCard({ reply, onEdit }: { reply: SavedReply; onEdit: () => void }): ReactNode {
+  const isOnline = useOnline();
   const deletion = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('delete.title'),
@@ -39,7 +41,7 @@ function ReplyCard({ reply, onEdit }: { reply: SavedReply; onEdit: () => void })
           icon={Trash}
           color="muted"
           label={t('delete')}
-          disabled={deletion.isPending}
+          disabled={!isOnline || deletion.isPending}
           onPress={deletion.mutate}
         />
       </Row>

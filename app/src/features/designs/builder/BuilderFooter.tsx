@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { isShareable } from '../designView';
+import { createDraft, getLatestContent } from '../drafts';
 import { selectedDesignIdAtom } from '../selection';
 import { t } from '../words';
 import { stepNames, type StepNavigationProps } from './steps';
@@ -20,7 +21,9 @@ export function BuilderFooter({
   const canShare = isShareable(design);
 
   function finishDesign(): void {
-    setSelectedDesignId(design.id);
+    // A design has at most one open order, so ordering it again uses a copy.
+    const isOrdered = design.status === 'ordered';
+    setSelectedDesignId(isOrdered ? createDraft(getLatestContent(design.id)) : design.id);
     navigation.dispatch(
       bakerId
         ? StackActions.popTo('ShareDesign', { bakerId }, { merge: true })
