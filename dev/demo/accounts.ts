@@ -20,7 +20,7 @@ export type DemoUser = Client & { id: string; name: string };
 export type DemoBaker = DemoUser & { locality: Place; pricePerInchMinor: number };
 
 export async function createUser(
-  { serverUrl }: DemoContext,
+  { serverUrl }: Pick<DemoContext, 'serverUrl'>,
   role: Role,
   name: string,
   email = demoEmails[role],

@@ -10,6 +10,10 @@ import { useLinkingProps } from './useLinkingProps';
 
 const Stack = createNativeStackNavigator<RouteList>();
 
+function formatPageTitle(options: { title?: string } | undefined): string {
+  return options?.title ? `${options.title} · Cake Market` : 'Cake Market';
+}
+
 function useNavigationTheme(): Theme {
   const dark = useIsDark();
   const colors = useColors();
@@ -33,7 +37,11 @@ function AudienceNavigation({
   const theme = useNavigationTheme();
   const linkingProps = useLinkingProps(audience, isLaunch);
   return (
-    <NavigationContainer {...linkingProps} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      {...linkingProps}
+      theme={theme}
+      documentTitle={{ formatter: formatPageTitle }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasTabs(audience) && <Stack.Screen name="Home" component={Tabs} />}
         {screensFor(audience).map(({ name, component }) => (

@@ -1,16 +1,20 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useUser } from '../platform/currentUser';
-import type { TabName } from '../platform/routes';
+import type { TabRoutes } from '../platform/routes';
 import { Icon } from '../ui/Icon';
 import { TabContext } from '../ui/Screen';
-import { space, typography, useColors, useIsWide } from '../ui/theme';
+import { radius, space, typography, useColors, useIsWide } from '../ui/theme';
 import { features, tabEntries } from './features';
 import { tabLabel, tabSets } from './tabSets';
 
-const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+// The default on phones. Without it, a browser keeps inactive tabs in the keyboard's tab order.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 64;
 const SIDEBAR_WIDTH = 200;
@@ -31,6 +35,11 @@ export function Tabs(): ReactNode {
       {features.map(({ Background }, index) => Background && <Background key={index} />)}
       <Tab.Navigator
         backBehavior="history"
+        tabBar={(props) => (
+          <View role="navigation" style={isWide && styles.sidebar}>
+            <BottomTabBar {...props} />
+          </View>
+        )}
         screenOptions={{
           headerShown: false,
           tabBarPosition: isWide ? 'left' : 'bottom',
@@ -50,8 +59,14 @@ export function Tabs(): ReactNode {
           if (!entry) return null;
           const { component, Badge } = entry;
           const tabBarIcon = ({ focused }: { focused: boolean }): ReactNode => (
-            <View>
-              <Icon glyph={icon} size={24} color={focused ? 'accent' : 'muted'} />
+            <View
+              style={[
+                styles.icon,
+                !isWide && styles.pill,
+                focused && { backgroundColor: colors.accentSoft },
+              ]}
+            >
+              <Icon glyph={icon} size={22} color={focused ? 'accent' : 'muted'} />
               <View style={styles.badge}>{Badge && <Badge />}</View>
             </View>
           );
@@ -73,4 +88,9 @@ export function Tabs(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ badge: { position: 'absolute', top: -6, left: 14 } });
+const styles = StyleSheet.create({
+  sidebar: { flexDirection: 'row' },
+  icon: { alignItems: 'center', justifyContent: 'center', height: 28 },
+  pill: { width: 56, borderRadius: radius.md },
+  badge: { position: 'absolute', top: -4, left: '55%' },
+});

@@ -15,9 +15,12 @@ export type TabName =
   | 'History'
   | 'Account';
 
+/** `conversationId` is the chat that a wide screen shows beside the inbox. */
+export type TabRoutes = Record<TabName, { conversationId?: string } | undefined>;
+
 /** Each feature adds its screens and their parameters, in its `screens.ts`. */
 export interface Routes {
-  Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
 }
 
 export type RouteList = { [Name in keyof Routes]: Routes[Name] };

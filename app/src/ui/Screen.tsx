@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/DeviceProviders';
@@ -9,7 +9,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { HEADER_HEIGHT, pageWidth, space, themedStyles } from './theme';
+import { HEADER_HEIGHT, MAX_FIXED_FONT_SCALE, pageWidth, space, themedStyles } from './theme';
 import { t } from './words';
 
 /** Set around the tabs, whose screens have no Back and sit on the tab bar. */
@@ -33,6 +33,10 @@ function Header({ title, subtitle, actions }: FrameProps): ReactNode {
   const navigation = useNavigation();
   const tab = use(TabContext);
   const hasBack = !tab && navigation.canGoBack();
+  // Sets the page title. A tab's title is its label in the tab bar.
+  useEffect(() => {
+    if (!tab) navigation.setOptions({ title });
+  }, [navigation, tab, title]);
   return (
     <Row gap="xs" style={[styles.header, hasBack && styles.headerWithBack]}>
       {hasBack && (
@@ -42,13 +46,18 @@ function Header({ title, subtitle, actions }: FrameProps): ReactNode {
         <Text
           variant={tab ? 'display' : subtitle ? 'heading' : 'title'}
           role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -93,7 +102,7 @@ export function Screen({
         )}
         {footer ? (
           <View style={styles.footerEdge}>
-            <View style={[column, styles.footer]}>{footer}</View>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
           </View>
         ) : null}
       </View>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/DeviceProviders';
 import { IconButton } from './Button';
@@ -14,6 +14,23 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+}
+
+/** Not a `Pressable`, which the modal's focus trap would focus although it is invisible. */
+function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  function handleRelease(event: GestureResponderEvent): void {
+    // Cancels the click that a browser would send to the screen below.
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={handleRelease}
+    />
+  );
 }
 
 /** A short task over the screen, shown for as long as it is rendered. */
@@ -37,7 +54,7 @@ export function Sheet({
     >
       <AboveKeyboard>
         <View style={[styles.scrim, isWide && styles.centred, { paddingTop: top + space.xl }]}>
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Backdrop onPress={onClose} />
           <View
             style={[styles.sheet, isWide && styles.dialog, { paddingBottom: bottom + space.lg }]}
           >

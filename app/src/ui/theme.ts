@@ -70,8 +70,11 @@ export type Space = keyof typeof space;
 export const radius = { sm: 8, md: 14, lg: 22, round: 999 };
 export const TOUCH_SIZE = 44;
 export const HEADER_HEIGHT = 64;
-export const pageWidth = { narrow: 680, wide: 1280 };
+export const pageWidth = { narrow: 680, wide: 1400 };
 const WIDE_FROM = 960;
+
+/** The font scale limit for text in a box that can't grow, such as a header or a calendar cell. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
 
 export const SERIF = 'Fraunces';
 export const SANS = Platform.select({ web: 'Roboto, system-ui, sans-serif' });

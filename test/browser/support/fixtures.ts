@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { startMarket, type Market } from '../../support/market';
 import { bandra, PASSWORD } from '../../support/people';
 
-const webRoot = fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
+export const webRoot = fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
 
 const TILES = 'https://tiles.example';
 export const mapTiles = { url: `${TILES}/{z}/{x}/{y}`, attribution: 'Sample tiles' };

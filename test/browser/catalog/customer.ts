@@ -1,0 +1,109 @@
+import type { Page } from '@playwright/test';
+import { button } from '../support/fixtures';
+import { selectPlace } from '../support/steps';
+import type { CatalogScreen } from './types';
+
+const plainBuilderSteps = ['size', 'shape', 'flavor', 'frosting', 'colors', 'theme', 'dietary'];
+
+async function openTimeSheet(page: Page) {
+  await button(page, /^When: /).click();
+  await button(page, 'Next month').click();
+  await page.getByRole('radio', { name: /^15 / }).click();
+}
+
+async function selectTwoBakers(page: Page) {
+  await page.getByRole('checkbox', { name: 'Sample Sugar Studio' }).click();
+  await page.getByRole('checkbox', { name: 'Sample Cocoa Room' }).click();
+}
+
+/** The order matters: the device stores the delivery address and the selected bakers. */
+export const customerScreens: CatalogScreen[] = [
+  { name: 'designs', path: '/designs', dialogs: { delete: /^Delete / } },
+  ...plainBuilderSteps.map((step) => ({
+    name: `builder ${step}`,
+    path: `/designs/:designId?step=${step}`,
+  })),
+  {
+    name: 'builder notes',
+    path: '/designs/:draftId?step=notes',
+    dialogs: { photo: 'Reference photo 1' },
+  },
+  { name: 'builder without previews', path: '/designs/:draftId?step=preview' },
+  {
+    name: 'builder preview',
+    path: '/designs/:designId?step=preview',
+    dialogs: { photo: 'Enlarge the AI illustration', report: 'Report an AI preview' },
+  },
+
+  { name: 'bakers without address', path: '/bakers' },
+  {
+    name: 'bakers',
+    path: '/bakers',
+    trigger: (page) => selectPlace(page, 'Delivery address', 'Bandra West'),
+    dialogs: {
+      address: /^Deliver to .* Change$/,
+      sort: 'Nearest first',
+      date: (page) => page.getByRole('checkbox', { name: 'Free on my date' }).click(),
+    },
+  },
+  { name: 'bakers map', path: '/bakers', trigger: 'Map' },
+  { name: 'bakers selected', path: '/bakers', trigger: selectTwoBakers },
+  { name: 'ask bakers', path: '/ask-bakers' },
+  {
+    name: 'baker',
+    path: '/bakers/:bakerId',
+    dialogs: { photo: 'Chocolate drip', menu: 'Report or block' },
+  },
+  { name: 'reviews', path: '/bakers/:bakerId/reviews', dialogs: { menu: /^Options for / } },
+  {
+    name: 'share design',
+    path: '/bakers/:bakerId/share',
+    dialogs: { date: /^When: /, time: openTimeSheet },
+  },
+
+  { name: 'chats', path: '/chats' },
+  {
+    name: 'chat with quote',
+    path: '/chats/:quotedChatId',
+    dialogs: { decline: 'Decline', menu: 'Report or block' },
+  },
+  { name: 'compare quotes', path: '/compare/:designId' },
+  { name: 'checkout', path: '/checkout/:unpaidOrderId', dialogs: { cancel: 'Cancel order' } },
+  { name: 'checkout address', path: '/checkout/:unpaidOrderId/address' },
+
+  { name: 'orders', path: '/orders' },
+  { name: 'order unpaid', path: '/orders/:unpaidOrderId' },
+  {
+    name: 'order confirmed',
+    path: '/orders/:confirmedOrderId',
+    dialogs: { cancel: 'Cancel order' },
+  },
+  { name: 'order with open change', path: '/orders/:bakingOrderId' },
+  { name: 'order ready', path: '/orders/:readyOrderId', dialogs: { photo: /^Enlarge: / } },
+  { name: 'order picked up', path: '/orders/:pickedUpOrderId' },
+  { name: 'order delivered', path: '/orders/:deliveredOrderId' },
+  { name: 'order cancelled', path: '/orders/:cancelledOrderId' },
+  {
+    name: 'order change',
+    path: '/orders/:confirmedOrderId/change',
+    trigger: /^Message on the cake/,
+  },
+  { name: 'receipt', path: '/orders/:deliveredOrderId/receipt' },
+  {
+    name: 'complaints',
+    path: '/orders/:deliveredOrderId/complaints',
+    dialogs: { photo: 'Photo 1', close: 'Close complaint' },
+  },
+  { name: 'new complaint', path: '/orders/:pickedUpOrderId/complaints/new' },
+  { name: 'report', path: '/report/:reportSubjectType/:bakerId' },
+
+  { name: 'notifications', path: '/notifications' },
+  { name: 'account', path: '/account', dialogs: { 'sign out': 'Sign out everywhere' } },
+  { name: 'name and phone', path: '/account/details' },
+  { name: 'change e-mail', path: '/account/email' },
+  { name: 'confirm e-mail', path: '/account/email/confirm' },
+  { name: 'password', path: '/account/password' },
+  { name: 'notification settings', path: '/account/notifications' },
+  { name: 'blocked users', path: '/account/blocked' },
+  { name: 'privacy', path: '/account/data', dialogs: { delete: 'Delete my data' } },
+];

@@ -1,0 +1,98 @@
+import type { BrowserContextOptions, Page, Request } from '@playwright/test';
+import { DEMO_PASSWORD } from '../../../dev/demo/accounts';
+import { seedDemoData } from '../../../dev/demo/seed';
+import { startMarket } from '../../support/market';
+import { test as base, button, expect, mapTiles, signIn, webRoot } from '../support/fixtures';
+import { createPathParams } from './data';
+import type { CatalogAudience, CatalogScreen, Trigger } from './types';
+
+function trackPendingRequests(page: Page) {
+  const requests = new Set<Request>();
+  page.on('request', (request) => requests.add(request));
+  // A request of the previous document may fire no further event.
+  page.on('domcontentloaded', () => requests.clear());
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  return requests;
+}
+
+function createNavigator(page: Page, pathParams: Record<string, string>) {
+  const pendingRequests = trackPendingRequests(page);
+
+  /** Waits until no request, spinner or transition is in progress. */
+  async function waitUntilIdle() {
+    await expect(async () => {
+      const animationCount = await page.evaluate(async () => {
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+        return document.getAnimations().filter(({ playState }) => playState === 'running').length;
+      });
+      expect(animationCount).toBe(0);
+      expect([...pendingRequests].map((request) => request.url())).toEqual([]);
+    }).toPass({ intervals: [50], timeout: 20_000 });
+  }
+
+  async function runTrigger(trigger: Trigger) {
+    if (typeof trigger === 'function') await trigger(page);
+    else await button(page, trigger).first().click();
+    await waitUntilIdle();
+  }
+
+  return {
+    page,
+    waitUntilIdle,
+    async openScreen({ path, trigger }: CatalogScreen) {
+      await page.goto(path.replace(/:(\w+)/g, (_match, name) => pathParams[name]));
+      await page.getByRole('heading').first().waitFor();
+      await waitUntilIdle();
+      if (trigger) await runTrigger(trigger);
+    },
+    async openDialog(trigger: Trigger) {
+      await runTrigger(trigger);
+      await page.getByRole('dialog').waitFor();
+    },
+    async closeDialog() {
+      await page.keyboard.press('Escape');
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    },
+    async setColorScheme(colorScheme: 'light' | 'dark') {
+      await page.emulateMedia({ colorScheme });
+      await waitUntilIdle();
+    },
+  };
+}
+
+export type CatalogNavigator = ReturnType<typeof createNavigator>;
+
+type OpenCatalog = (
+  audience: CatalogAudience,
+  options?: BrowserContextOptions,
+) => Promise<CatalogNavigator>;
+
+export const test = base.extend<
+  { openCatalog: OpenCatalog },
+  { pathParams: Record<string, string> }
+>({
+  market: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const market = await startMarket({ settings: { webRoot, mapTiles }, seed: seedDemoData });
+      await provide(market);
+      await market.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  pathParams: [
+    async ({ market }, provide) => provide(await createPathParams(market)),
+    { scope: 'worker' },
+  ],
+
+  openCatalog: async ({ openApp, pathParams }, provide) => {
+    await provide(async ({ email }, options) => {
+      const page = await openApp(options);
+      if (email) await signIn(page, email, DEMO_PASSWORD);
+      return createNavigator(page, pathParams);
+    });
+  },
+});

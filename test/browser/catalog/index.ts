@@ -1,0 +1,49 @@
+// Every screen, tab and dialog of the app, with the way to reach it on the demo data.
+import { demoEmails } from '../../../dev/demo/accounts';
+import { bakerScreens } from './baker';
+import { customerScreens } from './customer';
+import { extraEmails } from './data';
+import type { CatalogAudience, CatalogScreen } from './types';
+
+const visitorScreens: CatalogScreen[] = [
+  { name: 'welcome', path: '/welcome' },
+  { name: 'sign up', path: '/sign-up' },
+  { name: 'sign up with errors', path: '/sign-up', trigger: 'Create account' },
+  { name: 'sign in', path: '/sign-in' },
+  { name: 'request code', path: '/code/:codePurpose' },
+  { name: 'enter code', path: '/code/:codePurpose/enter' },
+  { name: 'about', path: '/about' },
+  { name: 'shop', path: '/s/:shopSlug' },
+  { name: 'unknown shop', path: '/s/unknown' },
+];
+
+const riderScreens: CatalogScreen[] = [
+  { name: 'jobs', path: '/jobs' },
+  { name: 'job not ready', path: '/jobs/:bakingOrderId' },
+  { name: 'job ready', path: '/jobs/:readyOrderId' },
+  { name: 'job picked up', path: '/jobs/:pickedUpOrderId', dialogs: { failure: 'Can’t deliver' } },
+  { name: 'job delivered', path: '/jobs/:deliveredOrderId' },
+  { name: 'history', path: '/history' },
+  { name: 'bakers', path: '/account/bakers', dialogs: { join: 'Join another baker' } },
+];
+
+const emptyCustomerScreens: CatalogScreen[] = [
+  { name: 'designs', path: '/designs' },
+  { name: 'incomplete design', path: '/designs/new?step=preview' },
+  { name: 'chats', path: '/chats' },
+  { name: 'orders', path: '/orders' },
+];
+
+export const catalog: Record<string, CatalogAudience> = {
+  visitor: { screens: visitorScreens },
+  customer: { email: demoEmails.customer, screens: customerScreens },
+  baker: { email: demoEmails.baker, screens: bakerScreens },
+  rider: { email: demoEmails.delivery, screens: riderScreens },
+  'new user': { email: extraEmails.withoutDetails, screens: [{ name: 'setup', path: '/setup' }] },
+  'new customer': { email: extraEmails.newCustomer, screens: emptyCustomerScreens },
+  'new baker': {
+    email: extraEmails.withoutBakery,
+    screens: [{ name: 'setup', path: '/setup/bakery' }],
+  },
+  'new rider': { email: extraEmails.newRider, screens: [{ name: 'join', path: '/jobs' }] },
+};

@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+/** The accessible name of a button to click, or a function that performs the steps. */
+export type Trigger = string | RegExp | ((page: Page) => Promise<unknown>);
+
+export interface CatalogScreen {
+  name: string;
+  /** Each `:name` segment is a key of the result of `createPathParams`. */
+  path: string;
+  /** Leads from `path` to a state that has no URL. */
+  trigger?: Trigger;
+  /** The screen's sheets, confirmations and photo viewers, by name. */
+  dialogs?: Record<string, Trigger>;
+}
+
+export interface CatalogAudience {
+  /** Omitted for a visitor. */
+  email?: string;
+  screens: CatalogScreen[];
+}
