@@ -4,6 +4,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 export const SERVER_BUNDLE = 'server/dist/main.js';
+/** As in `npm start`. */
+const NODE_FLAGS = ['--heap-growing-percent=25'];
 
 export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
@@ -35,7 +37,7 @@ export async function startProductionServer(
     SECRET_KEY: 'a secret key that only the tests use',
     ...variables,
   };
-  const child = spawn(process.execPath, [SERVER_BUNDLE], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, SERVER_BUNDLE], {
     env,
     stdio: ['ignore', logFileDescriptor ?? 'pipe', 'pipe'],
   });

@@ -1,5 +1,5 @@
 import { notFound, type Conversation, type Role } from '@cake-market/contract';
-import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connect';
 import { prepared, type Prepared } from '../../platform/database/prepared';
 import type { DB, MessageType } from '../../platform/database/tables';
@@ -33,6 +33,13 @@ const isClosed = sql<boolean>`(
   users.erased_at is not null or users.suspended_at is not null or ${isClosedByBlock}
 )`;
 
+/** A baker's other party is a customer, who has no business name to look up. */
+export function selectOtherName(viewerRole: Role): RawBuilder<string | null> {
+  return viewerRole === 'baker'
+    ? sql`users.name`
+    : sql`(select name from parties where id = users.id)`;
+}
+
 export function selectInbox(
   db: Database,
   viewer: { id: Expression<string>; role: Role },
@@ -45,7 +52,6 @@ export function selectInbox(
   return db
     .selectFrom('conversations')
     .innerJoin('users', 'users.id', otherColumn)
-    .innerJoin('parties', 'parties.id', otherColumn)
     .leftJoinLateral(
       (eb) =>
         eb
@@ -65,7 +71,7 @@ export function selectInbox(
       'contentRevision',
       'lastMessageAt',
       'users.id as otherId',
-      'parties.name as otherName',
+      selectOtherName(viewer.role).as('otherName'),
       'requestedDeliveryAt',
       'requestedLocality',
       'budgetMinor',

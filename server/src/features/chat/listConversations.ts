@@ -5,7 +5,7 @@ import { hideFromPlanner, prepared, type Prepared } from '../../platform/databas
 import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader } from '../../platform/services';
-import { selectInbox, toConversation, type InboxRow } from './inbox';
+import { selectInbox, selectOtherName, toConversation, type InboxRow } from './inbox';
 
 /** A cursor has one numeric sort key, so `awaitsBaker` is encoded as an offset above any timestamp. */
 const AWAITS_BAKER_OFFSET = 1e14;
@@ -35,9 +35,10 @@ function prepareListQuery(role: keyof typeof sortColumns): Prepared<ListParamete
   return prepared<ListParameters>()((db, bind) => {
     const columns = sortColumns[role].map((column) => sql.ref(`conversations.${column}`));
     const cursorValues = sortColumns[role].map((column) => bind(column));
+    const otherName = selectOtherName(role);
     let query = selectInbox(db, { role, id: bind('viewerId') })
       .where('lastMessageNumber', '>', sql.lit(0))
-      .where(sql<boolean>`strpos(lower(coalesce(parties.name, '')), lower(${bind('name')})) > 0`)
+      .where(sql<boolean>`strpos(lower(coalesce(${otherName}, '')), lower(${bind('name')})) > 0`)
       .where(sql`(${sql.join(columns)})`, '<', sql`(${sql.join(cursorValues)})`)
       .limit(hideFromPlanner(bind('rowLimit'), 'integer'));
     for (const column of columns) query = query.orderBy(column, 'desc');

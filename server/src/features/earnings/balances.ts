@@ -36,16 +36,25 @@ export async function getBalances({ db, clock }: Reader, bakerId: string): Promi
     .select('payouts.amountMinor')
     .where('payouts.bakerId', '=', bakerId)
     .where('payouts.status', '=', 'reserved');
-  const totals = await db
+  // An order has several entries. Summing them first looks each order up once.
+  const orderTotals = db
     .selectFrom('ledgerEntries')
-    .leftJoin('orders', 'orders.id', 'ledgerEntries.orderId')
     .select((eb) => [
-      selectAmountSum(eb('kind', '!=', 'payout')).as('earnedMinor'),
+      'orderId',
+      eb('kind', '=', 'payout').as('isPayout'),
+      eb.fn.sum('amountMinor').as('amountMinor'),
+    ])
+    .where('bakerId', '=', bakerId)
+    .groupBy(['orderId', 'isPayout']);
+  const totals = await db
+    .selectFrom(orderTotals.as('orderTotals'))
+    .leftJoin('orders', 'orders.id', 'orderTotals.orderId')
+    .select((eb) => [
+      selectAmountSum(eb.not(eb.ref('isPayout'))).as('earnedMinor'),
       selectAmountSum(isReadyForPayout(clock.now())).as('clearedMinor'),
-      selectAmountSum(eb('kind', '=', 'payout')).as('payoutDebitsMinor'),
+      selectAmountSum(eb.ref('isPayout')).as('payoutDebitsMinor'),
       reservedAmount.as('reservedMinor'),
     ])
-    .where('ledgerEntries.bakerId', '=', bakerId)
     .executeTakeFirstOrThrow();
 
   const paidMinor = Math.abs(totals.payoutDebitsMinor);

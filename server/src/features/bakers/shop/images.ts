@@ -1,12 +1,13 @@
 import { blankCake, swatches, type Cake } from '@cake-market/contract';
 import { renderCakeSvg } from '@cake-market/sketch';
 import sharp from 'sharp';
-import { renderSVG } from 'uqr';
+import { encode } from 'uqr';
 
 export const PREVIEW_IMAGE_SIZE = 600;
 
 /** The QR specification requires a quiet zone of four modules. */
-const QR_OPTIONS = { ecc: 'M', border: 4, pixelSize: 24 } as const;
+const QR_OPTIONS = { ecc: 'M', border: 4 } as const;
+const QR_MODULE_PIXELS = 24;
 
 const defaultCake: Cake = {
   ...blankCake,
@@ -19,8 +20,12 @@ const defaultCake: Cake = {
 };
 
 export function renderQrPng(text: string): Promise<Buffer> {
-  return sharp(Buffer.from(renderSVG(text, QR_OPTIONS)))
-    .png({ colours: 2, effort: 1 })
+  const { data, size } = encode(text, QR_OPTIONS);
+  const pixels = Uint8Array.from(data.flat(), (isDark) => (isDark ? 0 : 255));
+  return sharp(pixels, { raw: { width: size, height: size, channels: 1 } })
+    .resize({ width: size * QR_MODULE_PIXELS, kernel: 'nearest' })
+    .toColourspace('b-w')
+    .png()
     .toBuffer();
 }
 
