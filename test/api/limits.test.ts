@@ -7,11 +7,13 @@ import {
   type Endpoint,
 } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
+import { httpClient } from '../../dev/httpClient';
+import { MAX_SESSIONS_PER_ACCOUNT } from '../../server/src/features/accounts/sessions';
 import { MAX_REVISIONS_PER_DESIGN } from '../../server/src/features/designs/limits';
 import { defaultSettings } from '../../server/src/settings';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { windowIn } from '../support/journey';
-import { newBaker, newCustomer, newPerson } from '../support/people';
+import { newBaker, newCustomer, newPerson, PASSWORD } from '../support/people';
 import { saveSampleOutsideOrder } from '../support/schedule';
 
 const { requestsPerMinute } = defaultSettings;
@@ -86,6 +88,17 @@ describe('request rate', () => {
     expect(await getRemainingRequests('2001:db8:0:1::2')).toBe(requestsPerMinute - 2);
     expect(await getRemainingRequests('2001:db8:0:2::1')).toBe(requestsPerMinute - 1);
   });
+});
+
+test('a sign-in above the session limit ends only the least recently used session', async () => {
+  const customer = await newCustomer(market);
+  const newerSessions = [];
+  while (newerSessions.length < MAX_SESSIONS_PER_ACCOUNT) {
+    const { token } = await market.visitor.login({ email: customer.email, password: PASSWORD });
+    newerSessions.push(httpClient(market.url, token));
+  }
+  await expectRefusal(customer.getMe(), 'signed_out');
+  for (const session of newerSessions) expect((await session.getMe()).id).toBe(customer.id);
 });
 
 describe('designs', () => {

@@ -11,15 +11,33 @@ import { presentUser, type Account } from './users';
 /** Recording each use would turn every read into a write. */
 const RECORD_USE_EVERY = HOUR;
 
+export const MAX_SESSIONS_PER_ACCOUNT = 20;
+
 const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
 
-export async function startSession({ db, clock }: Tx, account: Account): Promise<Served<SignedIn>> {
+/** Deletes the least recently used sessions above `MAX_SESSIONS_PER_ACCOUNT`. */
+async function deleteExcessSessions(tx: Tx, userId: string): Promise<void> {
+  const excessIds = tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('lastUsedAt', 'desc')
+    .offset(MAX_SESSIONS_PER_ACCOUNT);
+  const { numDeletedRows } = await tx.db
+    .deleteFrom('sessions')
+    .where('id', 'in', excessIds)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows) tx.hint([userId], ['me']);
+}
+
+export async function startSession(tx: Tx, account: Account): Promise<Served<SignedIn>> {
   if (account.suspendedAt) throw new Refusal('account_suspended');
   const token = randomBytes(32).toString('base64url');
-  await db
+  await tx.db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId: account.id, lastUsedAt: clock.now() })
+    .values({ tokenHash: hashToken(token), userId: account.id, lastUsedAt: tx.clock.now() })
     .execute();
+  await deleteExcessSessions(tx, account.id);
   return { token, user: presentUser(account) };
 }
 

@@ -10,6 +10,7 @@ import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 import { browserOrigin, SESSION_COOKIE, type FindViewer } from '../http/viewer';
 import type { Services } from '../services';
+import { CLOSE_TRY_AGAIN_LATER, limitEventRate, MAX_SOCKETS_PER_ACCOUNT } from './limits';
 import { listenForHints } from './listener';
 import type { Delivery } from './publisher';
 
@@ -48,6 +49,7 @@ export async function serveLiveUpdates(
     const userId = await userOf(connection);
     if (!userId || socket.readyState !== socket.OPEN) return;
     const own = connections.get(userId) ?? new Set();
+    if (own.size >= MAX_SOCKETS_PER_ACCOUNT) return socket.close(CLOSE_TRY_AGAIN_LATER);
     connections.set(userId, own.add(connection));
     socket.once('close', () => {
       own.delete(connection);
@@ -79,6 +81,7 @@ export async function serveLiveUpdates(
     const cookie = browserOrigin(request, services.settings) && request.cookies[SESSION_COOKIE];
     const silence = setTimeout(() => socket.terminate(), SILENCE_LIMIT);
     let greeted = false;
+    limitEventRate(socket);
     socket.once('close', () => clearTimeout(silence));
     socket.on('message', (data: Buffer) => {
       const event = readEvent(data.toString());
