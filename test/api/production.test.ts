@@ -86,7 +86,7 @@ describe('settings', () => {
 test('the bundle contains no module from dev/ or test/', async () => {
   const bundle = await readFile(SERVER_BUNDLE, 'utf8');
   const sourceDirectories = new Set(bundle.match(/(?<=^\/\/ )\w+(?=\/)/gm));
-  expect(sourceDirectories).toEqual(new Set(['contract', 'server', 'node_modules']));
+  expect(sourceDirectories).toEqual(new Set(['contract', 'server', 'sketch', 'node_modules']));
 });
 
 test('a write on one process reaches a socket on another', async () => {
