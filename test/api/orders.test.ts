@@ -4,6 +4,7 @@ import { expectFieldRefusal, expectRefusal, listenAs, marketForFile } from '../s
 import { orderIn, windowIn } from '../support/journey';
 import { createCollectionOrder, listOrderNotificationKinds, markRefunded } from '../support/orders';
 import { newBaker, newCustomer, newRider } from '../support/people';
+import { createJob } from '../support/staff';
 
 const market = await marketForFile();
 
@@ -236,4 +237,22 @@ test('an unpaid order is listed before a paid one that is due earlier', async ()
     { id: unpaidOrder.id },
     { id: paidOrder.id },
   ]);
+});
+
+test('an open order is delivered while all its participants are pending deletion', async () => {
+  const { customer, baker, rider, orderId: id } = await createJob(market, 'baking');
+  await Promise.all([customer, baker, rider].map((person) => person.requestDeletion()));
+  await baker.moveOrder({ id, status: 'ready' });
+  await rider.moveOrder({ id, status: 'picked_up' });
+  await rider.moveOrder({ id, status: 'delivered' });
+  expect((await customer.getOrder({ id })).status).toBe('delivered');
+});
+
+test('a collected order can be reviewed', async () => {
+  const { customer, baker, order } = await createCollectionOrder(market);
+  for (const status of ['baking', 'ready', 'delivered'] as const) {
+    await baker.moveOrder({ id: order.id, status });
+  }
+  await customer.reviewOrder({ orderId: order.id, rating: 5 });
+  expect((await baker.getBakery()).ratingCount).toBe(1);
 });

@@ -6,6 +6,7 @@ import { recordManualRefund } from '../../server/src/features/payments/refundSet
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn } from '../support/journey';
 import { mailsTo } from '../support/mail';
+import { proposeChange } from '../support/orderChanges';
 import {
   cancelOrder,
   getLedgerBalances,
@@ -221,6 +222,17 @@ describe('7 days after the delivery window', () => {
     setClockToCutoff(fixture);
     await market.sweep();
     expect(await listRefunds(fixture)).toHaveLength(expectedCount);
+  });
+
+  test('an order that was moved to a later day is not refunded', async () => {
+    const fixture = await orderIn(market, 'ready');
+    const { customer, baker, order } = fixture;
+    const deliveryAt = later(order.deliveryAt, DAY).toISOString();
+    const change = await proposeChange(customer, order.id, { deliveryAt });
+    await baker.resolveOrderChange({ ...change, status: 'accepted' });
+    setClockToCutoff(fixture);
+    await market.sweep();
+    expect(await listRefunds(fixture)).toEqual([]);
   });
 
   test('an order is not refunded a minute early', async () => {

@@ -173,3 +173,12 @@ describe('a baker’s only rider is pending deletion', () => {
     expect((await rider.getOrder({ id: orderId })).transitions).toEqual(['picked_up']);
   });
 });
+
+test.each([
+  ['baker', 'no_new_business'],
+  ['rider', 'deletion_pending'],
+] as const)('joining is refused while the %s is pending deletion', async (role, expectedCode) => {
+  const { code, ...people } = await createInvitation();
+  await people[role].requestDeletion();
+  await expectRefusal(people.rider.joinBaker({ code }), expectedCode);
+});
