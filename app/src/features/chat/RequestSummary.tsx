@@ -17,6 +17,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useBakery } from '../bakers/queries';
 import { DietaryTags } from '../designs/DietaryTags';
+import { t as designWords } from '../designs/words';
 import { formatDistance } from '../places/formatDistance';
 import { t } from './words';
 
@@ -55,6 +56,11 @@ export function RequestSummary({ design, request }: RequestSummaryProps): ReactN
           </Text>
         </Stack>
       </Row>
+      {design.preview && (
+        <Text variant="caption" color="muted">
+          {designWords('preview.disclaimer')}
+        </Text>
+      )}
       <DietaryTags cake={design.cake} />
       {requestedDeliveryAt ? (
         <DetailRow label={t('request.when')} value={formatWindow(requestedDeliveryAt)} />

@@ -26,8 +26,9 @@ export function usePlaceSearch(query: string): PlaceSearch {
     queryFn: () => api.searchPlaces({ q: truncateQuery(debouncedQuery) }),
     placeholderData: keepPreviousData,
     refetchInterval: false,
-    // Otherwise every typed prefix would stay in the persisted query cache.
+    // Otherwise every typed prefix would stay in the query cache.
     gcTime: 0,
+    meta: { shouldPersist: () => false },
   });
   return {
     matches: data?.items ?? [],

@@ -19,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { space, themedStyles, type Tone } from '../../ui/theme';
 import { useBaker } from '../bakers/queries';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
+import { PaymentsOffNotice } from './PaymentsOffNotice';
 import { useQuote } from './queries';
 import { QuoteActions, type QuoteProps } from './QuoteActions';
 import { QuotedCake } from './QuotedCake';
@@ -108,6 +109,7 @@ function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
           {t('deadline', { time: formatMoment(quote.expiresAt) })}
         </Text>
       )}
+      {isOpen && <PaymentsOffNotice />}
       <QuoteActions quote={quote} conversation={conversation} />
     </Stack>
   );
