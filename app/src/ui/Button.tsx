@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 import { useOnline } from '../platform/connection';
 import { Icon, type Glyph } from './Icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, TOUCH_SIZE, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
@@ -14,6 +14,17 @@ const looks = {
   danger: { ink: 'danger', ground: 'dangerSoft' },
   quiet: { ink: 'accent', ground: undefined },
 } as const;
+
+const IsInButtonRowContext = createContext(false);
+
+/** Buttons that fill one line, and wrap when large text makes their labels too wide for it. */
+export function ButtonRow(props: ViewProps): ReactNode {
+  return (
+    <IsInButtonRowContext value>
+      <Row wrap align="flex-start" {...props} />
+    </IsInButtonRowContext>
+  );
+}
 
 export interface ButtonProps {
   label: string;
@@ -43,9 +54,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const cutOff = !useOnline() && needsConnection;
+  const isInButtonRow = use(IsInButtonRowContext);
   const { ink, ground } = looks[kind];
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack gap="xs" grow={grow} style={[styles.container, isInButtonRow && styles.rowItem]}>
       <Touchable
         onPress={() => void onPress()}
         disabled={disabled || busy || cutOff}
@@ -114,6 +126,8 @@ const pill = {
 } as const;
 
 const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
+  rowItem: { flexGrow: 1 },
   button: {
     ...pill,
     flexDirection: 'row',

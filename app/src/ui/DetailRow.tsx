@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
-import { Row, Stack } from './layout';
+import { StyleSheet, useWindowDimensions, type DimensionValue } from 'react-native';
+import { Stack } from './layout';
 import { Text } from './Text';
+import { space } from './theme';
+
+/** From this font scale, two columns are too narrow for a word. */
+const MIN_STACKED_FONT_SCALE = 1.3;
 
 interface DetailRowProps {
   label: string;
@@ -12,23 +16,27 @@ interface DetailRowProps {
 
 /** Renders nothing for an empty `value`. */
 export function DetailRow({ label, value, labelWidth }: DetailRowProps): ReactNode {
+  const isRow = useWindowDimensions().fontScale < MIN_STACKED_FONT_SCALE;
   if (!value) return null;
   return (
-    <Row align="flex-start" gap="md">
-      <Text variant="small" color="muted" style={{ width: labelWidth }}>
+    <Stack gap="none" style={isRow && styles.row}>
+      <Text variant="small" color="muted" style={isRow && { width: labelWidth }}>
         {label}
       </Text>
-      <Stack gap="xs" grow>
+      <Stack gap="xs" grow={isRow}>
         {typeof value === 'string' ? (
-          <Text variant="label" selectable style={!labelWidth && styles.rightAligned}>
+          <Text variant="label" selectable style={isRow && !labelWidth && styles.rightAligned}>
             {value}
           </Text>
         ) : (
           value
         )}
       </Stack>
-    </Row>
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({ rightAligned: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', columnGap: space.md },
+  rightAligned: { textAlign: 'right' },
+});

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: 56,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.md,
   },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
-import { radius, space, tones, useColors, type Tone } from './theme';
+import { MAX_FIXED_FONT_SCALE, radius, space, tones, useColors, type Tone } from './theme';
 
 export function Tag({
   label,
@@ -32,7 +32,12 @@ export function CountBadge({ count }: { count: number | undefined }): ReactNode 
   if (!count) return null;
   return (
     <Row justify="center" style={[styles.badge, { backgroundColor: colors.accent }]}>
-      <Text variant="caption" color="onAccent" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="onAccent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </Row>

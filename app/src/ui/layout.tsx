@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { Text } from './Text';
-import { space, type Space } from './theme';
+import { space, useIsWide, type Space } from './theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -34,6 +34,21 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }):
   );
 }
 
+/** Two groups of sections: side by side on a wide screen, and stacked on a phone. */
+export function Columns({ start, end }: { start: ReactNode; end: ReactNode }): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <Stack gap="xl" style={isWide && styles.columns}>
+      <Stack gap="xl" grow={isWide}>
+        {start}
+      </Stack>
+      <Stack gap="xl" grow={isWide}>
+        {end}
+      </Stack>
+    </Stack>
+  );
+}
+
 export function Section({
   title,
   action,
@@ -41,8 +56,8 @@ export function Section({
 }: PropsWithChildren<{ title: string; action?: ReactNode }>): ReactNode {
   return (
     <Stack>
-      <Row>
-        <Text variant="heading" role="heading" aria-level={2} grow>
+      <Row wrap justify="space-between">
+        <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
         {action}
@@ -51,3 +66,5 @@ export function Section({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row', columnGap: space.xxl } });

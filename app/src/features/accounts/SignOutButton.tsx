@@ -28,16 +28,19 @@ export function SignOutButton({
 }: Pick<ButtonProps, 'kind'> & { everywhere?: boolean }): ReactNode {
   const user = useUser();
   const unsentCount = useAtomValue(outboxAtom).length + useAtomValue(composerDraftCountAtom);
-  const leave = useAction(async () => {
-    if (await confirmSignOut(unsentCount, everywhere)) await signOut(user, { everywhere });
-  });
+  const signOutAction = useAction(() => signOut(user, { everywhere }));
+
+  async function handlePress(): Promise<void> {
+    if (await confirmSignOut(unsentCount, everywhere)) signOutAction.mutate();
+  }
+
   return (
     <Button
       kind={kind}
       needsConnection
       label={t(everywhere ? 'signOut.everywhere' : 'signOut')}
-      busy={leave.isPending}
-      onPress={leave.mutate}
+      busy={signOutAction.isPending}
+      onPress={handlePress}
     />
   );
 }

@@ -8,11 +8,12 @@ import { useOptionalUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { Avatar } from '../../ui/Avatar';
 import { IconLabel } from '../../ui/IconLabel';
-import { Row, Stack } from '../../ui/layout';
+import { Columns, Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { DietaryTags } from '../designs/DietaryTags';
 import { RecentReviews } from '../reviews/RecentReviews';
 import { RatingSummary } from '../reviews/Stars';
@@ -71,22 +72,32 @@ function BakerOverview({ baker }: { baker: Baker }): ReactNode {
 export function BakerProfile({ bakerId }: { bakerId: string }): ReactNode {
   const user = useOptionalUser();
   const query = useBaker(bakerId);
+  const isWide = useIsWide();
   const canOrder = (!user || user.role === 'customer') && query.data?.takesNewBusiness;
   return (
     <Screen
+      wide={isWide}
       title={t(user?.id === bakerId ? 'baker.previewTitle' : 'baker.title')}
       actions={query.data && <BakerMenu baker={query.data} />}
       footer={canOrder && <StartOrderButton bakerId={bakerId} />}
     >
       <Loaded query={query}>
         {(baker) => (
-          <>
-            <BakerOverview baker={baker} />
-            <PortfolioGallery bakerId={bakerId} />
-            <PriceList basePrices={baker.basePrices} />
-            <AvailabilitySection baker={baker} />
-            <RecentReviews bakerId={bakerId} />
-          </>
+          <Columns
+            start={
+              <>
+                <BakerOverview baker={baker} />
+                <PortfolioGallery bakerId={bakerId} />
+                <PriceList basePrices={baker.basePrices} />
+              </>
+            }
+            end={
+              <>
+                <AvailabilitySection baker={baker} />
+                <RecentReviews bakerId={bakerId} />
+              </>
+            }
+          />
         )}
       </Loaded>
     </Screen>

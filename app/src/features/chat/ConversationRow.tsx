@@ -7,7 +7,7 @@ import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
 import { CountBadge, Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { space, themedStyles } from '../../ui/theme';
+import { MAX_FIXED_FONT_SCALE, space, themedStyles } from '../../ui/theme';
 import { formatRelativeTime } from './timeline';
 import { t } from './words';
 
@@ -47,14 +47,18 @@ export function ConversationRow({
             {displayName(other.name)}
           </Text>
           {lastMessage && (
-            <Text variant="caption" color={unreadCount ? 'accent' : 'muted'}>
+            <Text
+              variant="caption"
+              color={unreadCount ? 'accent' : 'muted'}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
               {formatRelativeTime(lastMessage.sentAt)}
             </Text>
           )}
         </Row>
         {design && (
-          <Row>
-            <Text variant="small" numberOfLines={1} grow>
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="small" numberOfLines={1}>
               {formatCakeTitle(design.cake)}
             </Text>
             {needsQuote && <Tag tone="warning" label={t('needsQuote')} />}

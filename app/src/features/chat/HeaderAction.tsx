@@ -4,7 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { IconButton } from '../../ui/Button';
-import { SendQuoteButton } from '../quotes/RequestActions';
+import { SendQuoteHeaderButton } from '../quotes/RequestActions';
 import { t } from './words';
 
 export function HeaderAction({ conversation }: { conversation: Conversation }): ReactNode {
@@ -23,5 +23,5 @@ export function HeaderAction({ conversation }: { conversation: Conversation }): 
   }
   // A pending request has this button above the composer.
   if (!design || requestStatus === 'pending' || requestStatus === 'closed') return null;
-  return <SendQuoteButton kind="secondary" conversationId={id} />;
+  return <SendQuoteHeaderButton conversationId={id} />;
 }

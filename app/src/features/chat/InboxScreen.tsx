@@ -1,11 +1,17 @@
-import { displayName } from '@cake-market/contract';
-import { useNavigation } from '@react-navigation/native';
+import { displayName, formatCakeTitle } from '@cake-market/contract';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '../../platform/currentUser';
+import type { TabRoutes } from '../../platform/routes';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { CountBadge } from '../../ui/Tag';
@@ -31,9 +37,16 @@ function DetailPane({ conversationId, onRedirect }: DetailPaneProps): ReactNode 
       {(conversation) => (
         <>
           <Row style={styles.detailHeader}>
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={1} grow>
-              {displayName(conversation.other.name)}
-            </Text>
+            <Stack gap="none" grow>
+              <Text variant="heading" role="heading" aria-level={2} numberOfLines={1}>
+                {displayName(conversation.other.name)}
+              </Text>
+              {conversation.design && (
+                <Text variant="small" color="muted" numberOfLines={1}>
+                  {formatCakeTitle(conversation.design.cake)}
+                </Text>
+              )}
+            </Stack>
             <HeaderAction conversation={conversation} />
             <ChatMenu conversation={conversation} />
           </Row>
@@ -46,15 +59,18 @@ function DetailPane({ conversationId, onRedirect }: DetailPaneProps): ReactNode 
 
 function SplitView(): ReactNode {
   const styles = useStyles();
-  const [selectedId, setSelectedId] = useState<string>();
+  const navigation = useNavigation<NavigationProp<TabRoutes>>();
+  // A route param, so that a reload keeps the selection.
+  const selectedId = useRoute<RouteProp<TabRoutes>>().params?.conversationId;
+  const selectChat = (conversationId: string): void => navigation.setParams({ conversationId });
   return (
     <Row gap="none" align="stretch" grow>
       <View style={styles.listPane}>
-        <ConversationList selectedId={selectedId} onSelect={setSelectedId} />
+        <ConversationList selectedId={selectedId} onSelect={selectChat} />
       </View>
       <View style={styles.detailPane}>
         {selectedId ? (
-          <DetailPane conversationId={selectedId} onRedirect={setSelectedId} />
+          <DetailPane conversationId={selectedId} onRedirect={selectChat} />
         ) : (
           <EmptyState
             icon={MessageCircle}

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { PhotoViewer } from '../../ui/PhotoViewer';
 import { Picture } from '../../ui/Picture';
 import { radius } from '../../ui/theme';
@@ -29,23 +29,33 @@ export function ReferencePhotos({
   return (
     <Row wrap>
       {items.map(({ id, image }, index) => (
-        <Stack key={id} gap="none" align="center">
+        <View key={id}>
           <Touchable aria-label={formatLabel(index + 1)} onPress={() => setViewerIndex(index)}>
-            <Picture image={image} description="" style={styles.thumbnail} />
+            <Picture
+              image={image}
+              description=""
+              style={[styles.thumbnail, onRemove && styles.removable]}
+            />
           </Touchable>
           {onRemove && (
-            <IconButton
-              icon={X}
-              color="muted"
-              label={t('photos.remove', { number: index + 1 })}
-              onPress={() => onRemove(id)}
-            />
+            <View style={styles.removeButton}>
+              <IconButton
+                icon={X}
+                kind="secondary"
+                label={t('photos.remove', { number: index + 1 })}
+                onPress={() => onRemove(id)}
+              />
+            </View>
           )}
-        </Stack>
+        </View>
       ))}
       <PhotoViewer photos={items} index={viewerIndex} onClose={() => setViewerIndex(null)} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 68, height: 68, borderRadius: radius.sm } });
+const styles = StyleSheet.create({
+  thumbnail: { width: 68, height: 68, borderRadius: radius.sm },
+  removable: { width: 104, height: 104, borderRadius: radius.lg },
+  removeButton: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,8 +1,9 @@
 import type { OrderCount, OrderStatus } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Choice';
 import { EmptyState } from '../../ui/EmptyState';
@@ -29,6 +30,8 @@ const columnStatuses: OrderStatus[] = [
 
 const COLUMN_WIDTH = 316;
 const CALENDAR_PANE_WIDTH = 372;
+/** Fits the sidebar, the three actionable columns and the calendar pane. */
+const MIN_WIDTH_WITH_CALENDAR = 1580;
 
 function sortColumns(counts: OrderCount[]): OrderCount[] {
   return columnStatuses.flatMap((status) => counts.filter((column) => column.status === status));
@@ -112,8 +115,24 @@ export function BoardScreen(): ReactNode {
   const countsQuery = useOrderCounts();
   const isWide = useIsWide();
   const Board = isWide ? MultiColumnBoard : SingleColumnBoard;
+  const { width } = useWindowDimensions();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(width >= MIN_WIDTH_WITH_CALENDAR);
+  const calendarToggle = (
+    <Button
+      small
+      kind="secondary"
+      icon={CalendarDays}
+      label={t(isCalendarOpen ? 'board.hideCalendar' : 'board.showCalendar')}
+      onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+    />
+  );
   return (
-    <Screen title={t('orders')} fixed wide={isWide} actions={!isWide && <CalendarButton />}>
+    <Screen
+      title={t('orders')}
+      fixed
+      wide={isWide}
+      actions={isWide ? calendarToggle : <CalendarButton />}
+    >
       <View style={styles.panes}>
         <View style={styles.boardPane}>
           <Loaded query={countsQuery}>
@@ -126,7 +145,7 @@ export function BoardScreen(): ReactNode {
             }
           </Loaded>
         </View>
-        {isWide && (
+        {isWide && isCalendarOpen && (
           <ScrollView style={styles.calendarPane} contentContainerStyle={styles.calendarContent}>
             <ScheduleOverview />
           </ScrollView>

@@ -1,6 +1,6 @@
 import type { Order } from '@cake-market/contract';
 import type { ReactNode } from 'react';
-import { Stack } from '../../ui/layout';
+import { Columns, Stack } from '../../ui/layout';
 import { OrderPaymentSection } from '../payments/OrderPaymentSection';
 import { QuoteTerms } from '../quotes/QuoteTerms';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
@@ -24,11 +24,17 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
   const isBaked = order.history.some((entry) => entry.status === 'ready');
   const specification = (
     <>
-      <QuoteTerms order={order} />
       <CakeSection order={order} />
+      <QuoteTerms order={order} />
     </>
   );
-  return (
+  const delivery = (
+    <>
+      <AssignRiderSection order={order} />
+      <DeliverySection order={order} />
+    </>
+  );
+  const currentWork = (
     <>
       <Stack gap="lg">
         <DeliveryFailureNotice order={order} />
@@ -39,16 +45,18 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
         <OrderPhotoButton order={order} />
       </Stack>
       <OrderReviewSection order={order} />
-      {!isBaked && specification}
-      <AssignRiderSection order={order} />
-      <DeliverySection order={order} />
-      {isBaked && specification}
+      {isBaked ? delivery : specification}
+    </>
+  );
+  const details = (
+    <>
+      <ContactCard
+        party={order.customer}
+        phone={order.customerPhone}
+        conversationId={order.conversationId}
+      />
+      {isBaked ? specification : delivery}
       <Stack>
-        <ContactCard
-          party={order.customer}
-          phone={order.customerPhone}
-          conversationId={order.conversationId}
-        />
         <ProgressCard order={order} />
         <ProposeChangeRow order={order} />
       </Stack>
@@ -56,4 +64,5 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
       <CancelOrderButton order={order} />
     </>
   );
+  return <Columns start={currentWork} end={details} />;
 }

@@ -1,10 +1,12 @@
-import { formatWindow, type Order } from '@cake-market/contract';
+import { displayName, formatWindow, type Order } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { RequestFreshQuoteButton } from '../quotes/RequestFreshQuoteButton';
 import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
 import { getDisplayStatus } from './displayStatus';
@@ -21,13 +23,25 @@ function formatSubtitle(order: Order): string {
 export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactNode {
   const { orderId } = route.params;
   const isBaker = useUser().role === 'baker';
+  const isWide = useIsWide();
   const query = useOrder(orderId);
   const order = query.data;
   const Content = isBaker ? OrderDetails : OrderTracking;
 
   function renderPrimaryAction(): ReactNode {
     if (!order) return null;
-    if (getAdvanceStatus(order)) return <AdvanceButton order={order} />;
+    if (getAdvanceStatus(order)) {
+      // An open change request has the screen's primary button.
+      const kind = order.actions.includes('answer_change') ? 'secondary' : 'primary';
+      return <AdvanceButton order={order} kind={kind} />;
+    }
+    if (isBaker && order.status === 'ready' && order.rider) {
+      return (
+        <Text color="muted" center>
+          {t('awaitingPickup', { name: displayName(order.rider.name) })}
+        </Text>
+      );
+    }
     if (order.actions.includes('pay')) {
       const openCheckout = (): void => navigation.navigate('Checkout', { orderId });
       return <Button label={t('payNow')} needsConnection onPress={openCheckout} />;
@@ -40,6 +54,7 @@ export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactN
 
   return (
     <Screen
+      wide={isWide}
       title={order ? t('orderNumber', { number: order.number }) : t('order')}
       subtitle={order && isBaker ? formatSubtitle(order) : undefined}
       footer={renderPrimaryAction()}

@@ -2,7 +2,7 @@ import { displayName, formatTime, type Order } from '@cake-market/contract';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/layout';
+import { Columns, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useStartDesign } from '../designs/useStartDesign';
 import { OrderPaymentSection } from '../payments/OrderPaymentSection';
@@ -55,33 +55,38 @@ function OrderAgainButton({ order: { design, isOpen } }: { order: Order }): Reac
 
 /** The customer's view of an order. */
 export function OrderTracking({ order }: { order: Order }): ReactNode {
-  return (
+  const progress = (
     <>
       <Stack gap="lg">
-        <OpenChangeCard order={order} />
         <OrderGallery order={order} />
         <Headline order={order} />
         <DeliveryFailureNotice order={order} />
         <OrderNotice order={order} />
+        <OpenChangeCard order={order} />
         <LatestComplaintCard orderId={order.id} />
       </Stack>
       <OrderReviewSection order={order} />
       <Stack>
         <ProgressCard order={order} />
-        <ProposeChangeRow order={order} />
         <ContactCard
           party={order.baker}
           phone={order.bakerPhone}
           conversationId={order.conversationId}
         />
+        <ProposeChangeRow order={order} />
       </Stack>
-      <QuoteTerms order={order} />
+    </>
+  );
+  const details = (
+    <>
       <DeliverySection order={order} />
       <OrderPaymentSection order={order} />
       <CakeSection order={order} />
+      <QuoteTerms order={order} />
       <CancelOrderButton order={order} />
       <OrderAgainButton order={order} />
       <ReportProblemButton order={order} />
     </>
   );
+  return <Columns start={progress} end={details} />;
 }

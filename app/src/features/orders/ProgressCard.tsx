@@ -10,15 +10,15 @@ import { t } from './words';
 export function ProgressCard({ order }: { order: Order }): ReactNode {
   return (
     <Card>
-      <Row wrap justify="space-between">
-        <Stack gap="none">
+      <Stack gap="none">
+        <Row wrap justify="space-between">
           <Text variant="caption" color="muted">
             {t(order.isCollection ? 'window.collection' : 'window.delivery')}
           </Text>
-          <Text variant="heading">{formatWindow(order.deliveryAt)}</Text>
-        </Stack>
-        <OrderStatusTag order={order} />
-      </Row>
+          <OrderStatusTag order={order} />
+        </Row>
+        <Text variant="heading">{formatWindow(order.deliveryAt)}</Text>
+      </Stack>
       <OrderTimeline order={order} />
     </Card>
   );

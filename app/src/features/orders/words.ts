@@ -27,6 +27,8 @@ export const t = defineWords('orders', {
 
   'board.columns': 'Order states',
   'board.column': '{{status}} ({{count}})',
+  'board.showCalendar': 'Show calendar',
+  'board.hideCalendar': 'Hide calendar',
   'board.empty.body': 'When a customer accepts your quote, the order appears here.',
   'board.empty.action': 'Open your inbox',
   'board.emptyColumn': 'Nothing here',
@@ -75,6 +77,7 @@ export const t = defineWords('orders', {
   'late.customer': 'Its time has passed. Message or call the baker for news.',
   'late.baker': 'Its time has passed. Let the customer know when to expect it.',
   unpaidWarning: 'Don’t start yet. The customer has until {{deadline}} to pay.',
+  awaitingPickup: 'Next, {{name}} picks it up.',
   assignPrompt: 'Assign a rider, so that the cake can leave.',
 
   'window.delivery': 'Delivery time',

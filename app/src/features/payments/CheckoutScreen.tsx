@@ -17,21 +17,20 @@ import { DeliverySection } from './DeliverySection';
 import { RefundTerms } from './RefundTerms';
 import { t } from './words';
 
-async function confirmCancellation(orderId: string): Promise<void> {
-  const isConfirmed = await confirm({
+function confirmCancellation(): Promise<boolean> {
+  return confirm({
     title: t('cancel.title'),
     body: t('cancel.body'),
     confirmLabel: t('cancel.confirm'),
     cancelLabel: t('cancel.dismiss'),
     danger: true,
   });
-  if (isConfirmed) await transitionOrder({ id: orderId, status: 'cancelled' });
 }
 
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): ReactNode {
   const { orderId, from } = route.params;
   const orderQuery = useOrder(orderId);
-  const cancelAction = useAction(() => confirmCancellation(orderId));
+  const cancelAction = useAction(() => transitionOrder({ id: orderId, status: 'cancelled' }));
   const isOnScreen = useIsOnScreen();
   const isFinished = orderQuery.data !== undefined && orderQuery.data.status !== 'pending_payment';
 
@@ -39,6 +38,10 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
     // `popTo` replaces this screen if no Order screen is below it.
     if (isFinished && isOnScreen) navigation.popTo('Order', { orderId });
   }, [isFinished, isOnScreen, navigation, orderId]);
+
+  async function cancelOrder(): Promise<void> {
+    if (await confirmCancellation()) cancelAction.mutate();
+  }
 
   const footer = orderQuery.data && (
     <CheckoutFooter
@@ -66,7 +69,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
               kind="quiet"
               label={t('cancel')}
               busy={cancelAction.isPending}
-              onPress={cancelAction.mutate}
+              onPress={cancelOrder}
             />
           </>
         )}

@@ -6,11 +6,14 @@ import { useColors, useIsDark } from '../../ui/theme';
 import { MapFrame, MapUnavailable } from './MapFrame';
 import type { MapCanvasProps } from './mapTypes';
 
+const UNSELECTED_OPACITY = 0.5;
+
 function NativeMap({ markers, viewport, onMarkerPress, onMarkerMove }: MapCanvasProps): ReactNode {
   const colors = useColors();
   const isDark = useIsDark();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const hasSelection = markers.some((marker) => marker.isSelected);
 
   const { lat, lon, latSpan, lonSpan } = viewport;
   const region = useMemo(
@@ -47,6 +50,10 @@ function NativeMap({ markers, viewport, onMarkerPress, onMarkerMove }: MapCanvas
           title={onMarkerMove ? undefined : marker.label}
           accessibilityLabel={marker.label}
           pinColor={marker.kind === 'baker' ? colors.accent : colors.success}
+          opacity={
+            hasSelection && marker.kind === 'baker' && !marker.isSelected ? UNSELECTED_OPACITY : 1
+          }
+          zIndex={marker.isSelected ? 1 : 0}
           draggable={Boolean(onMarkerMove)}
           stopPropagation
           onDragEnd={moveMarker}

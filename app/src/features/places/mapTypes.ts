@@ -5,6 +5,7 @@ export interface MapMarker extends Point {
   id: string;
   label: string;
   kind: 'baker' | 'destination';
+  isSelected?: boolean;
 }
 
 /** The interface shared by the native map and the web map. */

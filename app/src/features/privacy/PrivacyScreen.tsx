@@ -36,21 +36,25 @@ async function exportMyData(): Promise<void> {
   });
 }
 
-async function confirmAndRequestDeletion(): Promise<void> {
+function confirmDeletion(): Promise<boolean> {
   const date = formatDate(later(Date.now(), DELETION_GRACE_PERIOD));
-  const isConfirmed = await confirm({
+  return confirm({
     title: t('confirm.title'),
     body: t('confirm.body', { date }),
     confirmLabel: t('confirm.button', { date }),
     danger: true,
   });
-  if (isConfirmed) setUser(await api.requestDeletion());
 }
 
 export function PrivacyScreen(): ReactNode {
   const { deletionRequestedAt } = useUser();
   const exportAction = useAction(exportMyData);
-  const deleteAction = useAction(confirmAndRequestDeletion);
+  const deleteAction = useAction(async () => setUser(await api.requestDeletion()));
+
+  async function requestDeletion(): Promise<void> {
+    if (await confirmDeletion()) deleteAction.mutate();
+  }
+
   return (
     <Screen title={t('title')}>
       <Section title={t('export.title')}>
@@ -82,7 +86,7 @@ export function PrivacyScreen(): ReactNode {
             kind="danger"
             label={t('delete.button')}
             busy={deleteAction.isPending}
-            onPress={deleteAction.mutate}
+            onPress={requestDeletion}
           />
         )}
       </Section>

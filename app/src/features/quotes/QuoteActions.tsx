@@ -26,14 +26,13 @@ async function acceptWithConfirmation(id: string): Promise<Order | undefined> {
   }
 }
 
-async function withdrawWithConfirmation(id: string): Promise<void> {
-  const isConfirmed = await confirm({
+function confirmWithdrawal(): Promise<boolean> {
+  return confirm({
     title: t('withdraw.title'),
     body: t('withdraw.body'),
     confirmLabel: t('withdraw.confirm'),
     danger: true,
   });
-  if (isConfirmed) await withdrawQuote({ id });
 }
 
 export function AcceptButton({ quoteId, grow }: { quoteId: string; grow?: boolean }): ReactNode {
@@ -79,7 +78,12 @@ function ResponseButtons({ quoteId }: { quoteId: string }): ReactNode {
 }
 
 function WithdrawButton({ quoteId }: { quoteId: string }): ReactNode {
-  const withdrawal = useAction(withdrawWithConfirmation);
+  const withdrawal = useAction(withdrawQuote);
+
+  async function handlePress(): Promise<void> {
+    if (await confirmWithdrawal()) withdrawal.mutate({ id: quoteId });
+  }
+
   return (
     <Button
       kind="secondary"
@@ -87,7 +91,7 @@ function WithdrawButton({ quoteId }: { quoteId: string }): ReactNode {
       needsConnection
       label={t('withdraw')}
       busy={withdrawal.isPending}
-      onPress={() => withdrawal.mutate(quoteId)}
+      onPress={handlePress}
     />
   );
 }

@@ -11,6 +11,7 @@ import { Field, SubmitButton } from '../../ui/Form';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { useForm } from '../../ui/useForm';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { replyToReview } from './queries';
 import { t } from './words';
 
@@ -21,6 +22,7 @@ export function ReplyButton({ review }: { review: Review }): ReactNode {
     await replyToReview({ id: review.id, reply });
     setIsOpen(false);
   });
+  useLeaveGuard(form);
   return (
     <Row>
       <Button

@@ -44,14 +44,14 @@ export function ReviewCard({
           <Text variant="strong" numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="small" color="muted">
-            {formatDate(review.createdAt)}
-          </Text>
+          <Row wrap>
+            <Stars rating={review.rating} />
+            <Text variant="small" color="muted">
+              {formatDate(review.createdAt)}
+            </Text>
+          </Row>
         </Stack>
-        <Row gap="none">
-          <Stars rating={review.rating} />
-          <ReviewMenu review={review} isOwn={isOwn} />
-        </Row>
+        <ReviewMenu review={review} isOwn={isOwn} />
       </Row>
       {review.text ? <Text>{review.text}</Text> : null}
       {review.photo && <ReviewPhoto image={review.photo} label={t('openPhoto', { name })} />}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { ScheduleOverview } from './ScheduleOverview';
 import { t } from './words';
@@ -17,8 +17,7 @@ export function CalendarScreen(): ReactNode {
 export function CalendarButton(): ReactNode {
   const navigation = useNavigation();
   return (
-    <Button
-      small
+    <IconButton
       kind="secondary"
       icon={CalendarDays}
       label={t('calendar.title')}

@@ -9,9 +9,9 @@ import Gift from 'lucide-react-native/icons/gift';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useNow } from '../../platform/useNow';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Row, Section, Stack } from '../../ui/layout';
+import { Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { AddressText } from '../orders/AddressText';
@@ -38,16 +38,15 @@ function StopCard({ title, point, phone, children }: PropsWithChildren<StopCardP
             {formatPhone(phone)}
           </Text>
         ) : null}
-        <Row role="group" aria-label={title}>
+        <ButtonRow role="group" aria-label={title}>
           {phone ? <CallButton phone={phone} /> : null}
           <Button
-            grow
             kind="secondary"
             icon={Navigation}
             label={t('job.navigate')}
             onPress={() => openDirections(point)}
           />
-        </Row>
+        </ButtonRow>
       </Section>
     </Card>
   );

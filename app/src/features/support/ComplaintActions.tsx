@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { newId } from '../../platform/ids';
 import { useAction } from '../../platform/queries';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Field, SubmitButton } from '../../ui/Form';
-import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { useForm } from '../../ui/useForm';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { useOrderPayment } from '../payments/queries';
 import { RefundSheet } from '../payments/RefundSheet';
 import { AttachmentsField, useAttachments } from './ComplaintPhotos';
@@ -31,9 +31,10 @@ function AddEntryButton({ complaintId, entryId, label, onSent }: AddEntryButtonP
     await addComplaintEntry({ complaintId, id: entryId, body, imageIds });
     onSent();
   });
+  useLeaveGuard(form);
   return (
     <>
-      <Button grow label={label} onPress={() => setIsOpen(true)} />
+      <Button label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet
           title={label}
@@ -112,7 +113,7 @@ export function ComplaintActions({
   // The idempotency key of the next entry. As a React key, it also resets the sent draft.
   const [entryId, setEntryId] = useState(newId);
   return (
-    <Row align="flex-start">
+    <ButtonRow>
       {isBaker ? <RefundButton orderId={orderId} /> : <ResolveButton complaintId={complaintId} />}
       <AddEntryButton
         key={entryId}
@@ -121,6 +122,6 @@ export function ComplaintActions({
         label={t(isBaker ? 'entry.add.baker' : 'entry.add.customer')}
         onSent={() => setEntryId(newId())}
       />
-    </Row>
+    </ButtonRow>
   );
 }

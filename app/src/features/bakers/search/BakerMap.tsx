@@ -14,8 +14,15 @@ import { BakerCard } from '../BakerCard';
 import { t } from '../words';
 import { BakerCheckbox } from './BakerSelection';
 
-function toMarker({ id, businessName, locality }: NearbyBaker): MapMarker {
-  return { id, kind: 'baker', label: businessName, lat: locality.lat, lon: locality.lon };
+function toMarker({ id, businessName, locality }: NearbyBaker, isSelected: boolean): MapMarker {
+  return {
+    id,
+    kind: 'baker',
+    label: businessName,
+    lat: locality.lat,
+    lon: locality.lon,
+    isSelected,
+  };
 }
 
 interface BakerMapProps {
@@ -32,6 +39,7 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
     bakers.findIndex((baker) => baker.id === selectedId),
   );
   const selectedBaker = bakers[selectedIndex];
+  const bakerMarkers = bakers.map((baker) => toMarker(baker, baker === selectedBaker));
   const destination: MapMarker = {
     ...deliverTo,
     id: 'destination',
@@ -52,7 +60,7 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
       >
         {mapHeight > 0 && (
           <PlaceMap
-            markers={[destination, ...bakers.map(toMarker)]}
+            markers={[destination, ...bakerMarkers]}
             height={mapHeight}
             onMarkerPress={setSelectedId}
           />

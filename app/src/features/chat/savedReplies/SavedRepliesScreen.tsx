@@ -21,15 +21,18 @@ import { t } from './words';
 
 function ReplyCard({ reply, onEdit }: { reply: SavedReply; onEdit: () => void }): ReactNode {
   const isOnline = useOnline();
-  const deletion = useAction(async () => {
+  const deletion = useAction(deleteSavedReply);
+
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('delete.title'),
       body: t('delete.body'),
       confirmLabel: t('delete'),
       danger: true,
     });
-    if (isConfirmed) await deleteSavedReply({ id: reply.id });
-  });
+    if (isConfirmed) deletion.mutate({ id: reply.id });
+  }
+
   return (
     <Card>
       <Row gap="none">
@@ -42,7 +45,7 @@ function ReplyCard({ reply, onEdit }: { reply: SavedReply; onEdit: () => void })
           color="muted"
           label={t('delete')}
           disabled={!isOnline || deletion.isPending}
-          onPress={deletion.mutate}
+          onPress={confirmDeletion}
         />
       </Row>
     </Card>

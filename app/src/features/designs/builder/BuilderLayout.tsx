@@ -25,7 +25,7 @@ export function BuilderLayout({
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const pictureSize = isWide
     ? Math.min(width * WIDE_PICTURE_WIDTH_RATIO, height - 2 * space.xxl)
-    : height * NARROW_PICTURE_HEIGHT_RATIO;
+    : Math.min(height * NARROW_PICTURE_HEIGHT_RATIO, width - 2 * space.lg);
   return (
     <View
       style={[styles.fill, isWide && styles.columns]}

@@ -8,7 +8,7 @@ import {
   swatches,
 } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Choice } from '../../../ui/Choice';
 import { Row, Stack } from '../../../ui/layout';
@@ -20,6 +20,9 @@ import { toggleValue } from '../../../ui/toggleValue';
 import { ColorDot } from '../ColorDot';
 import { t } from '../words';
 import type { StepProps } from './steps';
+
+/** Fits the longest colour name at a font scale of 1. */
+const MIN_SWATCH_WIDTH = 62;
 
 const swatchColors = Object.values(swatches);
 
@@ -68,6 +71,7 @@ function HexColorField({
 
 export function ColorsStep({ design, onCakeChange }: StepProps): ReactNode {
   const { colors } = design.cake;
+  const { fontScale } = useWindowDimensions();
   const isFull = colors.length >= cakeLimits.colors;
   return (
     <>
@@ -87,7 +91,7 @@ export function ColorsStep({ design, onCakeChange }: StepProps): ReactNode {
                 selected={isSelected}
                 disabled={isFull && !isSelected}
                 onPress={() => onCakeChange({ colors: toggleValue(colors, hex) })}
-                style={styles.swatch}
+                style={[styles.swatch, { minWidth: MIN_SWATCH_WIDTH * fontScale }]}
               >
                 <ColorDot hex={hex} size={30} />
                 <Text variant="caption" center>

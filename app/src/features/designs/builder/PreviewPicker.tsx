@@ -38,10 +38,10 @@ export function PreviewPicker({ design }: { design: Design }): ReactNode {
           </Choice>
         ))}
       </Row>
-      <Row>
-        <Text variant="caption" color="muted" grow>
-          {t('preview.disclaimer')}
-        </Text>
+      <Text variant="caption" color="muted">
+        {t('preview.disclaimer')}
+      </Text>
+      <Row justify="flex-end">
         {selectedId && (
           <Button
             small

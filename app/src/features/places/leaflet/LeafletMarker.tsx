@@ -4,6 +4,9 @@ import { useColors } from '../../../ui/theme';
 import type { MapMarker } from '../mapTypes';
 import { createMarkerIcon, createTextElement } from './elements';
 
+/** Markers can share a point. The higher offset is drawn on top. */
+const Z_INDEX_OFFSETS = { destination: 0, baker: 1000, selected: 2000 };
+
 const KEY_STEP_PX = 10;
 const ARROW_KEY_OFFSETS: Record<string, PointTuple> = {
   ArrowUp: [0, -KEY_STEP_PX],
@@ -20,7 +23,7 @@ interface LeafletMarkerProps {
 }
 
 export function LeafletMarker({ map, marker, onPress, onMove }: LeafletMarkerProps): null {
-  const { lat, lon, kind, label } = marker;
+  const { lat, lon, kind, label, isSelected } = marker;
   const colors = useColors();
   const [layer] = useState(
     () =>
@@ -28,8 +31,6 @@ export function LeafletMarker({ map, marker, onPress, onMove }: LeafletMarkerPro
         draggable: Boolean(onMove),
         autoPan: true,
         riseOnHover: true,
-        // A destination at a baker's point must not cover that baker's marker.
-        zIndexOffset: kind === 'baker' ? 1000 : 0,
       }),
   );
 
@@ -59,10 +60,12 @@ export function LeafletMarker({ map, marker, onPress, onMove }: LeafletMarkerPro
   useEffect(() => void layer.setLatLng([lat, lon]), [layer, lat, lon]);
 
   useEffect(() => {
-    layer.setIcon(createMarkerIcon(kind, colors));
+    layer.setIcon(createMarkerIcon({ kind, isSelected }, colors));
+    layer.setZIndexOffset(Z_INDEX_OFFSETS[isSelected ? 'selected' : kind]);
     layer.getElement()?.setAttribute('aria-label', label);
+    layer.getElement()?.setAttribute('aria-current', isSelected ? 'true' : 'false');
     if (!layer.options.draggable) layer.bindTooltip(createTextElement(label), { direction: 'top' });
-  }, [layer, kind, label, colors]);
+  }, [layer, kind, label, isSelected, colors]);
 
   return null;
 }

@@ -4,7 +4,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row, Stack } from '../../../ui/layout';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
-import { space } from '../../../ui/theme';
+import { MAX_FIXED_FONT_SCALE, space } from '../../../ui/theme';
 import { VegSymbol } from '../foodSafety/VegSymbol';
 import type { Cell } from './cells';
 import { t } from './words';
@@ -37,12 +37,12 @@ export function ComparisonCell({ cell, bakerName, rowLabel }: ComparisonCellProp
       <Row wrap gap="xs" justify="center" style={styles.value}>
         {icon && <Icon glyph={icon} size={16} color={color} />}
         {vegMark && <VegSymbol vegMark={vegMark} size={18} />}
-        <Text center variant={variant} color={color}>
+        <Text center variant={variant} color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {text}
         </Text>
       </Row>
       {detail ? (
-        <Text center variant="caption" color="muted">
+        <Text center variant="caption" color="muted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {detail}
         </Text>
       ) : null}
