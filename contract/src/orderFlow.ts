@@ -47,7 +47,7 @@ interface Transition {
   guard?: (order: OrderState) => boolean;
 }
 
-export const orderTransitions: readonly Transition[] = [
+const orderTransitions: readonly Transition[] = [
   { from: 'pending_payment', to: 'confirmed', actors: ['system'] },
   { from: 'pending_payment', to: 'cancelled', actors: ['customer', 'system'] },
   { from: 'confirmed', to: 'baking', actors: ['baker'] },

@@ -32,6 +32,11 @@ export function getDistanceKm(from: Point, to: Point): number {
   return distance([from.lon, from.lat], [to.lon, to.lat]);
 }
 
+/** Rounds to about 1 km, because a baker must not see a customer's exact position before payment. */
+export function roundCoordinates({ name, lat, lon }: Place): Place {
+  return { name, lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
+}
+
 export const placeEndpoints = {
   searchPlaces: {
     summary: 'Look up a locality, a town, a PIN code or a pasted address',

@@ -5,6 +5,7 @@ import type { Command } from 'commander';
 import { stringify } from 'csv-stringify';
 import { selectAmountSum } from '../src/features/ledger/entries';
 import { csvOptions, formatCreditAndDebit } from '../src/platform/csv';
+import { readFromSnapshot } from '../src/platform/database/snapshot';
 import type { Reader } from '../src/platform/services';
 import { parseDay } from './arguments';
 import { recordAction } from './audit';
@@ -51,16 +52,9 @@ async function exportLedger(
   filePath: string,
 ): Promise<void> {
   await recordAction(services, 'ledger export');
-  await services.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((db) =>
-      pipeline(
-        iterateLedgerRows({ ...services, db }),
-        stringify(csvOptions),
-        createWriteStream(filePath),
-      ),
-    );
+  await readFromSnapshot(services, (reader) =>
+    pipeline(iterateLedgerRows(reader), stringify(csvOptions), createWriteStream(filePath)),
+  );
   output.log(`Wrote ${filePath}.`);
 }
 

@@ -17,12 +17,3 @@ export async function removePortfolioImages(
   await tx.db.deleteFrom('portfolioItems').where('imageId', 'in', imageIds).execute();
   tx.hint([bakerId], ['bakers']);
 }
-
-export async function removeRating({ db }: Tx, bakerId: string, rating: number): Promise<void> {
-  await db
-    .updateTable('bakers')
-    .set('ratingSum', (eb) => eb('ratingSum', '-', rating))
-    .set('ratingCount', (eb) => eb('ratingCount', '-', 1))
-    .where('userId', '=', bakerId)
-    .execute();
-}

@@ -95,14 +95,3 @@ export async function setBakeryPaused(tx: Tx, bakerId: string, isPaused: boolean
   tx.hint([bakerId], ['bakers']);
   return getBakery(tx, bakerId);
 }
-
-export async function addRating({ db }: Tx, bakerId: string, rating: number): Promise<void> {
-  await db
-    .updateTable('bakers')
-    .set((eb) => ({
-      ratingSum: eb('ratingSum', '+', rating),
-      ratingCount: eb('ratingCount', '+', 1),
-    }))
-    .where('userId', '=', bakerId)
-    .execute();
-}

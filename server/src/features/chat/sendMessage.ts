@@ -1,9 +1,9 @@
 import {
   Refusal,
+  roundCoordinates,
   type Message,
   type NewDesignMessage,
   type NewMessage,
-  type Place,
 } from '@cake-market/contract';
 import { violates } from '../../platform/database/sql';
 import type { Served } from '../../platform/http/route';
@@ -21,11 +21,6 @@ interface Envelope {
   id: string;
   conversationId: string;
   senderId: string;
-}
-
-/** Rounds to about 1 km: `place` may be a device's exact position, which the baker must not see. */
-function roundCoordinates(place: Place): Place {
-  return { ...place, lat: Number(place.lat.toFixed(2)), lon: Number(place.lon.toFixed(2)) };
 }
 
 async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope): Promise<void> {

@@ -7,9 +7,10 @@ import { orderChangeRoutes } from './changes/routes';
 import { dayOrderRoutes } from './dayOrders';
 import { lockOwnOrder, transitionOrder, type OrderRow } from './lifecycle';
 import { countOrders, listOrders } from './listOrders';
+import { overdueMailJob } from './overdueMail';
 import { setOrderPhoto } from './photos';
 import { getOrder } from './queries';
-import { mailOverdueAlert, sendDueReminders, sendOverdueAlerts } from './sweeps';
+import { sendDueReminders, sendOverdueAlerts } from './sweeps';
 import type { OrderViewer } from './visibility';
 
 /** Runs `mutate` on the viewer's locked order, and returns the resulting order. */
@@ -46,6 +47,6 @@ export const orders: Feature = {
         setOrderPhoto(tx, viewer, order, imageId),
       ),
   }).concat(dayOrderRoutes, orderChangeRoutes),
-  jobs: [mailOverdueAlert],
+  jobs: [overdueMailJob],
   sweeps: [sendDueReminders, sendOverdueAlerts],
 };

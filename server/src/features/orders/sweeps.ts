@@ -3,43 +3,18 @@ import {
   businessDay,
   businessHour,
   DAY,
-  defineWords,
-  formatWindow,
   later,
   WINDOW_LENGTH,
   type NoticeKind,
 } from '@cake-market/contract';
-import { eachInTurn, enqueue, type Job } from '../../platform/jobs';
+import { eachInTurn, enqueue } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
 import type { OrderRow } from './lifecycle';
+import { overdueMailJob } from './overdueMail';
 
 /** Business hour before which no reminder is sent, so that none arrives at midnight. */
 const REMINDER_START_HOUR = 8;
-
-const t = defineWords('overdueOrderMail', {
-  subject: 'Order {{number}} is overdue',
-  text: 'Order {{number}} was due on {{window}} and is still open. Its status is {{status}}.',
-});
-
-export const mailOverdueAlert: Job<{ orderId: string }> = {
-  name: 'mail-overdue-alert',
-  maxAttempts: 10,
-  async run({ db, providers, settings }, { orderId }) {
-    if (!settings.operatorEmail) return;
-    const { number, status, deliveryAt } = await db
-      .selectFrom('orders')
-      .select(['number', 'status', 'deliveryAt'])
-      .where('id', '=', orderId)
-      .executeTakeFirstOrThrow();
-    const params = { number, status, window: formatWindow(deliveryAt) };
-    await providers.mailer?.send({
-      to: settings.operatorEmail,
-      subject: t('subject', params),
-      text: t('text', params),
-    });
-  },
-};
 
 /**
  * Sets `column` if it is null on an open order whose `deliveryAt` has not changed since it was
@@ -106,7 +81,7 @@ export async function sendOverdueAlerts(services: Services): Promise<void> {
       const order = await claimNotification(tx, overdueOrder, 'overdueAlertSentAt');
       if (!order) return;
       await notifyCustomerAndBaker(tx, order, 'order_overdue');
-      await enqueue(tx, mailOverdueAlert, { orderId: order.id });
+      await enqueue(tx, overdueMailJob, { orderId: order.id });
     }),
   );
 }

@@ -1,7 +1,8 @@
 import { notFound, sumAmounts, type OrderPayment, type Refund } from '@cake-market/contract';
+import { readFromSnapshot } from '../../platform/database/snapshot';
 import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
-import type { Reader } from '../../platform/services';
+import type { Reader, Services } from '../../platform/services';
 import { getBakerBalance } from '../ledger/entries';
 import { participantColumns } from '../orders/visibility';
 import { findAppliedCapture } from './refunds';
@@ -47,12 +48,9 @@ async function readOrderPayment(
 
 /** Reads from one snapshot, so the amounts add up even during a concurrent refund. */
 export function getOrderPayment(
-  reader: Reader,
+  services: Services,
   viewer: Viewer,
   orderId: string,
 ): Promise<Served<OrderPayment>> {
-  return reader.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((db) => readOrderPayment({ ...reader, db }, viewer, orderId));
+  return readFromSnapshot(services, (reader) => readOrderPayment(reader, viewer, orderId));
 }

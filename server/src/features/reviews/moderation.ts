@@ -1,5 +1,5 @@
 import type { Tx } from '../../platform/services';
-import { removeRating } from '../bakers/moderation';
+import { removeRating } from '../bakers/ratings';
 
 /** The row remains, so the order cannot be reviewed again. Its stars leave the baker's rating. */
 export async function hideReview(tx: Tx, id: string): Promise<void> {

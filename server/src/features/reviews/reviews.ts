@@ -6,7 +6,8 @@ import {
 } from '@cake-market/contract';
 import type { Served } from '../../platform/http/route';
 import type { Tx } from '../../platform/services';
-import { addRating, lockBaker } from '../bakers/profiles';
+import { lockBaker } from '../bakers/profiles';
+import { addRating } from '../bakers/ratings';
 import { requireOwnImage } from '../media/images';
 import { notifyUser } from '../notifications/notifyUser';
 import { requireOwnOrder } from '../orders/requireOwnOrder';

@@ -1,4 +1,4 @@
-import type { Place } from '@cake-market/contract';
+import { roundCoordinates, type Place } from '@cake-market/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
@@ -7,11 +7,6 @@ import { Notice } from '../../../ui/Notice';
 import { PlaceField } from '../../places/PlaceField';
 import { useDeviceLocation } from '../../places/useDeviceLocation';
 import { t } from '../words';
-
-/** Rounds to about 1 km. "Deliver to" can reach a baker before payment, so it must not be exact. */
-function roundCoordinates({ name, lat, lon }: Place): Place {
-  return { name, lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
-}
 
 function LocateButton({ busy, onPress }: { busy?: boolean; onPress: () => void }): ReactNode {
   const label = t(busy ? 'location.loading' : 'deliverTo.useLocation');
