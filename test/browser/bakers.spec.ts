@@ -75,7 +75,8 @@ test('acceptance 12: a 5-star review raises the baker’s rating count by 1', as
 test('a baker replies to a review', async ({ openApp, market }) => {
   const { customer, baker, order } = await orderIn(market, 'delivered');
   await customer.reviewOrder({ orderId: order.id, rating: 4 });
-  const page = await openApp({ as: baker, path: `/bakers/${baker.id}/reviews` });
+  const page = await openApp({ as: baker });
+  await page.goto(`/bakers/${baker.id}/reviews`);
   await button(page, 'Reply').click();
   await field(page, 'Your reply').fill('Thank you');
   await button(page, 'Post reply').click();
@@ -226,7 +227,8 @@ test('"Make one like this" starts a design from the photo in the viewer', async 
     await baker.savePortfolioItem({ imageId: id, caption });
     imageIds.push(id);
   }
-  const page = await openApp({ as: customer, path: `/bakers/${baker.id}` });
+  const page = await openApp({ as: customer });
+  await page.goto(`/bakers/${baker.id}`);
   await button(page, 'Newer cake').click();
   await button(page, 'Next photo').click();
   await expect(shown(page, 'Older cake')).toBeVisible();
