@@ -8,11 +8,11 @@ import {
   markConversationNotificationsRead,
   notifyUser,
 } from '../../server/src/features/notifications/notifyUser';
-import { selectPendingIds } from '../../server/src/features/notifications/pending';
 import { expectFieldRefusal, marketForFile } from '../support/api';
 import { createErrorBody, createPushToken, startExpoPushMock } from '../support/expoPushMock';
 import { sharedDesign } from '../support/journey';
 import { mailedCode, mailsTo } from '../support/mail';
+import { countJobs, runDeliveryStages } from '../support/notificationDelivery';
 import { newCustomer, PASSWORD, type Person } from '../support/people';
 
 const expo = await startExpoPushMock();
@@ -54,28 +54,7 @@ async function confirmEmail(user: Person) {
 const getAlertEmails = (user: Person) =>
   mailsTo(market, user.email).filter((mail) => mail.text.includes('Open it in Cake Market'));
 
-async function countJobs(...names: string[]) {
-  const { rowCount } = await market.services.pool.query(
-    'select from graphile_worker.jobs where task_identifier = any($1)',
-    [names],
-  );
-  return rowCount!;
-}
-
-async function sweepAndWaitForJobs() {
-  await market.sweep();
-  // The sweep skips rows that a concurrent dispatch job has locked.
-  const undispatched = selectPendingIds(market.services, 'push');
-  await expect.poll(() => undispatched.execute()).toEqual([]);
-  await expect.poll(() => countJobs('push-notifications', 'email-notification')).toBe(0);
-}
-
-/** Runs the push stage and then the e-mail stage to completion. */
-async function deliverNotifications() {
-  await sweepAndWaitForJobs();
-  market.clock.advance(5 * MINUTE);
-  await sweepAndWaitForJobs();
-}
+const deliverNotifications = () => runDeliveryStages(market);
 
 describe('the list', () => {
   test('is paged, newest first', async () => {
@@ -175,12 +154,14 @@ describe('push', () => {
 
   test('a burst of notifications enqueues one dispatch job', async () => {
     const user = await newCustomer(market);
-    await expect.poll(() => countJobs('dispatch-notifications'), { timeout: 20_000 }).toBe(0);
+    await expect
+      .poll(() => countJobs(market, 'dispatch-notifications'), { timeout: 20_000 })
+      .toBe(0);
     await market.services.transact(async (tx) => {
       for (let index = 0; index < 20; index++)
         await notifyUser(tx, user.id, { kind: 'quote_received' });
     });
-    expect(await countJobs('dispatch-notifications')).toBe(1);
+    expect(await countJobs(market, 'dispatch-notifications')).toBe(1);
   });
 
   test('is retried after a server error', async () => {

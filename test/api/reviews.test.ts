@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn, type Given } from '../support/journey';
+import { listNotificationsOfKind } from '../support/notifications';
 import { newBaker, newCustomer, type Person } from '../support/people';
 import { uploadSamplePhoto } from '../support/pictures';
 
@@ -21,10 +22,6 @@ async function createReview(given?: Given) {
 }
 
 const getProfile = (baker: Person) => market.visitor.getBaker({ id: baker.id });
-
-async function listNotifications(user: Person, kind: string) {
-  return (await user.listNotifications({})).items.filter((item) => item.kind === kind);
-}
 
 describe('review', () => {
   test.each(['picked_up', 'cancelled'] as const)('is rejected for a %s order', async (status) => {
@@ -54,7 +51,7 @@ describe('review', () => {
   test('notifies the baker once', async () => {
     const { customer, baker, orderId } = await createReview();
     await customer.reviewOrder({ orderId, rating: 4 });
-    expect(await listNotifications(baker, 'review_received')).toMatchObject([{ orderId }]);
+    expect(await listNotificationsOfKind(baker, 'review_received')).toMatchObject([{ orderId }]);
   });
 
   test('its photo is public', async () => {
@@ -119,7 +116,7 @@ describe('reply', () => {
     const { customer, baker, orderId, review } = await createReview();
     const sendReply = () => baker.replyToReview({ id: review.id, reply: 'Thank you' });
     await Promise.all([sendReply(), sendReply()]);
-    expect(await listNotifications(customer, 'review_replied')).toMatchObject([{ orderId }]);
+    expect(await listNotificationsOfKind(customer, 'review_replied')).toMatchObject([{ orderId }]);
   });
 
   test('is rejected from another baker', async () => {

@@ -5,43 +5,13 @@ import { orderIn, sampleCake, sharedDesign } from '../support/journey';
 import { newBaker, newCustomer, newEmail, PASSWORD } from '../support/people';
 import { samplePhoto } from '../support/pictures';
 import { runGeneration } from '../support/previews';
-import { test as base, button, expect, field, locatedAt, shown, tab } from './support/fixtures';
+import { test, waitUntilSaved } from './support/builderFixtures';
+import { button, expect, field, locatedAt, shown, tab } from './support/fixtures';
 
 const API_URL = '**/api/**';
 const SAVE_URL = /\/api\/v1\/designs\/[\w-]+$/;
 
-const test = base.extend({
-  /** Saves `sampleCake` for a new customer, and opens it in the builder at `step`. */
-  openBuilder: async ({ market, openApp }, provide) => {
-    await provide(async (step: string) => {
-      const customer = await newCustomer(market);
-      const { id } = await customer.saveDesign({ id: randomUUID(), ...sampleCake });
-      const page = await openApp({ as: customer, path: `/designs/${id}?step=${step}` });
-      await waitUntilSaved(page);
-      return { customer, id, page };
-    });
-  },
-
-  /** Replaces the image generator with one that counts its calls and returns `result`. */
-  imageGenerator: async ({ market }, provide) => {
-    const { providers } = market.services;
-    const originalGenerator = providers.imageGenerator;
-    const generator = {
-      callCount: 0,
-      result: [await samplePhoto()],
-      async generate() {
-        generator.callCount += 1;
-        return generator.result;
-      },
-    };
-    providers.imageGenerator = generator;
-    await provide(generator);
-    providers.imageGenerator = originalGenerator;
-  },
-});
-
 const getRadio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
-const waitUntilSaved = (page: Page) => expect(shown(page, /^Saved$/)).toBeVisible();
 
 /** Leaves static files reachable, because a phone starts the app without a network. */
 async function blockApi(page: Page) {
