@@ -41,7 +41,9 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   extra: { hasMapsKey: Boolean(mapsKey), eas: { projectId: process.env.EAS_PROJECT_ID } },
+  locales: { hi: './locales/hi.json' },
   plugins: [
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

@@ -9,6 +9,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
 import { restoreDestination } from './platform/destination';
 import { DeviceProviders } from './platform/DeviceProviders';
+import { restoreLanguagePreference } from './platform/language';
+import { LanguageSync } from './platform/LanguageSync';
 import { queryClient } from './platform/queries';
 import { watchConnection } from './platform/reconnect';
 import { closeAccount, followOtherTabs, resumeSession } from './platform/session';
@@ -28,6 +30,7 @@ function useStartUp(): boolean {
     void Promise.allSettled([
       resumeSession(),
       restoreDestination(),
+      restoreLanguagePreference(),
       loadAsync({ [SERIF]: Fraunces_600SemiBold }),
     ]).then(() => {
       setStarted(true);
@@ -56,6 +59,7 @@ export function App(): ReactNode {
             >
               <Navigation />
             </ErrorBoundary>
+            <LanguageSync />
             <ConfirmHost />
             <Toasts />
           </ThemeProvider>

@@ -9,6 +9,7 @@ import {
   toLatinDigits,
   typedField,
 } from './core/fields';
+import { Language } from './core/i18n';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { DAY, Instant, MINUTE } from './core/time';
 
@@ -77,6 +78,8 @@ export const User = type({
   hasPassword: 'boolean',
   name: 'string | null',
   phone: 'string | null',
+  /** Used for mail and push. */
+  language: Language,
   /** The next step of profile setup. */
   needs: "'details' | 'bakery' | null",
   createdAt: Instant,
@@ -97,7 +100,12 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/auth/register',
     access: 'public',
-    input: type({ email: Email, password: NewPassword, role: type.enumerated(...roles) }),
+    input: type({
+      email: Email,
+      password: NewPassword,
+      role: type.enumerated(...roles),
+      'language?': Language,
+    }),
     output: SignedIn,
   },
   login: {
@@ -140,11 +148,11 @@ export const accountEndpoints = {
   },
   getMe: { summary: 'The signed-in user', method: 'GET', path: '/me', access: roles, output: User },
   updateMe: {
-    summary: 'Change name or phone',
+    summary: 'Change name, phone or language',
     method: 'PATCH',
     path: '/me',
     access: roles,
-    input: type({ 'name?': PersonName, 'phone?': Phone }),
+    input: type({ 'name?': PersonName, 'phone?': Phone, 'language?': Language }),
     output: User,
   },
   confirmEmail: {

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import type { CakePreset } from './cakePresets';
 import { defineEnumSet, text, typedField } from './core/fields';
 import { Refusal, type ProblemTable } from './core/refusal';
 
@@ -51,7 +52,7 @@ export const suggestedFlavors = [
   'Blueberry',
   'Coffee',
   'Rasmalai',
-] as const;
+] as const satisfies CakePreset[];
 
 export const cakeLimits = {
   tiers: 4,

@@ -1,4 +1,4 @@
-import { defineWords } from './words';
+import { defineWords } from './core/i18n';
 
 /** The builder's palette. */
 export const swatches = {

@@ -1,7 +1,8 @@
 import type { Allergen, Cake, Decoration, DietaryFlag, Frosting, Shape } from './cake';
 import { getColorLabel } from './cakeColors';
+import { translatePreset } from './cakePresets';
 import { estimateServings, estimateWeightKg } from './cakeServings';
-import { defineWords } from './words';
+import { defineWords } from './core/i18n';
 
 const t = defineWords('cake', {
   'shape.round': 'Round',
@@ -57,7 +58,8 @@ export const getAllergenLabel = (allergen: Allergen): string => t(`allergen.${al
 
 /** Example: "Chocolate heart cake". */
 export function formatCakeTitle({ flavor, shape }: Pick<Cake, 'flavor' | 'shape'>): string {
-  return flavor.trim() ? t(`title.${shape ?? 'round'}`, { flavor }) : t('title.untitled');
+  if (!flavor.trim()) return t('title.untitled');
+  return t(`title.${shape ?? 'round'}`, { flavor: translatePreset(flavor) });
 }
 
 /** Example: "8 in, 2 tiers". */

@@ -7,7 +7,6 @@ import {
   businessDay,
   CalendarDay,
   DAY,
-  formatDay,
   Instant,
   later,
   WindowStart,
@@ -27,8 +26,8 @@ export const scheduleLimits = {
 
 export const scheduleProblems = {
   baker_paused: [409, 'This baker has paused new requests. Try again later, or ask another baker.'],
-  day_closed: [409, 'The bakery is closed on {{day}}, so this cake needs another date.'],
-  day_full: [409, 'The bakery is fully booked on {{day}}, so this cake needs another date.'],
+  day_closed: [409, 'The bakery is closed on {{day, day}}, so this cake needs another date.'],
+  day_full: [409, 'The bakery is fully booked on {{day, day}}, so this cake needs another date.'],
   notice_too_short: [409, 'This baker needs {{days}} days’ notice. Choose a later date.'],
   capacity_invalid: [400, 'Enter a whole number from 1 to {{max}}, or leave it empty.'],
   outside_order_limit_reached: [409, 'You can add at most {{max}} outside orders to one day.'],
@@ -85,7 +84,7 @@ export function getDayStatus({ days, daysOff }: Availability, day: string): DayS
 
 export function getDayProblem(status: DayStatus, deliveryAt: Moment): Problem | undefined {
   if (status === 'available') return undefined;
-  return { code: `day_${status}`, params: { day: formatDay(deliveryAt) } };
+  return { code: `day_${status}`, params: { day: businessDay(deliveryAt) } };
 }
 
 /** Returns the reason why a customer cannot request `deliveryAt`, if there is one. */

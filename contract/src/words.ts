@@ -1,34 +1,8 @@
-import { createInstance } from 'i18next';
 import { notices, problems } from './catalog';
+import { defineWords, type Language } from './core/i18n';
 import { formatRupees } from './core/money';
-import type { Params, Problem } from './core/refusal';
+import type { Problem } from './core/refusal';
 import type { Notification } from './notifications';
-
-const i18n = createInstance();
-void i18n.init({
-  lng: 'en',
-  resources: {},
-  initAsync: false,
-  keySeparator: false,
-  // Words go into text nodes and plain mail. Whatever builds markup escapes them itself.
-  interpolation: { escapeValue: false },
-});
-
-type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
-
-/** Adds an i18next namespace, and gives its `t` with the keys typed. */
-export function defineWords<Key extends string>(
-  namespace: string,
-  english: Record<Key, string>,
-): (key: Singular<Key>, params?: Params) => string {
-  i18n.addResourceBundle('en', namespace, english);
-  return (key, params) =>
-    i18n.t(key as string, {
-      ns: namespace,
-      replace: params,
-      count: params?.count as number | undefined,
-    });
-}
 
 function englishOf<Key extends string>(
   table: Record<Key, readonly [unknown, string]>,
@@ -44,20 +18,22 @@ const problemWords = defineWords('problems', englishOf(problems));
 const noticeWords = defineWords('notices', englishOf(notices));
 const peopleWords = defineWords('people', { deleted: 'Deleted user' });
 
-export function describeProblem({ code, params }: Problem): string {
-  return problemWords(code, params);
+export function describeProblem({ code, params }: Problem, language?: Language): string {
+  return problemWords(code, params, language);
 }
 
-export function displayName(name: string | null): string {
-  return name ?? peopleWords('deleted');
+export function displayName(name: string | null, language?: Language): string {
+  return name ?? peopleWords('deleted', {}, language);
 }
 
 export function describeNotice(
   notice: Pick<Notification, 'kind' | 'actorName' | 'orderNumber' | 'amountMinor'>,
+  language?: Language,
 ): string {
-  return noticeWords(notice.kind, {
-    name: displayName(notice.actorName),
+  const params = {
+    name: displayName(notice.actorName, language),
     order: notice.orderNumber ?? '',
     amount: formatRupees(notice.amountMinor ?? 0),
-  });
+  };
+  return noticeWords(notice.kind, params, language);
 }

@@ -1,5 +1,6 @@
 export default /* sql */ `
   create type role as enum ('customer', 'baker', 'delivery');
+  create type language as enum ('en', 'hi');
 
   -- An erased user keeps a row with nothing personal in it, so that orders keep their parties.
   create table users (
@@ -10,6 +11,7 @@ export default /* sql */ `
     password_hash text,
     name text,
     phone text,
+    language language not null default 'en',
     created_at timestamptz not null,
     suspended_at timestamptz,
     deletion_requested_at timestamptz,

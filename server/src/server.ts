@@ -1,3 +1,4 @@
+import { languages, loadLanguage } from '@cake-market/contract';
 import type { FastifyInstance } from 'fastify';
 import { features } from './features';
 import { createViewerFinder } from './features/accounts/sessions';
@@ -34,6 +35,7 @@ const sweeps = [
 export async function createServer(installation: Installation): Promise<Server> {
   const services = createServices(installation);
   await migrate(services.db);
+  await Promise.all(languages.map(loadLanguage));
   const runners = [await startJobs(services, jobs)];
 
   const http = await createHttp(services);

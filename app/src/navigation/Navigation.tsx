@@ -5,6 +5,7 @@ import { useOptionalUser } from '../platform/currentUser';
 import { audienceOf, type Audience, type RouteList } from '../platform/routes';
 import { useColors, useIsDark } from '../ui/theme';
 import { hasTabs, screensFor } from './features';
+import { LanguageBoundary } from './LanguageBoundary';
 import { Tabs } from './Tabs';
 import { useLinkingProps } from './useLinkingProps';
 
@@ -44,9 +45,13 @@ function AudienceNavigation({
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasTabs(audience) && <Stack.Screen name="Home" component={Tabs} />}
-        {screensFor(audience).map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        <Stack.Group
+          screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
+        >
+          {screensFor(audience).map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

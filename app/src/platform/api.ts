@@ -1,6 +1,7 @@
 import {
   ACCOUNT_HEADER,
   createClient,
+  getActiveLanguage,
   MINUTE,
   Refusal,
   SECOND,
@@ -38,6 +39,7 @@ async function exchange(
       signal: timeout.signal,
       headers: {
         ...headers,
+        'accept-language': getActiveLanguage(),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(userId && { [ACCOUNT_HEADER]: userId }),
       },

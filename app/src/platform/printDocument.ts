@@ -1,3 +1,4 @@
+import { getActiveLanguage } from '@cake-market/contract';
 import escapeHtml from 'escape-html';
 
 export interface PrintDocument {
@@ -9,6 +10,7 @@ export interface PrintDocument {
 
 export function renderDocumentHtml({ title, css, bodyHtml }: PrintDocument): string {
   return `<!doctype html>
+    <html lang="${getActiveLanguage()}">
     <meta charset="utf-8">
     <title>${escapeHtml(title)}</title>
     <style>${css}</style>

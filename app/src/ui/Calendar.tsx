@@ -1,4 +1,10 @@
-import { atBusinessHour, defineWords, formatDate } from '@cake-market/contract';
+import {
+  atBusinessHour,
+  defineWords,
+  formatDate,
+  formatMonthAndYear,
+  formatWeekdayName,
+} from '@cake-market/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -22,13 +28,6 @@ const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 6;
 const MONTH_SHORTCUT_COUNT = 12;
 
-const monthFormat = new Intl.DateTimeFormat('en', {
-  month: 'short',
-  year: 'numeric',
-  timeZone: 'UTC',
-});
-const weekdayFormat = new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' });
-
 export interface DayNote {
   label: string;
   tone: Tone;
@@ -49,14 +48,14 @@ export interface CalendarProps {
 
 const toMonth = (day: string): string => day.slice(0, 7);
 const getMonthStart = (month: string): Date => new Date(`${month}-01T00:00:00Z`);
-const formatMonth = (month: string): string => monthFormat.format(getMonthStart(month));
+const formatMonth = (month: string): string => formatMonthAndYear(getMonthStart(month));
 
 /** 0 is Sunday. */
 export const weekdayIndexes = [0, 1, 2, 3, 4, 5, 6];
 
 export function formatWeekday(weekdayIndex: number): string {
   // 1 January 2023 was a Sunday.
-  return weekdayFormat.format(Date.UTC(2023, 0, 1 + weekdayIndex));
+  return formatWeekdayName(Date.UTC(2023, 0, 1 + weekdayIndex));
 }
 
 function addMonths(month: string, count: number): string {

@@ -1,6 +1,7 @@
+import { getActiveLanguage } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type ColorName } from './theme';
+import { devanagariTypography, typography, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -24,7 +25,7 @@ export function Text({
       {...props}
       style={[
         styles.wraps,
-        styles[variant],
+        variantStyles[getActiveLanguage()][variant],
         { color: colors[color] },
         center && styles.center,
         grow && styles.grow,
@@ -34,8 +35,12 @@ export function Text({
   );
 }
 
+const variantStyles = {
+  en: StyleSheet.create(typography),
+  hi: StyleSheet.create(devanagariTypography),
+};
+
 const styles = StyleSheet.create({
-  ...typography,
   wraps: { flexShrink: 1 },
   center: { textAlign: 'center' },
   grow: { flex: 1 },

@@ -184,5 +184,5 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 54,
     paddingHorizontal: space.lg,
   },
-  window: { flexBasis: '30%', flexGrow: 1 },
+  window: { flexBasis: '30%', flexGrow: 1, paddingHorizontal: space.xs },
 }));

@@ -90,6 +90,14 @@ export const typography = {
   caption: { fontFamily: SANS, fontSize: 12, lineHeight: 17, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;
 
+/** `SERIF` has no Devanagari, and its line heights would clip the vowel signs. */
+export const devanagariTypography = {
+  ...typography,
+  display: { fontFamily: SANS, fontSize: 28, lineHeight: 42, fontWeight: '600' },
+  title: { fontFamily: SANS, fontSize: 21, lineHeight: 32, fontWeight: '600' },
+  heading: { fontFamily: SANS, fontSize: 18, lineHeight: 27, fontWeight: '600' },
+} satisfies Record<string, TextStyle>;
+
 export const useIsDark = (): boolean => useColorScheme() === 'dark';
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 

@@ -28,15 +28,15 @@ export function later(moment: Moment, milliseconds: number): Date {
 }
 
 /** A date whose UTC fields read as a clock in India does. */
-const indiaClock = (moment: Moment): Date => later(moment, INDIA_OFFSET);
+export const toIndiaClock = (moment: Moment): Date => later(moment, INDIA_OFFSET);
 
 /** The calendar day in India, as "2027-01-09". */
 export function businessDay(moment: Moment): string {
-  return indiaClock(moment).toISOString().slice(0, 10);
+  return toIndiaClock(moment).toISOString().slice(0, 10);
 }
 
 export function businessHour(moment: Moment): number {
-  return indiaClock(moment).getUTCHours();
+  return toIndiaClock(moment).getUTCHours();
 }
 
 export function atBusinessHour(day: string, hour: number): Date {
@@ -61,53 +61,6 @@ export const WindowStart = typedField((typed) => {
   const isOnTheHour =
     isCalendarDay(typed.slice(0, 10)) &&
     WITH_ZONE.test(typed) &&
-    indiaClock(typed).getTime() % HOUR === 0;
+    toIndiaClock(typed).getTime() % HOUR === 0;
   return isOnTheHour ? new Date(typed).toISOString() : new Refusal('window_invalid');
 });
-
-const weekdayName = new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' });
-const monthName = new Intl.DateTimeFormat('en', { month: 'short', timeZone: 'UTC' });
-const onClockFace = (hour: number): number => hour % 12 || 12;
-const halfOfDay = (hour: number): string => (hour < 12 ? 'am' : 'pm');
-
-/** "Sat 9 Jan" */
-export function formatDay(moment: Moment): string {
-  const clock = indiaClock(moment);
-  return `${weekdayName.format(clock)} ${clock.getUTCDate()} ${monthName.format(clock)}`;
-}
-
-/** "9 Jan 2027" */
-export function formatDate(moment: Moment): string {
-  const clock = indiaClock(moment);
-  return `${clock.getUTCDate()} ${monthName.format(clock)} ${clock.getUTCFullYear()}`;
-}
-
-/** "Jan" */
-export function formatMonth(moment: Moment): string {
-  return monthName.format(indiaClock(moment));
-}
-
-/** "4:05 pm" */
-export function formatTime(moment: Moment): string {
-  const hour = businessHour(moment);
-  const minutes = String(indiaClock(moment).getUTCMinutes()).padStart(2, '0');
-  return `${onClockFace(hour)}:${minutes} ${halfOfDay(hour)}`;
-}
-
-/** "Sat 9 Jan, 4:05 pm" */
-export function formatMoment(moment: Moment): string {
-  return `${formatDay(moment)}, ${formatTime(moment)}`;
-}
-
-/** "4–6 pm", or "11 am–1 pm" */
-export function formatWindowHours(start: Moment): string {
-  const from = businessHour(start);
-  const to = businessHour(later(start, WINDOW_LENGTH));
-  const fromHalf = halfOfDay(from) === halfOfDay(to) ? '' : ` ${halfOfDay(from)}`;
-  return `${onClockFace(from)}${fromHalf}–${onClockFace(to)} ${halfOfDay(to)}`;
-}
-
-/** "Sat 9 Jan, 4–6 pm" */
-export function formatWindow(start: Moment): string {
-  return `${formatDay(start)}, ${formatWindowHours(start)}`;
-}

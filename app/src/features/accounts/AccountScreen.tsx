@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { AboutRow } from '../about/AboutLinks';
+import { LanguageRow } from '../language/LanguagePicker';
 import { PendingDeletionNotice } from '../privacy/PendingDeletionNotice';
 import { BlockedUsersLink } from '../support/BlockedUsersScreen';
 import { ConfirmEmailInvite } from './ConfirmEmailInvite';
@@ -58,6 +59,7 @@ export function AccountScreen(): ReactNode {
         </Card>
       )}
       <Card flush>
+        <LanguageRow />
         <ListRow
           icon={UserRound}
           title={t('details.title')}

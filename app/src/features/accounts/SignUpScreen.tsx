@@ -1,4 +1,4 @@
-import { accountEndpoints, passwordLength, roles } from '@cake-market/contract';
+import { accountEndpoints, getActiveLanguage, passwordLength, roles } from '@cake-market/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import CakeSlice from 'lucide-react-native/icons/cake-slice';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
@@ -22,7 +22,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   const form = useForm(
     accountEndpoints.register.input,
     { role: 'customer', email: '', password: '' },
-    (account) => api.register(account).then(beginSession),
+    (account) => api.register({ ...account, language: getActiveLanguage() }).then(beginSession),
   );
   return (
     <VisitorForm form={form} title={t('signUp.title')} submitLabel={t('signUp.submit')}>

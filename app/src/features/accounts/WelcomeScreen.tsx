@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { AboutButton } from '../about/AboutLinks';
+import { LanguageButton } from '../language/LanguagePicker';
 import { WelcomeIllustration } from './WelcomeIllustration';
 import { t } from './words';
 
@@ -22,7 +23,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
     ILLUSTRATION_SIZE.max,
   );
   return (
-    <Screen title={t('brand')} actions={<AboutButton />}>
+    <Screen
+      title={t('brand')}
+      actions={
+        <>
+          <LanguageButton />
+          <AboutButton />
+        </>
+      }
+    >
       <Stack gap="xl" align="center" justify="center" style={styles.hero}>
         <WelcomeIllustration size={Math.max(availableSize, ILLUSTRATION_SIZE.min)} />
         <Stack gap="sm">

@@ -5,6 +5,7 @@ import {
   getDecorationLabel,
   getFrostingLabel,
   getShapeLabel,
+  translatePreset,
   type Cake,
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
@@ -58,7 +59,7 @@ export function CakeDetails({ design }: CakeDetailsProps): ReactNode {
       <FieldRow label={t('field.size')} value={cake.size && formatCakeSize(cake)} />
       <FieldRow label={t('field.weight')} value={formatCakeServings(cake)} />
       <FieldRow label={t('field.shape')} value={formatShape(cake)} />
-      <FieldRow label={t('field.flavor')} value={cake.flavor} />
+      <FieldRow label={t('field.flavor')} value={translatePreset(cake.flavor)} />
       <FieldRow
         label={t('field.frosting')}
         value={cake.frosting && getFrostingLabel(cake.frosting)}
@@ -71,7 +72,7 @@ export function CakeDetails({ design }: CakeDetailsProps): ReactNode {
         label={t('field.decorations')}
         value={cake.decorations.map(getDecorationLabel).join(', ')}
       />
-      <FieldRow label={t('field.theme')} value={cake.theme} />
+      <FieldRow label={t('field.theme')} value={translatePreset(cake.theme)} />
       <FieldRow
         label={t('field.message')}
         value={

@@ -1,8 +1,9 @@
-import { blankCake, swatches, type Cake } from '@cake-market/contract';
+import { blankCake, swatches, type Cake, type CakePreset } from '@cake-market/contract';
 import { t } from './words';
 
 const starterPresets = {
   birthday: {
+    theme: 'Birthday party',
     size: '8',
     shape: 'round',
     flavor: 'Chocolate',
@@ -11,6 +12,7 @@ const starterPresets = {
     decorations: ['drip', 'sprinkles', 'candles'],
   },
   kids: {
+    theme: 'Rainbows and balloons',
     size: '8',
     tiers: 2,
     shape: 'round',
@@ -20,6 +22,7 @@ const starterPresets = {
     decorations: ['drip', 'sprinkles', 'macarons'],
   },
   anniversary: {
+    theme: 'Romantic roses',
     size: '8',
     shape: 'heart',
     flavor: 'Red velvet',
@@ -28,6 +31,7 @@ const starterPresets = {
     decorations: ['flowers', 'pearls'],
   },
   wedding: {
+    theme: 'Elegant floral wedding',
     size: '10',
     tiers: 3,
     shape: 'round',
@@ -37,6 +41,7 @@ const starterPresets = {
     decorations: ['flowers', 'pearls', 'gold_leaf'],
   },
   diwali: {
+    theme: 'Diyas and marigolds',
     size: '8',
     shape: 'square',
     flavor: 'Rasmalai',
@@ -46,6 +51,7 @@ const starterPresets = {
     dietary: ['eggless'],
   },
   babyShower: {
+    theme: 'Pastel clouds and stars',
     size: '8',
     shape: 'round',
     flavor: 'Strawberry',
@@ -53,7 +59,7 @@ const starterPresets = {
     colors: [swatches.mint, swatches.white, swatches.lavender],
     decorations: ['pearls', 'macarons'],
   },
-} satisfies Record<string, Partial<Cake>>;
+} satisfies Record<string, Partial<Cake> & { flavor: CakePreset; theme: CakePreset }>;
 
 type Occasion = keyof typeof starterPresets;
 
@@ -64,7 +70,6 @@ export function listStarters(): { label: string; cake: Cake }[] {
     cake: {
       ...blankCake,
       ...starterPresets[occasion],
-      theme: t(`starter.${occasion}.theme`),
       message: t(`starter.${occasion}.message`),
     },
   }));

@@ -5,6 +5,7 @@ import {
   getDecorationLabel,
   getDietaryLabel,
   getFrostingLabel,
+  translatePreset,
   type Cake,
   type DayOrders,
   type Image,
@@ -83,11 +84,11 @@ function renderItem(item: BakeSheetItem): string {
     </div>
     <div class="picture">${renderPicture(item)}</div>
     <div class="cake">
-      ${renderText('h3', joinParts([cake.flavor, formatSizeAndWeight(cake, item.weightKg)]))}
+      ${renderText('h3', joinParts([translatePreset(cake.flavor), formatSizeAndWeight(cake, item.weightKg)]))}
       <p>${renderText('strong', formatRestrictions(cake))}</p>
       ${renderDetail(t('sheet.message'), cake.message, 'message')}
       ${renderText('p', formatAppearance(cake))}
-      ${renderDetail(designWords('field.theme'), cake.theme)}
+      ${renderDetail(designWords('field.theme'), translatePreset(cake.theme))}
       ${renderDetail(t('sheet.notes'), cake.notes)}
       ${renderDetail(t('sheet.quote'), item.quoteDescription)}
       ${item.referencePhotos.map(renderImage).join('')}

@@ -41,7 +41,7 @@ export const mailCode: Job<{ userId: string }> = {
   name: 'mail-code',
   maxAttempts: 3,
   async run(services, { userId }) {
-    const { email } = await readAccount(services, userId);
+    const { email, language } = await readAccount(services, userId);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     const stored = {
       // With the address in the hash, a code can't confirm one that it wasn't sent to.
@@ -56,8 +56,8 @@ export const mailCode: Job<{ userId: string }> = {
     const params = { code, minutes: CODE_LIFETIME / MINUTE };
     await services.providers.mailer?.send({
       to: email,
-      subject: t('subject', params),
-      text: t('text', params),
+      subject: t('subject', params, language),
+      text: t('text', params, language),
     });
   },
 };

@@ -1,4 +1,11 @@
-import { HOUR, MINUTE, Refusal, type Role, type SignedIn } from '@cake-market/contract';
+import {
+  HOUR,
+  MINUTE,
+  Refusal,
+  type Language,
+  type Role,
+  type SignedIn,
+} from '@cake-market/contract';
 import { hash, verify } from '@node-rs/argon2';
 import { spendTry, type Allowance } from '../../platform/allowance';
 import { violates } from '../../platform/database/sql';
@@ -42,13 +49,13 @@ function refuseTakenEmail(error: unknown): never {
 
 export async function register(
   services: Services,
-  { email, password, role }: Credentials & { role: Role },
+  { email, password, role, language }: Credentials & { role: Role; language?: Language },
 ): Promise<Served<SignedIn>> {
   const passwordHash = await hashPassword(password);
   return services.transact(async (tx) => {
     const { id } = await tx.db
       .insertInto('users')
-      .values({ email, passwordHash, role, createdAt: tx.clock.now() })
+      .values({ email, passwordHash, role, language, createdAt: tx.clock.now() })
       .returning('id')
       .executeTakeFirstOrThrow()
       .catch(refuseTakenEmail);

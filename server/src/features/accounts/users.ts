@@ -71,13 +71,14 @@ function nextSetupStep({ name, phone, role, hasBakery }: Account): User['needs']
 }
 
 export function presentUser(account: Account): Served<User> {
-  const { id, role, email, name, phone, createdAt, deletionRequestedAt } = account;
+  const { id, role, email, name, phone, language, createdAt, deletionRequestedAt } = account;
   return {
     id,
     role,
     email,
     name,
     phone,
+    language,
     createdAt,
     deletionRequestedAt,
     emailConfirmed: account.emailConfirmedAt !== null,

@@ -48,14 +48,15 @@ export const destinationChangedJob: Job<{ bakerId: string }> = {
   async run(services, { bakerId }) {
     const stored = await findDestination(services, bakerId);
     if (!stored) return;
-    const { email } = await readAccount(services, bakerId);
+    const { email, language } = await readAccount(services, bakerId);
+    const params = {
+      destination: formatMaskedDestination(stored.destination),
+      hours: DESTINATION_HOLD_DURATION / HOUR,
+    };
     await services.providers.mailer?.send({
       to: email,
-      subject: t('subject'),
-      text: t('text', {
-        destination: formatMaskedDestination(stored.destination),
-        hours: DESTINATION_HOLD_DURATION / HOUR,
-      }),
+      subject: t('subject', params, language),
+      text: t('text', params, language),
     });
   },
 };

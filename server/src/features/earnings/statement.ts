@@ -2,6 +2,7 @@ import { businessDay, defineWords, displayName } from '@cake-market/contract';
 import { formatCreditAndDebit, formatCsv } from '../../platform/csv';
 import type { LedgerEntryKind } from '../../platform/database/tables';
 import type { Reader } from '../../platform/services';
+import { readAccount } from '../accounts/users';
 
 const t = defineWords('statement', {
   date: 'Date',
@@ -17,11 +18,14 @@ const t = defineWords('statement', {
   payout: 'Payout, bank reference {{reference}}',
 });
 
+const COLUMNS = ['date', 'order', 'description', 'credit', 'debit'] as const;
+
 /** The kinds that can post to a baker's account. */
 type BakerEntryKind = Exclude<LedgerEntryKind, 'gateway_fee' | 'refund_settlement'>;
 
-export async function renderStatementCsv({ db }: Reader, bakerId: string): Promise<string> {
-  const entries = await db
+export async function renderStatementCsv(reader: Reader, bakerId: string): Promise<string> {
+  const { language } = await readAccount(reader, bakerId);
+  const entries = await reader.db
     .selectFrom('ledgerEntries as entry')
     .leftJoin('orders', 'orders.id', 'entry.orderId')
     .leftJoin('users as customer', 'customer.id', 'orders.customerId')
@@ -38,11 +42,15 @@ export async function renderStatementCsv({ db }: Reader, bakerId: string): Promi
     .orderBy('entry.id')
     .$narrowType<{ kind: BakerEntryKind }>()
     .execute();
-  const header = [t('date'), t('order'), t('description'), t('credit'), t('debit')];
+  const header = COLUMNS.map((column) => t(column, {}, language));
   const rows = entries.map((entry) => [
     businessDay(entry.createdAt),
     entry.orderNumber,
-    t(entry.kind, { name: displayName(entry.customerName), reference: entry.bankReference ?? '' }),
+    t(
+      entry.kind,
+      { name: displayName(entry.customerName, language), reference: entry.bankReference ?? '' },
+      language,
+    ),
     ...formatCreditAndDebit(entry.amountMinor),
   ]);
   return formatCsv([header, ...rows]);

@@ -15,14 +15,15 @@ export const emailJob: Job<{ notificationId: string }> = {
     const [alert] = await getAlerts(services, [notificationId]);
     if (!alert?.confirmedEmail) return;
     const { publicUrl } = services.settings;
+    const params = {
+      text: alert.text,
+      url: publicUrl + alert.path,
+      settingsUrl: `${publicUrl}/account/notifications`,
+    };
     await services.providers.mailer?.send({
       to: alert.confirmedEmail,
       subject: alert.text,
-      text: t('emailText', {
-        text: alert.text,
-        url: publicUrl + alert.path,
-        settingsUrl: `${publicUrl}/account/notifications`,
-      }),
+      text: t('emailText', params, alert.language),
     });
   },
 };

@@ -1,4 +1,9 @@
-import { describeNotice, getNotificationPath, type PushData } from '@cake-market/contract';
+import {
+  describeNotice,
+  getNotificationPath,
+  type Language,
+  type PushData,
+} from '@cake-market/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB, DeliveryChannel } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
@@ -10,6 +15,7 @@ type IdQuery = SelectQueryBuilder<DB, 'notifications', { id: string }>;
 /** A notification rendered for delivery outside the app. */
 export interface Alert extends PushData {
   userId: string;
+  language: Language;
   text: string;
   confirmedEmail: string | null;
 }
@@ -39,7 +45,13 @@ export async function setPendingChannel(
 export async function getAlerts(reader: Reader, notificationIds: string[]): Promise<Alert[]> {
   const rows = await selectNotifications(reader)
     .innerJoin('users', 'users.id', 'notifications.userId')
-    .select(['notifications.userId', 'users.role', 'users.email', 'users.emailConfirmedAt'])
+    .select([
+      'notifications.userId',
+      'users.role',
+      'users.language',
+      'users.email',
+      'users.emailConfirmedAt',
+    ])
     .select((eb) => selectStoredSettings(eb.ref('users.id')).as('settings'))
     .where((eb) => eb('notifications.id', '=', eb.fn.any(eb.val(notificationIds))))
     .where('notifications.readAt', 'is', null)
@@ -52,7 +64,8 @@ export async function getAlerts(reader: Reader, notificationIds: string[]): Prom
     .map((row) => ({
       notificationId: row.id,
       userId: row.userId,
-      text: describeNotice(row),
+      language: row.language,
+      text: describeNotice(row, row.language),
       path: getNotificationPath(row, row.role),
       confirmedEmail: row.emailConfirmedAt ? row.email : null,
     }));

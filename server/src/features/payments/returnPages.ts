@@ -4,9 +4,11 @@ import {
   getPaymentReturnDeepLink,
   getPaymentReturnPath,
   Id,
+  Language,
   notFound,
 } from '@cake-market/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { getRequestLanguage } from '../../platform/http/language';
 import { browserOrigin } from '../../platform/http/viewer';
 import type { Settings } from '../../settings';
 
@@ -23,34 +25,39 @@ export function getReturnUrl(request: FastifyRequest, settings: Settings, orderI
   const origin = browserOrigin(request, settings);
   return origin
     ? `${origin}${RETURN_PATH}/browser/${orderId}`
-    : `${settings.publicUrl}${RETURN_PATH}/app/${orderId}`;
+    : `${settings.publicUrl}${RETURN_PATH}/app/${orderId}/${getRequestLanguage(request)}`;
 }
 
 /** Has a button too, because Android browsers may block a deep link without a user gesture. */
-function renderDeepLinkPage(deepLink: string): string {
+function renderDeepLinkPage(deepLink: string, language: Language): string {
+  const title = t('title', {}, language);
   return `<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta http-equiv="refresh" content="0; url=${deepLink}">
-    <title>${t('title')}</title>
+    <title>${title}</title>
     <style>
       body { padding: 20vh 1.5rem; background: #fbf4ea; color: #3a2119; text-align: center;
         font: 1rem/1.5 system-ui, sans-serif }
       a { display: inline-block; padding: .9rem 2rem; border-radius: 2rem; background: #b81d52;
         color: #fff; text-decoration: none }
     </style>
-    <main><h1>${t('title')}</h1><p>${t('body')}</p><a href="${deepLink}">${t('open')}</a></main>`;
+    <main>
+      <h1>${title}</h1>
+      <p>${t('body', {}, language)}</p>
+      <a href="${deepLink}">${t('open', {}, language)}</a>
+    </main>`;
 }
 
 /** Discards the provider's callback parameters: the app calls `checkPayment` on return. */
 export function serveReturnPages(http: FastifyInstance): void {
-  http.get<{ Params: { client: string; orderId: string } }>(
-    `${RETURN_PATH}/:client/:orderId`,
+  http.get<{ Params: { client: string; orderId: string; language?: string } }>(
+    `${RETURN_PATH}/:client/:orderId/:language?`,
     { schema: { hide: true } },
-    ({ params: { client, orderId } }, reply) => {
-      if (!Id.allows(orderId)) throw notFound();
+    ({ params: { client, orderId, language = 'en' } }, reply) => {
+      if (!Id.allows(orderId) || !Language.allows(language)) throw notFound();
       if (client === 'browser') return reply.redirect(`/${getPaymentReturnPath(orderId)}`, 303);
-      const page = renderDeepLinkPage(getPaymentReturnDeepLink(orderId));
+      const page = renderDeepLinkPage(getPaymentReturnDeepLink(orderId), language);
       return reply.type('text/html; charset=utf-8').send(page);
     },
   );

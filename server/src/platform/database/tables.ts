@@ -21,6 +21,8 @@ export type Generated<T> = T extends ColumnType<infer S, infer I, infer U>
 
 export type GenerationState = "done" | "failed" | "refused" | "running" | "timed_out";
 
+export type Language = "en" | "hi";
+
 export type LedgerAccount = "baker" | "bank" | "chargeback_losses" | "commission" | "gateway" | "gateway_fees" | "refunds_payable";
 
 export type LedgerEntryKind = "capture" | "chargeback" | "commission" | "commission_reversal" | "gateway_fee" | "payout" | "refund" | "refund_settlement";
@@ -585,6 +587,7 @@ export interface Users {
   emailConfirmedAt: Date | null;
   erasedAt: Date | null;
   id: Generated<string>;
+  language: Generated<Language>;
   name: string | null;
   passwordHash: string | null;
   phone: string | null;

@@ -1,5 +1,12 @@
-import { describeProblem, problems, Refusal, type Problem } from '@cake-market/contract';
+import {
+  describeProblem,
+  problems,
+  Refusal,
+  type Language,
+  type Problem,
+} from '@cake-market/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { getRequestLanguage } from './language';
 
 const KIB = 1024;
 
@@ -14,8 +21,12 @@ function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   return new Refusal('server_fault');
 }
 
-function worded(problem: Problem): Problem & { message: string } {
-  return { code: problem.code, message: describeProblem(problem), params: problem.params };
+function addMessage(problem: Problem, language: Language): Problem & { message: string } {
+  return {
+    code: problem.code,
+    message: describeProblem(problem, language),
+    params: problem.params,
+  };
 }
 
 export function sendError(
@@ -24,11 +35,12 @@ export function sendError(
   reply: FastifyReply,
 ): void {
   const refusal = toRefusal(error, request);
+  const language = getRequestLanguage(request);
   const fields =
     refusal.fields &&
     Object.fromEntries(
-      Object.entries(refusal.fields).map(([name, field]) => [name, worded(field)]),
+      Object.entries(refusal.fields).map(([name, field]) => [name, addMessage(field, language)]),
     );
   const [status] = problems[refusal.code];
-  void reply.code(status).send({ error: { ...worded(refusal), fields } });
+  void reply.code(status).send({ error: { ...addMessage(refusal, language), fields } });
 }

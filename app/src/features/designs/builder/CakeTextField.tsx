@@ -1,4 +1,4 @@
-import { Cake, cakeLimits, describeProblem, parse } from '@cake-market/contract';
+import { Cake, cakeLimits, describeProblem, parse, translatePreset } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '../../../ui/TextField';
 import { getFieldProblems } from '../designView';
@@ -18,9 +18,11 @@ export function CakeTextField({
   onCakeChange,
   ...inputProps
 }: CakeTextFieldProps): ReactNode {
-  const [rawText, setRawText] = useState(cake[field]);
+  const [rawText, setRawText] = useState('');
   // A save trims the text. Displaying the saved value would delete a space that was just typed.
   const isRawTextCurrent = parse(Cake.get(field), rawText) === cake[field];
+  const hasPresets = field === 'flavor' || field === 'theme';
+  const savedText = hasPresets ? translatePreset(cake[field]) : cake[field];
   const problem = getFieldProblems(cake)[field];
 
   function changeText(text: string): void {
@@ -35,7 +37,7 @@ export function CakeTextField({
       hint={t(`help.${field}`)}
       limit={cakeLimits[field]}
       error={problem && describeProblem(problem)}
-      value={isRawTextCurrent ? rawText : cake[field]}
+      value={isRawTextCurrent ? rawText : savedText}
       onChangeText={changeText}
     />
   );

@@ -1,4 +1,4 @@
-import { suggestedFlavors } from '@cake-market/contract';
+import { suggestedFlavors, translatePreset } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { RadioChipGroup } from '../../../ui/ChipGroup';
 import { t } from '../words';
@@ -12,7 +12,7 @@ export function FlavorStep({ design, onCakeChange }: StepProps): ReactNode {
         label={t('flavor.suggestions')}
         options={suggestedFlavors}
         value={design.cake.flavor}
-        getLabel={(flavor) => flavor}
+        getLabel={translatePreset}
         onChange={(flavor) => onCakeChange({ flavor })}
       />
       <CakeTextField field="flavor" design={design} onCakeChange={onCakeChange} />

@@ -1,4 +1,9 @@
-import { defineWords, formatShortPlaceName, type Baker } from '@cake-market/contract';
+import {
+  defineWords,
+  formatShortPlaceName,
+  type Baker,
+  type Language,
+} from '@cake-market/contract';
 import escapeHtml from 'escape-html';
 import { PREVIEW_IMAGE_SIZE } from './images';
 
@@ -12,22 +17,26 @@ interface ShopPage {
   baker: Baker;
   url: string;
   imageUrl: string;
+  language: Language;
 }
 
 /** Replaces the title in the web app's `html` with the shop's title and Open Graph tags. */
-export function addOpenGraphTags(html: string, { baker, url, imageUrl }: ShopPage): string {
+export function addOpenGraphTags(
+  html: string,
+  { baker, url, imageUrl, language }: ShopPage,
+): string {
   const properties = {
     type: 'website',
-    site_name: t('siteName'),
+    site_name: t('siteName', {}, language),
     title: baker.businessName,
-    description: t('description', { place: formatShortPlaceName(baker.locality.name) }),
+    description: t('description', { place: formatShortPlaceName(baker.locality.name) }, language),
     url,
     image: imageUrl,
     'image:type': 'image/jpeg',
     'image:width': String(PREVIEW_IMAGE_SIZE),
     'image:height': String(PREVIEW_IMAGE_SIZE),
   };
-  const title = `<title>${escapeHtml(t('title', { name: baker.businessName }))}</title>`;
+  const title = `<title>${escapeHtml(t('title', { name: baker.businessName }, language))}</title>`;
   const tags = Object.entries(properties).map(
     ([name, content]) => `<meta property="og:${name}" content="${escapeHtml(content)}" />`,
   );

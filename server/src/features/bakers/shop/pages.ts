@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { API_PREFIX, DAY, isRefusal, SECOND } from '@cake-market/contract';
+import { API_PREFIX, DAY, isRefusal, SECOND, type Language } from '@cake-market/contract';
 import type { FastifyInstance } from 'fastify';
+import { getRequestLanguage } from '../../../platform/http/language';
 import type { Reader, Services } from '../../../platform/services';
 import { fileKey } from '../../media/images';
 import { listPortfolio } from '../portfolio';
@@ -24,6 +25,7 @@ async function renderShopHtml(
   reader: Reader,
   appHtml: string,
   requestedSlug: string,
+  language: Language,
 ): Promise<string> {
   const { bakerId, slug } = await resolveShopLink(reader, requestedSlug);
   const imageUrl = new URL(reader.settings.publicUrl + formatPreviewPath(slug));
@@ -33,29 +35,28 @@ async function renderShopHtml(
     baker: await getBaker(reader, bakerId),
     url: encodeURI(formatShopUrl(reader, slug)),
     imageUrl: imageUrl.href,
+    language,
   });
 }
 
 function serveShopHtml(http: FastifyInstance, reader: Reader, webRoot: string): void {
   const options = { schema: { hide: true } };
-  http.get<{ Params: { '*': string } }>(
-    `${SHOP_PATH_PREFIX}*`,
-    options,
-    async ({ params }, reply) => {
-      const appHtml = await readFile(join(webRoot, 'index.html'), 'utf8');
-      const shopHtml = await renderShopHtml(reader, appHtml, params['*']).catch(
-        (error: unknown) => {
-          if (!isRefusal(error, 'not_found')) throw error;
-        },
-      );
-      // An unknown link still loads the app, which explains it.
-      return reply
-        .code(shopHtml ? 200 : 404)
-        .type('text/html; charset=utf-8')
-        .header('cache-control', 'no-cache')
-        .send(shopHtml ?? appHtml);
-    },
-  );
+  http.get<{ Params: { '*': string } }>(`${SHOP_PATH_PREFIX}*`, options, async (request, reply) => {
+    const language = getRequestLanguage(request);
+    const appHtml = await readFile(join(webRoot, 'index.html'), 'utf8');
+    const shopHtml = await renderShopHtml(reader, appHtml, request.params['*'], language).catch(
+      (error: unknown) => {
+        if (!isRefusal(error, 'not_found')) throw error;
+      },
+    );
+    // An unknown link still loads the app, which explains it.
+    return reply
+      .code(shopHtml ? 200 : 404)
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .header('vary', 'accept-language')
+      .send(shopHtml ?? appHtml);
+  });
 }
 
 function servePreviewImage(http: FastifyInstance, services: Services): void {

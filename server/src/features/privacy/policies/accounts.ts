@@ -5,7 +5,16 @@ export const accountPolicies = {
     buildExport: (db, userId) =>
       db
         .selectFrom('users')
-        .select(['id', 'role', 'email', 'name', 'phone', 'createdAt', 'deletionRequestedAt'])
+        .select([
+          'id',
+          'role',
+          'email',
+          'name',
+          'phone',
+          'language',
+          'createdAt',
+          'deletionRequestedAt',
+        ])
         .where('id', '=', userId),
     // `eraseAccount` blanks this row in the statement that sets `erased_at`.
     buildErasure: () => [],

@@ -1,0 +1,5 @@
+export default {
+  previousMonth: 'पिछला महीना',
+  nextMonth: 'अगला महीना',
+  dayWithNote: '{{date}}, {{note}}',
+};

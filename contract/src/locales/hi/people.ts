@@ -1,0 +1,3 @@
+export default {
+  deleted: 'हटाया गया यूज़र',
+};

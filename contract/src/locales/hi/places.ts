@@ -1,0 +1,18 @@
+export default {
+  'search.placeholder': 'इलाका, शहर या पिन कोड',
+  'search.loading': 'खोज रहे हैं…',
+  'search.empty': 'यह जगह नहीं मिली। नाम अंग्रेज़ी में लिखें, या पास का इलाका या पिन कोड आज़माएँ।',
+  'search.offline': 'आप ऑफ़लाइन हैं। इंटरनेट आने पर नतीजे दिखेंगे।',
+  'search.retry': 'फिर खोजें',
+  'search.credit': 'इसमें GeoNames का डेटा शामिल है (CC BY 4.0)',
+  currentLocation: 'मौजूदा लोकेशन',
+  'distance.near': '1 किमी से कम',
+  'distance.km': '{{distance}} किमी',
+  'map.label': 'मैप',
+  'map.unavailable': 'मैप अभी उपलब्ध नहीं है।',
+  'map.zoomIn': 'ज़ूम इन करें',
+  'map.zoomOut': 'ज़ूम आउट करें',
+  'pin.label': 'पिन',
+  'pin.hint': 'मैप पर टैप करें या पिन को खींचकर सही जगह पर रखें।',
+  'search.selectMatch': 'नीचे से कोई जगह चुनें, नहीं तो जगह नहीं भेजी जाएगी।',
+};
