@@ -117,4 +117,7 @@ export default {
   'cancelled.by': '{{name}} ने कैंसल किया',
   'cancelled.byViewer': 'आपने कैंसल किया',
   'cancelled.unpaid': 'पेमेंट से पहले अपने-आप कैंसल हुआ',
+  'board.showCalendar': 'कैलेंडर दिखाएँ',
+  'board.hideCalendar': 'कैलेंडर छिपाएँ',
+  'awaitingPickup': 'अब {{name}} के केक लेने आने का इंतज़ार है।',
 };
