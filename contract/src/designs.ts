@@ -78,6 +78,7 @@ export const designEndpoints = {
     path: '/designs/:id',
     access: ['customer'],
     input: Cake.partial().merge({
+      'message?': Cake.get('message').or(type('null').pipe(() => '')),
       'referencePhotoIds?': Id.array().atMostLength(cakeLimits.referencePhotos),
       /** Idempotency key of this save, and the design's revision after it. */
       'revision?': Id,

@@ -180,3 +180,8 @@ describe('sharing', () => {
     expect((await customer.getDesign({ id: design.id })).status).toBe(expectedStatus);
   });
 });
+
+test('a null message is saved as no message', async () => {
+  const design = await createDesign({ message: null });
+  expect(design.message).toBe('');
+});
