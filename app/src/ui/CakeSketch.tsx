@@ -5,33 +5,17 @@ import {
   isSameNode,
   type MessageLayout,
   type SvgNode,
-  type SvgTag,
 } from '@cake-market/sketch';
-import {
-  createElement,
-  memo,
-  useId,
-  useMemo,
-  useState,
-  type ElementType,
-  type ReactNode,
-} from 'react';
+import { createElement, memo, useId, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Defs, G, LinearGradient, Path, RadialGradient, Stop, Svg, Use } from 'react-native-svg';
+import { Svg } from 'react-native-svg';
+import { getSvgComponent } from './svgComponents';
 import { SERIF } from './theme';
 
 /** Below this `size`, in points, fine detail is omitted. */
 const MIN_DETAILED_SIZE = 120;
 
-const components: Record<SvgTag, ElementType> = {
-  defs: Defs,
-  g: G,
-  path: Path,
-  use: Use,
-  linearGradient: LinearGradient,
-  radialGradient: RadialGradient,
-  stop: Stop,
-};
+const Stop = getSvgComponent('stop');
 
 // Compared by value, so that an edit re-renders only the elements that it changes.
 const SvgElement = memo(
@@ -40,7 +24,7 @@ const SvgElement = memo(
     const children = node.tag.endsWith('Gradient')
       ? node.children.map((stop, index) => <Stop key={index} {...stop.attributes} />)
       : renderNodes(node.children);
-    return createElement(components[node.tag], node.attributes, ...children);
+    return createElement(getSvgComponent(node.tag), node.attributes, ...children);
   },
   (previous, next) => isSameNode(previous.node, next.node),
 );

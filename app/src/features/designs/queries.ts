@@ -1,8 +1,14 @@
 import { SECOND, type Design } from '@cake-market/contract';
 import { useAtomValue } from 'jotai';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import {
+  changing,
+  useIsOnScreen,
+  useLiveQuery,
+  usePagedQuery,
+  type PagedQuery,
+} from '../../platform/queries';
 import { designListKey, getCachedDesign, getDesignKey } from './designCache';
 import { toDesignView, type DesignView } from './designView';
 import { draftOutbox, type DraftEntry } from './draftOutbox';
@@ -23,10 +29,19 @@ function mergeDrafts(savedDesigns: Design[], entries: DraftEntry[]): DesignView[
   return [...ids].map((id) => toDesignView(id, savedById.get(id), draftsById.get(id)));
 }
 
+/** Keeps its last value while the screen is covered, so a builder edit redraws no hidden list. */
+function useVisibleDrafts(): DraftEntry[] {
+  const drafts = useAtomValue(draftOutbox.entriesAtom);
+  const isOnScreen = useIsOnScreen();
+  const [visibleDrafts, setVisibleDrafts] = useState(drafts);
+  if (isOnScreen && visibleDrafts !== drafts) setVisibleDrafts(drafts);
+  return visibleDrafts;
+}
+
 /** The customer's saved designs, merged with unsent drafts and deletions. */
 export function useDesigns(): PagedQuery<DesignView> {
   const query = usePagedQuery(designListKey, api.listDesigns);
-  const drafts = useAtomValue(draftOutbox.entriesAtom);
+  const drafts = useVisibleDrafts();
   const deletions = useAtomValue(deletionOutbox.entriesAtom);
   const data = useMemo(() => {
     if (!query.data && !drafts.length) return undefined;
