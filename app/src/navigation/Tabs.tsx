@@ -1,6 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useUser } from '../platform/currentUser';
@@ -12,7 +12,7 @@ import { features, tabEntries } from './features';
 import { tabLabel, tabSets } from './tabSets';
 
 // The default on phones. Without it, a browser keeps inactive tabs in the keyboard's tab order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -90,7 +90,8 @@ export function Tabs(): ReactNode {
 
 const styles = StyleSheet.create({
   sidebar: { flexDirection: 'row' },
-  icon: { alignItems: 'center', justifyContent: 'center', height: 28 },
+  // In a column, Yoga would limit the badge to the icon's width.
+  icon: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', height: 28 },
   pill: { width: 56, borderRadius: radius.md },
   badge: { position: 'absolute', top: -4, left: '55%' },
 });

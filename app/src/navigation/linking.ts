@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import type { Audience, RouteList } from '../platform/routes';
 import { serverUrl } from '../platform/server';
 import { hasTabs, screensFor } from './features';
@@ -10,6 +11,8 @@ export function linkingFor(audience: Audience): LinkingOptions<RouteList> {
   const tabs = hasTabs(audience) && tabSets[audience];
   return {
     prefixes: [createURL('/'), serverUrl],
+    // The default discards the link after 150 ms, which a cold start on a slow phone exceeds.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       // A screen opened by its address gets this one under it, so that Back has somewhere to go.
       initialRouteName: tabs ? 'Home' : screens[0]?.name,

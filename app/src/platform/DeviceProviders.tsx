@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
 
+export { GestureHandlerRootView as GestureRoot };
+
 export function DeviceProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView>
@@ -10,10 +12,22 @@ export function DeviceProviders({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+interface AboveKeyboardProps {
+  /** The safe area padding at the bottom of `children`, which the keyboard may cover. */
+  bottomInset?: number;
+}
+
 /** Fills the screen, less whatever the keyboard covers. */
-export function AboveKeyboard({ children }: PropsWithChildren): ReactNode {
+export function AboveKeyboard({
+  bottomInset = 0,
+  children,
+}: PropsWithChildren<AboveKeyboardProps>): ReactNode {
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1 }}
+    >
       {children}
     </KeyboardAvoidingView>
   );

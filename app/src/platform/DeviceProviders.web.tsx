@@ -1,2 +1,8 @@
 // A browser handles gestures and makes room for its keyboard by itself.
-export { Fragment as AboveKeyboard, Fragment as DeviceProviders } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export { Fragment as DeviceProviders, Fragment as GestureRoot } from 'react';
+
+export function AboveKeyboard({ children }: PropsWithChildren): ReactNode {
+  return children;
+}

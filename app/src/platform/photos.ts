@@ -38,6 +38,9 @@ async function shrink({ uri, width, height }: ImagePicker.ImagePickerAsset): Pro
     compress: 0.8,
     base64: true,
   });
+  // Frees the native bitmaps now, instead of at the next garbage collection.
+  image.release();
+  edit.release();
   return `data:image/jpeg;base64,${base64}`;
 }
 

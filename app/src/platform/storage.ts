@@ -7,5 +7,19 @@ export interface DeviceStorage {
   getAllKeys: () => Promise<string[]>;
 }
 
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+/** expo-sqlite runs calls on a thread pool, where a removal can overtake an earlier, larger write. */
+function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
+  const result = lastOperation.then(operation);
+  lastOperation = result.catch(() => undefined);
+  return result;
+}
+
 /** SQLite, because AsyncStorage on Android is too small for unsent photos. */
-export const storage: DeviceStorage = Storage;
+export const storage: DeviceStorage = {
+  getItem: (key) => runInOrder(() => Storage.getItem(key)),
+  setItem: (key, value) => runInOrder(() => Storage.setItem(key, value)),
+  removeItem: (key) => runInOrder(() => Storage.removeItem(key)),
+  getAllKeys: () => runInOrder(() => Storage.getAllKeys()),
+};

@@ -17,6 +17,7 @@ interface ChoiceProps {
   /** A radio is one of several. Checkboxes combine. */
   role?: 'radio' | 'checkbox';
   disabled?: boolean;
+  accessibilityHint?: string;
 }
 
 /** The frame and the spoken state of anything that can be chosen. */
@@ -61,7 +62,7 @@ export function ChoiceRow({
 }: ChoiceProps & { icon?: Glyph; detail?: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Choice {...props} style={styles.row}>
+    <Choice {...props} accessibilityHint={detail} style={styles.row}>
       {icon && <Icon glyph={icon} size={26} color={props.selected ? 'accent' : 'muted'} />}
       <Stack gap="none" grow>
         <Text variant="strong">{props.label}</Text>

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { space } from './theme';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type ScrollToView = (view: View | null) => void;
 
@@ -11,13 +12,14 @@ export function useScrollToView(): ScrollToView {
   return use(ScrollToViewContext);
 }
 
-/** A scroll view whose controls receive taps while the keyboard is open. */
+/** While the keyboard is open, the focused input stays visible and controls receive taps. */
 export function FormScrollView({
   contentContainerStyle,
   children,
 }: Pick<ScrollViewProps, 'contentContainerStyle' | 'children'>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const focusedInputProps = useFocusedInputScroll(scrollRef, contentRef);
   const scrollToView = useCallback<ScrollToView>((view) => {
     if (!contentRef.current) return;
     view?.measureLayout(contentRef.current, (_left, top) =>
@@ -27,6 +29,7 @@ export function FormScrollView({
 
   return (
     <ScrollView
+      {...focusedInputProps}
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}

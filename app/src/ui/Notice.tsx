@@ -5,6 +5,7 @@ import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, tones, useColors, type Tone } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   text: string;
@@ -24,6 +25,7 @@ export function Notice({
   const colors = useColors();
   const { ink, ground } = tones[tone];
   const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? text : undefined);
   return (
     <Row
       align="flex-start"

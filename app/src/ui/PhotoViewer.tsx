@@ -3,12 +3,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '../platform/photos';
 import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Picture } from './Picture';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
 import { pageWidth, space, themedStyles } from './theme';
 
@@ -126,15 +127,9 @@ export function PhotoViewer<Item extends ViewerPhoto>({
 }: PhotoViewerProps<Item>): ReactNode {
   if (index === null) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('title')}
-      onRequestClose={props.onClose}
-    >
+    <ScreenModal label={t('title')} onClose={props.onClose}>
       <PhotoPager {...props} index={index} />
-    </Modal>
+    </ScreenModal>
   );
 }
 

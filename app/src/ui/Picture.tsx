@@ -26,6 +26,7 @@ export function Picture({ image, description, full, style, contentFit }: Picture
     <ExpoImage
       source={source}
       recyclingKey={source.cacheKey}
+      accessible={description !== ''}
       accessibilityLabel={description}
       contentFit={contentFit}
       style={[{ backgroundColor: sunken }, style]}

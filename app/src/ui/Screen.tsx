@@ -9,7 +9,14 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { HEADER_HEIGHT, MAX_FIXED_FONT_SCALE, pageWidth, space, themedStyles } from './theme';
+import {
+  HEADER_HEIGHT,
+  MAX_FIXED_FONT_SCALE,
+  pageWidth,
+  space,
+  themedStyles,
+  useIsWide,
+} from './theme';
 import { t } from './words';
 
 /** Set around the tabs, whose screens have no Back and sit on the tab bar. */
@@ -78,16 +85,17 @@ export function Screen({
 }: PropsWithChildren<FrameProps>): ReactNode {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
-  const isTab = use(TabContext) !== null;
+  const isWideWindow = useIsWide();
+  const isAboveTabBar = use(TabContext) !== null && !isWideWindow;
   const column = [styles.column, wide && styles.wide];
   const safeArea = {
     paddingTop: top,
     paddingLeft: left,
     paddingRight: right,
-    paddingBottom: isTab ? 0 : bottom,
+    paddingBottom: isAboveTabBar ? 0 : bottom,
   };
   return (
-    <AboveKeyboard>
+    <AboveKeyboard bottomInset={safeArea.paddingBottom}>
       <View role="main" style={[styles.screen, safeArea]}>
         <View style={column}>
           <Header {...header} />

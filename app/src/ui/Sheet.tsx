@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/DeviceProviders';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { Row } from './layout';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
 import { radius, space, themedStyles, useIsWide } from './theme';
 import { t } from './words';
@@ -44,15 +45,8 @@ export function Sheet({
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <AboveKeyboard>
+    <ScreenModal label={title} onClose={onClose}>
+      <AboveKeyboard bottomInset={bottom}>
         <View style={[styles.scrim, isWide && styles.centred, { paddingTop: top + space.xl }]}>
           <Backdrop onPress={onClose} />
           <View
@@ -69,7 +63,7 @@ export function Sheet({
           </View>
         </View>
       </AboveKeyboard>
-    </Modal>
+    </ScreenModal>
   );
 }
 

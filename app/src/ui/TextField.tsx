@@ -16,6 +16,7 @@ import { useScrollToView } from './FormScrollView';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, SANS, space, TOUCH_SIZE } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { t } from './words';
 
 interface LabelledProps {
@@ -36,6 +37,7 @@ export function Labelled({
   aside,
   children,
 }: PropsWithChildren<LabelledProps>): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <Row>
@@ -105,10 +107,13 @@ export function TextField({
       <Labelled label={label} optional={optional} hint={hint} error={error} aside={counter}>
         <View>
           <TextInput
+            // Keeps a revealed password out of the keyboard's suggestions.
+            autoCorrect={secureTextEntry ? false : undefined}
             {...input}
             ref={inputRef as TextInputProps['ref']}
             mode="outlined"
             aria-label={label}
+            accessibilityHint={error ?? hint}
             error={Boolean(error)}
             secureTextEntry={secureTextEntry && !revealed}
             outlineStyle={styles.outline}

@@ -12,16 +12,12 @@ import { t } from './words';
 
 function ReasonSheet({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
   const [reason, setReason] = useState<DeliveryFailureReason>();
-  const report = useAction(reportDeliveryFailure);
-
-  function submitReport(): void {
+  const report = useAction(async () => {
     if (!reason) return;
-    report.mutate(
-      { orderId, reason },
-      // Also closes on an error, because the sheet would cover the error toast.
-      { onSuccess: () => void toast.success(t('failure.sent')), onSettled: onClose },
-    );
-  }
+    await reportDeliveryFailure({ orderId, reason });
+    toast.success(t('failure.sent'));
+    onClose();
+  });
 
   return (
     <Sheet
@@ -33,7 +29,7 @@ function ReasonSheet({ orderId, onClose }: { orderId: string; onClose: () => voi
           needsConnection
           disabled={!reason}
           busy={report.isPending}
-          onPress={submitReport}
+          onPress={report.mutate}
         />
       }
     >

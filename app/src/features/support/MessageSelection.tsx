@@ -3,6 +3,7 @@ import { atom, useAtom, useAtomValue } from 'jotai';
 import Flag from 'lucide-react-native/icons/flag';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHardwareBack } from '../../platform/useHardwareBack';
 import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -17,6 +18,7 @@ export function MessageSelectionBanner(): ReactNode {
   const [isSelecting, setIsSelecting] = useAtom(isSelectingMessageAtom);
   // The cleanup ends the selection when the chat loses focus.
   useFocusEffect(useCallback(() => (): void => setIsSelecting(false), [setIsSelecting]));
+  useHardwareBack(isSelecting, () => setIsSelecting(false));
   if (!isSelecting) return null;
   return (
     <Row style={styles.banner}>

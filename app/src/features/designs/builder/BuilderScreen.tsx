@@ -1,8 +1,9 @@
 import { formatCakeTitle } from '@cake-market/contract';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { store } from '../../../platform/currentUser';
 import type { ScreenProps } from '../../../platform/routes';
+import { FormScrollView } from '../../../ui/FormScrollView';
 import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import { space } from '../../../ui/theme';
@@ -25,6 +26,7 @@ import { SizeStep } from './SizeStep';
 import { stepNames, type StepName, type StepProps } from './steps';
 import { StepTabs } from './StepTabs';
 import { ThemeStep } from './ThemeStep';
+import { useStepHistory } from './useStepHistory';
 
 const stepComponents: Record<StepName, ComponentType<StepProps>> = {
   size: SizeStep,
@@ -60,7 +62,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
     else editDesign(designId, changes);
   }
 
-  const openStep = (step: StepName): void => navigation.setParams({ step });
+  const openStep = useStepHistory(currentStep, (step) => navigation.setParams({ step }));
   const stepNavigation = { currentStep, onStepChange: openStep };
 
   return (
@@ -80,11 +82,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
             preview={currentStep === 'preview' ? design.preview : null}
           >
             <StepTabs {...stepNavigation} />
-            <ScrollView
-              key={currentStep}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <FormScrollView key={currentStep} contentContainerStyle={styles.content}>
               <RejectedDraftNotice design={design} {...stepNavigation} />
               <Step
                 design={design}
@@ -96,7 +94,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
                 }
                 onStepChange={openStep}
               />
-            </ScrollView>
+            </FormScrollView>
           </BuilderLayout>
         )}
       </Loaded>
