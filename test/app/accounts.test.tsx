@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
+import { AccessibilityInfo } from 'react-native';
 import { newCustomer, newEmail, PASSWORD } from '../support/people';
-import { cutNetwork, fill, market, openApp, openTab, press } from './support/app';
+import { cutNetwork, expectText, fill, market, openApp, openTab, press } from './support/app';
 
 test('signing up keeps the session in the keychain, and signing out leaves nothing', async () => {
   await openApp();
@@ -34,4 +35,25 @@ test('an unreachable server is named as the reason that signing in failed', asyn
   cutNetwork();
   await press('Sign in');
   expect(await screen.findByText('Can’t sign in right now')).toBeOnTheScreen();
+});
+
+test('a restored backup, which has no session token, leads to sign-in', async () => {
+  const customer = await newCustomer(market);
+  await Storage.setItem('user', JSON.stringify(await customer.getMe()));
+
+  await openApp();
+
+  await expectText('I already have an account');
+});
+
+test('a screen reader announces a field’s error', async () => {
+  await openApp({ path: '/sign-in' });
+
+  await press('Sign in');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^E-mail: /),
+    ),
+  );
 });

@@ -3,7 +3,12 @@ const path = require('node:path');
 const rootDir = path.join(__dirname, '../..');
 const babel = [
   'babel-jest',
-  { configFile: path.join(rootDir, 'app/babel.config.js'), plugins: ['dynamic-import-node'] },
+  {
+    configFile: path.join(rootDir, 'app/babel.config.js'),
+    // Reanimated is mocked, and its Babel plugin is the slowest part of a cold run.
+    presets: [['babel-preset-expo', { reanimated: false }]],
+    plugins: ['dynamic-import-node'],
+  },
 ];
 
 // These ship only ES modules or untranspiled source.
@@ -42,6 +47,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: [
     '<rootDir>/test/app/support/consoleErrors.ts',
     '<rootDir>/test/app/support/device.ts',
+    '<rootDir>/test/app/support/hermes.ts',
     '<rootDir>/test/app/support/maps.tsx',
     '<rootDir>/test/app/support/notifications.ts',
     '<rootDir>/test/app/support/photos.ts',

@@ -4,7 +4,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import { answerPayPage, openQuote, orderIn, sampleAddress, sharedDesign } from '../support/journey';
 import { newBaker, newCustomer, newPerson, newRider, northOf } from '../support/people';
-import { expectText, fill, market, openApp, openTab, press } from './support/app';
+import { expectText, fill, market, openApp, openTab, press, simulateLayout } from './support/app';
 import { setDeviceLocation } from './support/maps';
 
 /** Both presets share one database, so each search needs an area with no other test's baker. */
@@ -61,10 +61,8 @@ describe('a customer', () => {
 
     await openTab('Bakers');
     await press('Map');
-    // Jest has no layout pass, and the map waits for its container's height.
-    fireEvent(await screen.findByTestId('baker-map'), 'layout', {
-      nativeEvent: { layout: { height: 400 } },
-    });
+    await screen.findByTestId('baker-map');
+    simulateLayout();
     await press('Sample Far');
 
     await expectText('Baker 2 of 2');

@@ -9,10 +9,12 @@ import {
 import Storage from 'expo-sqlite/kv-store';
 import { http, HttpResponse, passthrough } from 'msw';
 import { setupServer } from 'msw/native';
+import { DeviceEventEmitter, Linking, Modal } from 'react-native';
 import { App } from '../../../app/src/App';
 import { setOnline } from '../../../app/src/platform/connection';
+import { keepSessionToken } from '../../../app/src/platform/server';
 import type { Market } from '../../support/market';
-import { PASSWORD } from '../../support/people';
+import type { Person } from '../../support/people';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -31,7 +33,9 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   network.resetHandlers();
   setOnline(true);
+  jest.clearAllMocks();
   await Storage.clear();
+  await keepSessionToken(undefined);
 });
 afterAll(() => network.close());
 
@@ -54,13 +58,40 @@ export async function openTab(name: string) {
   await userEvent.press(await screen.findByLabelText(name));
 }
 
-/** Starts the whole app. Without `as`, it resumes whatever the device holds. */
-export async function openApp({ as }: { as?: { email: string } } = {}) {
+/** Jest has no layout pass, and some views render their content only after `onLayout`. */
+export function simulateLayout() {
+  const layout = { x: 0, y: 0, width: 360, height: 600 };
+  for (const view of screen.root.findAll((node) => node.type === 'View' && node.props.onLayout)) {
+    view.props.onLayout({ nativeEvent: { layout } });
+  }
+}
+
+export async function waitForModalCount(count: number) {
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(count));
+}
+
+export function pressAndroidBack() {
+  DeviceEventEmitter.emit('hardwareBackPress');
+}
+
+/** Sends a deep link to the running app. */
+export function openLink(path: string) {
+  DeviceEventEmitter.emit('url', { url: `cakemarket:/${path}` });
+}
+
+interface LaunchOptions {
+  /** The account whose session the device holds. Without it, the stored state is unchanged. */
+  as?: Pick<Person, 'token' | 'getMe'>;
+  /** The path of the deep link that launches the app. */
+  path?: string;
+}
+
+export async function openApp({ as, path }: LaunchOptions = {}) {
+  if (as) {
+    await keepSessionToken(as.token);
+    await Storage.setItem('user', JSON.stringify(await as.getMe()));
+  }
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `cakemarket:/${path}` : null);
   render(<App />);
-  if (!as) return;
-  await press('I already have an account');
-  await fill('E-mail', as.email);
-  await fill('Password', PASSWORD);
-  await press('Sign in');
-  await waitFor(() => expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen());
+  await screen.findAllByRole('heading');
 }

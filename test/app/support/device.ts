@@ -1,7 +1,12 @@
 // Stand-ins for the native modules that Expo's Jest preset leaves empty.
 import 'react-native-gesture-handler/jestSetup';
+import { DeviceEventEmitter, Linking } from 'react-native';
 
 globalThis.WebSocket = require('ws');
+
+jest
+  .spyOn(Linking, 'addEventListener')
+  .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -19,6 +24,15 @@ jest.mock(
 // FlashList draws only the rows that it has measured, and nothing has a size here.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
+// A sketch has hundreds of elements, which slow down every query. sketch.test.tsx renders them.
+jest.mock('react-native-svg', () => ({
+  ...jest.requireActual('react-native-svg'),
+  __esModule: true,
+  Svg: () => null,
+}));
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

@@ -14,6 +14,7 @@ beforeEach(() => {
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { DENIED: 'denied' },
   getMediaLibraryPermissionsAsync: async () => ({ status: mockPhotoLibrary.permission }),
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
   launchImageLibraryAsync: async () => ({
     canceled: false,
     assets: [{ uri: 'file:///cake.heic', width: 4032, height: 3024 }],
@@ -25,7 +26,8 @@ jest.mock('expo-image-manipulator', () => {
   const base64 = require('node:fs').readFileSync('app/assets/favicon.png', 'base64');
   const context = {
     resize: () => context,
-    renderAsync: async () => ({ saveAsync: async () => ({ base64 }) }),
+    release() {},
+    renderAsync: async () => ({ saveAsync: async () => ({ base64 }), release() {} }),
   };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
 });
