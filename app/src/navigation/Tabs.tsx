@@ -4,11 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { useUser } from '../platform/currentUser';
+import { useLanguage } from '../platform/language';
 import type { TabRoutes } from '../platform/routes';
 import { Icon } from '../ui/Icon';
 import { TabContext } from '../ui/Screen';
 import { radius, space, typography, useColors, useIsWide } from '../ui/theme';
 import { features, tabEntries } from './features';
+import { LanguageBoundary } from './LanguageBoundary';
 import { tabLabel, tabSets } from './tabSets';
 
 // The default on phones. Without it, a browser keeps inactive tabs in the keyboard's tab order.
@@ -27,6 +29,7 @@ const tabContext = {
 
 export function Tabs(): ReactNode {
   const { role } = useUser();
+  const language = useLanguage();
   const colors = useColors();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
@@ -35,6 +38,7 @@ export function Tabs(): ReactNode {
       {features.map(({ Background }, index) => Background && <Background key={index} />)}
       <Tab.Navigator
         backBehavior="history"
+        screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
         tabBar={(props) => (
           <View role="navigation" style={isWide && styles.sidebar}>
             <BottomTabBar {...props} />
@@ -58,6 +62,7 @@ export function Tabs(): ReactNode {
           const entry = tabEntries[name];
           if (!entry) return null;
           const { component, Badge } = entry;
+          const label = tabLabel(name, {}, language);
           const tabBarIcon = ({ focused }: { focused: boolean }): ReactNode => (
             <View
               style={[
@@ -76,8 +81,8 @@ export function Tabs(): ReactNode {
               name={name}
               component={component}
               options={{
-                title: tabLabel(name),
-                tabBarAccessibilityLabel: tabLabel(name),
+                title: label,
+                tabBarAccessibilityLabel: label,
                 tabBarIcon,
               }}
             />
