@@ -2,12 +2,12 @@ import { API_PREFIX, DAY, HOUR, MINUTE } from '@cake-market/contract';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
 import { answerPayPage, openQuote, orderIn } from '../support/journey';
+import { listNotificationsOfKind } from '../support/notifications';
 import {
   cancelOrder,
   checkPayment,
   getLedgerBalances,
   getOrderStatus,
-  listNotificationsOfKind,
   listRefunds,
   resetPaymentStandIn,
   runSweepsAfter,

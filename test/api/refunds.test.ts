@@ -6,12 +6,12 @@ import { recordManualRefund } from '../../server/src/features/payments/refundSet
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn } from '../support/journey';
 import { mailsTo } from '../support/mail';
+import { listNotificationsOfKind } from '../support/notifications';
 import { proposeChange } from '../support/orderChanges';
 import {
   cancelOrder,
   getLedgerBalances,
   getOrderStatus,
-  listNotificationsOfKind,
   listRefunds,
   refundAsBaker,
   resetPaymentStandIn,

@@ -3,8 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { unlinkUser } from '../../server/src/features/staff/links';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn } from '../support/journey';
+import { listNotificationsOfKind } from '../support/notifications';
 import { newBaker, newPerson, newRider, type Person } from '../support/people';
-import { createJob, getNotifications, getRiderId } from '../support/staff';
+import { createJob, getRiderId } from '../support/staff';
 
 const market = await marketForFile();
 
@@ -80,7 +81,7 @@ describe('links', () => {
   test('joining twice notifies the baker once', async () => {
     const { baker, rider, code } = await createInvitation();
     await Promise.all([rider.joinBaker({ code }), rider.joinBaker({ code })]);
-    expect(await getNotifications(baker, 'rider_joined')).toMatchObject([
+    expect(await listNotificationsOfKind(baker, 'rider_joined')).toMatchObject([
       { actorName: rider.name },
     ]);
   });
@@ -109,7 +110,7 @@ describe('links', () => {
       const job = await createJob(market, 'ready');
       await job[actor].deleteLink({ userId: job[other].id });
       expect(await getRiderId(job.baker, job.orderId)).toBeNull();
-      expect(await getNotifications(job[other], expectedKind)).toMatchObject([
+      expect(await listNotificationsOfKind(job[other], expectedKind)).toMatchObject([
         { orderId: job.orderId },
       ]);
     });

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
 import { orderIn } from '../support/journey';
+import { listNotificationsOfKind } from '../support/notifications';
 import { createCollectionOrder } from '../support/orders';
 import { newBaker, newRider } from '../support/people';
-import { createJob, getNotifications, getRiderId } from '../support/staff';
+import { createJob, getRiderId } from '../support/staff';
 
 const market = await marketForFile();
 
@@ -40,7 +41,7 @@ describe('assignment', () => {
   test('repeating it notifies the rider once', async () => {
     const { baker, rider, orderId } = await createJob(market, 'confirmed');
     await baker.assignRider({ orderId, riderId: rider.id });
-    expect(await getNotifications(rider, 'job_assigned')).toMatchObject([{ orderId }]);
+    expect(await listNotificationsOfKind(rider, 'job_assigned')).toMatchObject([{ orderId }]);
   });
 
   test('the first rider loses access to a reassigned job', async () => {
@@ -190,7 +191,7 @@ describe('a delivery failure', () => {
     await rider.reportDeliveryFailure({ orderId, reason: 'no_answer' });
     await rider.reportDeliveryFailure({ orderId, reason: 'no_answer' });
     for (const person of [baker, customer]) {
-      expect(await getNotifications(person, 'delivery_failed')).toMatchObject([{ orderId }]);
+      expect(await listNotificationsOfKind(person, 'delivery_failed')).toMatchObject([{ orderId }]);
     }
   });
 

@@ -35,9 +35,6 @@ export const refundAsBaker = (
   id = randomUUID(),
 ) => baker.refundOrder({ orderId: order.id, id, amountMinor });
 
-export const listNotificationsOfKind = async (person: Person, kind: string) =>
-  (await person.listNotifications({})).items.filter((item) => item.kind === kind);
-
 /** Runs a server operation of the form `(tx, lockedOrder, input)`. */
 export const runOrderOperation = (market: Market, { order }: OrderFixture, operation, input) =>
   market.services.transact(async (tx) => operation(tx, await lockOrder(tx, order.id), input));

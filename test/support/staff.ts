@@ -12,6 +12,3 @@ export async function createJob(market: Market, status: OrderStatus) {
 
 export const getRiderId = async (baker: Person, id: string) =>
   (await baker.getOrder({ id })).rider?.id ?? null;
-
-export const getNotifications = async (person: Person, kind: string) =>
-  (await person.listNotifications({})).items.filter((item) => item.kind === kind);
