@@ -12,6 +12,7 @@ import {
   WindowStart,
   type Moment,
 } from './core/time';
+import { FoodSafety } from './foodSafety';
 import { Image } from './media';
 import { OrderSummary } from './orders';
 import { NewQuote } from './quotes';
@@ -130,7 +131,11 @@ export type OutsideOrder = typeof OutsideOrder.infer;
 
 /** Both lists are in order of due time. `orders` includes unpaid ones, which hold capacity. */
 export const DayOrders = type({
-  orders: OrderSummary.merge({ weightKg: 'number | null', quoteDescription: 'string' }).array(),
+  orders: OrderSummary.merge({
+    weightKg: 'number | null',
+    quoteDescription: 'string',
+    vegMark: FoodSafety.get('vegMark').or('null'),
+  }).array(),
   outsideOrders: OutsideOrder.array(),
 });
 export type DayOrders = typeof DayOrders.infer;

@@ -234,14 +234,14 @@ describe('outside orders', () => {
   });
 });
 
-test('a day lists its uncancelled orders by due time, with the quoted weight', async () => {
+test('a day lists its uncancelled orders by due time, with the quoted weight and veg mark', async () => {
   const baker = await createBaker();
   const terms = { deliveryAt: getWindow(day, 9), weightKg: 1.5 };
   const afternoon = await orderIn(market, 'confirmed', { customer, baker });
   const morning = await orderIn(market, 'confirmed', { customer, baker, terms });
   await orderIn(market, 'cancelled', { customer, baker });
   expect((await baker.listDayOrders({ day })).orders).toMatchObject([
-    { id: morning.order.id, weightKg: 1.5 },
+    { id: morning.order.id, weightKg: 1.5, vegMark: 'veg' },
     { id: afternoon.order.id, weightKg: null },
   ]);
 });

@@ -125,7 +125,18 @@ test('the printed receipt shows the baker’s details as text', async ({ openApp
 
   await button(page, 'Print or save as PDF').click();
 
-  await expect(page.frameLocator('#print-frame').locator('td')).toContainText(
-    Object.values(details),
-  );
+  await expect(page.frameLocator('#print-frame').locator('td')).toContainText([
+    ...Object.values(details),
+    'Veg',
+  ]);
+});
+
+test('cancelling after a partial refund offers the remaining amount', async ({
+  openApp,
+  market,
+}) => {
+  const { customer, baker, order } = await orderIn(market, 'confirmed');
+  await baker.refundOrder({ orderId: order.id, id: crypto.randomUUID(), amountMinor: 500_00 });
+  const page = await openApp({ as: customer, path: `/orders/${order.id}` });
+  await expect(shown(page, /^You can cancel/)).toContainText('₹1,100');
 });

@@ -45,7 +45,7 @@ test('a bake sheet lists an outside order and a paid order by due time', async (
     'Rider: Sample Rider',
   ]);
   await expect(sheet.locator('.message')).toHaveText(cake.message);
-  await expect(sheet.locator('strong')).toHaveText('No peanuts · Eggless');
+  await expect(sheet.locator('strong')).toHaveText('Veg · No peanuts · Eggless');
 });
 
 test('a date filter hides a full baker and prefills the request', async ({ market, openApp }) => {

@@ -10,6 +10,7 @@ import { PrintButton } from '../../ui/PrintButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useOrder } from '../orders/queries';
+import { useQuote } from '../quotes/queries';
 import { AmountTable } from './AmountTable';
 import { useOrderPayment } from './queries';
 import { createReceipt, createReceiptDocument, type Receipt } from './receipt';
@@ -45,8 +46,14 @@ function ReceiptView({ receipt }: { receipt: Receipt | null }): ReactNode {
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const orderQuery = useOrder(route.params.orderId);
   const paymentQuery = useOrderPayment(route.params.orderId);
+  const quoteQuery = useQuote(orderQuery.data?.quoteId ?? null);
+  const pendingQuery = [orderQuery, paymentQuery, quoteQuery].find(
+    ({ data }) => data === undefined,
+  );
   const receipt =
-    orderQuery.data && paymentQuery.data ? createReceipt(orderQuery.data, paymentQuery.data) : null;
+    orderQuery.data && paymentQuery.data && quoteQuery.data
+      ? createReceipt(orderQuery.data, paymentQuery.data, quoteQuery.data)
+      : null;
   return (
     <Screen
       title={t('receipt')}
@@ -59,8 +66,8 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
         )
       }
     >
-      <Loaded query={orderQuery}>
-        {() => <Loaded query={paymentQuery}>{() => <ReceiptView receipt={receipt} />}</Loaded>}
+      <Loaded<unknown> query={pendingQuery ?? orderQuery}>
+        {() => <ReceiptView receipt={receipt} />}
       </Loaded>
     </Screen>
   );

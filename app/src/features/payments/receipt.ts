@@ -10,9 +10,11 @@ import {
   type Cake,
   type Order,
   type OrderPayment,
+  type Quote,
 } from '@cake-market/contract';
 import escapeHtml from 'escape-html';
 import type { PrintDocument } from '../../platform/printDocument';
+import { t as foodSafetyWords } from '../quotes/foodSafety/words';
 import { getCustomerLines, type AmountLine } from './amountLines';
 import { t } from './words';
 
@@ -21,18 +23,22 @@ export interface Receipt {
   lines: AmountLine[];
 }
 
-function formatItem(cake: Cake): string {
-  return [formatCakeTitle(cake), formatCakeSize(cake), ...cake.dietary.map(getDietaryLabel)].join(
-    ' · ',
-  );
+function formatItem(cake: Cake, { foodSafety }: Quote): string {
+  const vegLabels = foodSafety ? [foodSafetyWords(`vegMark.${foodSafety.vegMark}`)] : [];
+  return [
+    formatCakeTitle(cake),
+    formatCakeSize(cake),
+    ...vegLabels,
+    ...cake.dietary.map(getDietaryLabel),
+  ].join(' · ');
 }
 
 /** Returns null for an order that was never paid. */
-export function createReceipt(order: Order, payment: OrderPayment): Receipt | null {
+export function createReceipt(order: Order, payment: OrderPayment, quote: Quote): Receipt | null {
   if (!payment.capture) return null;
   const { ref, createdAt } = payment.capture;
   const windowLabel = t(order.isCollection ? 'receipt.collection' : 'receipt.delivery');
-  const item = order.design ? formatItem(order.design.cake) : t('line.cake');
+  const item = order.design ? formatItem(order.design.cake, quote) : t('line.cake');
   return {
     details: [
       { label: t('receipt.order'), value: order.number },

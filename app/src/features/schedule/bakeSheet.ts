@@ -16,6 +16,7 @@ import type { PrintDocument } from '../../platform/printDocument';
 import { serverUrl } from '../../platform/server';
 import { formatShape } from '../designs/CakeDetails';
 import { t as designWords } from '../designs/words';
+import { t as foodSafetyWords } from '../quotes/foodSafety/words';
 import { toBakeSheetItem, type BakeSheetItem } from './bakeSheetItems';
 import { mergeByDueTime } from './dayEntries';
 import { formatCalendarDay, formatSizeAndWeight, joinParts } from './format';
@@ -59,9 +60,10 @@ function renderPicture({ picture, cake }: BakeSheetItem): string {
   return picture ? renderImage(picture) : '';
 }
 
-function formatRestrictions({ dietary, allergens }: Cake): string {
+function formatRestrictions({ cake: { dietary, allergens }, vegMark }: BakeSheetItem): string {
+  const vegLabel = vegMark && foodSafetyWords(`vegMark.${vegMark}`);
   const allergenLabels = allergens.map((allergen) => designWords(`avoid.${allergen}`));
-  return joinParts([...allergenLabels, ...dietary.map(getDietaryLabel)]);
+  return joinParts([vegLabel, ...allergenLabels, ...dietary.map(getDietaryLabel)]);
 }
 
 function formatAppearance(cake: Cake): string {
@@ -85,7 +87,7 @@ function renderItem(item: BakeSheetItem): string {
     <div class="picture">${renderPicture(item)}</div>
     <div class="cake">
       ${renderText('h3', joinParts([translatePreset(cake.flavor), formatSizeAndWeight(cake, item.weightKg)]))}
-      <p>${renderText('strong', formatRestrictions(cake))}</p>
+      <p>${renderText('strong', formatRestrictions(item))}</p>
       ${renderDetail(t('sheet.message'), cake.message, 'message')}
       ${renderText('p', formatAppearance(cake))}
       ${renderDetail(designWords('field.theme'), translatePreset(cake.theme))}

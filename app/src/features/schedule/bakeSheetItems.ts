@@ -4,6 +4,7 @@ import {
   type Cake,
   type Image,
   type OutsideOrder,
+  type VegMark,
 } from '@cake-market/contract';
 import { t as orderWords } from '../orders/words';
 import { isMarketOrder, type DayEntry, type MarketOrder } from './dayEntries';
@@ -18,6 +19,7 @@ export interface BakeSheetItem {
   cake: Cake;
   weightKg: number | null;
   quoteDescription: string;
+  vegMark: VegMark | null;
   /** An outside order has no design, so it has a photo or no picture. */
   picture: Image | 'sketch' | null;
   referencePhotos: Image[];
@@ -48,6 +50,7 @@ function toOutsideItem(order: OutsideOrder): BakeSheetItem {
     deliveryLabel: '',
     cake: { ...blankCake, ...order },
     quoteDescription: '',
+    vegMark: null,
     picture: order.image,
     referencePhotos: [],
   };

@@ -1,4 +1,4 @@
-import { dayOrderEndpoints, type DayOrders } from '@cake-market/contract';
+import { dayOrderEndpoints, type DayOrders, type VegMark } from '@cake-market/contract';
 import { sql } from 'kysely';
 import { implement, type Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
@@ -15,6 +15,9 @@ async function listDayOrders(
     .select([
       sql<number | null>`(select weight_kg from quotes where id = orders.quote_id)`.as('weightKg'),
       sql<string>`(select description from quotes where id = orders.quote_id)`.as('description'),
+      sql<VegMark | null>`(
+        select food_safety ->> 'vegMark' from quotes where id = orders.quote_id
+      )`.as('vegMark'),
     ])
     .where('orders.bakerId', '=', bakerId)
     .where(holdsCapacity)
@@ -27,6 +30,7 @@ async function listDayOrders(
       ...toOrderSummary(reader, row, 'baker'),
       weightKg: row.weightKg,
       quoteDescription: row.description,
+      vegMark: row.vegMark,
     })),
     outsideOrders: await listOutsideOrders(reader, bakerId, day),
   };
