@@ -43,7 +43,7 @@ test('the routes outside the contract are the known ones', () => {
     'GET /api/v1/live',
     'GET /api/v1/openapi.json',
     'GET /api/v1/operator-images/:id',
-    'GET /api/v1/payments/return/:client/:orderId',
+    'GET /api/v1/payments/return/:client/:orderId/:language?',
     'GET /api/v1/shops/:slug/preview.jpg',
     'GET /healthz',
     'GET /readyz',

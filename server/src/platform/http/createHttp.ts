@@ -80,7 +80,13 @@ export async function createHttp(services: Services): Promise<FastifyInstance> {
   logRequests(http);
   addSecurityHeaders(http, settings);
   await http.register(cookie);
-  await http.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  await http.register(websocket, {
+    options: { maxPayload: SOCKET_MESSAGE_BYTES },
+    errorHandler(err, socket) {
+      services.log.warn({ err }, 'WebSocket terminated');
+      socket.terminate();
+    },
+  });
   await registerRateLimits(http, settings);
   await serveDescription(http);
   serveHealth(http, services);
