@@ -93,3 +93,12 @@ test('a corrected address is unconfirmed, and a code sent to the old one cannot 
   });
   await expectRefusal(customer.confirmEmail({ code }), 'code_wrong');
 });
+
+test('changing a confirmed address sends a notice to the previous one', async () => {
+  const customer = await newCustomer(market);
+  await customer.confirmEmail({ code: await mailedCode(market, customer.email) });
+  await customer.changeEmail({ email: newEmail(), currentPassword: PASSWORD });
+  expect(mailsTo(market, customer.email).at(-1).subject).toBe(
+    'Your Cake Market e-mail address changed',
+  );
+});

@@ -11,6 +11,7 @@ export { default as codeMail } from './codeMail';
 export { default as comparison } from './comparison';
 export { default as designs } from './designs';
 export { default as earnings } from './earnings';
+export { default as emailChangeMail } from './emailChangeMail';
 export { default as foodSafety } from './foodSafety';
 export { default as language } from './language';
 export { default as notices } from './notices';

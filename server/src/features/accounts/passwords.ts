@@ -43,7 +43,7 @@ async function lockUnchanged(tx: Tx, checked: Account): Promise<Account> {
   return account;
 }
 
-function refuseTakenEmail(error: unknown): never {
+export function refuseTakenEmail(error: unknown): never {
   throw violates(error, 'unique') ? Refusal.ofField('email', 'email_taken') : error;
 }
 
@@ -110,16 +110,5 @@ export async function changePassword(
   return services.transact(async (tx) => {
     await lockUnchanged(tx, account);
     return change(tx);
-  });
-}
-
-export function changeEmail(
-  services: Services,
-  userId: string,
-  { email, currentPassword }: { email: string; currentPassword: string },
-): Promise<Account> {
-  return withPassword(services, userId, currentPassword, async (tx, account) => {
-    if (account.email === email) return account;
-    return updateAccount(tx, userId, { email, emailConfirmedAt: null }).catch(refuseTakenEmail);
   });
 }

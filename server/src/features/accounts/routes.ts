@@ -4,7 +4,8 @@ import { getClientAddress } from '../../platform/http/rateLimits';
 import { implement, type Call, type Served } from '../../platform/http/route';
 import { dropSessionInBrowser, keepSessionInBrowser } from '../../platform/http/viewer';
 import { confirmEmail, loginWithCode, mailCode, requestCode, resetPassword } from './codes';
-import { changeEmail, changePassword, login, register } from './passwords';
+import { changeEmail } from './emailChange';
+import { changePassword, login, register } from './passwords';
 import { endAllSessions, endSession, forgetIdleSessions } from './sessions';
 import { presentUser, readAccount, updateAccount } from './users';
 
