@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   scheme: 'cakemarket',
   version: '0.1.0',
   icon: './assets/icon.png',
+  // In landscape, the keyboard, header and footer leave a phone no room for a form.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,

@@ -16,7 +16,7 @@ import { watchConnection } from './platform/reconnect';
 import { closeAccount, followOtherTabs, resumeSession } from './platform/session';
 import { ConfirmHost } from './ui/confirm';
 import { Crashed } from './ui/Crashed';
-import { SERIF } from './ui/theme';
+import { SERIF, useColors } from './ui/theme';
 import { ThemeProvider } from './ui/ThemeProvider';
 import { Toasts } from './ui/Toasts';
 
@@ -46,9 +46,11 @@ function useStartUp(): boolean {
 }
 
 export function App(): ReactNode {
+  const { background } = useColors();
   if (!useStartUp()) return null;
   return (
-    <SafeAreaProvider>
+    // The background prevents a white flash between the splash screen and the first screen.
+    <SafeAreaProvider style={{ backgroundColor: background }}>
       <DeviceProviders>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>

@@ -20,6 +20,7 @@ import {
   pressAndroidBack,
   waitForModalCount,
 } from './support/app';
+import { setDeviceLanguage } from './support/device';
 import { setDeviceLocation, setHasMapsKey } from './support/maps';
 import { pushDevice, tapPushNotification } from './support/notifications';
 import { denyPhotoAccess } from './support/photos';
@@ -217,6 +218,14 @@ test('a receipt goes to the print dialog', async () => {
   await press('Print or save as PDF');
 
   expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining(order.number) });
+});
+
+test('a phone set to Hindi shows Hindi', async () => {
+  setDeviceLanguage('hi');
+
+  await openApp();
+
+  await expectText(/केक/);
 });
 
 test('a removal does not overtake a slow write of the same key', async () => {

@@ -2,6 +2,15 @@
 import 'react-native-gesture-handler/jestSetup';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
+let mockLocales: { languageCode: string }[];
+
+/** Applies until the end of the current test. */
+export function setDeviceLanguage(languageCode: string) {
+  mockLocales = [{ languageCode }];
+}
+
+beforeEach(() => setDeviceLanguage('en'));
+
 globalThis.WebSocket = require('ws');
 
 jest
@@ -31,6 +40,10 @@ jest.mock('react-native-svg', () => ({
   Svg: () => null,
 }));
 
+jest.mock('expo-localization', () => ({
+  getLocales: () => mockLocales,
+  useLocales: () => mockLocales,
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
