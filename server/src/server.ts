@@ -7,7 +7,7 @@ import { migrate } from './platform/database/migrate';
 import { createHttp } from './platform/http/createHttp';
 import { serveRoutes } from './platform/http/serveRoutes';
 import { deleteExhaustedJobs, unlockAbandonedJobs } from './platform/jobRecovery';
-import { runSweeps, scheduleSweeps, startJobs } from './platform/jobs';
+import { runSweeps, scheduleSweeps, startJobs } from './platform/jobRunners';
 import { serveLiveUpdates } from './platform/live/sockets';
 import { createServices, type Installation, type Services } from './platform/services';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { requestDeletion } from '../../server/src/features/privacy/deletionRequests';
-import { startJobs } from '../../server/src/platform/jobs';
+import { startJobs } from '../../server/src/platform/jobRunners';
 import { createPublisher } from '../../server/src/platform/live/publisher';
 import { listenAs, marketForFile } from '../support/api';
 import { buildQuoteTerms, openQuote, sharedDesign } from '../support/journey';
