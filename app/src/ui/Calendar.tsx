@@ -14,7 +14,15 @@ import { Button, IconButton } from './Button';
 import { Chip } from './Choice';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
-import { radius, themedStyles, tones, TOUCH_SIZE, useColors, type Tone } from './theme';
+import {
+  MAX_FIXED_FONT_SCALE,
+  radius,
+  themedStyles,
+  tones,
+  TOUCH_SIZE,
+  useColors,
+  type Tone,
+} from './theme';
 import { Touchable } from './Touchable';
 
 const t = defineWords('calendar', {
@@ -107,11 +115,11 @@ function DayCell({
           isSelected && styles.selected,
         ]}
       />
-      <Text variant="strong" color={color}>
+      <Text variant="strong" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {Number(day.slice(8))}
       </Text>
       {note && (
-        <Text variant="caption" color={color} numberOfLines={1}>
+        <Text variant="caption" color={color} numberOfLines={1} allowFontScaling={false}>
           {note.label}
         </Text>
       )}
@@ -136,6 +144,7 @@ function MonthGrid({ month, ...props }: CalendarProps & { month: string }): Reac
           variant="caption"
           color="muted"
           center
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.column}
         >
           {formatWeekday(weekdayIndex)}

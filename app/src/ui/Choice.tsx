@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -55,6 +56,25 @@ export function Chip(props: ChoiceProps): ReactNode {
   );
 }
 
+const indicatorGlyphs = {
+  radio: { checked: CircleCheck, unchecked: Circle },
+  checkbox: { checked: SquareCheck, unchecked: Square },
+};
+
+function Indicator({
+  role = 'radio',
+  selected,
+}: Pick<ChoiceProps, 'role' | 'selected'>): ReactNode {
+  const { checked, unchecked } = indicatorGlyphs[role];
+  return (
+    <Icon
+      glyph={selected ? checked : unchecked}
+      size={22}
+      color={selected ? 'accent' : 'outline'}
+    />
+  );
+}
+
 export function ChoiceRow({
   icon,
   detail,
@@ -72,7 +92,7 @@ export function ChoiceRow({
           </Text>
         ) : null}
       </Stack>
-      {props.selected && <Icon glyph={CircleCheck} size={22} color="accent" />}
+      <Indicator role={props.role} selected={props.selected} />
     </Choice>
   );
 }
@@ -82,11 +102,7 @@ export function CheckboxRow(props: Omit<ChoiceProps, 'role'>): ReactNode {
   const { label, selected } = props;
   return (
     <Choice {...props} role="checkbox" style={styles.row}>
-      <Icon
-        glyph={selected ? SquareCheck : Square}
-        size={22}
-        color={selected ? 'accent' : 'muted'}
-      />
+      <Indicator role="checkbox" selected={selected} />
       <Text variant="strong" grow>
         {label}
       </Text>
@@ -105,7 +121,12 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  selected: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSoft,
+    // Thickens the border without a layout shift, so that colour is not the only signal.
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
   disabled: { opacity: 0.4 },
   chip: {
     flexDirection: 'row',

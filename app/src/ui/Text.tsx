@@ -11,6 +11,13 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+/** Headings scale less than body text, as in the type scales of iOS and Android. */
+const maxFontScales: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.7,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -22,6 +29,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
         styles.wraps,
@@ -41,7 +49,7 @@ const variantStyles = {
 };
 
 const styles = StyleSheet.create({
-  wraps: { flexShrink: 1 },
+  wraps: { flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });

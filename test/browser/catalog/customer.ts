@@ -98,7 +98,11 @@ export const customerScreens: CatalogScreen[] = [
   { name: 'report', path: '/report/:reportSubjectType/:bakerId' },
 
   { name: 'notifications', path: '/notifications' },
-  { name: 'account', path: '/account', dialogs: { 'sign out': 'Sign out everywhere' } },
+  {
+    name: 'account',
+    path: '/account',
+    dialogs: { language: /^Language/, 'sign out': 'Sign out everywhere' },
+  },
   { name: 'name and phone', path: '/account/details' },
   { name: 'change e-mail', path: '/account/email' },
   { name: 'confirm e-mail', path: '/account/email/confirm' },

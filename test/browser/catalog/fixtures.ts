@@ -6,6 +6,8 @@ import { test as base, button, expect, mapTiles, signIn, webRoot } from '../supp
 import { createPathParams } from './data';
 import type { CatalogAudience, CatalogScreen, Trigger } from './types';
 
+const backgroundColors = { light: 'rgb(251, 244, 234)', dark: 'rgb(29, 19, 16)' };
+
 function trackPendingRequests(page: Page) {
   const requests = new Set<Request>();
   page.on('request', (request) => requests.add(request));
@@ -18,17 +20,20 @@ function trackPendingRequests(page: Page) {
 
 function createNavigator(page: Page, pathParams: Record<string, string>) {
   const pendingRequests = trackPendingRequests(page);
+  const getPendingUrls = () => [...pendingRequests].map((request) => request.url());
 
   /** Waits until no request, spinner or transition is in progress. */
   async function waitUntilIdle() {
     await expect(async () => {
+      expect(getPendingUrls()).toEqual([]);
+      // Two frames let the last response render, which can start further requests.
       const animationCount = await page.evaluate(async () => {
         await new Promise(requestAnimationFrame);
         await new Promise(requestAnimationFrame);
         return document.getAnimations().filter(({ playState }) => playState === 'running').length;
       });
       expect(animationCount).toBe(0);
-      expect([...pendingRequests].map((request) => request.url())).toEqual([]);
+      expect(getPendingUrls()).toEqual([]);
     }).toPass({ intervals: [50], timeout: 20_000 });
   }
 
@@ -57,6 +62,10 @@ function createNavigator(page: Page, pathParams: Record<string, string>) {
     },
     async setColorScheme(colorScheme: 'light' | 'dark') {
       await page.emulateMedia({ colorScheme });
+      await expect(page.getByRole('main')).toHaveCSS(
+        'background-color',
+        backgroundColors[colorScheme],
+      );
       await waitUntilIdle();
     },
   };

@@ -2,7 +2,7 @@ import type { NearbyBaker, Place } from '@cake-market/contract';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { PagedQuery } from '../../../platform/queries';
 import { Button, IconButton } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/layout';
@@ -52,9 +52,9 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
   }
 
   return (
-    <Stack grow gap="sm" style={styles.container}>
+    <ScrollView style={styles.container} contentContainerStyle={styles.content}>
       <Stack
-        grow
+        style={styles.map}
         testID="baker-map"
         onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
       >
@@ -98,10 +98,13 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
           />
         </Row>
       )}
-    </Stack>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  container: { flex: 1 },
+  // With large text the card fills the screen, so the map keeps this height and the pane scrolls.
+  map: { flexGrow: 1, flexBasis: 200 },
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
