@@ -6,7 +6,7 @@ import { extraEmails } from './data';
 import type { CatalogAudience, CatalogScreen } from './types';
 
 const visitorScreens: CatalogScreen[] = [
-  { name: 'welcome', path: '/welcome' },
+  { name: 'welcome', path: '/welcome', dialogs: { language: 'Language' } },
   { name: 'sign up', path: '/sign-up' },
   { name: 'sign up with errors', path: '/sign-up', trigger: 'Create account' },
   { name: 'sign in', path: '/sign-in' },

@@ -120,7 +120,7 @@ export async function createLinkCode(page: Page) {
 export async function joinBaker(page: Page, code: string) {
   await getField(page, 'Baker’s code').fill(code);
   await getButton(page, 'Join').click();
-  await expect(shown(page, 'No jobs right now')).toBeVisible();
+  await expect(shown(page, matchLabel(page, 'No jobs right now'))).toBeVisible();
 }
 
 /** Starts on the Design tab, and ends in the builder with a complete design. */
