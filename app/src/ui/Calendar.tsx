@@ -108,6 +108,8 @@ function DayCell({
       style={[styles.column, styles.cell, isOutOfRange && styles.disabled]}
     >
       <View
+        // Android drops the border radius of a flattened view that later gains a background.
+        collapsable={false}
         style={[
           styles.highlight,
           tone && { backgroundColor: colors[tone.ground] },

@@ -27,8 +27,8 @@ function StepMarker({ step }: { step: TimelineStep }): ReactNode {
 function Timestamp({ at }: { at: Instant }): ReactNode {
   const styles = useStyles();
   return (
-    <Row wrap gap="xs" style={styles.timestamp}>
-      <Text variant="small" color="muted" numberOfLines={1}>{`${formatDay(at)},`}</Text>
+    <Row wrap gap="none" style={styles.timestamp}>
+      <Text variant="small" color="muted" numberOfLines={1}>{`${formatDay(at)},\u00a0`}</Text>
       <Text variant="small" color="muted" numberOfLines={1}>
         {formatTime(at)}
       </Text>
