@@ -119,5 +119,5 @@ export default {
   'cancelled.unpaid': 'पेमेंट से पहले अपने-आप कैंसल हुआ',
   'board.showCalendar': 'कैलेंडर दिखाएँ',
   'board.hideCalendar': 'कैलेंडर छिपाएँ',
-  'awaitingPickup': 'अब {{name}} के केक लेने आने का इंतज़ार है।',
+  awaitingPickup: 'अब {{name}} के केक लेने आने का इंतज़ार है।',
 };

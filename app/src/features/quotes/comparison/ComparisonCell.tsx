@@ -57,5 +57,5 @@ export function ComparisonCell({ cell, bakerName, rowLabel }: ComparisonCellProp
 
 const styles = StyleSheet.create({
   value: { alignSelf: 'stretch' },
-  tag: { maxWidth: '100%', marginTop: space.xs },
+  tag: { alignSelf: 'center', maxWidth: '100%', marginTop: space.xs },
 });
