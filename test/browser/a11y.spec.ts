@@ -53,7 +53,9 @@ async function findSmallTargets(page: Page) {
 
 async function expectAccessible(app: CatalogNavigator, name: string) {
   expect.soft(await findSmallTargets(app.page), `${name}: target size`).toEqual([]);
-  for (const colorScheme of ['light', 'dark'] as const) {
+  // Starting with the current color scheme saves one re-render.
+  const isDark = await app.page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  for (const colorScheme of isDark ? ['dark', 'light'] : ['light', 'dark']) {
     await app.setColorScheme(colorScheme);
     expect.soft(await findAxeViolations(app.page), `${name}: ${colorScheme}`).toEqual([]);
   }
@@ -63,9 +65,6 @@ async function expectPageTitle(page: Page, name: string) {
   const heading = await page.getByRole('heading', { level: 1 }).textContent();
   expect.soft(await page.title(), `${name}: title`).toContain(heading);
 }
-
-// One worker runs the whole file, so the demo data is seeded once.
-test.describe.configure({ mode: 'default', timeout: 480_000 });
 
 test('@a11y the catalog has every route', () => {
   const screens = Object.values(catalog).flatMap((audience) => audience.screens);
@@ -77,17 +76,17 @@ test('@a11y the catalog has every route', () => {
 });
 
 for (const [audienceName, audience] of Object.entries(catalog)) {
-  test(`@a11y every screen and dialog of a ${audienceName} is accessible`, async ({
-    openCatalog,
-  }) => {
-    const app = await openCatalog(audience, { viewport });
-    for (const screen of audience.screens) {
+  for (const screen of audience.screens) {
+    test(`@a11y ${audienceName}: ${screen.name}`, async ({ openCatalog }) => {
+      const dialogs = Object.entries(screen.dialogs ?? {});
+      test.slow(dialogs.length > 1);
+      const app = await openCatalog(audience, { viewport });
       await app.openScreen(screen);
       await expectPageTitle(app.page, screen.name);
       await expectAccessible(app, screen.name);
 
-      for (const [dialogName, trigger] of Object.entries(screen.dialogs ?? {})) {
-        const name = `${screen.name}, ${dialogName} dialog`;
+      for (const [dialogName, trigger] of dialogs) {
+        const name = `${dialogName} dialog`;
         await app.openDialog(trigger);
         await expectAccessible(app, name);
         await app.closeDialog();
@@ -95,6 +94,6 @@ for (const [audienceName, audience] of Object.entries(catalog)) {
           .soft(await containsFocus(app.page.getByRole('main')), `${name}: focus returns`)
           .toBe(true);
       }
-    }
-  });
+    });
+  }
 }

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -16,7 +16,16 @@ async function selectTwoBakers(page: Page) {
   await page.getByRole('checkbox', { name: 'Sample Cocoa Room' }).click();
 }
 
-/** The order matters: the device stores the delivery address and the selected bakers. */
+async function saveDeliveryAddress(page: Page) {
+  await page.goto('/bakers');
+  await selectPlace(page, 'Delivery address', 'Bandra West');
+}
+
+async function saveBakerSelection(page: Page) {
+  await saveDeliveryAddress(page);
+  await selectTwoBakers(page);
+}
+
 export const customerScreens: CatalogScreen[] = [
   { name: 'designs', path: '/designs', dialogs: { delete: /^Delete / } },
   ...plainBuilderSteps.map((step) => ({
@@ -46,9 +55,14 @@ export const customerScreens: CatalogScreen[] = [
       date: (page) => page.getByRole('checkbox', { name: 'Free on my date' }).click(),
     },
   },
-  { name: 'bakers map', path: '/bakers', trigger: 'Map' },
-  { name: 'bakers selected', path: '/bakers', trigger: selectTwoBakers },
-  { name: 'ask bakers', path: '/ask-bakers' },
+  { name: 'bakers map', path: '/bakers', setUp: saveDeliveryAddress, trigger: 'Map' },
+  {
+    name: 'bakers selected',
+    path: '/bakers',
+    setUp: saveDeliveryAddress,
+    trigger: selectTwoBakers,
+  },
+  { name: 'ask bakers', path: '/ask-bakers', setUp: saveBakerSelection },
   {
     name: 'baker',
     path: '/bakers/:bakerId',

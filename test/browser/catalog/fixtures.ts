@@ -8,6 +8,9 @@ import type { CatalogAudience, CatalogScreen, Trigger } from './types';
 
 const backgroundColors = { light: 'rgb(251, 244, 234)', dark: 'rgb(29, 19, 16)' };
 
+/** Each worker signs an account in once, and its later tests restore that browser state. */
+const storageStatesByEmail = new Map<string, BrowserContextOptions['storageState']>();
+
 function trackPendingRequests(page: Page) {
   const requests = new Set<Request>();
   page.on('request', (request) => requests.add(request));
@@ -46,10 +49,14 @@ function createNavigator(page: Page, pathParams: Record<string, string>) {
   return {
     page,
     waitUntilIdle,
-    async openScreen({ path, trigger }: CatalogScreen) {
-      await page.goto(path.replace(/:(\w+)/g, (_match, name) => pathParams[name]));
+    async openScreen({ path, setUp, trigger }: CatalogScreen) {
+      if (setUp) await runTrigger(setUp);
+      const url = path.replace(/:(\w+)/g, (_match, name) => pathParams[name]);
+      await page.goto(url);
       await page.getByRole('heading').first().waitFor();
       await waitUntilIdle();
+      if (url !== '/welcome')
+        expect(page.url(), 'The session was restored').not.toContain('/welcome');
       if (trigger) await runTrigger(trigger);
     },
     async openDialog(trigger: Trigger) {
@@ -98,9 +105,20 @@ export const test = base.extend<
   ],
 
   openCatalog: async ({ openApp, pathParams }, provide) => {
+    async function getSignedInState(email: string) {
+      if (!storageStatesByEmail.has(email)) {
+        const page = await openApp();
+        await signIn(page, email, DEMO_PASSWORD);
+        storageStatesByEmail.set(email, await page.context().storageState({ indexedDB: true }));
+        await page.close();
+      }
+      return storageStatesByEmail.get(email);
+    }
+
     await provide(async ({ email }, options) => {
-      const page = await openApp(options);
-      if (email) await signIn(page, email, DEMO_PASSWORD);
+      const storageState = email ? await getSignedInState(email) : undefined;
+      // `openScreen` loads the app, so the first page is a trivial one.
+      const page = await openApp({ ...options, storageState, path: '/healthz' });
       return createNavigator(page, pathParams);
     });
   },

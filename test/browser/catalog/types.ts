@@ -7,6 +7,8 @@ export interface CatalogScreen {
   name: string;
   /** Each `:name` segment is a key of the result of `createPathParams`. */
   path: string;
+  /** Stores the device state that the screen needs. Runs before `path` is opened. */
+  setUp?: (page: Page) => Promise<void>;
   /** Leads from `path` to a state that has no URL. */
   trigger?: Trigger;
   /** The screen's sheets, confirmations and photo viewers, by name. */

@@ -57,5 +57,5 @@ export function ComparisonCell({ cell, bakerName, rowLabel }: ComparisonCellProp
 
 const styles = StyleSheet.create({
   value: { alignSelf: 'stretch' },
-  tag: { alignSelf: 'center', maxWidth: '100%', marginTop: space.xs },
+  tag: { maxWidth: '100%', marginTop: space.xs },
 });
