@@ -1,4 +1,3 @@
-import { defaultSettings } from '../../server/src/settings';
 import { button, expect, shown, test } from './support/fixtures';
 
 test.beforeEach(({ market }) => {
@@ -8,10 +7,6 @@ test.beforeEach(({ market }) => {
     termsUrl: `${market.url}/healthz?document=terms`,
     privacyUrl: `${market.url}/healthz?document=privacy`,
   };
-});
-
-test.afterEach(({ market }) => {
-  market.services.settings.about = defaultSettings.about;
 });
 
 test('a visitor reads the operator’s details and the app version', async ({ openApp }) => {

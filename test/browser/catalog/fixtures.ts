@@ -1,7 +1,7 @@
 import type { BrowserContextOptions, Page, Request } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../../dev/demo/accounts';
 import { seedDemoData } from '../../../dev/demo/seed';
-import { startMarket } from '../../support/market';
+import { startMarket, type Market } from '../../support/market';
 import { test as base, button, expect, mapTiles, signIn, webRoot } from '../support/fixtures';
 import { createPathParams } from './data';
 import type { CatalogAudience, CatalogScreen, Trigger } from './types';
@@ -87,9 +87,9 @@ type OpenCatalog = (
 
 export const test = base.extend<
   { openCatalog: OpenCatalog },
-  { pathParams: Record<string, string> }
+  { demoMarket: Market; pathParams: Record<string, string> }
 >({
-  market: [
+  demoMarket: [
     // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const market = await startMarket({ settings: { webRoot, mapTiles }, seed: seedDemoData });
@@ -99,8 +99,11 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
 
+  // Seeding is slow, so the catalog's tests share one server per worker.
+  market: ({ demoMarket }, provide) => provide(demoMarket),
+
   pathParams: [
-    async ({ market }, provide) => provide(await createPathParams(market)),
+    async ({ demoMarket }, provide) => provide(await createPathParams(demoMarket)),
     { scope: 'worker' },
   ],
 

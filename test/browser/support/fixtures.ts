@@ -49,19 +49,17 @@ interface AppOptions extends BrowserContextOptions {
   path?: string;
 }
 
-export const test = base.extend<
-  { openApp: (options?: AppOptions) => Promise<Page> },
-  { market: Market }
->({
-  market: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-    async ({}, provide) => {
-      const market = await startMarket({ settings: { webRoot, mapTiles } });
-      await provide(market);
-      await market.close();
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<{
+  market: Market;
+  openApp: (options?: AppOptions) => Promise<Page>;
+}>({
+  /** Each test has its own server and database, so it never finds another test's bakers. */
+  // oxlint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  market: async ({}, provide) => {
+    const market = await startMarket({ settings: { webRoot, mapTiles } });
+    await provide(market);
+    await market.close();
+  },
 
   /** Each call is another person's phone. An uncaught error on any of them fails the test. */
   openApp: async ({ browser, market }, provide) => {
@@ -80,7 +78,6 @@ export const test = base.extend<
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
-    market.clock.set(new Date());
     expect(errors).toEqual([]);
   },
 });
