@@ -1,44 +1,26 @@
 import { openQuote } from '../support/journey';
 import { newCustomer } from '../support/people';
-import { test as base, button, expect, shown } from './support/fixtures';
-
-const test = base.extend({
-  /** Removes a provider from the server until the test ends. */
-  disableProvider: async ({ market }, provide) => {
-    const { providers } = market.services;
-    const originalProviders = { ...providers };
-    await provide((name) => (providers[name] = undefined));
-    Object.assign(providers, originalProviders);
-  },
-});
+import { button, expect, shown, test } from './support/fixtures';
 
 test('without payments, an open quote says that orders can’t be placed', async ({
   market,
   openApp,
-  disableProvider,
 }) => {
-  disableProvider('payments');
+  market.services.providers.payments = undefined;
   const { customer, conversationId } = await openQuote(market);
   const page = await openApp({ as: customer, path: `/chats/${conversationId}` });
   await expect(shown(page, 'Payments aren’t set up here yet')).toBeVisible();
 });
 
-test('without mail, the sign-in form says how to reset a password', async ({
-  openApp,
-  disableProvider,
-}) => {
-  disableProvider('mailer');
+test('without mail, the sign-in form says how to reset a password', async ({ market, openApp }) => {
+  market.services.providers.mailer = undefined;
   const page = await openApp();
   await button(page, 'I already have an account').click();
   await expect(shown(page, 'Contact support to reset a password')).toBeVisible();
 });
 
-test('without mail, the notification settings promise no e-mail', async ({
-  market,
-  openApp,
-  disableProvider,
-}) => {
-  disableProvider('mailer');
+test('without mail, the notification settings promise no e-mail', async ({ market, openApp }) => {
+  market.services.providers.mailer = undefined;
   const page = await openApp({ as: await newCustomer(market), path: '/account/notifications' });
   await expect(shown(page, /^You’ll see what’s new when you open the app\.$/)).toBeVisible();
 });

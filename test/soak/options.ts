@@ -1,26 +1,17 @@
-import { parseArgs } from 'node:util';
-import { type } from 'arktype';
+import { Command } from 'commander';
+import { parsePositiveInteger } from '../../server/operator/arguments';
 
-const Options = type({
-  orders: type('string.integer.parse').to('number >= 1'),
-  seed: 'string.integer.parse',
-});
-
-/** Prints the usage and exits if an argument is invalid. */
-export function parseOptions() {
-  try {
-    const { values } = parseArgs({
-      options: {
-        orders: { type: 'string', default: '2000' },
-        seed: { type: 'string', default: '1' },
-      },
-    });
-    const { orders, seed } = Options.assert({ ...values });
-    return { orderCount: orders, seed };
-  } catch (error) {
-    console.error(`${error.message}\nUsage: npm run soak -- [--orders 2000] [--seed 1]`);
-    return process.exit(2);
-  }
+export interface SoakOptions {
+  orderCount: number;
+  seed: number;
 }
 
-export type SoakOptions = ReturnType<typeof parseOptions>;
+/** Prints an error and exits if an argument is invalid. */
+export function parseOptions(): SoakOptions {
+  const { orders, seed } = new Command('npm run soak --')
+    .option('--orders <count>', 'orders to run under faults', parsePositiveInteger, 2000)
+    .option('--seed <number>', 'seed of the random choices', parsePositiveInteger, 1)
+    .parse()
+    .opts();
+  return { orderCount: orders, seed };
+}

@@ -1,19 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
+import getPort from 'get-port';
+import { waitUntil } from '../../dev/waitUntil';
 
 export const SERVER_BUNDLE = 'server/dist/main.js';
+const HOST = '127.0.0.1';
 /** As in `npm start`. */
 const NODE_FLAGS = ['--heap-growing-percent=25'];
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
+export const findFreePort = () => getPort({ host: HOST });
 
 async function isReady(url: string): Promise<boolean> {
   const response = await fetch(`${url}/readyz`).catch(() => undefined);
@@ -29,9 +24,9 @@ export async function startProductionServer(
   logFileDescriptor?: number,
 ) {
   const port = variables.PORT ?? String(await findFreePort());
-  const url = `http://127.0.0.1:${port}`;
+  const url = `http://${HOST}:${port}`;
   const env = {
-    HOST: '127.0.0.1',
+    HOST,
     PORT: port,
     PUBLIC_URL: url,
     SECRET_KEY: 'a secret key that only the tests use',
@@ -46,11 +41,14 @@ export async function startProductionServer(
   for (const stream of [child.stdout, child.stderr]) {
     stream?.setEncoding('utf8').on('data', (chunk) => (output += chunk));
   }
-  while (!(await isReady(url))) {
-    if (child.exitCode !== null)
-      throw new Error(`Server exited with code ${child.exitCode}:\n${output}`);
-    await sleep(100);
-  }
+  await waitUntil(`${url} is ready`, () => {
+    const exitStatus = child.exitCode ?? child.signalCode;
+    if (exitStatus !== null) throw new Error(`Server exited with ${exitStatus}:\n${output}`);
+    return isReady(url);
+  }).catch((error: unknown) => {
+    child.kill('SIGKILL');
+    throw error;
+  });
   return {
     url,
     env,

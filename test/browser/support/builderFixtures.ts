@@ -21,8 +21,6 @@ export const test = base.extend({
 
   /** Replaces the image generator with one that counts its calls and returns `result`. */
   imageGenerator: async ({ market }, provide) => {
-    const { providers } = market.services;
-    const originalGenerator = providers.imageGenerator;
     const generator = {
       callCount: 0,
       result: [await samplePhoto()],
@@ -31,8 +29,7 @@ export const test = base.extend({
         return generator.result;
       },
     };
-    providers.imageGenerator = generator;
+    market.services.providers.imageGenerator = generator;
     await provide(generator);
-    providers.imageGenerator = originalGenerator;
   },
 });

@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@cake-market/contract';
+import { waitUntil } from '../../../dev/waitUntil';
 import type { SoakClient } from '../client';
 import type { Environment } from '../environment';
 import { compareValues } from './compare';
@@ -54,11 +54,11 @@ async function listDifferences(environment: Environment, clients: SoakClient[]) 
 
 /** Allows time for hints in flight, but triggers no refetch. */
 export async function checkClientCaches(environment: Environment, clients: SoakClient[]) {
-  const deadline = Date.now() + CONVERGENCE_TIMEOUT;
-  let differences = await listDifferences(environment, clients);
-  while (differences.length && Date.now() < deadline) {
-    await sleep(SECOND);
-    differences = await listDifferences(environment, clients);
+  const hasConverged = async () => (await listDifferences(environment, clients)).length === 0;
+  try {
+    await waitUntil('every cache matches the database', hasConverged, CONVERGENCE_TIMEOUT);
+    return [];
+  } catch {
+    return listDifferences(environment, clients);
   }
-  return differences;
 }

@@ -5,7 +5,3 @@ export function compareValues(subject: string, actual: unknown, expected: unknow
   if (isDeepStrictEqual(actual, expected)) return [];
   return [`${subject}: found ${JSON.stringify(actual)}, expected ${JSON.stringify(expected)}`];
 }
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number) {
-  return items.reduce((total, item) => total + getValue(item), 0);
-}

@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import { getLedgerBalances } from '../../support/payments';
 import { COMMISSION_PERCENT, type Environment } from '../environment';
 import type { OrderRecord } from '../records';
-import { compareValues, sumBy } from './compare';
+import { compareValues } from './compare';
 
 function getProviderTotals({ provider }: Environment, { paymentIds }: OrderRecord) {
   const payments = paymentIds.map((id) => provider.state.payments.get(id));

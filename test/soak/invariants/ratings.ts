@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import type { Environment } from '../environment';
-import { compareValues, sumBy } from './compare';
+import { compareValues } from './compare';
 
 export async function checkRatings({ db, records }: Environment) {
   const reviews = await db.selectFrom('reviews').select(['orderId', 'rating']).execute();

@@ -1,4 +1,6 @@
 import { atBusinessHour, businessDay, DAY, later } from '@cake-market/contract';
+import { chunk, range } from 'es-toolkit';
+import pMap from 'p-map';
 import type { Environment } from '../environment';
 import { createRandom } from '../random';
 import { DAILY_CAPACITY, type Users } from '../users';
@@ -23,18 +25,19 @@ export interface Batch {
 export function createBatches(environment: Environment, { customers, bakeries }: Users) {
   const batchCount = Math.ceil(environment.orderCount / BATCH_SIZE) + FAULT_FREE_BATCH_COUNT;
   const firstDeliveryAt = atBusinessHour(businessDay(later(new Date(), 3 * DAY)), 16);
-  const batches: Batch[] = [];
-  for (let orderIndex = 0; orderIndex < batchCount * BATCH_SIZE; orderIndex++) {
-    const batchIndex = Math.floor(orderIndex / BATCH_SIZE);
+  const orderIndexesByBatch = chunk(range(batchCount * BATCH_SIZE), BATCH_SIZE);
+  const batches = orderIndexesByBatch.map((orderIndexes, batchIndex): Batch => {
     const dayOffset = Math.floor(batchIndex / bakeries.length) * DAYS_PER_BATCH;
-    batches[batchIndex] ??= { deliveryAt: later(firstDeliveryAt, dayOffset * DAY), scenarios: [] };
-    batches[batchIndex].scenarios.push({
-      environment,
-      random: createRandom(environment.seed, `order ${orderIndex}`),
-      customer: customers[orderIndex % customers.length],
-      ...bakeries[batchIndex % bakeries.length],
-    });
-  }
+    return {
+      deliveryAt: later(firstDeliveryAt, dayOffset * DAY),
+      scenarios: orderIndexes.map((orderIndex) => ({
+        environment,
+        random: createRandom(environment.seed, `order ${orderIndex}`),
+        customer: customers[orderIndex % customers.length],
+        ...bakeries[batchIndex % bakeries.length],
+      })),
+    };
+  });
   return {
     withFaults: batches.slice(0, -FAULT_FREE_BATCH_COUNT),
     withoutFaults: batches.slice(-FAULT_FREE_BATCH_COUNT),
@@ -55,11 +58,5 @@ async function runBatch({ scenarios, deliveryAt }: Batch) {
 }
 
 export async function runBatches(batches: Batch[]) {
-  const queue = [...batches];
-
-  async function runWorker() {
-    while (queue.length) await runBatch(queue.shift());
-  }
-
-  await Promise.all(Array.from({ length: MAX_CONCURRENT_BATCHES }, runWorker));
+  await pMap(batches, runBatch, { concurrency: MAX_CONCURRENT_BATCHES });
 }
