@@ -1,4 +1,5 @@
 import { PUSH_CHANNEL_ID, SECOND } from '@cake-market/contract';
+import { chunk } from 'es-toolkit/array';
 import type { PushMessage, PushOutcome, PushSender } from '../src/providers';
 
 const MAX_MESSAGES_PER_REQUEST = 100;
@@ -31,12 +32,6 @@ class ExpoRequestError extends Error {
   ) {
     super(`Expo push request failed with HTTP status ${httpStatus} and code ${code}`);
   }
-}
-
-function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
 }
 
 function toExpoMessage({ token, title, body, data }: PushMessage): object {
@@ -79,7 +74,7 @@ export function createExpoPushSender({
     return data;
   }
 
-  async function sendChunk(messages: PushMessage[]): Promise<ExpoStatus[]> {
+  async function sendBatch(messages: PushMessage[]): Promise<ExpoStatus[]> {
     try {
       return await postJson<ExpoStatus[]>('send', messages.map(toExpoMessage));
     } catch (error) {
@@ -103,15 +98,15 @@ export function createExpoPushSender({
   return {
     async send(messages) {
       const tickets: ExpoStatus[] = [];
-      for (const chunk of splitIntoChunks(messages, MAX_MESSAGES_PER_REQUEST)) {
-        tickets.push(...(await sendChunk(chunk)));
+      for (const batch of chunk(messages, MAX_MESSAGES_PER_REQUEST)) {
+        tickets.push(...(await sendBatch(batch)));
       }
       return tickets.map((ticket) => ({ outcome: toOutcome(ticket), receiptId: ticket.id }));
     },
 
     async readReceipts(receiptIds) {
       const outcomes: Record<string, PushOutcome> = {};
-      for (const ids of splitIntoChunks(receiptIds, MAX_RECEIPTS_PER_REQUEST)) {
+      for (const ids of chunk(receiptIds, MAX_RECEIPTS_PER_REQUEST)) {
         const receipts = await postJson<Record<string, ExpoStatus>>('getReceipts', { ids });
         for (const [id, receipt] of Object.entries(receipts)) outcomes[id] = toOutcome(receipt);
       }

@@ -4,8 +4,9 @@ import type pg from 'pg';
 import { pino, type Logger } from 'pino';
 import type { Providers } from '../providers';
 import type { Settings } from '../settings';
-import { createDatabase, createPool, runTransaction, type Database } from './database/connect';
+import { createDatabase, createPool, type Database } from './database/connect';
 import type { DB } from './database/tables';
+import { runTransaction } from './database/transactions';
 import { createPublisher, type Delivery } from './live/publisher';
 
 export interface Clock {

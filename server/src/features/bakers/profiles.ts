@@ -5,6 +5,7 @@ import {
   type Bakery,
   type BakeryDetails,
 } from '@cake-market/contract';
+import { omit } from 'es-toolkit/object';
 import { jsonb } from '../../platform/database/sql';
 import type { Reader, Tx } from '../../platform/services';
 import { toBakerSummary, toDietaryBits } from './columns';
@@ -32,12 +33,7 @@ export async function getBakery({ db, settings }: Reader, bakerId: string): Prom
 }
 
 export async function getBaker(reader: Reader, bakerId: string): Promise<Baker> {
-  const {
-    address: _address,
-    pickupPoint: _pickupPoint,
-    ...baker
-  } = await getBakery(reader, bakerId);
-  return baker;
+  return omit(await getBakery(reader, bakerId), ['address', 'pickupPoint']);
 }
 
 export async function lockBaker({ db }: Tx, bakerId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { chatEndpoints } from '@cake-market/contract';
+import { chatEndpoints, savedReplyEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
 import { openConversation } from './conversations';
@@ -6,8 +6,18 @@ import { getConversation } from './inbox';
 import { listConversations } from './listConversations';
 import { listMessages } from './messages';
 import { countUnreadMessages, markMessagesRead } from './readReceipts';
-import { savedReplyRoutes } from './savedReplies';
+import { deleteSavedReply, listSavedReplies, setSavedReply } from './savedReplies';
 import { sendMessage } from './sendMessage';
+
+const savedReplyRoutes = implement(savedReplyEndpoints, {
+  listSavedReplies: async ({ services, viewer }) => ({
+    items: await listSavedReplies(services, viewer.id),
+  }),
+  setSavedReply: ({ services, viewer, input }) =>
+    services.transact((tx) => setSavedReply(tx, viewer.id, input)),
+  deleteSavedReply: ({ services, viewer, input }) =>
+    services.transact((tx) => deleteSavedReply(tx, viewer.id, input.id)),
+});
 
 export const chat: Feature = {
   routes: implement(chatEndpoints, {

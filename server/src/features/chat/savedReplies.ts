@@ -1,15 +1,8 @@
-import {
-  MAX_SAVED_REPLIES,
-  notFound,
-  Refusal,
-  savedReplyEndpoints,
-  type SavedReply,
-} from '@cake-market/contract';
-import { implement } from '../../platform/http/route';
+import { MAX_SAVED_REPLIES, notFound, Refusal, type SavedReply } from '@cake-market/contract';
 import type { Reader, Tx } from '../../platform/services';
 import { lockAccount } from '../accounts/users';
 
-function listSavedReplies({ db }: Reader, bakerId: string): Promise<SavedReply[]> {
+export function listSavedReplies({ db }: Reader, bakerId: string): Promise<SavedReply[]> {
   return db
     .selectFrom('savedReplies')
     .select(['id', 'body'])
@@ -18,7 +11,11 @@ function listSavedReplies({ db }: Reader, bakerId: string): Promise<SavedReply[]
     .execute();
 }
 
-async function setSavedReply(tx: Tx, bakerId: string, { id, body }: SavedReply): Promise<void> {
+export async function setSavedReply(
+  tx: Tx,
+  bakerId: string,
+  { id, body }: SavedReply,
+): Promise<void> {
   // The lock keeps concurrent requests within MAX_SAVED_REPLIES.
   await lockAccount(tx, bakerId);
   const otherReplies = (await listSavedReplies(tx, bakerId)).filter((reply) => reply.id !== id);
@@ -36,7 +33,7 @@ async function setSavedReply(tx: Tx, bakerId: string, { id, body }: SavedReply):
   tx.hint([bakerId], ['savedReplies']);
 }
 
-async function deleteSavedReply(tx: Tx, bakerId: string, id: string): Promise<void> {
+export async function deleteSavedReply(tx: Tx, bakerId: string, id: string): Promise<void> {
   await tx.db
     .deleteFrom('savedReplies')
     .where('id', '=', id)
@@ -44,13 +41,3 @@ async function deleteSavedReply(tx: Tx, bakerId: string, id: string): Promise<vo
     .execute();
   tx.hint([bakerId], ['savedReplies']);
 }
-
-export const savedReplyRoutes = implement(savedReplyEndpoints, {
-  listSavedReplies: async ({ services, viewer }) => ({
-    items: await listSavedReplies(services, viewer.id),
-  }),
-  setSavedReply: ({ services, viewer, input }) =>
-    services.transact((tx) => setSavedReply(tx, viewer.id, input)),
-  deleteSavedReply: ({ services, viewer, input }) =>
-    services.transact((tx) => deleteSavedReply(tx, viewer.id, input.id)),
-});

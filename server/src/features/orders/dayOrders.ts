@@ -1,12 +1,12 @@
-import { dayOrderEndpoints, type DayOrders, type VegMark } from '@cake-market/contract';
+import type { DayOrders, VegMark } from '@cake-market/contract';
 import { sql } from 'kysely';
-import { implement, type Served } from '../../platform/http/route';
+import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { holdsCapacity, isDueOn } from '../schedule/dayStatus';
 import { listOutsideOrders } from '../schedule/outsideOrders';
 import { selectSummaries, toOrderSummary } from './summaries';
 
-async function listDayOrders(
+export async function listDayOrders(
   reader: Reader,
   bakerId: string,
   day: string,
@@ -35,7 +35,3 @@ async function listDayOrders(
     outsideOrders: await listOutsideOrders(reader, bakerId, day),
   };
 }
-
-export const dayOrderRoutes = implement(dayOrderEndpoints, {
-  listDayOrders: ({ services, viewer, input }) => listDayOrders(services, viewer.id, input.day),
-});

@@ -1,10 +1,10 @@
-import { orderEndpoints, type Order } from '@cake-market/contract';
+import { dayOrderEndpoints, orderEndpoints, type Order } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement, type Served } from '../../platform/http/route';
 import type { Services, Tx } from '../../platform/services';
 import { listRecentAddresses, setOrderAddress } from './addresses';
 import { orderChangeRoutes } from './changes/routes';
-import { dayOrderRoutes } from './dayOrders';
+import { listDayOrders } from './dayOrders';
 import { lockOwnOrder, transitionOrder, type OrderRow } from './lifecycle';
 import { countOrders, listOrders } from './listOrders';
 import { overdueMailJob } from './overdueMail';
@@ -25,6 +25,10 @@ function mutateOwnOrder(
     return getOrder(tx, viewer, orderId);
   });
 }
+
+const dayOrderRoutes = implement(dayOrderEndpoints, {
+  listDayOrders: ({ services, viewer, input }) => listDayOrders(services, viewer.id, input.day),
+});
 
 export const orders: Feature = {
   routes: implement(orderEndpoints, {

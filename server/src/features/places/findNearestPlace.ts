@@ -1,4 +1,5 @@
 import { getDistanceKm, type Place, type Point } from '@cake-market/contract';
+import { minBy } from 'es-toolkit/array';
 import { findWithinRadius, isLargeCity, toPlace, type Entry, type Gazetteer } from './gazetteer';
 
 const SEARCH_RADIUS_KM = 20;
@@ -11,9 +12,12 @@ function isAlias({ pin, population }: Entry): boolean {
 }
 
 export function findNearestPlace(gazetteer: Gazetteer, point: Point): Place | null {
-  const [nearest] = findWithinRadius(gazetteer, point, SEARCH_RADIUS_KM)
-    .filter((entry) => !isLargeCity(entry) && !isAlias(entry))
-    .map((entry) => ({ entry, cost: getDistanceKm(point, entry) - entry.weight * KM_PER_WEIGHT }))
-    .sort((first, second) => first.cost - second.cost);
-  return nearest ? toPlace(nearest.entry) : null;
+  const localities = findWithinRadius(gazetteer, point, SEARCH_RADIUS_KM).filter(
+    (entry) => !isLargeCity(entry) && !isAlias(entry),
+  );
+  const nearest = minBy(
+    localities,
+    (entry) => getDistanceKm(point, entry) - entry.weight * KM_PER_WEIGHT,
+  );
+  return nearest ? toPlace(nearest) : null;
 }

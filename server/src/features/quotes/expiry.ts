@@ -2,7 +2,7 @@ import { HOUR, later } from '@cake-market/contract';
 import { eachInTurn } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
 import { notifyQuoteParty } from './notices';
-import { publishQuoteChange, selectOpenQuotes, type QuoteRow } from './quotes';
+import { publishQuoteChange, selectOpenQuotes, type QuoteQuery, type QuoteRow } from './quotes';
 
 const REMINDER_LEAD_TIME = 3 * HOUR;
 
@@ -17,25 +17,24 @@ export async function expireQuote(tx: Tx, quote: QuoteRow): Promise<boolean> {
   return numUpdatedRows > 0;
 }
 
+/** Sorts by id, to lock the rows in the lock order. */
+async function expireSelectedQuotes(tx: Tx, query: QuoteQuery): Promise<void> {
+  for (const quote of await query.orderBy('quotes.id').execute()) await expireQuote(tx, quote);
+}
+
 /** Expires every open quote that `userId` sent or received. For suspension and erasure. */
-export async function expireQuotesOfUser(tx: Tx, userId: string): Promise<void> {
-  const openQuotes = await selectOpenQuotes(tx)
-    .where((eb) => eb.or({ customerId: userId, bakerId: userId }))
-    .orderBy('quotes.id')
-    .execute();
-  for (const quote of openQuotes) await expireQuote(tx, quote);
+export function expireQuotesOfUser(tx: Tx, userId: string): Promise<void> {
+  const query = selectOpenQuotes(tx).where((eb) => eb.or({ customerId: userId, bakerId: userId }));
+  return expireSelectedQuotes(tx, query);
 }
 
 /** Expires the open quotes between two users, which a block makes impossible to accept. */
-export async function expireQuotesBetween(
+export function expireQuotesBetween(
   tx: Tx,
   pair: { customerId: string; bakerId: string },
 ): Promise<void> {
-  const openQuotes = await selectOpenQuotes(tx)
-    .where((eb) => eb.and(pair))
-    .orderBy('quotes.id')
-    .execute();
-  for (const quote of openQuotes) await expireQuote(tx, quote);
+  const query = selectOpenQuotes(tx).where((eb) => eb.and(pair));
+  return expireSelectedQuotes(tx, query);
 }
 
 export async function expireOverdueQuotes(services: Services): Promise<void> {

@@ -9,7 +9,7 @@ import { selectDesignCopy, toDesignCopy } from '../designs/copies';
 export type QuoteRow = Selectable<Quotes> &
   Pick<ConversationRow, 'customerId' | 'bakerId' | 'designId'>;
 
-type QuoteQuery = SelectQueryBuilder<DB, 'quotes' | 'conversations', QuoteRow>;
+export type QuoteQuery = SelectQueryBuilder<DB, 'quotes' | 'conversations', QuoteRow>;
 
 function selectQuotes({ db }: Reader): QuoteQuery {
   return db

@@ -8,6 +8,7 @@ import {
 } from '@cake-market/contract';
 import type { Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
+import { lockBaker } from '../bakers/profiles';
 import { appendMessage } from '../chat/appendMessage';
 import { lockConversation, requireConversation, type ConversationRow } from '../chat/conversations';
 import { isPaidToOtherBaker } from '../designs/paidOrder';
@@ -100,6 +101,7 @@ export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Pro
 
   const { totalMinor } = await replaceOpenQuote(tx, input);
   // The lock order puts the baker after the replaced quote.
+  await lockBaker(tx, bakerId);
   await assertQuotedDayAvailable(tx, bakerId, input);
   await appendMessage(
     tx,

@@ -16,21 +16,11 @@ interface Booking {
   excludedOrderId?: string;
 }
 
-/**
- * Throws `day_closed` or `day_full`. Locks the baker's row, so the result holds until the commit.
- * A caller that locks an order first must call `lockBaker` before that, to keep the lock order.
- */
+/** Throws `day_closed` or `day_full`. Call `lockBaker` first, so that the result holds until commit. */
 export async function assertDayAvailable(
   { db }: Tx,
   { bakerId, deliveryAt, excludedOrderId }: Booking,
 ): Promise<void> {
-  await db
-    .selectFrom('bakers')
-    .select('userId')
-    .where('userId', '=', bakerId)
-    .forNoKeyUpdate()
-    .execute();
-  // A separate statement, so that its snapshot includes the previous lock holder's order.
   const day = businessDay(deliveryAt);
   const { status } = await db
     .selectNoFrom(selectDayStatus({ bakerId, day, excludedOrderId }).as('status'))

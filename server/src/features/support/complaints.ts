@@ -6,7 +6,7 @@ import { enqueue } from '../../platform/jobs';
 import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
 import { lockOrder, lockOwnOrder, publishOrderChange, type OrderRow } from '../orders/lifecycle';
-import type { OrderViewer } from '../orders/visibility';
+import { getOtherPartyId, type OrderViewer } from '../orders/visibility';
 import { findAppliedCapture } from '../payments/refunds';
 import { insertEntry, listEntryIds, type EntryInput } from './complaintEntries';
 import { complaintMailJob } from './operatorMail';
@@ -78,7 +78,7 @@ export async function addComplaintEntry(tx: Tx, userId: string, entry: EntryInpu
   if (entryIds.length >= max) throw new Refusal('complaint_entry_limit_reached', { max });
 
   await insertEntry(tx, order, author, entry);
-  const recipientId = author === 'baker' ? order.customerId : order.bakerId;
+  const recipientId = getOtherPartyId(order, userId);
   await notifyUser(tx, recipientId, { kind: 'complaint_updated', actorId: userId, orderId });
   publishOrderChange(tx, order);
 }

@@ -1,4 +1,5 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { mapValues } from 'es-toolkit/object';
+import { Migrator, sql, type Migration, type MigrationProvider } from 'kysely';
 import { migrations } from '../../../migrations';
 import type { Database } from './connect';
 
@@ -12,12 +13,9 @@ function toMigration(statements: string): Migration {
 
 /** Safe to run from several processes at once: Kysely takes an advisory lock. */
 export async function migrate(db: Database): Promise<void> {
-  const steps = Object.entries(migrations).map(
-    ([name, text]) => [name, toMigration(text)] as const,
-  );
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) },
-  }).migrateToLatest();
+  const provider: MigrationProvider = {
+    getMigrations: async () => mapValues(migrations, toMigration),
+  };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw new Error('The database could not be migrated.', { cause: error });
 }

@@ -1,53 +1,51 @@
 import { SECOND } from '@cake-market/contract';
 import pg from 'pg';
+import { socketOptions } from '../database/connect';
 import type { Services } from '../services';
 import { HINT_CHANNEL, type Delivery } from './publisher';
 
-interface Audience {
-  deliver(deliveries: Delivery[]): void;
-  /** Called whenever listening starts, since hints sent before then were missed. */
-  resync(): void;
+const RECONNECT_DELAY = SECOND;
+
+interface HintHandlers {
+  onDeliveries(deliveries: Delivery[]): void;
+  /** Called after each LISTEN. Hints that were published before it are lost. */
+  onListening(): void;
 }
 
-/** Listens until the function it returns is called, reconnecting as needed. */
+/** Listens on `HINT_CHANNEL`, and reconnects whenever the connection ends. Returns the stop function. */
 export async function listenForHints(
   { settings, log }: Services,
-  audience: Audience,
+  handlers: HintHandlers,
 ): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
-  const onError = (err: unknown): void => log.warn({ err }, 'Not listening for hints');
+  let currentClient: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+  const logError = (err: unknown): void => log.warn({ err }, 'Not listening for hints');
 
-  async function connect(): Promise<void> {
-    const attempt = new pg.Client({
-      connectionString: settings.databaseUrl,
-      connectionTimeoutMillis: 10 * SECOND,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10 * SECOND,
-    });
-    client = attempt;
-    attempt.on('error', onError);
-    attempt.on('notification', ({ payload = '[]' }) =>
-      audience.deliver(JSON.parse(payload) as Delivery[]),
+  async function connectClient(): Promise<void> {
+    const client = new pg.Client({ ...socketOptions, connectionString: settings.databaseUrl });
+    currentClient = client;
+    client.on('error', logError);
+    client.on('notification', ({ payload = '[]' }) =>
+      handlers.onDeliveries(JSON.parse(payload) as Delivery[]),
     );
-    attempt.once('end', () => {
-      if (!stopped) retry = setTimeout(() => void connect(), SECOND);
+    client.once('end', () => {
+      if (!isStopped) reconnectTimer = setTimeout(() => void connectClient(), RECONNECT_DELAY);
     });
     try {
-      await attempt.connect();
-      await attempt.query(`listen ${HINT_CHANNEL}`);
-      audience.resync();
+      await client.connect();
+      await client.query(`listen ${HINT_CHANNEL}`);
+      handlers.onListening();
     } catch (error) {
-      onError(error);
-      await attempt.end();
+      logError(error);
+      await client.end();
     }
   }
 
-  await connect();
+  await connectClient();
   return async () => {
-    stopped = true;
-    clearTimeout(retry);
-    await client.end();
+    isStopped = true;
+    clearTimeout(reconnectTimer);
+    await currentClient.end();
   };
 }
