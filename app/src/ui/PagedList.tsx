@@ -11,9 +11,10 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
+  columnCount?: number;
 }
 
-const Gap = (): ReactNode => <View style={styles.gap} />;
+const CELL_PADDING = space.md / 2;
 
 /** A list that fills its screen and loads more near its end. */
 export function PagedList<Item extends { id: string }>({
@@ -21,6 +22,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  columnCount = 1,
 }: PagedListProps<Item>): ReactNode {
   const [pulled, setPulled] = useState(false);
 
@@ -39,11 +41,15 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={query.data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
-      ItemSeparatorComponent={Gap}
+      numColumns={columnCount}
+      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
-      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListEmptyComponent={
+        <View style={styles.cell}>
+          <Loaded query={query}>{() => empty}</Loaded>
+        </View>
+      }
       ListFooterComponent={query.isFetchingNextPage ? Spinner : null}
       onEndReached={() => query.hasNextPage && void loadMore()}
       onEndReachedThreshold={1}
@@ -60,10 +66,10 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.lg - CELL_PADDING,
     paddingTop: space.sm,
-    paddingBottom: space.xl,
+    paddingBottom: space.md,
   },
-  header: { paddingBottom: space.md },
-  gap: { height: space.md },
+  header: { paddingHorizontal: CELL_PADDING, paddingBottom: space.md },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: space.md },
 });

@@ -13,11 +13,14 @@ import {
   HEADER_HEIGHT,
   MAX_FIXED_FONT_SCALE,
   pageWidth,
+  radius,
   space,
   themedStyles,
   useIsWide,
 } from './theme';
 import { t } from './words';
+
+const WIDE_FOOTER_ACTIONS_WIDTH = 400;
 
 /** Set around the tabs, whose screens have no Back and sit on the tab bar. */
 export const TabContext = createContext<{ headerButtons: ReactNode } | null>(null);
@@ -29,9 +32,11 @@ export interface FrameProps {
   actions?: ReactNode;
   /** Stays in view at the bottom, above the keyboard. The place for the next step. */
   footer?: ReactNode;
+  /** Precedes `footer`: above it on a phone, and beside it on a `wide` screen. */
+  summary?: ReactNode;
   /** For content that does its own scrolling and padding, such as a list. */
   fixed?: boolean;
-  /** Uses a laptop's width, not a single column's. */
+  /** Uses a laptop's width. Without it, a screen above the tabs is a panel there. */
   wide?: boolean;
 }
 
@@ -78,6 +83,7 @@ function Header({ title, subtitle, actions }: FrameProps): ReactNode {
 /** The frame of every screen: safe areas, header, connection banner, scrolling and keyboard. */
 export function Screen({
   footer,
+  summary,
   fixed,
   wide,
   children,
@@ -86,8 +92,11 @@ export function Screen({
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isWideWindow = useIsWide();
-  const isAboveTabBar = use(TabContext) !== null && !isWideWindow;
-  const column = [styles.column, wide && styles.wide];
+  const isTab = use(TabContext) !== null;
+  const isAboveTabBar = isTab && !isWideWindow;
+  const isWidePage = isWideWindow && wide;
+  const isPanel = isWideWindow && !wide && !isTab;
+  const column = [styles.column, isWidePage && (isTab ? styles.wideTab : styles.wide)];
   const safeArea = {
     paddingTop: top,
     paddingLeft: left,
@@ -96,33 +105,56 @@ export function Screen({
   };
   return (
     <AboveKeyboard bottomInset={safeArea.paddingBottom}>
-      <View role="main" style={[styles.screen, safeArea]}>
-        <View style={column}>
-          <Header {...header} />
-        </View>
-        <ConnectionBanner />
-        {fixed ? (
-          <View style={[column, styles.fill]}>{children}</View>
-        ) : (
-          <FormScrollView contentContainerStyle={[column, styles.content]}>
-            {children}
-          </FormScrollView>
-        )}
-        {footer ? (
-          <View style={styles.footerEdge}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
+      <View style={[styles.window, isPanel && styles.backdrop, safeArea]}>
+        <View
+          role="main"
+          style={[styles.page, isPanel && styles.panel, (fixed || !isPanel) && styles.fill]}
+        >
+          <View style={column}>
+            <Header {...header} />
           </View>
-        ) : null}
+          <ConnectionBanner />
+          {fixed ? (
+            <View style={[column, styles.fill]}>{children}</View>
+          ) : (
+            <FormScrollView contentContainerStyle={[column, styles.content]}>
+              {children}
+            </FormScrollView>
+          )}
+          {footer ? (
+            <View style={styles.footerEdge}>
+              <View style={[column, styles.footer, isWidePage && styles.wideFooter]}>
+                {summary}
+                <Stack gap="sm" style={isWidePage && styles.wideFooterActions}>
+                  {footer}
+                </Stack>
+              </View>
+            </View>
+          ) : null}
+        </View>
       </View>
     </AboveKeyboard>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  window: { flex: 1, backgroundColor: colors.background },
+  backdrop: { backgroundColor: colors.backdrop },
+  page: { backgroundColor: colors.background },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: pageWidth.narrow,
+    marginVertical: space.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: pageWidth.narrow, alignSelf: 'center' },
   wide: { maxWidth: pageWidth.wide },
+  wideTab: { maxWidth: pageWidth.wideTab },
   header: {
     minHeight: HEADER_HEIGHT,
     paddingLeft: space.lg,
@@ -139,4 +171,11 @@ const useStyles = themedStyles((colors) => ({
   },
   footerEdge: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  wideFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xl,
+  },
+  wideFooterActions: { width: WIDE_FOOTER_ACTIONS_WIDTH },
 }));

@@ -83,7 +83,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.background,
   },
-  dialog: { borderRadius: radius.lg },
+  dialog: { borderRadius: radius.lg, borderWidth: 1, borderColor: colors.border },
   header: { padding: space.sm, paddingTop: space.md, paddingLeft: space.lg },
   content: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },

@@ -34,15 +34,22 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }):
   );
 }
 
+interface ColumnsProps {
+  start: ReactNode;
+  end: ReactNode;
+  /** The vertical gap. */
+  gap?: Space;
+}
+
 /** Two groups of sections: side by side on a wide screen, and stacked on a phone. */
-export function Columns({ start, end }: { start: ReactNode; end: ReactNode }): ReactNode {
+export function Columns({ start, end, gap = 'xl' }: ColumnsProps): ReactNode {
   const isWide = useIsWide();
   return (
-    <Stack gap="xl" style={isWide && styles.columns}>
-      <Stack gap="xl" grow={isWide}>
+    <Stack gap={gap} style={isWide && styles.columns}>
+      <Stack gap={gap} grow={isWide}>
         {start}
       </Stack>
-      <Stack gap="xl" grow={isWide}>
+      <Stack gap={gap} grow={isWide}>
         {end}
       </Stack>
     </Stack>

@@ -10,6 +10,8 @@ const light = {
   background: '#fbf4ea',
   surface: '#fffdf9',
   sunken: '#f3e8d9',
+  /** Darker than `background` in both themes: behind a panel, or under a column of cards. */
+  backdrop: '#f3e8d9',
   border: '#e9dbc9',
   outline: '#9c8576',
   text: '#3a2119',
@@ -34,6 +36,7 @@ const dark: Colors = {
   background: '#1d1310',
   surface: '#2a1d19',
   sunken: '#382822',
+  backdrop: '#120b09',
   border: '#45332c',
   outline: '#8d776b',
   text: '#f7ece0',
@@ -70,7 +73,7 @@ export type Space = keyof typeof space;
 export const radius = { sm: 8, md: 14, lg: 22, round: 999 };
 export const TOUCH_SIZE = 44;
 export const HEADER_HEIGHT = 64;
-export const pageWidth = { narrow: 680, wide: 1400 };
+export const pageWidth = { narrow: 680, wide: 1160, wideTab: 1720 };
 const WIDE_FROM = 960;
 
 /** The font scale limit for text in a box that can't grow, such as a header or a calendar cell. */
