@@ -1,6 +1,7 @@
 import {
   ACCOUNT_HEADER,
   createClient,
+  describeProblem,
   getActiveLanguage,
   MINUTE,
   Refusal,
@@ -70,4 +71,9 @@ export function toProblem(error: unknown): Problem {
   if (error instanceof Refusal) return { code: error.code, params: error.params };
   console.error(error);
   return { code: 'server_fault' };
+}
+
+/** Returns the message that the user sees for `error`. */
+export function describeError(error: unknown): string {
+  return describeProblem(toProblem(error));
 }

@@ -1,29 +1,16 @@
-import {
-  describeProblem,
-  isRefusal,
-  SECOND,
-  type Hint,
-  type Page,
-  type Site,
-  type Topic,
-} from '@cake-market/contract';
-import { NavigationContext } from '@react-navigation/native';
+import { isRefusal, SECOND, type Hint, type Page, type Topic } from '@cake-market/contract';
 import {
   QueryClient,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   type InfiniteData,
   type QueryKey,
   type QueryMeta,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { use, useCallback, useSyncExternalStore } from 'react';
-import { api, toProblem } from './api';
-import { toast } from './toast';
+import { useIsOnScreen } from './useIsOnScreen';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -37,14 +24,14 @@ declare module '@tanstack/react-query' {
 }
 
 /** A crash can lose a hint, so what is on screen is fetched again this often. */
-const REFRESH_EVERY = 30 * SECOND;
+const REFETCH_INTERVAL = 30 * SECOND;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       gcTime: Infinity,
-      staleTime: REFRESH_EVERY,
-      refetchInterval: REFRESH_EVERY,
+      staleTime: REFETCH_INTERVAL,
+      refetchInterval: REFETCH_INTERVAL,
       // While offline a retry waits for the connection, so the first rule doesn't spin.
       retry: (failures, error) =>
         isRefusal(error, 'unreachable') || (isRefusal(error, 'server_fault') && failures < 2),
@@ -60,22 +47,6 @@ export async function refetch(hint?: Hint): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: hint });
 }
 
-/** Screens stay mounted under the one on top. Outside any screen this is always true. */
-export function useIsOnScreen(): boolean {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [
-        navigation?.addListener('focus', onChange),
-        navigation?.addListener('blur', onChange),
-      ];
-      return (): void => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 /** Server data, kept fresh while its screen is showing. */
 export function useLiveQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
   return useQuery({ ...options, subscribed: useIsOnScreen() });
@@ -83,7 +54,7 @@ export function useLiveQuery<Data>(options: UseQueryOptions<Data>): UseQueryResu
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] =>
+const flattenPages = <Item>({ pages }: InfiniteData<Page<Item>>): Item[] =>
   pages.flatMap((page) => page.items);
 
 /** A live list. Its `data` holds the items of every page loaded so far. */
@@ -98,40 +69,7 @@ export function usePagedQuery<Item>(
     queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: itemsOf<Item>,
+    select: flattenPages<Item>,
     subscribed: useIsOnScreen(),
   });
-}
-
-/** Wraps a write, so that what it changes is fresh by the time it resolves or is refused. */
-export function changing<Input, Result>(
-  hints: Hint[],
-  write: (input: Input) => Promise<Result>,
-): (input: Input) => Promise<Result> {
-  return async (input) => {
-    try {
-      return await write(input);
-    } finally {
-      const fresh = Promise.all(hints.map(refetch));
-      // A refetch that loses the connection waits for it, and must not hold up the answer.
-      await Promise.race([fresh, new Promise((resolve) => setTimeout(resolve, 2 * SECOND))]);
-    }
-  };
-}
-
-export type Action<Input = void, Result = unknown> = UseMutationResult<Result, Error, Input>;
-
-/** A write behind a button. A refusal shows as a toast. */
-export function useAction<Input = void, Result = unknown>(
-  write: (input: Input) => Promise<Result>,
-): Action<Input, Result> {
-  return useMutation({
-    mutationFn: (input) => write(input),
-    onError: (error) => void toast.error(describeProblem(toProblem(error))),
-  });
-}
-
-export function useSite(): Site | undefined {
-  return useQuery({ queryKey: ['site'], queryFn: () => api.getSite(), refetchInterval: false })
-    .data;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useIsOnScreen } from './queries';
+import { useIsOnScreen } from './useIsOnScreen';
 
 /** While `isEnabled`, Android's Back calls `onBack` instead of leaving the current screen. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {

@@ -88,7 +88,10 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'kind' | 'disabled'> {
+export interface IconButtonProps extends Pick<
+  ButtonProps,
+  'label' | 'onPress' | 'kind' | 'disabled'
+> {
   icon: Glyph;
   color?: ColorName;
 }

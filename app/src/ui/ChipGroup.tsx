@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Chip } from './Choice';
+import { Labelled } from './Labelled';
 import { Row } from './layout';
-import { Labelled } from './TextField';
 import { toggleValue } from './toggleValue';
 
 interface OptionProps<Option> {

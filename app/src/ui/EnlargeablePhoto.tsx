@@ -1,35 +1,47 @@
-import type { Image } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import type { Photo } from '../platform/photos';
-import { PhotoViewer } from './PhotoViewer';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { PhotoViewer, type ViewerPhoto } from './PhotoViewer';
+import { Picture } from './Picture';
 import { Touchable } from './Touchable';
 
-interface EnlargeablePhotoProps extends Pick<ViewProps, 'style'> {
-  image: Image | Photo;
-  caption?: string;
+interface EnlargeablePhotoProps<Item> extends Pick<ViewProps, 'style'> {
+  /** Every photo that the viewer can swipe to. */
+  photos: readonly Item[];
+  /** This photo's index in `photos`. */
+  index?: number;
   /** The button's accessible name. */
   label: string;
-  /** The thumbnail. */
-  children: ReactNode;
+  /** Renders a button under the viewer's current photo. */
+  renderAction?: (photo: Item, closeViewer: () => void) => ReactNode;
+  /** Replaces the default thumbnail, which fills the size that `style` sets. */
+  children?: ReactNode;
 }
 
-/** A button that opens one photo in `PhotoViewer`. */
-export function EnlargeablePhoto({
-  image,
-  caption,
+/** A thumbnail that opens `PhotoViewer`. */
+export function EnlargeablePhoto<Item extends ViewerPhoto>({
+  photos,
+  index = 0,
   label,
+  renderAction,
   style,
   children,
-}: EnlargeablePhotoProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+}: EnlargeablePhotoProps<Item>): ReactNode {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const closeViewer = (): void => setIsViewerOpen(false);
+  const image = photos[index]?.image;
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={style}>
-        {children}
+      <Touchable aria-label={label} onPress={() => setIsViewerOpen(true)} style={style}>
+        {children ??
+          (image && <Picture image={image} description="" style={StyleSheet.absoluteFill} />)}
       </Touchable>
-      {isOpen && (
-        <PhotoViewer photos={[{ image, caption }]} index={0} onClose={() => setIsOpen(false)} />
+      {isViewerOpen && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={index}
+          onClose={closeViewer}
+          renderAction={(photo) => renderAction?.(photo, closeViewer)}
+        />
       )}
     </>
   );

@@ -1,10 +1,10 @@
-import { describeProblem, isRefusal } from '@cake-market/contract';
+import { isRefusal } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { toProblem } from '../platform/api';
+import { describeError } from '../platform/api';
 import { useOnline } from '../platform/connection';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -38,11 +38,7 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode 
     return <EmptyState icon={WifiOff} title={t('notSaved.title')} body={t('notSaved.body')} />;
   if (!error) return <Spinner />;
   return (
-    <EmptyState
-      icon={CircleAlert}
-      title={t('failed.title')}
-      body={describeProblem(toProblem(error))}
-    >
+    <EmptyState icon={CircleAlert} title={t('failed.title')} body={describeError(error)}>
       <Button kind="secondary" label={t('tryAgain')} onPress={query.refetch} />
     </EmptyState>
   );

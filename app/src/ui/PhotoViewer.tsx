@@ -21,15 +21,14 @@ const t = defineWords('photoViewer', {
   close: 'Close',
 });
 
-interface ViewerPhoto {
+export interface ViewerPhoto {
   image: Image | Photo;
   caption?: string;
 }
 
 interface PhotoViewerProps<Item> {
   photos: readonly Item[];
-  /** The index to open at. Null keeps the viewer closed. */
-  index: number | null;
+  initialIndex: number;
   onClose: () => void;
   /** Renders a button under the current photo. */
   renderAction?: (photo: Item) => ReactNode;
@@ -37,10 +36,10 @@ interface PhotoViewerProps<Item> {
 
 function PhotoPager<Item extends ViewerPhoto>({
   photos,
-  index: initialIndex,
+  initialIndex,
   onClose,
   renderAction,
-}: PhotoViewerProps<Item> & { index: number }): ReactNode {
+}: PhotoViewerProps<Item>): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -121,14 +120,10 @@ function PhotoPager<Item extends ViewerPhoto>({
 }
 
 /** A full-screen, swipeable photo viewer. Android Back and Escape call `onClose`. */
-export function PhotoViewer<Item extends ViewerPhoto>({
-  index,
-  ...props
-}: PhotoViewerProps<Item>): ReactNode {
-  if (index === null) return null;
+export function PhotoViewer<Item extends ViewerPhoto>(props: PhotoViewerProps<Item>): ReactNode {
   return (
     <ScreenModal label={t('title')} onClose={props.onClose}>
-      <PhotoPager {...props} index={index} />
+      <PhotoPager {...props} />
     </ScreenModal>
   );
 }

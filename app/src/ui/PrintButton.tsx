@@ -2,8 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { printHtml } from '../platform/print';
 import { renderDocumentHtml, type PrintDocument } from '../platform/printDocument';
-import { useAction } from '../platform/queries';
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 
 interface PrintButtonProps {
   label: string;
@@ -11,13 +10,11 @@ interface PrintButtonProps {
 }
 
 export function PrintButton({ label, createDocument }: PrintButtonProps): ReactNode {
-  const printAction = useAction(() => printHtml(renderDocumentHtml(createDocument())));
   return (
-    <Button
+    <ActionButton
       icon={Printer}
       label={label}
-      busy={printAction.isPending}
-      onPress={printAction.mutate}
+      action={() => printHtml(renderDocumentHtml(createDocument()))}
     />
   );
 }

@@ -1,65 +1,15 @@
 import { countCharacters } from '@cake-market/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { IconButton } from './Button';
 import { useScrollToView } from './FormScrollView';
-import { Row, Stack } from './layout';
+import { Labelled, type LabelledProps } from './Labelled';
 import { Text } from './Text';
 import { radius, SANS, space, TOUCH_SIZE } from './theme';
-import { useAnnouncement } from './useAnnouncement';
 import { t } from './words';
-
-interface LabelledProps {
-  label: string;
-  optional?: boolean;
-  hint?: string;
-  error?: string;
-  /** At the end of the label's line. */
-  aside?: ReactNode;
-}
-
-/** A label above any control, and its hint or error below. */
-export function Labelled({
-  label,
-  optional,
-  hint,
-  error,
-  aside,
-  children,
-}: PropsWithChildren<LabelledProps>): ReactNode {
-  useAnnouncement(error && `${label}: ${error}`);
-  return (
-    <Stack gap="xs">
-      <Row>
-        <Text variant="label" grow>
-          {optional ? t('optional', { label }) : label}
-        </Text>
-        {aside}
-      </Row>
-      {children}
-      {error ? (
-        <Text variant="small" color="danger" role="alert">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? (
-        <Text variant="small" color="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </Stack>
-  );
-}
 
 function Counter({ text, limit }: { text: string; limit: number }): ReactNode {
   const count = countCharacters(text.trim());

@@ -16,10 +16,10 @@ import { Button, IconButton } from './Button';
 import { Calendar, type CalendarProps } from './Calendar';
 import { Choice } from './Choice';
 import { Icon } from './Icon';
+import { Labelled } from './Labelled';
 import { Row } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { Labelled } from './TextField';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 

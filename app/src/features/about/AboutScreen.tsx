@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useSite } from '../../platform/queries';
+import { useSite } from '../../platform/useSite';
 import { Card } from '../../ui/Card';
 import { Section, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';

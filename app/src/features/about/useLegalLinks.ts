@@ -1,4 +1,4 @@
-import { useSite } from '../../platform/queries';
+import { useSite } from '../../platform/useSite';
 import { t } from './words';
 
 interface LegalLink {

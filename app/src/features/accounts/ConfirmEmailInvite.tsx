@@ -3,8 +3,8 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { api } from '../../platform/api';
 import { useUser } from '../../platform/currentUser';
-import { useAction, useSite } from '../../platform/queries';
-import { Button } from '../../ui/Button';
+import { useSite } from '../../platform/useSite';
+import { ActionButton } from '../../ui/ActionButton';
 import { Notice } from '../../ui/Notice';
 import { t } from './words';
 
@@ -16,23 +16,19 @@ export function ConfirmEmailInvite({
   const navigation = useNavigation();
   const site = useSite();
   const { email, emailConfirmed, role } = useUser();
-  const send = useAction(async () => {
+
+  async function sendCode(): Promise<void> {
     await api.requestCode({ email });
     navigation.navigate('ConfirmEmail');
-  });
+  }
+
   if (emailConfirmed || !site) return null;
   // Without mail, only a baker needs a confirmed address: payout details require one.
   if (!site.features.mail)
     return role === 'baker' && <Notice title={t('confirm.title')} text={t('mailOff')} />;
   return (
     <Notice tone="accent" icon={MailCheck} title={t('confirm.title')} text={reason}>
-      <Button
-        small
-        needsConnection
-        label={t('code.send')}
-        busy={send.isPending}
-        onPress={send.mutate}
-      />
+      <ActionButton small needsConnection label={t('code.send')} action={sendCode} />
     </Notice>
   );
 }

@@ -2,24 +2,24 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { outboxAtom } from '../../platform/outbox';
-import { useAction } from '../../platform/queries';
 import { signOut } from '../../platform/session';
-import { Button, type ButtonProps } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
+import { ActionButton, type Confirmation } from '../../ui/ActionButton';
+import type { ButtonProps } from '../../ui/Button';
 import { composerDraftCountAtom } from '../chat/composerDrafts';
 import { t } from './words';
 
-async function confirmSignOut(unsentCount: number, everywhere: boolean): Promise<boolean> {
+function getConfirmation(unsentCount: number, everywhere: boolean): Confirmation | undefined {
   if (unsentCount) {
-    return confirm({
+    return {
       title: t('signOut.unsent.title'),
       body: t('signOut.unsent.body', { count: unsentCount }),
       confirmLabel: t('signOut.unsent.confirm'),
       danger: true,
-    });
+    };
   }
+  if (!everywhere) return undefined;
   const title = t('signOut.everywhere');
-  return !everywhere || confirm({ title, body: t('signOut.everywhere.body'), confirmLabel: title });
+  return { title, body: t('signOut.everywhere.body'), confirmLabel: title };
 }
 
 export function SignOutButton({
@@ -28,19 +28,13 @@ export function SignOutButton({
 }: Pick<ButtonProps, 'kind'> & { everywhere?: boolean }): ReactNode {
   const user = useUser();
   const unsentCount = useAtomValue(outboxAtom).length + useAtomValue(composerDraftCountAtom);
-  const signOutAction = useAction(() => signOut(user, { everywhere }));
-
-  async function handlePress(): Promise<void> {
-    if (await confirmSignOut(unsentCount, everywhere)) signOutAction.mutate();
-  }
-
   return (
-    <Button
+    <ActionButton
       kind={kind}
       needsConnection
       label={t(everywhere ? 'signOut.everywhere' : 'signOut')}
-      busy={signOutAction.isPending}
-      onPress={handlePress}
+      confirmation={getConfirmation(unsentCount, everywhere)}
+      action={() => signOut(user, { everywhere })}
     />
   );
 }

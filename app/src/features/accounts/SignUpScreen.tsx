@@ -7,10 +7,9 @@ import { api } from '../../platform/api';
 import type { ScreenProps } from '../../platform/routes';
 import { beginSession } from '../../platform/session';
 import { Button } from '../../ui/Button';
-import { ChoiceRow } from '../../ui/Choice';
 import { Field } from '../../ui/Form';
-import { Stack } from '../../ui/layout';
-import { Labelled } from '../../ui/TextField';
+import { Labelled } from '../../ui/Labelled';
+import { RadioRowGroup } from '../../ui/RadioRowGroup';
 import { useForm } from '../../ui/useForm';
 import { LegalConsent } from '../about/LegalConsent';
 import { VisitorForm } from './VisitorForm';
@@ -27,18 +26,17 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   return (
     <VisitorForm form={form} title={t('signUp.title')} submitLabel={t('signUp.submit')}>
       <Labelled label={t('signUp.role')} hint={t('signUp.roleHint')}>
-        <Stack gap="sm" role="radiogroup" aria-label={t('signUp.role')}>
-          {roles.map((role) => (
-            <ChoiceRow
-              key={role}
-              icon={roleIcons[role]}
-              label={t(`role.${role}`)}
-              detail={t(`role.${role}.detail`)}
-              selected={form.watch('role') === role}
-              onPress={() => form.setValue('role', role)}
-            />
-          ))}
-        </Stack>
+        <RadioRowGroup
+          label={t('signUp.role')}
+          options={roles}
+          getRowProps={(role) => ({
+            icon: roleIcons[role],
+            label: t(`role.${role}`),
+            detail: t(`role.${role}.detail`),
+          })}
+          value={form.watch('role')}
+          onChange={(role) => form.setValue('role', role)}
+        />
       </Labelled>
       <Field form={form} name="email" kind="email" label={t('email')} />
       <Field

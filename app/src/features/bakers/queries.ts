@@ -9,13 +9,8 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../platform/api';
-import {
-  changing,
-  queryClient,
-  useLiveQuery,
-  usePagedQuery,
-  type PagedQuery,
-} from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { queryClient, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 
 /** The signed-in baker's own profile. */
 export function useBakery(): UseQueryResult<Bakery> {
@@ -55,7 +50,7 @@ export function usePortfolio(bakerId: string): UseQueryResult<PortfolioItem[]> {
   });
 }
 
-export const saveBakery = changing([['bakers'], ['me']], api.saveBakery);
-export const saveBasePrices = changing([['bakers']], api.saveBasePrices);
-export const savePortfolioItem = changing([['bakers']], api.savePortfolioItem);
-export const deletePortfolioItem = changing([['bakers']], api.deletePortfolioItem);
+export const saveBakery = withRefetch([['bakers'], ['me']], api.saveBakery);
+export const saveBasePrices = withRefetch([['bakers']], api.saveBasePrices);
+export const savePortfolioItem = withRefetch([['bakers']], api.savePortfolioItem);
+export const deletePortfolioItem = withRefetch([['bakers']], api.deletePortfolioItem);

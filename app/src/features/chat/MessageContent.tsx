@@ -15,7 +15,7 @@ import { t } from './words';
 
 function PhotoContent({ image }: { image: Image | Photo }): ReactNode {
   return (
-    <EnlargeablePhoto image={image} label={t('openPhoto')}>
+    <EnlargeablePhoto photos={[{ image }]} label={t('openPhoto')}>
       <Picture image={image} description={t('type.image')} style={styles.photo} />
     </EnlargeablePhoto>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
 import type { ScreenProps } from '../../platform/routes';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { FormScreen, SubmitButton } from '../../ui/Form';
 import { Screen } from '../../ui/Screen';
 import { useBaker } from '../bakers/queries';
@@ -27,7 +26,6 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
     else navigation.replace('Chat', { conversationId });
   }
 
-  const askQuestion = useAction(async () => showChat(await openConversation(bakerId)));
   const form = useRequestForm([bakerId], source, async (details) => {
     if (!design) return;
     const conversationId = sourceId ?? (await openDesignConversation(bakerId, design));
@@ -41,13 +39,12 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
         <SubmitButton form={form} label={t('share.submit')} needsConnection={!sourceId} />
       )}
       {!sourceId && (
-        <Button
+        <ActionButton
           kind="quiet"
           small
           needsConnection
           label={t('share.askQuestion')}
-          busy={askQuestion.isPending}
-          onPress={askQuestion.mutate}
+          action={async () => showChat(await openConversation(bakerId))}
         />
       )}
     </>

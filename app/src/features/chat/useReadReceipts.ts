@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../platform/api';
 import { useOnline } from '../../platform/connection';
-import { useIsOnScreen } from '../../platform/queries';
 import { useIsAppActive } from '../../platform/useIsAppActive';
+import { useIsOnScreen } from '../../platform/useIsOnScreen';
 
 const RETRY_COUNT = 2;
 

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useIsOnScreen, type PagedQuery } from '../../platform/queries';
+import type { PagedQuery } from '../../platform/queries';
+import { useIsOnScreen } from '../../platform/useIsOnScreen';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section, Stack } from '../../ui/layout';

@@ -1,12 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
+import { EnlargeablePhoto } from '../../ui/EnlargeablePhoto';
 import { Row } from '../../ui/layout';
-import { PhotoViewer } from '../../ui/PhotoViewer';
-import { Picture } from '../../ui/Picture';
 import { radius } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { getPhotoSource, type ReferencePhoto } from './localPhotos';
 import { t } from './words';
 
@@ -24,19 +22,18 @@ export function ReferencePhotos({
   onRemove,
   formatLabel = formatDefaultLabel,
 }: ReferencePhotosProps): ReactNode {
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const items = photos.map((photo) => ({ id: photo.id, image: getPhotoSource(photo) }));
   return (
     <Row wrap>
-      {items.map(({ id, image }, index) => (
-        <View key={id}>
-          <Touchable aria-label={formatLabel(index + 1)} onPress={() => setViewerIndex(index)}>
-            <Picture
-              image={image}
-              description=""
-              style={[styles.thumbnail, onRemove && styles.removable]}
-            />
-          </Touchable>
+      {items.map(({ id }, index) => (
+        // Not keyed by id: saving a draft changes the id, which would close an open viewer.
+        <View key={index}>
+          <EnlargeablePhoto
+            photos={items}
+            index={index}
+            label={formatLabel(index + 1)}
+            style={onRemove ? styles.removable : styles.thumbnail}
+          />
           {onRemove && (
             <View style={styles.removeButton}>
               <IconButton
@@ -49,7 +46,6 @@ export function ReferencePhotos({
           )}
         </View>
       ))}
-      <PhotoViewer photos={items} index={viewerIndex} onClose={() => setViewerIndex(null)} />
     </Row>
   );
 }

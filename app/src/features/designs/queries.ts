@@ -2,13 +2,9 @@ import { SECOND, type Design } from '@cake-market/contract';
 import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 import { api } from '../../platform/api';
-import {
-  changing,
-  useIsOnScreen,
-  useLiveQuery,
-  usePagedQuery,
-  type PagedQuery,
-} from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { useIsOnScreen } from '../../platform/useIsOnScreen';
 import { designListKey, getCachedDesign, getDesignKey } from './designCache';
 import { toDesignView, type DesignView } from './designView';
 import { draftOutbox, type DraftEntry } from './draftOutbox';
@@ -88,5 +84,5 @@ export function useRemainingGenerationCount(): number | undefined {
     ?.remainingCount;
 }
 
-export const generatePreviews = changing([['designs']], api.generatePreviews);
-export const selectPreview = changing([['designs']], api.selectPreview);
+export const generatePreviews = withRefetch([['designs']], api.generatePreviews);
+export const selectPreview = withRefetch([['designs']], api.selectPreview);

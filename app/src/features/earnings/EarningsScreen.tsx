@@ -2,8 +2,7 @@ import type { Earnings } from '@cake-market/contract';
 import Download from 'lucide-react-native/icons/download';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
@@ -17,7 +16,6 @@ import { exportStatement, useEarnings, useEarningsEntries } from './queries';
 import { t } from './words';
 
 function EarningsHeader({ earnings }: { earnings: Earnings }): ReactNode {
-  const statementExport = useAction(exportStatement);
   return (
     <Stack gap="xl">
       <BalanceCard earnings={earnings} />
@@ -26,14 +24,13 @@ function EarningsHeader({ earnings }: { earnings: Earnings }): ReactNode {
       <Section
         title={t('activity.title')}
         action={
-          <Button
+          <ActionButton
             small
             needsConnection
             kind="secondary"
             icon={Download}
             label={t('statement')}
-            busy={statementExport.isPending}
-            onPress={statementExport.mutate}
+            action={exportStatement}
           />
         }
       />

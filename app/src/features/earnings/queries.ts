@@ -2,7 +2,8 @@ import { businessDay, type Earnings, type EarningsEntry } from '@cake-market/con
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
 import { exportFile } from '../../platform/exportFile';
-import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 
 export function useEarnings(): UseQueryResult<Earnings> {
   return useLiveQuery({ queryKey: ['earnings', 'summary'], queryFn: () => api.getEarnings() });
@@ -12,7 +13,7 @@ export function useEarningsEntries(): PagedQuery<EarningsEntry> {
   return usePagedQuery(['earnings', 'entries'], api.listEarningsEntries);
 }
 
-export const savePayoutDestination = changing([['earnings']], api.savePayoutDestination);
+export const savePayoutDestination = withRefetch([['earnings']], api.savePayoutDestination);
 
 export async function exportStatement(): Promise<void> {
   const { csv } = await api.getEarningsStatement();

@@ -9,9 +9,8 @@ import {
 } from '../../platform/language';
 import { toast } from '../../platform/toast';
 import { IconButton } from '../../ui/Button';
-import { ChoiceRow } from '../../ui/Choice';
-import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { RadioRowGroup } from '../../ui/RadioRowGroup';
 import { Sheet } from '../../ui/Sheet';
 import { t } from './words';
 
@@ -31,17 +30,16 @@ function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <Sheet title={t('title')} onClose={onClose}>
-      <Stack gap="sm" role="radiogroup" aria-label={t('title')}>
-        {preferences.map((preference) => (
-          <ChoiceRow
-            key={preference}
-            label={preference === 'device' ? t('device') : nativeNames[preference]}
-            selected={preference === selectedPreference}
-            disabled={isLoading}
-            onPress={() => startTransition(() => selectPreference(preference))}
-          />
-        ))}
-      </Stack>
+      <RadioRowGroup
+        label={t('title')}
+        options={preferences}
+        getRowProps={(preference) => ({
+          label: preference === 'device' ? t('device') : nativeNames[preference],
+        })}
+        value={selectedPreference}
+        onChange={(preference) => startTransition(() => selectPreference(preference))}
+        disabled={isLoading}
+      />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
-import { CountBadge } from '../../ui/Tag';
+import { CountBadge } from '../../ui/CountBadge';
 import { useUnreadNotifications } from './queries';
 import { t } from './words';
 

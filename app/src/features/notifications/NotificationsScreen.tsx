@@ -14,9 +14,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOnline } from '../../platform/connection';
-import { useAction } from '../../platform/queries';
 import type { ScreenProps } from '../../platform/routes';
+import { ActionIconButton } from '../../ui/ActionButton';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -64,16 +63,13 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
 }
 
 function MarkAllReadButton(): ReactNode {
-  const isOnline = useOnline();
   const unreadCount = useUnreadNotifications().data?.count;
-  const markRead = useAction(markNotificationsRead);
   if (!unreadCount) return null;
   return (
-    <IconButton
+    <ActionIconButton
       icon={CheckCheck}
       label={t('markAllRead')}
-      disabled={!isOnline || markRead.isPending}
-      onPress={() => markRead.mutate({})}
+      action={() => markNotificationsRead({})}
     />
   );
 }

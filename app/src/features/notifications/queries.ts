@@ -5,7 +5,8 @@ import type {
 } from '@cake-market/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 
 export function useNotifications(): PagedQuery<Notification> {
   return usePagedQuery(['notifications', 'list'], api.listNotifications);
@@ -26,8 +27,8 @@ export function useNotificationSettings(): UseQueryResult<NotificationSettings> 
   });
 }
 
-export const markNotificationsRead = changing([['notifications']], api.markNotificationsRead);
-export const updateNotificationSettings = changing(
+export const markNotificationsRead = withRefetch([['notifications']], api.markNotificationsRead);
+export const updateNotificationSettings = withRefetch(
   [['notifications']],
   api.updateNotificationSettings,
 );

@@ -1,7 +1,7 @@
 import type { OrderStatus, OrderSummary } from '@cake-market/contract';
 import { atom, useAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { transitionOrder } from './queries';
 import { t } from './words';

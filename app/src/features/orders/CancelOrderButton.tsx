@@ -4,14 +4,13 @@ import {
   orderEndpoints,
   type Order,
 } from '@cake-market/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { Button } from '../../ui/Button';
-import { Field, SubmitButton } from '../../ui/Form';
+import { Field } from '../../ui/Form';
+import { FormSheet, useSheetForm } from '../../ui/FormSheet';
 import { Stack } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useForm } from '../../ui/useForm';
 import { useOrderPayment } from '../payments/queries';
 import { transitionOrder } from './queries';
 import { t } from './words';
@@ -19,12 +18,10 @@ import { t } from './words';
 /** Cancels a confirmed order. An unpaid order is cancelled at checkout instead. */
 export function CancelOrderButton({ order }: { order: Order }): ReactNode {
   const isBaker = useUser().role === 'baker';
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = (): void => setIsSheetOpen(false);
-  const form = useForm(
+  const form = useSheetForm(
     orderEndpoints.moveOrder.input,
     { status: 'cancelled', reason: '' },
-    (request) => transitionOrder({ id: order.id, ...request }).then(closeSheet),
+    (request) => transitionOrder({ id: order.id, ...request }),
   );
   const canCancel = order.status === 'confirmed' && order.transitions.includes('cancelled');
   const refundableMinor = useOrderPayment(order.id).data?.capture?.refundableMinor;
@@ -34,12 +31,7 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
     <>
       {canCancel && (
         <Stack gap="sm">
-          <Button
-            kind="danger"
-            label={t('cancel')}
-            needsConnection
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <Button kind="danger" label={t('cancel')} needsConnection onPress={form.openSheet} />
           {!isBaker && (
             <Text variant="small" color="muted" center>
               {t('cancel.terms', { amount })}
@@ -48,29 +40,23 @@ export function CancelOrderButton({ order }: { order: Order }): ReactNode {
         </Stack>
       )}
       {/* Independent of canCancel, so that it shows the error if baking starts first. */}
-      {isSheetOpen && (
-        <Sheet
-          title={t('cancel.title')}
-          onClose={closeSheet}
-          footer={
-            <>
-              <SubmitButton form={form} kind="danger" label={t('cancel.confirm')} />
-              <Button kind="quiet" label={t('cancel.dismiss')} onPress={closeSheet} />
-            </>
-          }
-        >
-          <Text color="muted">{t(isBaker ? 'cancel.baker' : 'cancel.customer', { amount })}</Text>
-          {isBaker && (
-            <Field
-              form={form}
-              name="reason"
-              label={t('cancel.reason')}
-              limit={MAX_CANCEL_REASON_LENGTH}
-              multiline
-            />
-          )}
-        </Sheet>
-      )}
+      <FormSheet
+        form={form}
+        title={t('cancel.title')}
+        submitButton={{ kind: 'danger', label: t('cancel.confirm') }}
+        dismissLabel={t('cancel.dismiss')}
+      >
+        <Text color="muted">{t(isBaker ? 'cancel.baker' : 'cancel.customer', { amount })}</Text>
+        {isBaker && (
+          <Field
+            form={form}
+            name="reason"
+            label={t('cancel.reason')}
+            limit={MAX_CANCEL_REASON_LENGTH}
+            multiline
+          />
+        )}
+      </FormSheet>
     </>
   );
 }

@@ -1,13 +1,11 @@
 import type { Order } from '@cake-market/contract';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CakePicture } from '../../ui/CakePicture';
+import { EnlargeablePhoto } from '../../ui/EnlargeablePhoto';
 import { Row, Stack } from '../../ui/layout';
-import { PhotoViewer } from '../../ui/PhotoViewer';
-import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { t } from './words';
 
 function Figure({ caption, children }: PropsWithChildren<{ caption?: string }>): ReactNode {
@@ -25,7 +23,6 @@ function Figure({ caption, children }: PropsWithChildren<{ caption?: string }>):
 
 /** The design, followed by the baker's and the rider's photos. */
 export function OrderGallery({ order }: { order: Order }): ReactNode {
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const { design, readyPhoto, deliveryPhoto } = order;
   const photos = [
     readyPhoto && { image: readyPhoto, caption: t('photo.ready') },
@@ -40,15 +37,14 @@ export function OrderGallery({ order }: { order: Order }): ReactNode {
       </Figure>
       {photos.map(({ image, caption }, index) => (
         <Figure key={image.id} caption={caption}>
-          <Touchable
-            aria-label={t('photo.open', { caption })}
-            onPress={() => setViewerIndex(index)}
-          >
-            <Picture image={image} description="" style={styles.photo} />
-          </Touchable>
+          <EnlargeablePhoto
+            photos={photos}
+            index={index}
+            label={t('photo.open', { caption })}
+            style={styles.photo}
+          />
         </Figure>
       ))}
-      <PhotoViewer photos={photos} index={viewerIndex} onClose={() => setViewerIndex(null)} />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { api } from '../../platform/api';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { PaymentCountdown } from './PaymentCountdown';

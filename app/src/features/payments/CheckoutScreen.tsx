@@ -1,9 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { useAction, useIsOnScreen } from '../../platform/queries';
 import type { ScreenProps } from '../../platform/routes';
-import { Button } from '../../ui/Button';
+import { useIsOnScreen } from '../../platform/useIsOnScreen';
+import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
-import { confirm } from '../../ui/confirm';
 import { Section } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
@@ -17,20 +16,9 @@ import { DeliverySection } from './DeliverySection';
 import { RefundTerms } from './RefundTerms';
 import { t } from './words';
 
-function confirmCancellation(): Promise<boolean> {
-  return confirm({
-    title: t('cancel.title'),
-    body: t('cancel.body'),
-    confirmLabel: t('cancel.confirm'),
-    cancelLabel: t('cancel.dismiss'),
-    danger: true,
-  });
-}
-
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): ReactNode {
   const { orderId, from } = route.params;
   const orderQuery = useOrder(orderId);
-  const cancelAction = useAction(() => transitionOrder({ id: orderId, status: 'cancelled' }));
   const isOnScreen = useIsOnScreen();
   const isFinished = orderQuery.data !== undefined && orderQuery.data.status !== 'pending_payment';
 
@@ -38,11 +26,6 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
     // `popTo` replaces this screen if no Order screen is below it.
     if (isFinished && isOnScreen) navigation.popTo('Order', { orderId });
   }, [isFinished, isOnScreen, navigation, orderId]);
-
-  async function cancelOrder(): Promise<void> {
-    if (await confirmCancellation()) cancelAction.mutate();
-  }
-
   const footer = orderQuery.data && (
     <CheckoutFooter
       order={orderQuery.data}
@@ -64,12 +47,18 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
               </Card>
             </Section>
             <RefundTerms />
-            <Button
+            <ActionButton
               needsConnection
               kind="quiet"
               label={t('cancel')}
-              busy={cancelAction.isPending}
-              onPress={cancelOrder}
+              confirmation={{
+                title: t('cancel.title'),
+                body: t('cancel.body'),
+                confirmLabel: t('cancel.confirm'),
+                cancelLabel: t('cancel.dismiss'),
+                danger: true,
+              }}
+              action={() => transitionOrder({ id: orderId, status: 'cancelled' })}
             />
           </>
         )}

@@ -1,5 +1,4 @@
 import {
-  describeProblem,
   displayName,
   formatPhone,
   formatShortPlaceName,
@@ -13,7 +12,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
-import { toProblem } from '../../platform/api';
+import { describeError } from '../../platform/api';
 import { useOnline } from '../../platform/connection';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -75,7 +74,7 @@ function AddressOption({ orderId, address, onSelected }: AddressOptionProps): Re
         disabled={!isOnline}
         onPress={() => mutate({ id: orderId, ...address })}
       />
-      {error && <Notice tone="danger" text={describeProblem(toProblem(error))} />}
+      {error && <Notice tone="danger" text={describeError(error)} />}
     </Stack>
   );
 }

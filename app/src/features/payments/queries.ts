@@ -1,7 +1,8 @@
 import { SECOND, type Address, type OrderPayment, type OrderStatus } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, queryClient, useLiveQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { queryClient, useLiveQuery } from '../../platform/queries';
 
 const PAYMENT_POLL_INTERVAL = 10 * SECOND;
 
@@ -31,5 +32,5 @@ export function usePaymentCheck(orderId: string, isPolling: boolean): UseQueryRe
   });
 }
 
-export const setOrderAddress = changing([['orders']], api.setOrderAddress);
-export const refundOrder = changing([['orders'], ['earnings']], api.refundOrder);
+export const setOrderAddress = withRefetch([['orders']], api.setOrderAddress);
+export const refundOrder = withRefetch([['orders'], ['earnings']], api.refundOrder);

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useOnline } from '../../platform/connection';
-import { useSite } from '../../platform/queries';
+import { useSite } from '../../platform/useSite';
 import { MapFrame, MapUnavailable } from './MapFrame';
 import type { MapCanvasProps } from './mapTypes';
 

@@ -1,8 +1,8 @@
-import { describeProblem, type Place } from '@cake-market/contract';
+import type { Place } from '@cake-market/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { toProblem } from '../../platform/api';
+import { describeError } from '../../platform/api';
 import { useOnline } from '../../platform/connection';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -42,7 +42,7 @@ export function PlaceMatches({ query, onSelect }: PlaceMatchesProps): ReactNode 
   if (isLoading && !isOnline) return <Notice tone="warning" text={t('search.offline')} />;
   if (error)
     return (
-      <Notice tone="danger" text={describeProblem(toProblem(error))}>
+      <Notice tone="danger" text={describeError(error)}>
         <Button small kind="secondary" label={t('search.retry')} onPress={retrySearch} />
       </Notice>
     );

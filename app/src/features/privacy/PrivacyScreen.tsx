@@ -10,11 +10,9 @@ import type { ReactNode } from 'react';
 import { api } from '../../platform/api';
 import { useUser } from '../../platform/currentUser';
 import { exportFile } from '../../platform/exportFile';
-import { useAction } from '../../platform/queries';
 import { setUser } from '../../platform/session';
-import { Button } from '../../ui/Button';
+import { ActionButton, type Confirmation } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
-import { confirm } from '../../ui/confirm';
 import { Section, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -36,36 +34,28 @@ async function exportMyData(): Promise<void> {
   });
 }
 
-function confirmDeletion(): Promise<boolean> {
+function getDeletionConfirmation(): Confirmation {
   const date = formatDate(later(Date.now(), DELETION_GRACE_PERIOD));
-  return confirm({
+  return {
     title: t('confirm.title'),
     body: t('confirm.body', { date }),
     confirmLabel: t('confirm.button', { date }),
     danger: true,
-  });
+  };
 }
 
 export function PrivacyScreen(): ReactNode {
   const { deletionRequestedAt } = useUser();
-  const exportAction = useAction(exportMyData);
-  const deleteAction = useAction(async () => setUser(await api.requestDeletion()));
-
-  async function requestDeletion(): Promise<void> {
-    if (await confirmDeletion()) deleteAction.mutate();
-  }
-
   return (
     <Screen title={t('title')}>
       <Section title={t('export.title')}>
         <Text color="muted">{t('export.body')}</Text>
-        <Button
+        <ActionButton
           needsConnection
           kind="secondary"
           icon={Download}
           label={t('export.button')}
-          busy={exportAction.isPending}
-          onPress={exportAction.mutate}
+          action={exportMyData}
         />
       </Section>
       <Section title={t('delete.title')}>
@@ -81,12 +71,12 @@ export function PrivacyScreen(): ReactNode {
           ))}
         </Card>
         {!deletionRequestedAt && (
-          <Button
+          <ActionButton
             needsConnection
             kind="danger"
             label={t('delete.button')}
-            busy={deleteAction.isPending}
-            onPress={requestDeletion}
+            confirmation={getDeletionConfirmation()}
+            action={async () => setUser(await api.requestDeletion())}
           />
         )}
       </Section>

@@ -1,6 +1,6 @@
 import { describeProblem } from '@cake-market/contract';
 import type { ReactNode } from 'react';
-import { useSite } from '../../platform/queries';
+import { useSite } from '../../platform/useSite';
 import { Notice } from '../../ui/Notice';
 
 /** Renders nothing unless the server has no payment provider. */

@@ -2,7 +2,7 @@ import { isRefusal, type Conversation, type Order, type Quote } from '@cake-mark
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
-import { useAction } from '../../platform/queries';
+import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
@@ -26,29 +26,21 @@ async function acceptWithConfirmation(id: string): Promise<Order | undefined> {
   }
 }
 
-function confirmWithdrawal(): Promise<boolean> {
-  return confirm({
-    title: t('withdraw.title'),
-    body: t('withdraw.body'),
-    confirmLabel: t('withdraw.confirm'),
-    danger: true,
-  });
-}
-
 export function AcceptButton({ quoteId, grow }: { quoteId: string; grow?: boolean }): ReactNode {
   const navigation = useNavigation();
-  const acceptance = useAction(async () => {
+
+  async function acceptAndOpenCheckout(): Promise<void> {
     const order = await acceptWithConfirmation(quoteId);
     if (order) navigation.navigate('Checkout', { orderId: order.id });
-  });
+  }
+
   return (
-    <Button
+    <ActionButton
       small
       needsConnection
       grow={grow}
       label={t('accept')}
-      busy={acceptance.isPending}
-      onPress={acceptance.mutate}
+      action={acceptAndOpenCheckout}
     />
   );
 }
@@ -78,20 +70,19 @@ function ResponseButtons({ quoteId }: { quoteId: string }): ReactNode {
 }
 
 function WithdrawButton({ quoteId }: { quoteId: string }): ReactNode {
-  const withdrawal = useAction(withdrawQuote);
-
-  async function handlePress(): Promise<void> {
-    if (await confirmWithdrawal()) withdrawal.mutate({ id: quoteId });
-  }
-
   return (
-    <Button
+    <ActionButton
       kind="secondary"
       small
       needsConnection
       label={t('withdraw')}
-      busy={withdrawal.isPending}
-      onPress={handlePress}
+      confirmation={{
+        title: t('withdraw.title'),
+        body: t('withdraw.body'),
+        confirmLabel: t('withdraw.confirm'),
+        danger: true,
+      }}
+      action={() => withdrawQuote({ id: quoteId })}
     />
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useSite } from '../../platform/queries';
+import { useSite } from '../../platform/useSite';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import type { QuoteForm } from './quoteForm';

@@ -1,10 +1,9 @@
 import { DeclineReason, quoteLimits } from '@cake-market/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useOnline } from '../../platform/connection';
 import { Button } from '../../ui/Button';
-import { Field, SubmitButton } from '../../ui/Form';
-import { Sheet } from '../../ui/Sheet';
-import { useForm } from '../../ui/useForm';
+import { Field } from '../../ui/Form';
+import { FormSheet, useSheetForm } from '../../ui/FormSheet';
 import { t } from './words';
 
 interface ReasonButtonProps {
@@ -15,11 +14,7 @@ interface ReasonButtonProps {
 /** A button that asks for confirmation and an optional reason. */
 export function ReasonButton({ action, onConfirm }: ReasonButtonProps): ReactNode {
   const isOnline = useOnline();
-  const [isOpen, setIsOpen] = useState(false);
-  const form = useForm(DeclineReason, { reason: '' }, async ({ reason }) => {
-    await onConfirm(reason);
-    setIsOpen(false);
-  });
+  const form = useSheetForm(DeclineReason, { reason: '' }, ({ reason }) => onConfirm(reason));
   return (
     <>
       <Button
@@ -27,25 +22,23 @@ export function ReasonButton({ action, onConfirm }: ReasonButtonProps): ReactNod
         small
         label={t(action)}
         disabled={!isOnline}
-        onPress={() => setIsOpen(true)}
+        onPress={form.openSheet}
       />
-      {isOpen && (
-        <Sheet
-          title={t(`${action}.title`)}
-          onClose={() => setIsOpen(false)}
-          footer={<SubmitButton form={form} label={t(`${action}.confirm`)} />}
-        >
-          <Field
-            optional
-            multiline
-            form={form}
-            name="reason"
-            label={t(`${action}.reason`)}
-            hint={t(`${action}.hint`)}
-            limit={quoteLimits.reason}
-          />
-        </Sheet>
-      )}
+      <FormSheet
+        form={form}
+        title={t(`${action}.title`)}
+        submitButton={{ label: t(`${action}.confirm`) }}
+      >
+        <Field
+          optional
+          multiline
+          form={form}
+          name="reason"
+          label={t(`${action}.reason`)}
+          hint={t(`${action}.hint`)}
+          limit={quoteLimits.reason}
+        />
+      </FormSheet>
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { requestFreshQuote } from './queries';
 import { t } from './words';
 
@@ -16,18 +15,19 @@ export function RequestFreshQuoteButton({
   isInChat,
 }: RequestFreshQuoteButtonProps): ReactNode {
   const navigation = useNavigation();
-  const request = useAction(async () => {
+
+  async function sendRequest(): Promise<void> {
     await requestFreshQuote({ conversationId });
     if (!isInChat) navigation.navigate('Chat', { conversationId }, { pop: true });
-  });
+  }
+
   return (
-    <Button
+    <ActionButton
       needsConnection
       kind={isInChat ? 'secondary' : 'primary'}
       small={isInChat}
       label={t('requestFresh')}
-      busy={request.isPending}
-      onPress={request.mutate}
+      action={sendRequest}
     />
   );
 }

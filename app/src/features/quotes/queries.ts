@@ -6,7 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, queryClient, useLiveQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { queryClient, useLiveQuery } from '../../platform/queries';
 
 export function useQuote(id: string | null): UseQueryResult<Quote> {
   return useLiveQuery({
@@ -32,11 +33,11 @@ export function isInComparison(designId: string, conversationId: string | null):
   return requests.some(({ conversation }) => conversation.id === conversationId);
 }
 
-const chatHints: Hint[] = [['quotes'], ['messages'], ['conversations']];
+const chatQueryKeys: Hint[] = [['quotes'], ['messages'], ['conversations']];
 
-export const sendQuote = changing(chatHints, api.sendQuote);
-export const declineQuote = changing(chatHints, api.declineQuote);
-export const rejectRequest = changing(chatHints, api.rejectRequest);
-export const requestFreshQuote = changing(chatHints, api.requestFreshQuote);
-export const withdrawQuote = changing([['quotes']], api.withdrawQuote);
-export const acceptQuote = changing([['quotes'], ['orders'], ['designs']], api.acceptQuote);
+export const sendQuote = withRefetch(chatQueryKeys, api.sendQuote);
+export const declineQuote = withRefetch(chatQueryKeys, api.declineQuote);
+export const rejectRequest = withRefetch(chatQueryKeys, api.rejectRequest);
+export const requestFreshQuote = withRefetch(chatQueryKeys, api.requestFreshQuote);
+export const withdrawQuote = withRefetch([['quotes']], api.withdrawQuote);
+export const acceptQuote = withRefetch([['quotes'], ['orders'], ['designs']], api.acceptQuote);

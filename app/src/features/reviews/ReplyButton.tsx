@@ -5,23 +5,19 @@ import {
   type Review,
 } from '@cake-market/contract';
 import Reply from 'lucide-react-native/icons/reply';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { Field, SubmitButton } from '../../ui/Form';
+import { Field } from '../../ui/Form';
+import { FormSheet, useSheetForm } from '../../ui/FormSheet';
 import { Row } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
-import { useForm } from '../../ui/useForm';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { replyToReview } from './queries';
 import { t } from './words';
 
 export function ReplyButton({ review }: { review: Review }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  // The form state is outside the sheet, so that closing the sheet keeps the text.
-  const form = useForm(reviewEndpoints.replyToReview.input, { reply: '' }, async ({ reply }) => {
-    await replyToReview({ id: review.id, reply });
-    setIsOpen(false);
-  });
+  const form = useSheetForm(reviewEndpoints.replyToReview.input, { reply: '' }, ({ reply }) =>
+    replyToReview({ id: review.id, reply }),
+  );
   useLeaveGuard(form);
   return (
     <Row>
@@ -30,24 +26,22 @@ export function ReplyButton({ review }: { review: Review }): ReactNode {
         kind="secondary"
         icon={Reply}
         label={t('reply.open')}
-        onPress={() => setIsOpen(true)}
+        onPress={form.openSheet}
       />
-      {isOpen && (
-        <Sheet
-          title={t('reply.title', { name: displayName(review.authorName) })}
-          onClose={() => setIsOpen(false)}
-          footer={<SubmitButton form={form} label={t('reply.submit')} />}
-        >
-          <Field
-            form={form}
-            name="reply"
-            label={t('reply.label')}
-            hint={t('reply.hint')}
-            limit={MAX_REVIEW_LENGTH}
-            multiline
-          />
-        </Sheet>
-      )}
+      <FormSheet
+        form={form}
+        title={t('reply.title', { name: displayName(review.authorName) })}
+        submitButton={{ label: t('reply.submit') }}
+      >
+        <Field
+          form={form}
+          name="reply"
+          label={t('reply.label')}
+          hint={t('reply.hint')}
+          limit={MAX_REVIEW_LENGTH}
+          multiline
+        />
+      </FormSheet>
     </Row>
   );
 }

@@ -1,28 +1,16 @@
-import { displayName, formatDate, type Image, type Review } from '@cake-market/contract';
+import { displayName, formatDate, type Review } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { EnlargeablePhoto } from '../../ui/EnlargeablePhoto';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Picture } from '../../ui/Picture';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { ReviewMenu } from '../support/ContentMenus';
 import { ReplyButton } from './ReplyButton';
 import { Stars } from './Stars';
 import { t } from './words';
-
-function ReviewPhoto({ image, label }: { image: Image; label: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Row>
-      <EnlargeablePhoto image={image} label={label} style={styles.photo}>
-        <Picture image={image} description="" style={styles.photo} />
-      </EnlargeablePhoto>
-    </Row>
-  );
-}
 
 export function ReviewCard({
   review,
@@ -54,7 +42,13 @@ export function ReviewCard({
         <ReviewMenu review={review} isOwn={isOwn} />
       </Row>
       {review.text ? <Text>{review.text}</Text> : null}
-      {review.photo && <ReviewPhoto image={review.photo} label={t('openPhoto', { name })} />}
+      {review.photo && (
+        <EnlargeablePhoto
+          photos={[{ image: review.photo }]}
+          label={t('openPhoto', { name })}
+          style={styles.photo}
+        />
+      )}
       {review.reply ? (
         <Stack gap="xs" style={styles.reply}>
           <Text variant="caption" color="muted">

@@ -1,7 +1,8 @@
 import type { Review } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 
 export function useReviews(bakerId: string): PagedQuery<Review> {
   return usePagedQuery(['bakers', bakerId, 'reviews'], (page) =>
@@ -16,5 +17,5 @@ export function useOrderReview(orderId: string): UseQueryResult<{ review: Review
   });
 }
 
-export const reviewOrder = changing([['orders'], ['bakers']], api.reviewOrder);
-export const replyToReview = changing([['orders'], ['bakers']], api.replyToReview);
+export const reviewOrder = withRefetch([['orders'], ['bakers']], api.reviewOrder);
+export const replyToReview = withRefetch([['orders'], ['bakers']], api.replyToReview);

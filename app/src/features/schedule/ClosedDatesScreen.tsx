@@ -1,7 +1,7 @@
 import { getDayStatus, type Schedule } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../platform/connection';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import type { DayNote } from '../../ui/Calendar';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';

@@ -1,9 +1,8 @@
 import { getDayStatus, isCalendarDay, type DayOrders, type Schedule } from '@cake-market/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
 import type { ScreenProps } from '../../platform/routes';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
@@ -45,15 +44,13 @@ function EntryList({ entries }: { entries: DayEntry[] }): ReactNode {
 }
 
 function CloseDayButton({ schedule, day }: { schedule: Schedule; day: string }): ReactNode {
-  const closeAction = useAction(setDayClosed);
   const isClosed = getDayStatus(schedule, day) === 'closed';
   return (
-    <Button
+    <ActionButton
       kind="quiet"
       needsConnection
       label={t(isClosed ? 'day.open' : 'day.close')}
-      busy={closeAction.isPending}
-      onPress={() => closeAction.mutate({ day, isClosed: !isClosed })}
+      action={() => setDayClosed({ day, isClosed: !isClosed })}
     />
   );
 }

@@ -9,8 +9,8 @@ import {
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useAction } from '../../platform/mutations';
 import { uploadPhoto, type Photo } from '../../platform/photos';
-import { useAction } from '../../platform/queries';
 import { ChipField } from '../../ui/ChipField';
 import { RadioChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/Form';

@@ -2,7 +2,7 @@ import { businessDay, isCalendarDay, WINDOW_LENGTH } from '@cake-market/contract
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import type { ScreenProps } from '../../platform/routes';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';

@@ -1,7 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
@@ -11,17 +10,15 @@ import { t } from './words';
 
 export function PauseControl(): ReactNode {
   const { data: bakery } = useBakery();
-  const pauseAction = useAction(setBakeryPaused);
   if (!bakery) return null;
 
   const toggleButton = (
-    <Button
+    <ActionButton
       small
       needsConnection
       kind="secondary"
       label={t(bakery.isPaused ? 'pause.resume' : 'pause.pause')}
-      busy={pauseAction.isPending}
-      onPress={() => pauseAction.mutate({ isPaused: !bakery.isPaused })}
+      action={() => setBakeryPaused({ isPaused: !bakery.isPaused })}
     />
   );
   if (bakery.isPaused) {

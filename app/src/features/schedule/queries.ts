@@ -9,7 +9,9 @@ import {
 } from '@cake-market/contract';
 import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, queryClient, useIsOnScreen, useLiveQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { queryClient, useLiveQuery } from '../../platform/queries';
+import { useIsOnScreen } from '../../platform/useIsOnScreen';
 
 const CALENDAR_HISTORY = 60 * DAY;
 
@@ -61,8 +63,8 @@ export function useAvailabilities(bakerIds: string[]): (Availability | undefined
   return useQueries({ queries, subscribed: useIsOnScreen() }).map(({ data }) => data);
 }
 
-export const saveScheduleSettings = changing([['orders'], ['bakers']], api.saveScheduleSettings);
-export const setDayClosed = changing([['orders'], ['bakers']], api.setDayClosed);
-export const setBakeryPaused = changing([['bakers']], api.setBakeryPaused);
-export const saveOutsideOrder = changing([['orders']], api.saveOutsideOrder);
-export const deleteOutsideOrder = changing([['orders']], api.deleteOutsideOrder);
+export const saveScheduleSettings = withRefetch([['orders'], ['bakers']], api.saveScheduleSettings);
+export const setDayClosed = withRefetch([['orders'], ['bakers']], api.setDayClosed);
+export const setBakeryPaused = withRefetch([['bakers']], api.setBakeryPaused);
+export const saveOutsideOrder = withRefetch([['orders']], api.saveOutsideOrder);
+export const deleteOutsideOrder = withRefetch([['orders']], api.deleteOutsideOrder);

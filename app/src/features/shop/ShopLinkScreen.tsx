@@ -8,7 +8,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { exportFile } from '../../platform/exportFile';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import { shareText } from '../../platform/shareText';
 import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';

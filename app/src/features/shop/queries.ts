@@ -1,7 +1,8 @@
 import type { ShopLink } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { useLiveQuery } from '../../platform/queries';
 
 /** The signed-in baker's own link. */
 export function useShopLink(): UseQueryResult<ShopLink> {
@@ -20,6 +21,6 @@ export function useShopOwner(slug: string): UseQueryResult<{ bakerId: string }> 
   });
 }
 
-export const markShopLinkShared = changing<void, void>([['bakers']], () =>
+export const markShopLinkShared = withRefetch<void, void>([['bakers']], () =>
   api.markShopLinkShared(),
 );

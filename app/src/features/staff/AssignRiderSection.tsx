@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../platform/connection';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/Choice';
 import { Section, Stack } from '../../ui/layout';

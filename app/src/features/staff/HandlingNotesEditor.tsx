@@ -4,15 +4,15 @@ import {
   MAX_HANDLING_NOTE_LENGTH,
 } from '@cake-market/contract';
 import Package from 'lucide-react-native/icons/package';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Card } from '../../ui/Card';
 import { CheckboxChips } from '../../ui/ChipGroup';
-import { Field, SubmitButton } from '../../ui/Form';
+import { Field } from '../../ui/Form';
+import { FormSheet, useSheetForm } from '../../ui/FormSheet';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
-import { useForm, type Form } from '../../ui/useForm';
+import type { Form } from '../../ui/useForm';
 import { formatHandlingNotes } from './formatHandlingNotes';
 import { setHandlingNotes, useDeliveryDetails } from './queries';
 import { t } from './words';
@@ -32,7 +32,6 @@ function InstructionChips({ form }: { form: Form<HandlingNotes> }): ReactNode {
   );
 }
 
-/** The form's state lives outside the sheet, so closing the sheet keeps unsaved input. */
 function HandlingNotesForm({
   orderId,
   saved,
@@ -40,11 +39,9 @@ function HandlingNotesForm({
   orderId: string;
   saved: HandlingNotes;
 }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const form = useForm(HandlingNotes, saved, async (notes) => {
-    await setHandlingNotes({ orderId, ...notes });
-    setIsOpen(false);
-  });
+  const form = useSheetForm(HandlingNotes, saved, (notes) =>
+    setHandlingNotes({ orderId, ...notes }),
+  );
 
   return (
     <Card flush>
@@ -52,25 +49,23 @@ function HandlingNotesForm({
         icon={Package}
         title={t('handling.title')}
         detail={formatHandlingNotes(saved) || t('handling.empty')}
-        onPress={() => setIsOpen(true)}
+        onPress={form.openSheet}
       />
-      {isOpen && (
-        <Sheet
-          title={t('handling.title')}
-          onClose={() => setIsOpen(false)}
-          footer={<SubmitButton form={form} label={t('handling.save')} />}
-        >
-          <InstructionChips form={form} />
-          <Field
-            form={form}
-            name="note"
-            label={t('handling.note')}
-            limit={MAX_HANDLING_NOTE_LENGTH}
-            optional
-            multiline
-          />
-        </Sheet>
-      )}
+      <FormSheet
+        form={form}
+        title={t('handling.title')}
+        submitButton={{ label: t('handling.save') }}
+      >
+        <InstructionChips form={form} />
+        <Field
+          form={form}
+          name="note"
+          label={t('handling.note')}
+          limit={MAX_HANDLING_NOTE_LENGTH}
+          optional
+          multiline
+        />
+      </FormSheet>
     </Card>
   );
 }

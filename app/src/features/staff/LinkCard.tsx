@@ -1,12 +1,9 @@
 import { displayName, formatPhone, type RiderLink } from '@cake-market/contract';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useOnline } from '../../platform/connection';
-import { useAction } from '../../platform/queries';
+import { ActionIconButton } from '../../ui/ActionButton';
 import { Avatar } from '../../ui/Avatar';
-import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { confirm } from '../../ui/confirm';
 import { Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -16,20 +13,7 @@ import { t } from './words';
 
 /** A linked rider or baker. `children` are extra buttons beside Call. */
 export function LinkCard({ link, children }: PropsWithChildren<{ link: RiderLink }>): ReactNode {
-  const isOnline = useOnline();
-  const deletion = useAction(deleteLink);
   const name = displayName(link.name);
-
-  async function confirmUnlink(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('link.unlink.title', { name }),
-      body: t('link.unlink.body'),
-      confirmLabel: t('link.unlink'),
-      danger: true,
-    });
-    if (isConfirmed) deletion.mutate({ userId: link.id });
-  }
-
   return (
     <Card>
       <Row gap="md">
@@ -41,12 +25,17 @@ export function LinkCard({ link, children }: PropsWithChildren<{ link: RiderLink
           </Row>
           {link.phone ? <Text color="muted">{formatPhone(link.phone)}</Text> : null}
         </Stack>
-        <IconButton
+        <ActionIconButton
           icon={UserRoundMinus}
           color="danger"
           label={t('link.unlinkNamed', { name })}
-          disabled={!isOnline || deletion.isPending}
-          onPress={confirmUnlink}
+          confirmation={{
+            title: t('link.unlink.title', { name }),
+            body: t('link.unlink.body'),
+            confirmLabel: t('link.unlink'),
+            danger: true,
+          }}
+          action={() => deleteLink({ userId: link.id })}
         />
       </Row>
       <Row align="flex-start">

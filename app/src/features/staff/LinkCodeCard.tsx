@@ -3,10 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
 import { serverUrl } from '../../platform/server';
 import { shareText } from '../../platform/shareText';
 import { toast } from '../../platform/toast';
+import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Section, Stack } from '../../ui/layout';
@@ -50,7 +50,6 @@ function ActiveCode({ code, expiresAt }: LinkCode): ReactNode {
 
 export function LinkCodeCard(): ReactNode {
   const query = useLinkCode();
-  const creation = useAction(createLinkCode);
   return (
     <Card>
       <Section title={t('code.title')}>
@@ -59,13 +58,12 @@ export function LinkCodeCard(): ReactNode {
           {({ linkCode }) => (
             <Stack gap="xs">
               {linkCode && <ActiveCode {...linkCode} />}
-              <Button
+              <ActionButton
                 kind={linkCode ? 'quiet' : 'primary'}
                 small={linkCode !== null}
                 label={t(linkCode ? 'code.replace' : 'code.create')}
                 needsConnection
-                busy={creation.isPending}
-                onPress={() => creation.mutate()}
+                action={createLinkCode}
               />
             </Stack>
           )}

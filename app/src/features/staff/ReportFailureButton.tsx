@@ -1,59 +1,43 @@
-import { deliveryFailureReasons, type DeliveryFailureReason } from '@cake-market/contract';
-import { useState, type ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
+import { deliveryFailureReasons, staffEndpoints } from '@cake-market/contract';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
-import { ChoiceRow } from '../../ui/Choice';
-import { Stack } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet, useSheetForm } from '../../ui/FormSheet';
+import { RadioRowGroup } from '../../ui/RadioRowGroup';
 import { Text } from '../../ui/Text';
 import { reportDeliveryFailure } from './queries';
 import { t } from './words';
 
-function ReasonSheet({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
-  const [reason, setReason] = useState<DeliveryFailureReason>();
-  const report = useAction(async () => {
-    if (!reason) return;
+export function ReportFailureButton({ orderId }: { orderId: string }): ReactNode {
+  const form = useSheetForm(staffEndpoints.reportDeliveryFailure.input, {}, async ({ reason }) => {
     await reportDeliveryFailure({ orderId, reason });
     toast.success(t('failure.sent'));
-    onClose();
   });
+  const { field: reasonField } = useController({ control: form.control, name: 'reason' });
 
-  return (
-    <Sheet
-      title={t('failure.title')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('failure.submit')}
-          needsConnection
-          disabled={!reason}
-          busy={report.isPending}
-          onPress={report.mutate}
-        />
-      }
-    >
-      <Stack gap="sm" role="radiogroup" aria-label={t('failure.title')}>
-        {deliveryFailureReasons.map((option) => (
-          <ChoiceRow
-            key={option}
-            label={t(`failure.${option}`)}
-            selected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </Stack>
-      <Text color="muted">{t('failure.body')}</Text>
-    </Sheet>
-  );
-}
+  function openBlankSheet(): void {
+    form.reset();
+    form.openSheet();
+  }
 
-export function ReportFailureButton({ orderId }: { orderId: string }): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button kind="danger" label={t('failure.open')} onPress={() => setIsOpen(true)} />
-      {isOpen && <ReasonSheet orderId={orderId} onClose={() => setIsOpen(false)} />}
+      <Button kind="danger" label={t('failure.open')} onPress={openBlankSheet} />
+      <FormSheet
+        form={form}
+        title={t('failure.title')}
+        submitButton={{ label: t('failure.submit'), disabled: !reasonField.value }}
+      >
+        <RadioRowGroup
+          label={t('failure.title')}
+          options={deliveryFailureReasons}
+          getRowProps={(reason) => ({ label: t(`failure.${reason}`) })}
+          value={reasonField.value}
+          onChange={reasonField.onChange}
+        />
+        <Text color="muted">{t('failure.body')}</Text>
+      </FormSheet>
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { displayName, type RiderLink } from '@cake-market/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
-import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
+import { ActionButton, type Confirmation } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -12,32 +10,24 @@ import { LinkCodeCard } from './LinkCodeCard';
 import { setRiderAway, useLinks } from './queries';
 import { t } from './words';
 
-function confirmAway(rider: RiderLink): Promise<boolean> {
-  return confirm({
+function getAwayConfirmation(rider: RiderLink): Confirmation {
+  return {
     title: t('link.markAway.title', { name: displayName(rider.name) }),
     body: t('link.markAway.body'),
     confirmLabel: t('link.markAway'),
-  });
+  };
 }
 
 function AwayButton({ rider }: { rider: RiderLink }): ReactNode {
-  const update = useAction(setRiderAway);
-
-  async function toggleAway(): Promise<void> {
-    const away = !rider.away;
-    if (away && !(await confirmAway(rider))) return;
-    update.mutate({ userId: rider.id, away });
-  }
-
   return (
-    <Button
+    <ActionButton
       small
       grow
       kind="secondary"
       label={t(rider.away ? 'link.markAvailable' : 'link.markAway')}
       needsConnection
-      busy={update.isPending}
-      onPress={toggleAway}
+      confirmation={rider.away ? undefined : getAwayConfirmation(rider)}
+      action={() => setRiderAway({ userId: rider.id, away: !rider.away })}
     />
   );
 }

@@ -7,13 +7,8 @@ import {
 } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import {
-  changing,
-  queryClient,
-  useLiveQuery,
-  usePagedQuery,
-  type PagedQuery,
-} from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { queryClient, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 
 /** An order as its rider sees it. */
 export type Job = Order & DeliveryDetails;
@@ -71,10 +66,10 @@ export function useLinks(): PagedQuery<RiderLink> {
   return usePagedQuery(['staff', 'links'], api.listLinks);
 }
 
-export const createLinkCode = changing<void, LinkCode>([['staff']], () => api.createLinkCode());
-export const joinBaker = changing([['staff']], api.joinBaker);
-export const setRiderAway = changing([['staff'], ['orders']], api.setRiderAway);
-export const deleteLink = changing([['staff'], ['orders']], api.deleteLink);
-export const assignRider = changing([['orders']], api.assignRider);
-export const setHandlingNotes = changing([['orders']], api.setHandlingNotes);
-export const reportDeliveryFailure = changing([['orders']], api.reportDeliveryFailure);
+export const createLinkCode = withRefetch<void, LinkCode>([['staff']], () => api.createLinkCode());
+export const joinBaker = withRefetch([['staff']], api.joinBaker);
+export const setRiderAway = withRefetch([['staff'], ['orders']], api.setRiderAway);
+export const deleteLink = withRefetch([['staff'], ['orders']], api.deleteLink);
+export const assignRider = withRefetch([['orders']], api.assignRider);
+export const setHandlingNotes = withRefetch([['orders']], api.setHandlingNotes);
+export const reportDeliveryFailure = withRefetch([['orders']], api.reportDeliveryFailure);

@@ -1,22 +1,19 @@
 import { displayName, type Party } from '@cake-market/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
-import { useAction } from '../../platform/queries';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { Notice } from '../../ui/Notice';
 import { setBlocked } from './queries';
 import { t } from './words';
 
 export function UnblockButton({ user }: { user: Party }): ReactNode {
-  const update = useAction(setBlocked);
   return (
-    <Button
+    <ActionButton
       small
       needsConnection
       kind="secondary"
       label={t('unblock')}
-      busy={update.isPending}
-      onPress={() => update.mutate({ user, isBlocked: false })}
+      action={() => setBlocked({ user, isBlocked: false })}
     />
   );
 }

@@ -1,65 +1,13 @@
-import { NewComplaintEntry, supportLimits } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { newId } from '../../platform/ids';
-import { useAction } from '../../platform/queries';
+import { ActionButton } from '../../ui/ActionButton';
 import { Button, ButtonRow } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
-import { Field, SubmitButton } from '../../ui/Form';
-import { Sheet } from '../../ui/Sheet';
-import { useForm } from '../../ui/useForm';
-import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { useOrderPayment } from '../payments/queries';
 import { RefundSheet } from '../payments/RefundSheet';
-import { AttachmentsField, useAttachments } from './ComplaintPhotos';
-import { addComplaintEntry, resolveComplaint } from './queries';
+import { AddEntryButton } from './AddEntryButton';
+import { resolveComplaint } from './queries';
 import { t } from './words';
-
-interface AddEntryButtonProps {
-  complaintId: string;
-  entryId: string;
-  label: string;
-  onSent: () => void;
-}
-
-/** The form state is outside the sheet, so closing the sheet keeps the draft. */
-function AddEntryButton({ complaintId, entryId, label, onSent }: AddEntryButtonProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  const attachments = useAttachments();
-  const form = useForm(NewComplaintEntry, { body: '' }, async ({ body }) => {
-    const imageIds = attachments.images.map((image) => image.id);
-    await addComplaintEntry({ complaintId, id: entryId, body, imageIds });
-    onSent();
-  });
-  useLeaveGuard(form);
-  return (
-    <>
-      <Button label={label} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet
-          title={label}
-          onClose={() => setIsOpen(false)}
-          footer={
-            <SubmitButton
-              form={form}
-              label={t('entry.submit')}
-              disabled={attachments.isUploading}
-            />
-          }
-        >
-          <Field
-            form={form}
-            name="body"
-            label={t('entry.label')}
-            limit={supportLimits.textLength}
-            multiline
-          />
-          <AttachmentsField attachments={attachments} />
-        </Sheet>
-      )}
-    </>
-  );
-}
 
 function RefundButton({ orderId }: { orderId: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -80,24 +28,17 @@ function RefundButton({ orderId }: { orderId: string }): ReactNode {
 }
 
 function ResolveButton({ complaintId }: { complaintId: string }): ReactNode {
-  const resolution = useAction(resolveComplaint);
-
-  async function confirmAndResolve(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('resolve.title'),
-      body: t('resolve.body'),
-      confirmLabel: t('resolve.confirm'),
-    });
-    if (isConfirmed) resolution.mutate({ id: complaintId });
-  }
-
   return (
-    <Button
+    <ActionButton
       needsConnection
       kind="secondary"
       label={t('resolve')}
-      busy={resolution.isPending}
-      onPress={confirmAndResolve}
+      confirmation={{
+        title: t('resolve.title'),
+        body: t('resolve.body'),
+        confirmLabel: t('resolve.confirm'),
+      }}
+      action={() => resolveComplaint({ id: complaintId })}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { supportLimits, type Image } from '@cake-market/contract';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
+import { useAction } from '../../platform/mutations';
 import { pickPhotos, uploadPhoto, useCanPickPhotos } from '../../platform/photos';
-import { useAction } from '../../platform/queries';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ReferencePhotos } from '../designs/ReferencePhotos';

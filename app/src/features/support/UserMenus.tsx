@@ -5,7 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../platform/connection';
 import { useOptionalUser } from '../../platform/currentUser';
-import { useAction } from '../../platform/queries';
+import { useAction } from '../../platform/mutations';
 import { ListRow } from '../../ui/ListRow';
 import { t as uiWords } from '../../ui/words';
 import { Menu, MenuItem, ReportMenuItem } from './Menu';

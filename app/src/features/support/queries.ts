@@ -1,7 +1,8 @@
 import { displayName, type Complaint, type Party } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../platform/api';
-import { changing, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
+import { withRefetch } from '../../platform/mutations';
+import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 import { toast } from '../../platform/toast';
 import { t } from './words';
 
@@ -12,9 +13,9 @@ export function useComplaints(orderId: string): UseQueryResult<{ items: Complain
   });
 }
 
-export const createComplaint = changing([['orders']], api.createComplaint);
-export const addComplaintEntry = changing([['orders']], api.addComplaintEntry);
-export const resolveComplaint = changing([['orders']], api.resolveComplaint);
+export const createComplaint = withRefetch([['orders']], api.createComplaint);
+export const addComplaintEntry = withRefetch([['orders']], api.addComplaintEntry);
+export const resolveComplaint = withRefetch([['orders']], api.resolveComplaint);
 
 export function useBlockedUsers(): PagedQuery<Party> {
   return usePagedQuery(['blocks', 'list'], api.listBlockedUsers);
@@ -24,7 +25,7 @@ export function useBlock(userId: string): UseQueryResult<{ isBlocked: boolean }>
   return useLiveQuery({ queryKey: ['blocks', userId], queryFn: () => api.getBlock({ userId }) });
 }
 
-export const setBlocked = changing(
+export const setBlocked = withRefetch(
   [['blocks'], ['conversations'], ['bakers']],
   async ({ user, isBlocked }: { user: Party; isBlocked: boolean }): Promise<void> => {
     const input = { userId: user.id };

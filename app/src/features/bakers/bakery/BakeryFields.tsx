@@ -9,7 +9,7 @@ import {
 } from '@cake-market/contract';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useSite } from '../../../platform/queries';
+import { useSite } from '../../../platform/useSite';
 import { ChipField } from '../../../ui/ChipField';
 import { Field } from '../../../ui/Form';
 import { Section, Stack } from '../../../ui/layout';

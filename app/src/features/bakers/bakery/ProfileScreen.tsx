@@ -12,7 +12,7 @@ import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../platform/currentUser';
-import { useSite } from '../../../platform/queries';
+import { useSite } from '../../../platform/useSite';
 import { Card } from '../../../ui/Card';
 import { Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';

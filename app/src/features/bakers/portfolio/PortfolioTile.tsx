@@ -1,21 +1,17 @@
 import { bakerEndpoints, bakerLimits, type PortfolioItem } from '@cake-market/contract';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOnline } from '../../../platform/connection';
-import { useAction } from '../../../platform/queries';
-import { IconButton } from '../../../ui/Button';
+import { ActionIconButton } from '../../../ui/ActionButton';
 import { Card } from '../../../ui/Card';
-import { confirm } from '../../../ui/confirm';
-import { Field, SubmitButton } from '../../../ui/Form';
+import { Field } from '../../../ui/Form';
+import { FormSheet, useSheetForm } from '../../../ui/FormSheet';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Picture } from '../../../ui/Picture';
-import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { radius, space } from '../../../ui/theme';
-import { useForm } from '../../../ui/useForm';
 import { deletePortfolioItem, savePortfolioItem } from '../queries';
 import { t } from '../words';
 
@@ -25,27 +21,19 @@ interface TileProps {
 }
 
 function DeleteButton({ item, index }: TileProps): ReactNode {
-  const isOnline = useOnline();
-  const deletion = useAction(deletePortfolioItem);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('delete.title'),
-      body: t('delete.body'),
-      confirmLabel: t('delete.confirm'),
-      danger: true,
-    });
-    if (isConfirmed) deletion.mutate({ imageId: item.id });
-  }
-
   return (
     <View style={styles.deleteButton}>
-      <IconButton
+      <ActionIconButton
         kind="danger"
         icon={Trash}
         label={t('delete.label', { position: index + 1 })}
-        disabled={!isOnline || deletion.isPending}
-        onPress={confirmDeletion}
+        confirmation={{
+          title: t('delete.title'),
+          body: t('delete.body'),
+          confirmLabel: t('delete.confirm'),
+          danger: true,
+        }}
+        action={() => deletePortfolioItem({ imageId: item.id })}
       />
     </View>
   );
@@ -53,15 +41,12 @@ function DeleteButton({ item, index }: TileProps): ReactNode {
 
 export function PortfolioTile({ item, index }: TileProps): ReactNode {
   const { id: imageId, image, caption } = item;
-  const [isEditing, setIsEditing] = useState(false);
-  // The form state is outside the sheet, so that closing the sheet keeps the text.
-  const form = useForm(bakerEndpoints.savePortfolioItem.input, { caption }, async (fields) => {
-    await savePortfolioItem({ imageId, ...fields });
-    setIsEditing(false);
-  });
+  const form = useSheetForm(bakerEndpoints.savePortfolioItem.input, { caption }, (fields) =>
+    savePortfolioItem({ imageId, ...fields }),
+  );
   return (
     <>
-      <Card flush onPress={() => setIsEditing(true)} style={styles.card}>
+      <Card flush onPress={form.openSheet} style={styles.card}>
         <Picture
           image={image}
           description={t('portfolio.photo', { position: index + 1 })}
@@ -75,23 +60,21 @@ export function PortfolioTile({ item, index }: TileProps): ReactNode {
         </Row>
       </Card>
       <DeleteButton item={item} index={index} />
-      {isEditing && (
-        <Sheet
-          title={t('portfolio.photo', { position: index + 1 })}
-          onClose={() => setIsEditing(false)}
-          footer={<SubmitButton form={form} label={t('save')} />}
-        >
-          <Picture image={image} description="" style={styles.preview} />
-          <Field
-            form={form}
-            name="caption"
-            label={t('caption.label')}
-            placeholder={t('caption.placeholder')}
-            limit={bakerLimits.caption}
-            onSubmitEditing={form.submit}
-          />
-        </Sheet>
-      )}
+      <FormSheet
+        form={form}
+        title={t('portfolio.photo', { position: index + 1 })}
+        submitButton={{ label: t('save') }}
+      >
+        <Picture image={image} description="" style={styles.preview} />
+        <Field
+          form={form}
+          name="caption"
+          label={t('caption.label')}
+          placeholder={t('caption.placeholder')}
+          limit={bakerLimits.caption}
+          onSubmitEditing={form.submit}
+        />
+      </FormSheet>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useAction } from '../../../platform/mutations';
 import { uploadPhoto, type Photo } from '../../../platform/photos';
-import { useAction } from '../../../platform/queries';
 import { savePortfolioItem } from '../queries';
 
 interface QueueEntry {

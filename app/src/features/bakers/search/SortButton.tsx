@@ -2,8 +2,7 @@ import { bakerSorts, type BakerSort } from '@cake-market/contract';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
-import { ChoiceRow } from '../../../ui/Choice';
-import { Stack } from '../../../ui/layout';
+import { RadioRowGroup } from '../../../ui/RadioRowGroup';
 import { Sheet } from '../../../ui/Sheet';
 import { t } from '../words';
 
@@ -31,16 +30,13 @@ export function SortButton({ value, onChange }: SortButtonProps): ReactNode {
       />
       {isOpen && (
         <Sheet title={t('sort.title')} onClose={() => setIsOpen(false)}>
-          <Stack role="radiogroup" aria-label={t('sort.title')} gap="sm">
-            {bakerSorts.map((sort) => (
-              <ChoiceRow
-                key={sort}
-                label={t(`sort.${sort}`)}
-                selected={sort === value}
-                onPress={() => selectSort(sort)}
-              />
-            ))}
-          </Stack>
+          <RadioRowGroup
+            label={t('sort.title')}
+            options={bakerSorts}
+            getRowProps={(sort) => ({ label: t(`sort.${sort}`) })}
+            value={value}
+            onChange={selectSort}
+          />
         </Sheet>
       )}
     </>

@@ -3,13 +3,11 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useOnline } from '../../../platform/connection';
 import { newId } from '../../../platform/ids';
-import { useAction } from '../../../platform/queries';
 import type { ScreenProps } from '../../../platform/routes';
+import { ActionIconButton } from '../../../ui/ActionButton';
 import { Button, IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { confirm } from '../../../ui/confirm';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Row, Stack } from '../../../ui/layout';
 import { Loaded } from '../../../ui/Loaded';
@@ -20,19 +18,6 @@ import { deleteSavedReply, useSavedReplies } from './queries';
 import { t } from './words';
 
 function ReplyCard({ reply, onEdit }: { reply: SavedReply; onEdit: () => void }): ReactNode {
-  const isOnline = useOnline();
-  const deletion = useAction(deleteSavedReply);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('delete.title'),
-      body: t('delete.body'),
-      confirmLabel: t('delete'),
-      danger: true,
-    });
-    if (isConfirmed) deletion.mutate({ id: reply.id });
-  }
-
   return (
     <Card>
       <Row gap="none">
@@ -40,12 +25,17 @@ function ReplyCard({ reply, onEdit }: { reply: SavedReply; onEdit: () => void })
           {reply.body}
         </Text>
         <IconButton icon={Pencil} color="muted" label={t('edit')} onPress={onEdit} />
-        <IconButton
+        <ActionIconButton
           icon={Trash}
           color="muted"
           label={t('delete')}
-          disabled={!isOnline || deletion.isPending}
-          onPress={confirmDeletion}
+          confirmation={{
+            title: t('delete.title'),
+            body: t('delete.body'),
+            confirmLabel: t('delete'),
+            danger: true,
+          }}
+          action={() => deleteSavedReply({ id: reply.id })}
         />
       </Row>
     </Card>

@@ -1,7 +1,8 @@
 import type { SavedReply } from '@cake-market/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../../platform/api';
-import { changing, useLiveQuery } from '../../../platform/queries';
+import { withRefetch } from '../../../platform/mutations';
+import { useLiveQuery } from '../../../platform/queries';
 
 export function useSavedReplies(): UseQueryResult<SavedReply[]> {
   return useLiveQuery({
@@ -11,5 +12,5 @@ export function useSavedReplies(): UseQueryResult<SavedReply[]> {
   });
 }
 
-export const setSavedReply = changing([['savedReplies']], api.setSavedReply);
-export const deleteSavedReply = changing([['savedReplies']], api.deleteSavedReply);
+export const setSavedReply = withRefetch([['savedReplies']], api.setSavedReply);
+export const deleteSavedReply = withRefetch([['savedReplies']], api.deleteSavedReply);

@@ -21,8 +21,7 @@ export function BuilderPicture({ cake, preview, size }: BuilderPictureProps): Re
   if (!preview) return picture;
   return (
     <EnlargeablePhoto
-      image={preview}
-      caption={t('preview.disclaimer')}
+      photos={[{ image: preview, caption: t('preview.disclaimer') }]}
       label={t('preview.enlarge')}
       style={styles.frame}
     >

@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { pickPhotos, useCanPickPhotos } from '../../../platform/photos';
 import { Button } from '../../../ui/Button';
-import { Labelled } from '../../../ui/TextField';
+import { Labelled } from '../../../ui/Labelled';
 import { storeLocalPhoto } from '../localPhotos';
 import { ReferencePhotos } from '../ReferencePhotos';
 import { t } from '../words';

@@ -2,7 +2,7 @@ import type { Design } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../../platform/connection';
-import { useAction } from '../../../platform/queries';
+import { useAction } from '../../../platform/mutations';
 import { Button } from '../../../ui/Button';
 import { Choice } from '../../../ui/Choice';
 import { Row, Stack } from '../../../ui/layout';

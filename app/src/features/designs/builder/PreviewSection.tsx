@@ -2,7 +2,7 @@ import { describeProblem, GENERATIONS_PER_DAY, type Design } from '@cake-market/
 import { useMutation } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { toProblem } from '../../../platform/api';
+import { describeError } from '../../../platform/api';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
@@ -67,7 +67,7 @@ export function PreviewSection({ design }: { design: DesignView }): ReactNode {
     >
       {saved?.previews.length ? <PreviewPicker design={saved} /> : null}
       {request.error ? (
-        <Notice tone="danger" text={describeProblem(toProblem(request.error))} />
+        <Notice tone="danger" text={describeError(request.error)} />
       ) : (
         <GenerationNotice state={state} />
       )}

@@ -1,6 +1,6 @@
 import { describeProblem } from '@cake-market/contract';
 import type { ReactNode } from 'react';
-import { useSite } from '../../../platform/queries';
+import { useSite } from '../../../platform/useSite';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Section } from '../../../ui/layout';

@@ -11,9 +11,9 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Choice } from '../../../ui/Choice';
+import { Labelled } from '../../../ui/Labelled';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { Labelled } from '../../../ui/TextField';
 import { space } from '../../../ui/theme';
 import { t } from '../words';
 import { GuestCountField } from './GuestCountField';

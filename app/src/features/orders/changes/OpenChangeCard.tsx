@@ -1,6 +1,6 @@
 import type { ChangeField, ChangeResolution, Order, OrderChange } from '@cake-market/contract';
 import type { ReactNode } from 'react';
-import { useAction } from '../../../platform/queries';
+import { useAction } from '../../../platform/mutations';
 import { toast } from '../../../platform/toast';
 import { Button, type ButtonProps } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
