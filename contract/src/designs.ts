@@ -13,7 +13,7 @@ export const GENERATIONS_PER_DAY = 10;
 export const GENERATION_TIMEOUT = 60 * SECOND;
 
 export const designProblems = {
-  design_incomplete: [409, 'Choose a size, a shape and a flavor first.'],
+  design_incomplete: [409, 'Choose a size, a shape and a flavour first.'],
   design_limit_reached: [409, 'You can keep {{max}} designs. Delete one to save another.'],
   reference_photo_unavailable: [
     404,

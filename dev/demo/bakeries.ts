@@ -54,7 +54,7 @@ export const otherCityBakeries: SampleBakery[] = [
   {
     businessName: 'Sample Saffron Cakery',
     locality: 'Hauz Khas, Delhi',
-    bio: 'Mithai flavors for festivals and weddings.',
+    bio: 'Mithai flavours for festivals and weddings.',
     dietarySupport: ['eggless', 'sugar_free'],
     pricePerInchMinor: 200_00,
   },

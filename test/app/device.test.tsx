@@ -171,7 +171,7 @@ if (Platform.OS === 'android') {
   describe('Android’s Back', () => {
     test('returns to the previous step of the builder', async () => {
       await openApp({ as: await newCustomer(market), path: '/designs/new' });
-      await press('Flavor', 'tab');
+      await press('Flavour', 'tab');
 
       pressAndroidBack();
 

@@ -35,7 +35,7 @@ describe('a customer', () => {
     await openApp({ as: await newCustomer(market) });
 
     await press('Birthday');
-    await press('Flavor', 'tab');
+    await press('Flavour', 'tab');
     await press('Mango', 'radio');
     await press('Preview', 'tab');
     await press('Generate preview');

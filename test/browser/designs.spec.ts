@@ -211,7 +211,7 @@ test('a design shared offline after a conflicting edit is shared as the copy', a
   await expect(button(page, /Sample Bakes/)).toBeVisible();
   await tab(page, 'Design').click();
   await shown(page, 'Chocolate cake').first().click();
-  await tab(page, 'Flavor').click();
+  await tab(page, 'Flavour').click();
   await page.route(API_URL, (route) => route.abort());
   await getRadio(page, 'Mango').click();
   await button(page, 'Back').click();

@@ -27,6 +27,14 @@ test('each namespace is defined once and has a Hindi file', () => {
   expect(Object.keys(hindiCatalog).sort()).toEqual(expected);
 });
 
+test('the English text uses British spelling', () => {
+  const americanSpelling = /\b(flavor|color|favorite|center|gray|canceled|customiz|personaliz)/i;
+  const texts = namespaces
+    .flatMap(([, words]) => Object.values(words))
+    .map((text) => text.replace(/\{\{.*?\}\}/g, ''));
+  expect(texts.filter((text) => americanSpelling.test(text))).toEqual([]);
+});
+
 describe.each(namespaces)('contract/src/locales/hi/%s.ts', (namespace, english) => {
   const hindi = hindiCatalog[namespace] ?? {};
 

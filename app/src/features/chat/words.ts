@@ -30,7 +30,7 @@ export const t = defineWords('chat', {
 
   chat: 'Chat',
   'empty.title': 'Say hello',
-  'empty.body': 'Ask about flavors, dates or prices, or share a design for a quote.',
+  'empty.body': 'Ask about flavours, dates or prices, or share a design for a quote.',
   loadOlder: 'Show earlier messages',
   scrollToLatest: 'Go to the latest message',
   viewBaker: 'View the baker’s profile',
@@ -61,6 +61,6 @@ export const t = defineWords('chat', {
   'share.submit': 'Ask for a quote',
   'share.askQuestion': 'Just ask a question',
   'share.empty.title': 'First, design your cake',
-  'share.empty.body': 'A baker needs a size, a shape and a flavor to quote.',
+  'share.empty.body': 'A baker needs a size, a shape and a flavour to quote.',
   'share.startDesign': 'Start a design',
 });

@@ -34,7 +34,7 @@ export const t = defineWords('designs', {
   'field.tiers': 'Tiers',
   'field.shape': 'Shape',
   'field.customShape': 'Describe the shape',
-  'field.flavor': 'Flavor',
+  'field.flavor': 'Flavour',
   'field.frosting': 'Frosting',
   'field.decorations': 'Decorations',
   'field.colors': 'Colours',
@@ -65,7 +65,7 @@ export const t = defineWords('designs', {
   'builder.findBaker': 'Find a baker',
   'step.size': 'Size',
   'step.shape': 'Shape',
-  'step.flavor': 'Flavor',
+  'step.flavor': 'Flavour',
   'step.frosting': 'Frosting',
   'step.colors': 'Colours',
   'step.theme': 'Theme',
@@ -100,7 +100,7 @@ export const t = defineWords('designs', {
   'size.tiers_other': '{{count}} tiers',
   'size.option': '{{name}}. {{servings}}',
 
-  'flavor.suggestions': 'Popular flavors',
+  'flavor.suggestions': 'Popular flavours',
 
   'colors.help': 'Choose up to {{max}}. The first is the main colour.',
   'colors.full': 'That’s {{max}} colours. Remove one to add another.',
