@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -13,11 +13,16 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ glyph: Drawing, size = 20, color = 'text', filled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'text',
+  filled,
+}: IconProps): ReactNode {
   const ink = useColors()[color];
   return (
     <View aria-hidden>
       <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.8} />
     </View>
   );
-}
+});

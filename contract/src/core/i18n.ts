@@ -53,13 +53,16 @@ export function defineWords<Key extends string>(
   english: Record<Key, string>,
 ): (key: Singular<Key>, params?: Params, language?: Language) => string {
   i18n.addResourceBundle('en', namespace, english);
-  return (key, params, language = activeLanguage) =>
-    i18n.t(key as string, {
-      lng: language,
-      ns: namespace,
-      replace: params,
-      count: params?.count as number | undefined,
-    });
+  return (key, params, language = activeLanguage) => {
+    // Most text has no parameters, and `i18n.t` is slow enough to show in a screen's render time.
+    const plainText: string | undefined = params
+      ? undefined
+      : i18n.getResource(language, namespace, key);
+    const count = params?.count as number | undefined;
+    return (
+      plainText ?? i18n.t(key as string, { lng: language, ns: namespace, replace: params, count })
+    );
+  };
 }
 
 /** Registers the formatter for placeholders written as `{{parameter, name}}`. */

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { space, themedStyles, TOUCH_SIZE } from '../../../ui/theme';
@@ -14,7 +14,10 @@ interface StepTabsProps {
   onStepChange: (step: StepName) => void;
 }
 
-export function StepTabs({ currentStep, onStepChange }: StepTabsProps): ReactNode {
+export const StepTabs = memo(function StepTabs({
+  currentStep,
+  onStepChange,
+}: StepTabsProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<StepName, number>>>({});
@@ -53,7 +56,7 @@ export function StepTabs({ currentStep, onStepChange }: StepTabsProps): ReactNod
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   frame: { borderBottomWidth: 1, borderBottomColor: colors.border },

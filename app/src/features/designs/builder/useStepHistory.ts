@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useHardwareBack } from '../../../platform/useHardwareBack';
 import type { StepName } from './steps';
 
@@ -15,8 +15,11 @@ export function useStepHistory(
     if (previousStep) showStep(previousStep);
   });
 
-  return (nextStep) => {
-    setVisitedSteps([...visitedSteps, currentStep].filter((step) => step !== nextStep));
-    showStep(nextStep);
-  };
+  return useCallback(
+    (nextStep) => {
+      setVisitedSteps((steps) => [...steps, currentStep].filter((step) => step !== nextStep));
+      showStep(nextStep);
+    },
+    [currentStep, showStep],
+  );
 }
