@@ -1,12 +1,12 @@
-import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
+import { loadDeferredScreens } from './navigation/screenRegistry';
+import { store, userAtom } from './platform/currentUser';
 import { restoreDestination } from './platform/destination';
 import { DeviceProviders } from './platform/DeviceProviders';
 import { restoreLanguagePreference } from './platform/language';
@@ -16,11 +16,17 @@ import { watchConnection } from './platform/reconnect';
 import { closeAccount, followOtherTabs, resumeSession } from './platform/session';
 import { ConfirmHost } from './ui/confirm';
 import { Crashed } from './ui/Crashed';
-import { SERIF, useColors } from './ui/theme';
+import { loadFonts } from './ui/fonts';
+import { useColors } from './ui/theme';
 import { ThemeProvider } from './ui/ThemeProvider';
 import { Toasts } from './ui/Toasts';
 
 void SplashScreen.preventAutoHideAsync();
+
+async function restoreSignedInApp(): Promise<void> {
+  await resumeSession();
+  if (store.get(userAtom)) await loadDeferredScreens();
+}
 
 function useStartUp(): boolean {
   const [started, setStarted] = useState(false);
@@ -28,10 +34,10 @@ function useStartUp(): boolean {
     const stopWatching = watchConnection();
     const stopFollowingTabs = followOtherTabs();
     void Promise.allSettled([
-      resumeSession(),
+      restoreSignedInApp(),
       restoreDestination(),
       restoreLanguagePreference(),
-      loadAsync({ [SERIF]: Fraunces_600SemiBold }),
+      loadFonts(),
     ]).then(() => {
       setStarted(true);
       SplashScreen.hide();

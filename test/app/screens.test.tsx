@@ -1,8 +1,11 @@
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { features } from '../../app/src/navigation/features';
+import * as deferredScreens from '../../app/src/navigation/deferredScreens';
+import * as entryScreens from '../../app/src/navigation/entryScreens';
 import { linkingFor } from '../../app/src/navigation/linking';
+import { routeTable } from '../../app/src/navigation/routeTable';
+import { tabScreens } from '../../app/src/navigation/tabScreens';
 import { queryClient } from '../../app/src/platform/queries';
 import { audienceOf } from '../../app/src/platform/routes';
 import { httpClient } from '../../dev/httpClient';
@@ -12,9 +15,12 @@ import type { ScreenCase } from './support/screenCases';
 
 const screenCases: ScreenCase[] = JSON.parse(process.env.SCREEN_CASES);
 
-const routesByName = Object.fromEntries(
-  features.flatMap(({ screens, tabs }) => Object.entries({ ...screens, ...tabs })),
-);
+const routeNames = Object.keys({ ...routeTable, ...tabScreens });
+
+function getScreenComponent(routeName: string) {
+  const stackScreens = { ...entryScreens, ...deferredScreens };
+  return tabScreens[routeName]?.component ?? stackScreens[`${routeName}Screen`];
+}
 
 function getRouteName({ path, session }: ScreenCase) {
   const { config } = linkingFor(audienceOf(session?.user));
@@ -39,7 +45,7 @@ async function openAndCloseDialog(buttonPattern: string) {
 }
 
 test('the catalog has every screen and tab', () => {
-  expect(new Set(screenCases.map(getRouteName))).toEqual(new Set(Object.keys(routesByName)));
+  expect(new Set(screenCases.map(getRouteName))).toEqual(new Set(routeNames));
 });
 
 test.each(screenCases)('$title renders with its dialogs', async (screenCase) => {
@@ -51,7 +57,7 @@ test.each(screenCases)('$title renders with its dialogs', async (screenCase) => 
   simulateLayout();
   for (const pattern of dialogButtonPatterns) await openAndCloseDialog(pattern);
 
-  const { component } = routesByName[getRouteName(screenCase)];
+  const component = getScreenComponent(getRouteName(screenCase));
   expect(screen.UNSAFE_queryAllByType(component).length).toBe(1);
   expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 });

@@ -4,9 +4,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useOptionalUser } from '../platform/currentUser';
 import { audienceOf, type Audience, type RouteList } from '../platform/routes';
 import { useColors, useIsDark } from '../ui/theme';
-import { hasTabs, screensFor } from './features';
 import { LanguageBoundary } from './LanguageBoundary';
-import { Tabs } from './Tabs';
+import { RouteScreen } from './RouteScreen';
+import { getRoutes, hasTabs } from './routeTable';
 import { useLinkingProps } from './useLinkingProps';
 
 const Stack = createNativeStackNavigator<RouteList>();
@@ -44,12 +44,12 @@ function AudienceNavigation({
       documentTitle={{ formatter: formatPageTitle }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {hasTabs(audience) && <Stack.Screen name="Home" component={Tabs} />}
+        {hasTabs(audience) && <Stack.Screen name="Home" component={RouteScreen} />}
         <Stack.Group
           screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
         >
-          {screensFor(audience).map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {getRoutes(audience).map(({ name }) => (
+            <Stack.Screen key={name} name={name} component={RouteScreen} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -3,15 +3,18 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
+import { NotificationBell } from '../features/notifications/NotificationBell';
+import { NotificationListener } from '../features/notifications/NotificationListener';
+import { OfflineJobCache } from '../features/staff/OfflineJobCache';
 import { useUser } from '../platform/currentUser';
 import { useLanguage } from '../platform/language';
 import type { TabRoutes } from '../platform/routes';
 import { Icon } from '../ui/Icon';
 import { TabContext } from '../ui/Screen';
 import { radius, space, typography, useColors, useIsWide } from '../ui/theme';
-import { features, tabEntries } from './features';
 import { LanguageBoundary } from './LanguageBoundary';
-import { tabLabel, tabSets } from './tabSets';
+import { getTabLabel, tabScreens } from './tabScreens';
+import { tabSets } from './tabSets';
 
 // The default on phones. Without it, a browser keeps inactive tabs in the keyboard's tab order.
 if (Platform.OS === 'web') enableScreens();
@@ -21,11 +24,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 64;
 const SIDEBAR_WIDTH = 200;
 
-const tabContext = {
-  headerButtons: features.map(
-    ({ HeaderButton }, index) => HeaderButton && <HeaderButton key={index} />,
-  ),
-};
+const tabContext = { headerButtons: <NotificationBell /> };
 
 export function Tabs(): ReactNode {
   const { role } = useUser();
@@ -35,7 +34,8 @@ export function Tabs(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <TabContext value={tabContext}>
-      {features.map(({ Background }, index) => Background && <Background key={index} />)}
+      <NotificationListener />
+      <OfflineJobCache />
       <Tab.Navigator
         backBehavior="history"
         screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
@@ -58,11 +58,9 @@ export function Tabs(): ReactNode {
             : { height: BAR_HEIGHT + bottom, paddingTop: space.xs },
         }}
       >
-        {tabSets[role].map(({ name, icon }) => {
-          const entry = tabEntries[name];
-          if (!entry) return null;
-          const { component, Badge } = entry;
-          const label = tabLabel(name, {}, language);
+        {tabSets[role].map(({ name }) => {
+          const { component, icon, Badge } = tabScreens[name];
+          const label = getTabLabel(name, {}, language);
           const tabBarIcon = ({ focused }: { focused: boolean }): ReactNode => (
             <View
               style={[

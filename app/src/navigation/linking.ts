@@ -3,11 +3,11 @@ import { createURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import type { Audience, RouteList } from '../platform/routes';
 import { serverUrl } from '../platform/server';
-import { hasTabs, screensFor } from './features';
+import { getRoutes, hasTabs } from './routeTable';
 import { tabSets } from './tabSets';
 
 export function linkingFor(audience: Audience): LinkingOptions<RouteList> {
-  const screens = screensFor(audience);
+  const routes = getRoutes(audience);
   const tabs = hasTabs(audience) && tabSets[audience];
   return {
     prefixes: [createURL('/'), serverUrl],
@@ -15,10 +15,10 @@ export function linkingFor(audience: Audience): LinkingOptions<RouteList> {
     getInitialURL: () => Linking.getInitialURL(),
     config: {
       // A screen opened by its address gets this one under it, so that Back has somewhere to go.
-      initialRouteName: tabs ? 'Home' : screens[0]?.name,
+      initialRouteName: tabs ? 'Home' : routes[0]?.name,
       screens: {
         ...(tabs && { Home: { screens: pathsOf(tabs) } }),
-        ...pathsOf(screens),
+        ...pathsOf(routes),
       },
     },
   };

@@ -22,7 +22,14 @@ const KEY_PREFIX = 'outbox/';
 /** An entry is marked as rejected after this many `server_fault` responses, to unblock the queue. */
 const MAX_SERVER_ERRORS = 4;
 
-const senders = new Map<string, (payload: never, id: string) => Promise<void>>();
+type Sender<Payload = never> = (payload: Payload, id: string) => Promise<void>;
+
+/** By kind. A session can start before the modules that define the kinds have loaded. */
+const sendersAtom = atom<Record<string, Sender>>({});
+
+function hasSameEntries(first: OutboxEntry[], second: OutboxEntry[]): boolean {
+  return first.length === second.length && first.every((entry, index) => entry === second[index]);
+}
 
 /** Oldest first. */
 export const outboxAtom: Atom<OutboxEntry[]> = selectAtom(
@@ -31,7 +38,7 @@ export const outboxAtom: Atom<OutboxEntry[]> = selectAtom(
     Object.entries(saved)
       .flatMap(([name, entry]) => (name.startsWith(KEY_PREFIX) ? [entry as OutboxEntry] : []))
       .sort((a, b) => a.queuedAt - b.queuedAt),
-  (before, now) => before.length === now.length && before.every((entry, at) => entry === now[at]),
+  hasSameEntries,
 );
 
 export const removeFromOutbox = (id: string): Promise<void> => save(KEY_PREFIX + id, undefined);
@@ -59,9 +66,9 @@ interface OutboxKind<Payload> {
  */
 export function defineOutboxKind<Payload>(
   kind: string,
-  send: (payload: Payload, id: string) => Promise<void>,
+  send: Sender<Payload>,
 ): OutboxKind<Payload> {
-  senders.set(kind, send);
+  store.set(sendersAtom, (senders) => ({ ...senders, [kind]: send }));
   return {
     add(id, payload) {
       activateTab();
@@ -70,16 +77,12 @@ export function defineOutboxKind<Payload>(
     },
     update: (id, updatePayload) =>
       updateEntry(id, (entry) => ({ ...entry, payload: updatePayload(entry.payload as Payload) })),
-    entriesAtom: atom((get) =>
-      get(outboxAtom).filter((entry): entry is OutboxEntry<Payload> => entry.kind === kind),
+    entriesAtom: selectAtom(
+      outboxAtom,
+      (entries) => entries.filter((entry): entry is OutboxEntry<Payload> => entry.kind === kind),
+      hasSameEntries,
     ),
   };
-}
-
-function sendEntry({ id, kind, payload }: OutboxEntry): Promise<void> {
-  const send = senders.get(kind);
-  if (!send) throw new Error(`No sender is defined for the outbox kind "${kind}".`);
-  return send(payload as never, id);
 }
 
 /** Sends the open account's entries one at a time, from the active tab only, until stopped. */
@@ -89,9 +92,9 @@ export function startOutbox(): () => void {
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Returns the delay in milliseconds before the next attempt. */
-  async function deliverEntry(entry: OutboxEntry): Promise<number> {
+  async function deliverEntry(entry: OutboxEntry, send: Sender): Promise<number> {
     try {
-      await sendEntry(entry);
+      await send(entry.payload as never, entry.id);
       if (state !== 'stopped') await removeFromOutbox(entry.id);
     } catch (error) {
       if (state === 'stopped' || isRefusal(error, 'unreachable') || isRefusal(error, 'signed_out'))
@@ -111,13 +114,17 @@ export function startOutbox(): () => void {
 
   function sendNextEntry(): void {
     const entry = store.get(outboxAtom).find(({ problem }) => !problem);
-    if (!entry || state !== 'idle' || !isOnline() || !store.get(isActiveTabAtom)) return;
+    const send = entry && store.get(sendersAtom)[entry.kind];
+    if (!send || state !== 'idle' || !isOnline() || !store.get(isActiveTabAtom)) return;
     state = 'busy';
-    void deliverEntry(entry).then((delayMs) => (resumeTimer = setTimeout(resumeSending, delayMs)));
+    void deliverEntry(entry, send).then(
+      (delayMs) => (resumeTimer = setTimeout(resumeSending, delayMs)),
+    );
   }
 
   const unsubscribeFunctions = [
     store.sub(outboxAtom, sendNextEntry),
+    store.sub(sendersAtom, sendNextEntry),
     store.sub(isActiveTabAtom, sendNextEntry),
     onOnlineChange(sendNextEntry),
   ];

@@ -1,7 +1,6 @@
 import { roles, type Role, type User } from '@cake-market/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 export type TabName =
   | 'Design'
@@ -18,7 +17,7 @@ export type TabName =
 /** `conversationId` is the chat that a wide screen shows beside the inbox. */
 export type TabRoutes = Record<TabName, { conversationId?: string } | undefined>;
 
-/** Each feature adds its screens and their parameters, in its `screens.ts`. */
+/** Each feature adds its routes and their parameters, in its `routes.ts`. */
 export interface Routes {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 }
@@ -44,25 +43,10 @@ export function audienceOf(user: User | null): Audience {
   return user.needs ? `needs_${user.needs}` : user.role;
 }
 
-export interface ScreenEntry<Name extends keyof Routes = keyof Routes> {
+export interface RouteEntry {
   /** Its address in a browser and in a deep link. */
   path: string;
   audience: readonly Audience[];
-  component: ComponentType<ScreenProps<Name>>;
 }
 
-export interface TabEntry {
-  component: ComponentType;
-  /** Drawn over the tab's icon. */
-  Badge?: ComponentType;
-}
-
-/** What a feature hands to the navigation. */
-export interface AppFeature {
-  screens: { [Name in keyof Routes]?: ScreenEntry<Name> };
-  tabs?: Partial<Record<TabName, TabEntry>>;
-  /** Shown in the header of every tab. */
-  HeaderButton?: ComponentType;
-  /** Mounted once for as long as the tabs are, for work that belongs to no screen. */
-  Background?: ComponentType;
-}
+export type RouteTable = Partial<Record<keyof Routes, RouteEntry>>;

@@ -6,7 +6,7 @@ import {
   type NearbyBaker,
   type PortfolioItem,
 } from '@cake-market/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../platform/api';
 import { withRefetch } from '../../platform/mutations';
@@ -43,9 +43,15 @@ export function useNearbyBakers(search: BakerSearch): PagedQuery<NearbyBaker> {
 }
 
 /** One page holds a full portfolio. */
+const getPortfolioKey = (bakerId: string): QueryKey => ['bakers', bakerId, 'portfolio'];
+
+export function getCachedPortfolio(bakerId: string): PortfolioItem[] {
+  return queryClient.getQueryData(getPortfolioKey(bakerId)) ?? [];
+}
+
 export function usePortfolio(bakerId: string): UseQueryResult<PortfolioItem[]> {
   return useLiveQuery({
-    queryKey: ['bakers', bakerId, 'portfolio'],
+    queryKey: getPortfolioKey(bakerId),
     queryFn: async () => (await api.listPortfolio({ bakerId, limit: bakerLimits.portfolio })).items,
   });
 }

@@ -1,7 +1,8 @@
 import { SECOND, type Design } from '@cake-market/contract';
-import { useAtomValue } from 'jotai';
-import { useMemo, useState } from 'react';
+import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
 import { api } from '../../platform/api';
+import { store } from '../../platform/currentUser';
 import { withRefetch } from '../../platform/mutations';
 import { useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 import { useIsOnScreen } from '../../platform/useIsOnScreen';
@@ -9,9 +10,7 @@ import { designListKey, getCachedDesign, getDesignKey } from './designCache';
 import { toDesignView, type DesignView } from './designView';
 import { draftOutbox, type DraftEntry } from './draftOutbox';
 import { deletionOutbox } from './drafts';
-
-/** The builder's `designId` until the first edit, so that an untouched design is never saved. */
-export const NEW_DESIGN_ID = 'new';
+import { NEW_DESIGN_ID } from './routes';
 
 /** No live update announces the timeout of a lost job, so a running generation is polled. */
 const GENERATION_POLL_INTERVAL = 3 * SECOND;
@@ -27,11 +26,12 @@ function mergeDrafts(savedDesigns: Design[], entries: DraftEntry[]): DesignView[
 
 /** Keeps its last value while the screen is covered, so a builder edit redraws no hidden list. */
 function useVisibleDrafts(): DraftEntry[] {
-  const drafts = useAtomValue(draftOutbox.entriesAtom);
   const isOnScreen = useIsOnScreen();
-  const [visibleDrafts, setVisibleDrafts] = useState(drafts);
-  if (isOnScreen && visibleDrafts !== drafts) setVisibleDrafts(drafts);
-  return visibleDrafts;
+  const draftsAtom = useMemo(
+    () => (isOnScreen ? draftOutbox.entriesAtom : atom(store.get(draftOutbox.entriesAtom))),
+    [isOnScreen],
+  );
+  return useAtomValue(draftsAtom);
 }
 
 /** The customer's saved designs, merged with unsent drafts and deletions. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createDraft, type DesignChanges } from './drafts';
-import { NEW_DESIGN_ID } from './queries';
+import { NEW_DESIGN_ID } from './routes';
 
 /**
  * Returns a function that opens the builder on a new draft, blank unless `initial` is given.

@@ -1,4 +1,5 @@
 import type { PortfolioItem } from '@cake-market/contract';
+import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,19 +10,23 @@ import { Section } from '../../../ui/layout';
 import { Loaded } from '../../../ui/Loaded';
 import { Text } from '../../../ui/Text';
 import { radius } from '../../../ui/theme';
-import { useStartDesign } from '../../designs/useStartDesign';
+import { NEW_DESIGN_ID } from '../../designs/routes';
 import { usePortfolio } from '../queries';
 import { t } from '../words';
 import { Grid } from './Grid';
 
 function GalleryGrid({ bakerId, items }: { bakerId: string; items: PortfolioItem[] }): ReactNode {
   const isCustomer = useOptionalUser()?.role === 'customer';
-  const startDesign = useStartDesign(bakerId);
+  const navigation = useNavigation();
 
   function renderMakeSimilarButton({ image }: PortfolioItem, closeViewer: () => void): ReactNode {
     function startSimilarDesign(): void {
       closeViewer();
-      startDesign({ referencePhotos: [image] });
+      navigation.navigate('Builder', {
+        designId: NEW_DESIGN_ID,
+        bakerId,
+        portfolioImageId: image.id,
+      });
     }
     return <Button icon={Cake} label={t('portfolio.makeSimilar')} onPress={startSimilarDesign} />;
   }

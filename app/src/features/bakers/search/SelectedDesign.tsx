@@ -8,7 +8,8 @@ import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { radius, space, themedStyles } from '../../../ui/theme';
 import type { DesignView } from '../../designs/designView';
-import { NEW_DESIGN_ID, useDesign } from '../../designs/queries';
+import { useDesign } from '../../designs/queries';
+import { NEW_DESIGN_ID } from '../../designs/routes';
 import { selectedDesignIdAtom } from '../../designs/selection';
 import { t } from '../words';
 

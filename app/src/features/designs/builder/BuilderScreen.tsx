@@ -1,5 +1,5 @@
 import { formatCakeTitle } from '@cake-market/contract';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useCallback, useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { store } from '../../../platform/currentUser';
 import type { ScreenProps } from '../../../platform/routes';
@@ -9,7 +9,8 @@ import { Screen } from '../../../ui/Screen';
 import { space } from '../../../ui/theme';
 import { conflictsAtom } from '../conflicts';
 import { createDraft, editDesign, getLatestContent, type DesignChanges } from '../drafts';
-import { NEW_DESIGN_ID, useDesign } from '../queries';
+import { useDesign } from '../queries';
+import { NEW_DESIGN_ID } from '../routes';
 import { useSyncLabel } from '../useSyncLabel';
 import { t } from '../words';
 import { BuilderFooter } from './BuilderFooter';
@@ -26,6 +27,7 @@ import { SizeStep } from './SizeStep';
 import { stepNames, type StepName, type StepProps } from './steps';
 import { StepTabs } from './StepTabs';
 import { ThemeStep } from './ThemeStep';
+import { usePortfolioReference } from './usePortfolioReference';
 import { useStepHistory } from './useStepHistory';
 
 const stepComponents: Record<StepName, ComponentType<StepProps>> = {
@@ -46,6 +48,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
   const Step = stepComponents[currentStep];
   const query = useDesign(designId);
   const syncLabel = useSyncLabel(query.data);
+  usePortfolioReference({ route, navigation });
 
   // After a conflict this device's version is the copy, so editing continues there.
   useEffect(
@@ -62,7 +65,8 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
     else editDesign(designId, changes);
   }
 
-  const openStep = useStepHistory(currentStep, (step) => navigation.setParams({ step }));
+  const showStep = useCallback((step: StepName) => navigation.setParams({ step }), [navigation]);
+  const openStep = useStepHistory(currentStep, showStep);
   const stepNavigation = { currentStep, onStepChange: openStep };
 
   return (
