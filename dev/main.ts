@@ -54,7 +54,7 @@ const server = await createServer({
 await server.http.register(standIns.pages);
 await forwardToExpo(server.http, expoPort);
 await server.http.listen({ host, port });
-await server.sweepEveryMinute();
+server.startSweeps();
 
 const expo = startExpo(expoPort, publicUrl.origin);
 process.once('exit', () => expo.kill());

@@ -42,5 +42,5 @@ closeWithGrace(
   },
 );
 
-await server.sweepEveryMinute();
+server.startSweeps();
 await server.http.listen({ host: env.HOST, port: env.PORT });

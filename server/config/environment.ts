@@ -46,6 +46,7 @@ const Environment = type({
   'LOG_LEVEL?': "'debug' | 'info' | 'warn' | 'error' | 'silent'",
   'TRUSTED_PROXIES?': IpRangeList,
   'REQUESTS_PER_MINUTE?': type('string.integer.parse').to('number >= 1'),
+  'SWEEP_INTERVAL_MS?': type('string.integer.parse').to('1000 <= number <= 600000'),
   METRICS_HOST: "string = '127.0.0.1'",
   'METRICS_PORT?': Port,
 

@@ -12,6 +12,7 @@ export function createSettings(env: Environment): Settings {
     trustedProxies: env.TRUSTED_PROXIES ?? defaultSettings.trustedProxies,
     requestsPerMinute: env.REQUESTS_PER_MINUTE ?? defaultSettings.requestsPerMinute,
     previewCallsPerDay: env.IMAGE_CALLS_PER_DAY ?? defaultSettings.previewCallsPerDay,
+    sweepInterval: env.SWEEP_INTERVAL_MS ?? defaultSettings.sweepInterval,
     commissionPercent: env.COMMISSION_PERCENT ?? defaultSettings.commissionPercent,
     requireFssai: env.REQUIRE_FSSAI ?? defaultSettings.requireFssai,
     operatorEmail: env.OPERATOR_EMAIL ?? null,

@@ -31,6 +31,8 @@ export default /* sql */ `
     quoted_locality jsonb,
     address jsonb,
     status order_status not null default 'pending_payment',
+    -- Stays true after a cancellation or a refund.
+    is_paid boolean not null default false,
     refunded boolean not null default false,
     cancel_reason text,
     -- The party who must answer the open row of order_changes. Denormalized for the order lists.
@@ -70,6 +72,10 @@ export default /* sql */ `
   create index on orders (baker_id, delivery_at) where list_status <> 'cancelled';
   create index on orders (rider_id, sort_key, id) where rider_id is not null;
   create index on orders (delivery_at) where closed_at is null;
+  -- These three hold only the rows that a sweep has yet to process.
+  create index on orders (delivery_at) where closed_at is null and due_reminder_sent_at is null;
+  create index on orders (created_at) where status = 'pending_payment';
+  create index on orders (id) where status = 'cancelled' and is_paid and not refunded;
   create index on orders (conversation_id);
   create index on orders (design_id);
   create index on orders (design_copy_id);

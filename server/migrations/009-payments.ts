@@ -6,13 +6,14 @@ export default /* sql */ `
     -- Both are null until the provider's response is recorded.
     provider_ref text unique,
     url text,
+    -- False once the link accepts no payment and its captures until then are recorded.
     is_open boolean not null default true,
     created_at timestamptz not null,
     -- Null once polling has ended.
     next_check_at timestamptz
   );
   create index on payment_attempts (order_id);
-  create index on payment_attempts (next_check_at) where next_check_at is not null;
+  create index on payment_attempts (is_open, next_check_at) where next_check_at is not null;
 
   create table payment_captures (
     id uuid primary key default gen_random_uuid(),
@@ -24,12 +25,9 @@ export default /* sql */ `
     refundable_minor integer not null check (refundable_minor between 0 and amount_minor),
     -- True for the capture that paid for the order. Any other is refunded in full.
     is_applied boolean not null,
-    -- Cleared once the order is delivered or refunded, so the refund sweep scans few rows.
-    is_awaiting_delivery boolean not null,
     created_at timestamptz not null
   );
   create index on payment_captures (order_id);
-  create index on payment_captures (order_id) where is_awaiting_delivery;
   create unique index one_applied_capture on payment_captures (order_id) where is_applied;
 
   create type refund_reason as enum (

@@ -7,9 +7,10 @@ import { migrate } from './platform/database/migrate';
 import { createHttp } from './platform/http/createHttp';
 import { serveRoutes } from './platform/http/serveRoutes';
 import { deleteExhaustedJobs, unlockAbandonedJobs } from './platform/jobRecovery';
-import { runSweeps, scheduleSweeps, startJobs } from './platform/jobRunners';
+import { startJobs } from './platform/jobRunners';
 import { serveLiveUpdates } from './platform/live/sockets';
 import { createServices, type Installation, type Services } from './platform/services';
+import { runSweeps, startSweeps } from './platform/sweeps';
 
 export interface Server {
   /** Not yet listening, so that the entry point can add to it. */
@@ -17,7 +18,8 @@ export interface Server {
   services: Services;
   /** Does whatever is overdue, now. */
   sweep(): Promise<void>;
-  sweepEveryMinute(): Promise<void>;
+  /** Repeats the sweeps until `close`. */
+  startSweeps(): void;
   /** Lets requests and jobs finish first. */
   close(): Promise<void>;
 }
@@ -50,8 +52,8 @@ export async function createServer(installation: Installation): Promise<Server> 
     http,
     services,
     sweep: () => runSweeps(services, sweeps),
-    async sweepEveryMinute() {
-      runners.push(await scheduleSweeps(services, sweeps));
+    startSweeps() {
+      runners.push(startSweeps(services, sweeps));
     },
     async close() {
       await Promise.all([http.close(), ...runners.map((runner) => runner.stop())]);

@@ -1,4 +1,4 @@
-import type { Site } from '@cake-market/contract';
+import { SECOND, type Site } from '@cake-market/contract';
 import type { LevelWithSilent } from 'pino';
 
 export interface Settings {
@@ -15,6 +15,8 @@ export interface Settings {
   requestsPerMinute: number;
   /** Calls to the image generator for the whole site, failed ones too. */
   previewCallsPerDay: number;
+  /** The pause between two runs of a sweep in one process. */
+  sweepInterval: number;
   commissionPercent: number;
   /** When true, search lists only bakers who have entered an FSSAI number. */
   requireFssai: boolean;
@@ -29,6 +31,7 @@ export const defaultSettings = {
   trustedProxies: [],
   requestsPerMinute: 3000,
   previewCallsPerDay: 500,
+  sweepInterval: 30 * SECOND,
   commissionPercent: 10,
   requireFssai: false,
   operatorEmail: null,

@@ -1,4 +1,4 @@
-import { API_PREFIX, DAY, HOUR, MINUTE } from '@cake-market/contract';
+import { API_PREFIX, DAY, HOUR, MINUTE, SECOND } from '@cake-market/contract';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
 import { answerPayPage, openQuote, orderIn } from '../support/journey';
@@ -126,22 +126,12 @@ describe('verifying a payment', () => {
     expect((await checkPayment(checkout)).status).toBe('pending_payment');
   });
 
-  test('the next sweep confirms a payment with no return and no webhook', async () => {
+  test('a sweep confirms a payment with no return and no webhook within 30 seconds', async () => {
     const checkout = await startCheckout(market);
     await runSweepsAfter(market, 20 * MINUTE);
     await answerPayPage(checkout.url, 'succeed');
-    await market.sweep();
+    await runSweepsAfter(market, 30 * SECOND);
     expect(await getOrderStatus(checkout)).toBe('confirmed');
-  });
-
-  test('a delayed job confirms a payment between two sweeps', async () => {
-    const checkout = await startCheckout(market);
-    await answerPayPage(checkout.url, 'succeed');
-    await market.services.pool.query(
-      `select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
-       from graphile_worker.jobs where task_identifier = 'recheck-payment'`,
-    );
-    await expect.poll(() => getOrderStatus(checkout)).toBe('confirmed');
   });
 
   test('concurrent checks record one capture', async () => {
@@ -195,6 +185,35 @@ describe('the payment deadline', () => {
     standIn.faults.set('verifyPayment', 'error');
     await runSweepsAfter(market, HOUR);
     expect(await getOrderStatus(checkout)).toBe('pending_payment');
+  });
+
+  test('an order is cancelled once the provider is reachable again', async () => {
+    const checkout = await startCheckout(market);
+    standIn.faults.set('verifyPayment', 'error');
+    await runSweepsAfter(market, HOUR);
+    standIn.faults.clear();
+    await runSweepsAfter(market, 30 * SECOND);
+    expect(await getOrderStatus(checkout)).toBe('cancelled');
+  });
+
+  test('an order whose link was never created is cancelled', async () => {
+    const fixture = await orderIn(market, 'pending_payment');
+    standIn.faults.set('createPayment', 'error');
+    const request = fixture.customer.startPayment({ orderId: fixture.order.id });
+    await expectRefusal(request, 'payment_provider_failed');
+    await runSweepsAfter(market, 30 * MINUTE);
+    expect(await getOrderStatus(fixture)).toBe('cancelled');
+  });
+
+  test('a payment just before the link is cancelled confirms the order', async () => {
+    const checkout = await startCheckout(market);
+    const cancelPayment = standIn.provider.cancelPayment.bind(standIn.provider);
+    vi.spyOn(standIn.provider, 'cancelPayment').mockImplementation((ref) => {
+      if (ref === checkout.linkRef) standIn.capturePayment(ref);
+      return cancelPayment(ref);
+    });
+    await runSweepsAfter(market, 30 * MINUTE);
+    expect(await getOrderStatus(checkout)).toBe('confirmed');
   });
 
   test('cancelling an order cancels its link', async () => {

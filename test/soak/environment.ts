@@ -6,6 +6,7 @@ import { createRecords } from './records';
 import { createServerPool } from './serverPool';
 
 export const COMMISSION_PERCENT = 10;
+export const SWEEP_INTERVAL = 1000;
 
 /** Creates the database, the provider and the server pool. No server is running yet. */
 export async function createEnvironment(options: SoakOptions, onCrash: (error: Error) => void) {
@@ -19,6 +20,7 @@ export async function createEnvironment(options: SoakOptions, onCrash: (error: E
     LOG_LEVEL: 'warn',
     REQUESTS_PER_MINUTE: '1000000',
     COMMISSION_PERCENT: String(COMMISSION_PERCENT),
+    SWEEP_INTERVAL_MS: String(SWEEP_INTERVAL),
     ...provider.variables,
   };
   const servers = createServerPool(variables, onCrash);

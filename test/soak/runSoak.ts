@@ -10,7 +10,7 @@ import { printProgress, printResult, printStatus, printTotals } from './report';
 import { createBatches, runBatches, type Batch } from './scenario/batches';
 import { serverNames } from './serverPool';
 import { settlePayments } from './settlement';
-import { startFrequentSweeps } from './time';
+import { startAdvancingTimers } from './time';
 import { createUsers } from './users';
 
 const PROGRESS_INTERVAL = 5 * SECOND;
@@ -50,7 +50,7 @@ export async function runSoak(environment: Environment) {
   await Promise.all(serverNames.map(environment.servers.startServer));
   const users = await createUsers(environment);
   const batches = createBatches(environment, users);
-  const stopSweeps = startFrequentSweeps(environment);
+  const stopAdvancingTimers = startAdvancingTimers(environment);
   const stopProviderFaults = startProviderFaults(environment);
   const stopWebhookRelay = await startWebhookRelay(environment);
 
@@ -63,7 +63,7 @@ export async function runSoak(environment: Environment) {
   // After a stall, the invariants identify the orders that caused it.
   const settlementErrors: string[] = [];
   await settlePayments(environment).catch((error) => settlementErrors.push(error.message));
-  await Promise.all([stopSweeps(), stopProviderFaults()]);
+  await Promise.all([stopAdvancingTimers(), stopProviderFaults()]);
   await stopWebhookRelay();
 
   printStatus('Checking invariants');

@@ -9,7 +9,7 @@ async function isBackgroundWorkDone({ pool }: Environment) {
   const { rowCount } = await pool.query(
     `select from payment_attempts where next_check_at <= now()
      union all select from refunds where completed_at is null
-     union all select from payment_captures where is_awaiting_delivery`,
+     union all select from orders where is_paid and not refunded and status <> 'delivered'`,
   );
   return rowCount === 0;
 }

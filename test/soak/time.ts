@@ -1,9 +1,7 @@
-import type { Environment } from './environment';
+import { SWEEP_INTERVAL, type Environment } from './environment';
 import { startRepeatingTask } from './repeatingTask';
 
 // The production entry uses the system clock, so deadlines are reached by aging rows.
-
-const SWEEP_INTERVAL = 1000;
 
 export async function passPaymentDeadline({ pool }: Environment, orderId: string) {
   await pool.query(
@@ -34,12 +32,14 @@ async function advanceRefundTimers({ pool }: Environment) {
   );
 }
 
-/** Enqueues the servers' own sweep job every second. Returns the stop function. */
-export function startFrequentSweeps(environment: Environment) {
+async function advanceOpenAttemptTimers({ pool }: Environment) {
+  await pool.query('update payment_attempts set next_check_at = now() where is_open');
+}
+
+/** Makes waiting refunds and open attempts due for each sweep. Returns the stop function. */
+export function startAdvancingTimers(environment: Environment) {
   return startRepeatingTask(SWEEP_INTERVAL, async () => {
     await advanceRefundTimers(environment);
-    await environment.pool.query(
-      `select graphile_worker.add_job('sweep', job_key := 'sweep', max_attempts := 1)`,
-    );
+    await advanceOpenAttemptTimers(environment);
   });
 }

@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { Route } from './http/route';
-import type { Job, Sweep } from './jobs';
+import type { Job } from './jobs';
 import type { Services } from './services';
+import type { Sweep } from './sweeps';
 
 /** What a feature hands to the server. */
 export interface Feature {

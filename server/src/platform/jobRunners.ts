@@ -1,13 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { Logger, run, type Runner, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import { createPool } from './database/connect';
-import { eachInTurn, type Job, type Sweep } from './jobs';
+import type { Job } from './jobs';
 import type { Services } from './services';
-
-export function runSweeps(services: Services, sweeps: readonly Sweep[]): Promise<void> {
-  return eachInTurn(services, sweeps, (sweep) => sweep(services));
-}
 
 /** Jobs mostly wait for providers, a preview for up to a minute. */
 const CONCURRENT_JOBS = 16;
@@ -34,15 +30,19 @@ async function drainAndEndPool(pool: pg.Pool): Promise<void> {
   await pool.end();
 }
 
-async function startRunner(
+export async function startJobs(
   services: Services,
-  options: Pick<Parameters<typeof run>[0], 'taskList' | 'parsedCronItems'> & {
-    concurrency: number;
-  },
+  jobs: readonly Job<never>[],
 ): Promise<Pick<Runner, 'stop'>> {
+  const tasks = jobs.map((job): [string, Task] => [
+    job.name,
+    (payload) => job.run(services, payload as never),
+  ]);
   const pgPool = createPool(services.settings.databaseUrl, services.log, 4);
   const runner = await run({
-    ...options,
+    concurrency: CONCURRENT_JOBS,
+    taskList: Object.fromEntries(tasks),
+    parsedCronItems: [],
     pgPool,
     logger: createWorkerLogger(services),
     noHandleSignals: true,
@@ -55,37 +55,4 @@ async function startRunner(
     throw error;
   }
   return { stop };
-}
-
-export function startJobs(
-  services: Services,
-  jobs: readonly Job<never>[],
-): Promise<Pick<Runner, 'stop'>> {
-  const tasks = jobs.map((job): [string, Task] => [
-    job.name,
-    (payload) => job.run(services, payload as never),
-  ]);
-  return startRunner(services, {
-    concurrency: CONCURRENT_JOBS,
-    taskList: Object.fromEntries(tasks),
-    parsedCronItems: [],
-  });
-}
-
-/** Each minute, one of the server's processes runs the sweeps. */
-export function scheduleSweeps(
-  services: Services,
-  sweeps: readonly Sweep[],
-): Promise<Pick<Runner, 'stop'>> {
-  return startRunner(services, {
-    concurrency: 2,
-    taskList: { sweep: () => runSweeps(services, sweeps) },
-    parsedCronItems: parseCronItems([
-      {
-        task: 'sweep',
-        match: '* * * * *',
-        options: { maxAttempts: 1, jobKey: 'sweep', backfillPeriod: 0 },
-      },
-    ]),
-  });
 }

@@ -12,9 +12,6 @@ export interface Job<Payload> {
 /** Identifies a job that a higher-level feature implements. */
 export type JobReference = Pick<Job<never>, 'name' | 'maxAttempts'> & { run?: never };
 
-/** Finds in the rows whatever is overdue or owed. It must be safe to run twice at once. */
-export type Sweep = (services: Services) => Promise<void>;
-
 interface Timing {
   /** In milliseconds of real time. */
   delay?: number;
@@ -35,13 +32,24 @@ export async function enqueue<Payload>(
   )`.execute(db);
 }
 
-/** Works through `items`, so that one that fails is logged and holds up no other. */
+function logFailure({ log }: Services, work: Promise<unknown>): Promise<unknown> {
+  return work.catch((err: unknown) => log.error({ err }, 'Background work failed'));
+}
+
+/** Processes `items` in sequence. A failure is logged and affects no other item. */
 export async function eachInTurn<Item>(
-  { log }: Services,
+  services: Services,
   items: readonly Item[],
-  work: (item: Item) => Promise<unknown>,
+  processItem: (item: Item) => Promise<unknown>,
 ): Promise<void> {
-  for (const item of items) {
-    await work(item).catch((err: unknown) => log.error({ err }, 'Background work failed'));
-  }
+  for (const item of items) await logFailure(services, processItem(item));
+}
+
+/** Processes all `items` at once. A failure is logged and affects no other item. */
+export async function processConcurrently<Item>(
+  services: Services,
+  items: readonly Item[],
+  processItem: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  await Promise.all(items.map((item) => logFailure(services, processItem(item))));
 }

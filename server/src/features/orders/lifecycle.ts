@@ -95,6 +95,8 @@ function getTransitionChanges(
   now: Date,
 ): Updateable<Orders> {
   switch (status) {
+    case 'confirmed':
+      return { status, isPaid: true };
     case 'cancelled':
       return { status, closedAt: now, cancelReason: reason || null };
     case 'delivered': {

@@ -1,21 +1,12 @@
-import { getPaymentDeadline, Refusal, SECOND } from '@cake-market/contract';
+import { getPaymentDeadline, Refusal } from '@cake-market/contract';
 import type { Selectable, Updateable } from 'kysely';
 import type { PaymentAttempts } from '../../platform/database/tables';
 import type { Viewer } from '../../platform/http/viewer';
-import { enqueue } from '../../platform/jobs';
 import type { Reader, Services, Tx } from '../../platform/services';
 import { lockOwnOrder, type OrderRow } from '../orders/lifecycle';
 import { getPaymentProvider } from './provider';
 
 export type AttemptRow = Selectable<PaymentAttempts>;
-
-export const RECHECK_JOB = { name: 'recheck-payment', maxAttempts: 1 };
-const RECHECK_DELAY = 30 * SECOND;
-
-/** Adds a verification between two sweeps, so a payment is confirmed within a minute. */
-export function scheduleRecheck(tx: Tx, orderId: string): Promise<void> {
-  return enqueue(tx, RECHECK_JOB, { orderId }, { delay: RECHECK_DELAY });
-}
 
 export function listAttempts({ db }: Reader, orderId: string): Promise<AttemptRow[]> {
   return db
@@ -49,7 +40,6 @@ async function findOrCreateAttempt(
   const attempts = await listAttempts(tx, orderId);
   const reusable = attempts.find((attempt) => attempt.isOpen && attempt.returnUrl === returnUrl);
   if (reusable) return reusable;
-  await scheduleRecheck(tx, orderId);
   const now = tx.clock.now();
   return tx.db
     .insertInto('paymentAttempts')

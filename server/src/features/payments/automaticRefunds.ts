@@ -38,35 +38,20 @@ export const orderCancelledJob: Job<{ orderId: string }> = {
   },
 };
 
-async function clearAwaitingDeliveryFlags({ db }: Services): Promise<void> {
-  await db
-    .updateTable('paymentCaptures')
-    .from('orders')
-    .set({ isAwaitingDelivery: false })
-    .whereRef('orders.id', '=', 'paymentCaptures.orderId')
-    .where('isAwaitingDelivery', '=', true)
-    .where((eb) => eb.or([eb('refundableMinor', '=', 0), eb('orders.status', '=', 'delivered')]))
-    .execute();
-}
-
 /** Refunds paid orders that were cancelled, or are overdue and never left the baker. */
 export async function refundUndeliveredOrders(services: Services): Promise<void> {
-  await clearAwaitingDeliveryFlags(services);
   const owedOrders = await services.db
-    .selectFrom('paymentCaptures')
-    .innerJoin('orders', 'orders.id', 'paymentCaptures.orderId')
-    .select('orders.id')
-    .where('isAwaitingDelivery', '=', true)
-    .where((eb) =>
-      eb.or([
-        eb('status', '=', 'cancelled'),
-        eb('status', 'in', statusesBeforePickup).and(
-          'deliveryAt',
-          '<=',
-          getOverdueCutoff(services),
-        ),
-      ]),
-    )
+    .selectFrom('orders')
+    .select('id')
+    .where((eb) => {
+      const isCancelledAndOwed = eb.and({ status: 'cancelled', isPaid: true, refunded: false });
+      const isOverdue = eb.and([
+        eb('closedAt', 'is', null),
+        eb('status', 'in', statusesBeforePickup),
+        eb('deliveryAt', '<=', getOverdueCutoff(services)),
+      ]);
+      return eb.or([isCancelledAndOwed, isOverdue]);
+    })
     .execute();
   await eachInTurn(services, owedOrders, ({ id }) =>
     services.transact((tx) => refundOrderIfOwed(tx, id)),

@@ -1,10 +1,19 @@
-import type { Tx } from '../../platform/services';
+import type { Reader, Tx } from '../../platform/services';
 import type { Capture } from '../../providers';
 import { postCapture } from '../ledger/postings';
 import { lockOrder, transitionOrder } from '../orders/lifecycle';
 import { closeCompetingRequests, lockCompetingRequests } from '../quotes/competingRequests';
 import type { AttemptRow } from './attempts';
 import { insertRefund } from './refunds';
+
+export async function isCaptureRecorded({ db }: Reader, { ref }: Capture): Promise<boolean> {
+  const row = await db
+    .selectFrom('paymentCaptures')
+    .select('id')
+    .where('providerRef', '=', ref)
+    .executeTakeFirst();
+  return row !== undefined;
+}
 
 /** Confirms the order with `capture`, or refunds `capture` if it can't be applied. Idempotent. */
 export async function recordCapture(tx: Tx, attempt: AttemptRow, capture: Capture): Promise<void> {
@@ -21,7 +30,6 @@ export async function recordCapture(tx: Tx, attempt: AttemptRow, capture: Captur
       amountMinor,
       refundableMinor: amountMinor,
       isApplied,
-      isAwaitingDelivery: isApplied,
       createdAt: tx.clock.now(),
     })
     .onConflict((conflict) => conflict.column('providerRef').doNothing())

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, later, MINUTE } from '@cake-market/contract';
-import { enqueue, type Job } from '../../platform/jobs';
+import { claimRows } from '../../platform/database/claims';
+import { enqueue, processConcurrently, type Job } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
+import type { BatchResult } from '../../platform/sweeps';
 import type { RefundResult } from '../../providers';
 import { publishOrderChange } from '../orders/lifecycle';
-import { getPaymentProvider, processConcurrently, SWEEP_BATCH_SIZE } from './provider';
+import { getPaymentProvider, PROVIDER_BATCH_SIZE } from './provider';
 import { refundAlertJob } from './refundAlert';
 import {
   completeRefund,
@@ -23,25 +24,33 @@ const MAX_RETRY_DELAY = DAY;
 const ALERT_FAILURE_COUNT = 3;
 const ALERT_UNRESOLVED_CALL_COUNT = 15;
 
-/** Leases a due refund and commits its idempotency key. An unresolved attempt keeps its key. */
-function leaseRefund(
-  { db, clock }: Services,
-  refundId: string,
-): Promise<(RefundRow & { attemptId: string }) | undefined> {
+type LeasedRefund = RefundRow & { attemptId: string };
+
+/**
+ * Leases a batch of due refunds, or only `refundId`, and commits their idempotency keys.
+ * An unresolved attempt keeps its key.
+ */
+function leaseDueRefunds({ db, clock }: Services, refundId?: string): Promise<LeasedRefund[]> {
   const now = clock.now();
-  return db
-    .updateTable('refunds')
-    .set((builder) => ({
-      attemptId: builder.fn.coalesce('attemptId', builder.val(randomUUID())),
-      unresolvedCallCount: builder('unresolvedCallCount', '+', 1),
-      nextCheckAt: later(now, LEASE_DURATION),
-    }))
-    .where('id', '=', refundId)
+  let dueIds = db
+    .selectFrom('refunds')
+    .select('id')
     .where('completedAt', 'is', null)
     .where('nextCheckAt', '<=', now)
+    .orderBy('nextCheckAt')
+    .limit(PROVIDER_BATCH_SIZE);
+  if (refundId) dueIds = dueIds.where('id', '=', refundId);
+  return db
+    .updateTable('refunds')
+    .set((eb) => ({
+      attemptId: eb.fn.coalesce('attemptId', eb.fn<string>('gen_random_uuid')),
+      unresolvedCallCount: eb('unresolvedCallCount', '+', 1),
+      nextCheckAt: later(now, LEASE_DURATION),
+    }))
+    .where(claimRows(dueIds))
     .returningAll()
     .$narrowType<{ attemptId: string }>()
-    .executeTakeFirst();
+    .execute();
 }
 
 async function scheduleRetry(tx: Tx, { order, refund }: LockedRefund): Promise<void> {
@@ -83,12 +92,9 @@ export async function verifyRefund(
   await services.transact((tx) => recordAttemptResult(tx, refund, { ref: providerRef, state }));
 }
 
-async function processRefund(services: Services, refundId: string): Promise<void> {
-  const provider = getPaymentProvider(services);
-  const refund = await leaseRefund(services, refundId);
-  if (!refund) return;
+async function processRefund(services: Services, refund: LeasedRefund): Promise<void> {
   if (refund.unresolvedCallCount === ALERT_UNRESOLVED_CALL_COUNT) {
-    await services.transact((tx) => enqueue(tx, refundAlertJob, { refundId, cause: 'unresolved' }));
+    await enqueue(services, refundAlertJob, { refundId: refund.id, cause: 'unresolved' });
   }
   if (refund.providerRef) return verifyRefund(services, refund, refund.providerRef);
 
@@ -98,25 +104,31 @@ async function processRefund(services: Services, refundId: string): Promise<void
     .where('id', '=', refund.captureId)
     .executeTakeFirstOrThrow();
   const { attemptId, amountMinor } = refund;
-  const result = await provider.createRefund({ attemptId, captureRef, amountMinor });
+  const result = await getPaymentProvider(services).createRefund({
+    attemptId,
+    captureRef,
+    amountMinor,
+  });
   await services.transact((tx) => recordAttemptResult(tx, refund, result));
 }
 
-/** Submits a new refund without delay. `processDueRefunds` does all retries. */
+/** As a sweep, it does all retries. With `refundId`, it processes only that refund. */
+export async function processDueRefunds(
+  services: Services,
+  refundId?: string,
+): Promise<BatchResult> {
+  // Without a provider a lease would never resolve, and would block a manual refund.
+  if (!services.providers.payments) return { hasMore: false };
+  const refunds = await leaseDueRefunds(services, refundId);
+  await processConcurrently(services, refunds, (refund) => processRefund(services, refund));
+  return { hasMore: refunds.length === PROVIDER_BATCH_SIZE };
+}
+
+/** Submits a new refund without waiting for the sweep. */
 export const processRefundJob: Job<{ refundId: string }> = {
   name: 'process-refund',
   maxAttempts: 1,
-  run: (services, { refundId }) => processRefund(services, refundId),
+  async run(services, { refundId }) {
+    await processDueRefunds(services, refundId);
+  },
 };
-
-export async function processDueRefunds(services: Services): Promise<void> {
-  const dueRefunds = await services.db
-    .selectFrom('refunds')
-    .select('id')
-    .where('completedAt', 'is', null)
-    .where('nextCheckAt', '<=', services.clock.now())
-    .orderBy('nextCheckAt')
-    .limit(SWEEP_BATCH_SIZE)
-    .execute();
-  await processConcurrently(services, dueRefunds, ({ id }) => processRefund(services, id));
-}

@@ -5,12 +5,14 @@ import { lockOwnOrder } from '../orders/lifecycle';
 import { getOrder } from '../orders/queries';
 import { startPayment } from './attempts';
 import { orderCancelledJob, refundUndeliveredOrders } from './automaticRefunds';
+import { expireUnpaidOrders } from './orderExpiry';
+import { pollClosedAttempts, pollOpenAttempts } from './polling';
 import { getOrderPayment } from './queries';
 import { refundAlertJob } from './refundAlert';
 import { processDueRefunds, processRefundJob } from './refundProcessing';
 import { refundOrder } from './refunds';
 import { getReturnUrl, serveReturnPages } from './returnPages';
-import { expireUnpaidOrders, pollAttempts, recheckJob, verifyOrderAttempts } from './verification';
+import { verifyOrderAttempts } from './verification';
 import { serveWebhook, webhookJob } from './webhook';
 
 export const payments: Feature = {
@@ -38,6 +40,12 @@ export const payments: Feature = {
     serveReturnPages(http);
     serveWebhook(http, services);
   },
-  jobs: [orderCancelledJob, processRefundJob, recheckJob, refundAlertJob, webhookJob],
-  sweeps: [pollAttempts, expireUnpaidOrders, refundUndeliveredOrders, processDueRefunds],
+  jobs: [orderCancelledJob, processRefundJob, refundAlertJob, webhookJob],
+  sweeps: [
+    pollOpenAttempts,
+    pollClosedAttempts,
+    expireUnpaidOrders,
+    refundUndeliveredOrders,
+    processDueRefunds,
+  ],
 };

@@ -337,6 +337,7 @@ export interface Orders {
   dueReminderSentAt: Date | null;
   id: Generated<string>;
   isCollection: Generated<boolean>;
+  isPaid: Generated<boolean>;
   listStatus: Generated<OrderStatus>;
   number: Generated<string>;
   overdueAlertSentAt: Date | null;
@@ -400,7 +401,6 @@ export interface PaymentCaptures {
   createdAt: Date;
   id: Generated<string>;
   isApplied: boolean;
-  isAwaitingDelivery: boolean;
   orderId: string;
   providerRef: string;
   refundableMinor: number;
