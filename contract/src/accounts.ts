@@ -1,17 +1,11 @@
 import { type } from 'arktype';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { roles, type EndpointTable } from './core/endpoint';
-import {
-  countCharacters,
-  Id,
-  normalizeInput,
-  text,
-  toLatinDigits,
-  typedField,
-} from './core/fields';
+import { Id, text, typedField } from './core/fields';
 import { Language } from './core/i18n';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { DAY, Instant, MINUTE } from './core/time';
+import { countCharacters, normalizeInput, toLatinDigits } from './core/unicode';
 
 export const SESSION_IDLE_LIMIT = 60 * DAY;
 export const CODE_LIFETIME = 10 * MINUTE;

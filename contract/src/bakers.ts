@@ -1,11 +1,12 @@
 import { type } from 'arktype';
 import { Dietary, Size, sizes } from './cake';
 import type { EndpointTable } from './core/endpoint';
-import { Id, text, toLatinDigits, typedField } from './core/fields';
+import { Id, text, typedField } from './core/fields';
 import { paise, priceRange } from './core/money';
 import { pageOf, PageQuery } from './core/paging';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { CalendarDay } from './core/time';
+import { toLatinDigits } from './core/unicode';
 import { Image } from './media';
 import { Place, Point } from './places';
 

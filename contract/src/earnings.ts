@@ -1,10 +1,11 @@
 import { type } from 'arktype';
 import { Password, PersonName } from './accounts';
 import type { EndpointTable } from './core/endpoint';
-import { Id, toLatinDigits, typedField } from './core/fields';
+import { Id, typedField } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { DAY, HOUR, Instant } from './core/time';
+import { toLatinDigits } from './core/unicode';
 import type { NoticeTable } from './notifications';
 
 /** Earnings become payable this long after both the delivery and the end of its window. */

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { Cake } from './cake';
 import type { EndpointTable } from './core/endpoint';
-import { Id, text, toLatinDigits, typedField } from './core/fields';
+import { Id, text, typedField } from './core/fields';
 import { Refusal, type Problem, type ProblemTable } from './core/refusal';
 import {
   businessDay,
@@ -12,6 +12,7 @@ import {
   WindowStart,
   type Moment,
 } from './core/time';
+import { toLatinDigits } from './core/unicode';
 import { FoodSafety } from './foodSafety';
 import { Image } from './media';
 import { OrderSummary } from './orders';

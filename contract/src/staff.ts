@@ -1,10 +1,11 @@
 import { type } from 'arktype';
 import { Party } from './accounts';
 import { roles, type EndpointTable } from './core/endpoint';
-import { defineEnumSet, Id, text, toLatinDigits, typedField } from './core/fields';
+import { defineEnumSet, Id, text, typedField } from './core/fields';
 import { pageOf, PageQuery } from './core/paging';
 import { Refusal, type ProblemTable } from './core/refusal';
 import { HOUR, Instant } from './core/time';
+import { toLatinDigits } from './core/unicode';
 import type { NoticeTable } from './notifications';
 import { Order } from './orders';
 

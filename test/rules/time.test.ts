@@ -1,4 +1,5 @@
 import {
+  addMonths,
   atBusinessHour,
   businessDay,
   formatMoment,
@@ -36,4 +37,12 @@ test.each([
   'Saturday',
 ])('%j is no window', (typed) => {
   expect(parse(WindowStart, typed)).toBeInstanceOf(Refusal);
+});
+
+test.each([
+  ['2027-01', 1, '2027-02'],
+  ['2027-12', 1, '2028-01'],
+  ['2027-01', -5, '2026-08'],
+])('addMonths(%s, %i) is %s', (month, count, expected) => {
+  expect(addMonths(month, count)).toBe(expected);
 });

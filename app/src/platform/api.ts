@@ -16,28 +16,28 @@ import { setOnline } from './connection';
 import { store, userAtom } from './currentUser';
 import { credentials, serverUrl, sessionToken } from './server';
 
-const ANSWER_TIMEOUT = 20 * SECOND;
+const REQUEST_TIMEOUT = 20 * SECOND;
 const UPLOAD_TIMEOUT = 3 * MINUTE;
 
 /** Set when the server no longer knows the session. */
 export const sessionEndedAtom = atom(false);
 
-async function exchange(
+async function fetchJson(
   { method, path, headers, body }: ClientRequest,
   userId?: string,
 ): Promise<ClientResponse> {
   const token = sessionToken();
-  const timeout = new AbortController();
+  const abortController = new AbortController();
   const timer = setTimeout(
-    () => timeout.abort(),
-    body instanceof Uint8Array ? UPLOAD_TIMEOUT : ANSWER_TIMEOUT,
+    () => abortController.abort(),
+    body instanceof Uint8Array ? UPLOAD_TIMEOUT : REQUEST_TIMEOUT,
   );
   try {
     const response = await fetch(serverUrl + path, {
       method,
       body,
       credentials,
-      signal: timeout.signal,
+      signal: abortController.signal,
       headers: {
         ...headers,
         'accept-language': getActiveLanguage(),
@@ -51,21 +51,21 @@ async function exchange(
   }
 }
 
-async function send(request: ClientRequest): Promise<ClientResponse> {
+async function sendRequest(request: ClientRequest): Promise<ClientResponse> {
   const userId = store.get(userAtom)?.id;
-  const response = await exchange(request, userId).catch(() => undefined);
-  const refusedAs = (response?.json as { error?: Problem } | undefined)?.error?.code;
+  const response = await fetchJson(request, userId).catch(() => undefined);
+  const errorCode = (response?.json as { error?: Problem } | undefined)?.error?.code;
   // An error in any other shape came from a proxy, not from the server.
-  const reached = response !== undefined && (response.ok || refusedAs !== undefined);
-  setOnline(reached);
-  if (!reached) throw new Refusal('unreachable');
-  // An answer for one account must never land in the cache of the next.
+  const isServerResponse = response !== undefined && (response.ok || errorCode !== undefined);
+  setOnline(isServerResponse);
+  if (!isServerResponse) throw new Refusal('unreachable');
+  // A response for one account must never enter the cache of the next.
   if (userId && store.get(userAtom)?.id !== userId) throw new Refusal('signed_out');
-  if (userId && refusedAs === 'signed_out') store.set(sessionEndedAtom, true);
+  if (userId && errorCode === 'signed_out') store.set(sessionEndedAtom, true);
   return response;
 }
 
-export const api: Client = createClient(send);
+export const api: Client = createClient(sendRequest);
 
 export function toProblem(error: unknown): Problem {
   if (error instanceof Refusal) return { code: error.code, params: error.params };

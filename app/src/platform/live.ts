@@ -13,77 +13,99 @@ import { store } from './currentUser';
 import { queryClient, refetch } from './queries';
 import { serverUrl, sessionToken } from './server';
 
-const ANSWER_TIMEOUT = 6 * SECOND;
+const CONNECT_TIMEOUT = 12 * SECOND;
+const RESPONSE_TIMEOUT = 6 * SECOND;
 const POLL_INTERVAL = 4 * SECOND;
 
 /** True while the socket is down and the app polls instead. */
 export const pollingAtom = atom(false);
 
-let hangUp: (() => void) | undefined;
-let failures = 0;
+let socket: WebSocket | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+let failureCount = 0;
 
-/** Replaces the socket with a new one, now. */
+/** Replaces the pending timer. The connection awaits a response, a ping or a retry, never two. */
+function restartTimer(callback: () => void, delayMs: number): void {
+  clearTimeout(timer);
+  timer = setTimeout(callback, delayMs);
+}
+
+function closeSocket(): void {
+  clearTimeout(timer);
+  if (!socket) return;
+  socket.onopen = socket.onmessage = socket.onclose = null;
+  socket.close();
+  socket = undefined;
+}
+
+function pollQueries(): void {
+  if (!store.get(pollingAtom) || !isOnline() || !focusManager.isFocused()) return;
+  // On a slow network, cancelling the fetches in flight would let none of them complete.
+  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+}
+
+function fallBackToPolling(): void {
+  closeSocket();
+  store.set(pollingAtom, true);
+  pollQueries();
+  restartTimer(connectLive, backoff(failureCount));
+  failureCount += 1;
+}
+
+function sendEvent(event: ClientEvent): void {
+  socket?.send(JSON.stringify(event));
+  restartTimer(fallBackToPolling, RESPONSE_TIMEOUT);
+}
+
+function schedulePing(): void {
+  restartTimer(() => sendEvent({ type: 'ping' }), PING_INTERVAL);
+}
+
+function handleMessage({ data }: MessageEvent<string>): void {
+  const event = JSON.parse(data) as ServerEvent;
+  switch (event.type) {
+    case 'ready':
+      schedulePing();
+      failureCount = 0;
+      store.set(pollingAtom, false);
+      setOnline(true);
+      void refetch();
+      break;
+    case 'pong':
+      schedulePing();
+      break;
+    case 'changed':
+      for (const queryKey of event.hints) void refetch(queryKey);
+      break;
+  }
+}
+
+/** Replaces any current socket with a new one. */
 export function connectLive(): void {
-  hangUp?.();
-  const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
-  // One timer serves in turn for the answer that is due, the next ping and the next attempt.
-  let timer = setTimeout(giveUp, 2 * ANSWER_TIMEOUT);
-
-  function after(milliseconds: number, next: () => void): void {
-    clearTimeout(timer);
-    timer = setTimeout(next, milliseconds);
-  }
-
-  function ask(event: ClientEvent): void {
-    socket.send(JSON.stringify(event));
-    after(ANSWER_TIMEOUT, giveUp);
-  }
-
-  function giveUp(): void {
-    hangUp?.();
-    store.set(pollingAtom, true);
-    poll();
-    after(backoff(failures++), connectLive);
-  }
-
-  hangUp = (): void => {
-    clearTimeout(timer);
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
-  };
-
-  socket.onopen = (): void => ask({ type: 'hello', token: sessionToken() });
-  socket.onclose = giveUp;
-  socket.onmessage = ({ data }: MessageEvent<string>): void => {
-    const event = JSON.parse(data) as ServerEvent;
-    if (event.type === 'changed') return event.hints.forEach((hint) => void refetch(hint));
-    after(PING_INTERVAL, () => ask({ type: 'ping' }));
-    if (event.type !== 'ready') return;
-    failures = 0;
-    store.set(pollingAtom, false);
-    setOnline(true);
-    void refetch();
-  };
+  closeSocket();
+  socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH);
+  socket.onopen = (): void => sendEvent({ type: 'hello', token: sessionToken() });
+  socket.onmessage = handleMessage;
+  socket.onclose = fallBackToPolling;
+  restartTimer(fallBackToPolling, CONNECT_TIMEOUT);
 }
 
-/** Lets a fetch under way finish, or on a slow network none ever would. */
-function poll(): void {
-  if (store.get(pollingAtom) && isOnline() && focusManager.isFocused()) {
-    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-  }
-}
-
+/** Returns a function that stops the updates. */
 export function startLiveUpdates(): () => void {
   connectLive();
-  const polling = setInterval(poll, POLL_INTERVAL);
-  const stopOnline = onOnlineChange((online) => online && store.get(pollingAtom) && connectLive());
-  // A socket that was in the background may be dead without knowing it.
-  const stopFocus = focusManager.subscribe((focused) => focused && connectLive());
+  const pollTimer = setInterval(pollQueries, POLL_INTERVAL);
+  const unsubscribeOnline = onOnlineChange((online) => {
+    if (online && store.get(pollingAtom)) connectLive();
+  });
+  // A socket can be dropped in the background without a close event.
+  const unsubscribeFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) connectLive();
+  });
   return () => {
-    hangUp?.();
-    clearInterval(polling);
-    stopOnline();
-    stopFocus();
+    closeSocket();
+    clearInterval(pollTimer);
+    unsubscribeOnline();
+    unsubscribeFocus();
     store.set(pollingAtom, false);
   };
 }

@@ -8,6 +8,11 @@ export interface PrintDocument {
   bodyHtml: string;
 }
 
+/** Escapes `text`. Returns an empty string if `text` is empty. */
+export function renderTextElement(tag: string, text: string): string {
+  return text && `<${tag}>${escapeHtml(text)}</${tag}>`;
+}
+
 export function renderDocumentHtml({ title, css, bodyHtml }: PrintDocument): string {
   return `<!doctype html>
     <html lang="${getActiveLanguage()}">

@@ -1,9 +1,12 @@
 import {
+  addMonths,
   atBusinessHour,
   defineWords,
   formatDate,
   formatMonthAndYear,
   formatWeekdayName,
+  getFirstDayOfMonth,
+  toMonth,
 } from '@cake-market/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -54,9 +57,7 @@ export interface CalendarProps {
   getDayNote?: (day: string) => DayNote | undefined;
 }
 
-const toMonth = (day: string): string => day.slice(0, 7);
-const getMonthStart = (month: string): Date => new Date(`${month}-01T00:00:00Z`);
-const formatMonth = (month: string): string => formatMonthAndYear(getMonthStart(month));
+const formatMonth = (month: string): string => formatMonthAndYear(getFirstDayOfMonth(month));
 
 /** 0 is Sunday. */
 export const weekdayIndexes = [0, 1, 2, 3, 4, 5, 6];
@@ -66,16 +67,10 @@ export function formatWeekday(weekdayIndex: number): string {
   return formatWeekdayName(Date.UTC(2023, 0, 1 + weekdayIndex));
 }
 
-function addMonths(month: string, count: number): string {
-  const date = getMonthStart(month);
-  date.setUTCMonth(date.getUTCMonth() + count);
-  return toMonth(date.toISOString());
-}
-
 /** Starts on the Sunday on or before the first of `month`. */
 function getGridDays(month: string): string[] {
   return Array.from({ length: WEEK_COUNT * DAYS_PER_WEEK }, (_, index) => {
-    const date = getMonthStart(month);
+    const date = new Date(getFirstDayOfMonth(month));
     date.setUTCDate(1 - date.getUTCDay() + index);
     return date.toISOString().slice(0, 10);
   });

@@ -6,7 +6,7 @@ import { SubmitButton } from './Form';
 import { Sheet } from './Sheet';
 import { useForm, type Form } from './useForm';
 
-export interface SheetForm<Values extends FieldValues> extends Form<Values> {
+interface SheetForm<Values extends FieldValues> extends Form<Values> {
   isSheetOpen: boolean;
   openSheet: () => void;
   closeSheet: () => void;

@@ -1,6 +1,6 @@
-import { type, type ArkError, type Out, type Type } from 'arktype';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { type, type Out, type Type } from 'arktype';
 import { Refusal, type Problem, type ProblemTable } from './refusal';
+import { countCharacters, normalizeInput } from './unicode';
 
 declare module 'arktype' {
   interface ArkEnv {
@@ -30,17 +30,6 @@ export function typedField<Value>(read: (typed: string) => Value | Refusal): Typ
   }) as unknown as TypedField<Value>;
 }
 
-/** 30 is the limit of Unicode's Stream-Safe Text Format. U+FF9E and U+FF9F decompose to marks. */
-const EXCESS_COMBINING_MARKS = /([\uFF9E\uFF9F\p{M}]{30})[\uFF9E\uFF9F\p{M}]+/gu;
-
-/** Truncates each run of combining marks first, because `normalize` sorts it in quadratic time. */
-export function normalizeInput(input: string, form: 'NFC' | 'NFKC'): string {
-  return input.replace(EXCESS_COMBINING_MARKS, '$1').normalize(form);
-}
-
-/** Counts as a reader does: "कि" and a family emoji are one character each. */
-export const countCharacters: (text: string) => number = countGraphemes;
-
 /** One character can carry any number of accents, so its stored size needs a limit too. */
 const MAX_UNITS_PER_CHARACTER = 16;
 const UNPRINTABLE = /[^\P{Cc}\s]|\p{Cs}/gu;
@@ -64,13 +53,6 @@ export function text({ max, min = 0, multiline = false }: TextRules): TypedField
   });
 }
 
-/** Indian scripts keep their digits at places 6 to 15 of a row of sixteen code points. */
-export function toLatinDigits(typed: string): string {
-  return normalizeInput(typed, 'NFKC').replace(/(?=\p{Nd})[\u0966-\u0DEF]/gu, (digit) =>
-    String((digit.charCodeAt(0) % 16) - 6),
-  );
-}
-
 export const Id = type(/^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/).describe('a UUID');
 
 /** Schema for a subset of `values`. The output is deduplicated and in the order of `values`. */
@@ -83,30 +65,4 @@ export function defineEnumSet<Value extends string>(
     .atMostLength(values.length)
     .pipe((selected) => values.filter((value) => selected.includes(value)));
   return schema as unknown as Type<(selected: Value[]) => Out<Value[]>>;
-}
-
-function problemOf(error: ArkError): Problem {
-  if (error.meta?.refusal) return error.meta.refusal;
-  if (error.code === 'required' || error.data == null) return { code: 'required' };
-  if (error.code === 'min') return { code: 'too_small', params: { min: error.rule } };
-  if (error.code === 'max') return { code: 'too_big', params: { max: error.rule } };
-  if (error.code === 'maxLength') {
-    const code = typeof error.data === 'string' ? 'too_long' : 'too_many';
-    return { code, params: { max: error.rule } };
-  }
-  return { code: 'invalid', params: { detail: error.message } };
-}
-
-export interface Schema<Input = unknown, Output = unknown> {
-  (data: unknown): unknown;
-  inferIn: Input;
-  infer: Output;
-}
-
-/** The one validation step of forms and of the server. */
-export function parse<Output>(schema: Schema<unknown, Output>, data: unknown): Output | Refusal {
-  const result = schema(data);
-  if (!(result instanceof type.errors)) return result as Output;
-  const fields = result.issues.map((error) => [error.path.join('.'), problemOf(error)] as const);
-  return new Refusal('invalid_input', undefined, Object.fromEntries(fields));
 }

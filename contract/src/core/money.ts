@@ -1,6 +1,7 @@
 import { type, type Type } from 'arktype';
-import { toLatinDigits, typedField, type TypedField } from './fields';
+import { typedField, type TypedField } from './fields';
 import { Refusal, type ProblemTable } from './refusal';
+import { toLatinDigits } from './unicode';
 
 export const moneyProblems = {
   amount_unreadable: [400, 'Write the amount in digits, such as 1,500 or 1099.10.'],

@@ -2,6 +2,7 @@ import { Cake, parse, Refusal, SECOND } from '@cake-market/contract';
 import { api } from '../../platform/api';
 import { store } from '../../platform/currentUser';
 import { defineOutboxKind, removeFromOutbox, type OutboxEntry } from '../../platform/outbox';
+import { sleep } from '../../platform/sleep';
 import { recordConflict } from './conflicts';
 import { cacheDesign } from './designCache';
 import { deleteLocalPhotosExcept, uploadReferencePhoto, type ReferencePhoto } from './localPhotos';
@@ -46,9 +47,7 @@ async function debounceEntry(revision: string): Promise<DraftEntry | undefined> 
   const findEntry = (): DraftEntry | undefined =>
     store.get(draftOutbox.entriesAtom).find((entry) => entry.id === revision);
   const ageMs = Math.max(Date.now() - (findEntry()?.queuedAt ?? 0), 0);
-  if (ageMs < AUTOSAVE_DEBOUNCE) {
-    await new Promise((resolve) => setTimeout(resolve, AUTOSAVE_DEBOUNCE - ageMs));
-  }
+  if (ageMs < AUTOSAVE_DEBOUNCE) await sleep(AUTOSAVE_DEBOUNCE - ageMs);
   return findEntry();
 }
 

@@ -1,7 +1,7 @@
 import { HOUR, WINDOW_LENGTH, type OrderSummary } from '@cake-market/contract';
 import { useNow } from '../../platform/useNow';
 
-export type Urgency = 'late' | 'due_soon';
+type Urgency = 'late' | 'due_soon';
 
 const DUE_SOON_THRESHOLD = 12 * HOUR;
 

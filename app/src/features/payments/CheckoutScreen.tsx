@@ -10,9 +10,9 @@ import { transitionOrder, useOrder } from '../orders/queries';
 import { QuoteTerms } from '../quotes/QuoteTerms';
 import { getPriceLines } from './amountLines';
 import { AmountTable } from './AmountTable';
+import { CheckoutDelivery } from './CheckoutDelivery';
 import { CheckoutFooter } from './CheckoutFooter';
 import { CheckoutSummary } from './CheckoutSummary';
-import { DeliverySection } from './DeliverySection';
 import { RefundTerms } from './RefundTerms';
 import { t } from './words';
 
@@ -40,7 +40,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
           <>
             <CheckoutSummary order={order} />
             <QuoteTerms order={order} />
-            <DeliverySection order={order} />
+            <CheckoutDelivery order={order} />
             <Section title={t('bill')}>
               <Card>
                 <AmountTable lines={getPriceLines(order)} />

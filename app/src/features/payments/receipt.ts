@@ -13,7 +13,7 @@ import {
   type Quote,
 } from '@cake-market/contract';
 import escapeHtml from 'escape-html';
-import type { PrintDocument } from '../../platform/printDocument';
+import { renderTextElement, type PrintDocument } from '../../platform/printDocument';
 import { t as foodSafetyWords } from '../quotes/foodSafety/words';
 import { getCustomerLines, type AmountLine } from './amountLines';
 import { t } from './words';
@@ -72,9 +72,9 @@ export function createReceiptDocument({ details, lines }: Receipt): PrintDocumen
   const amountRows = lines.map(({ label, amountMinor, isTotal }) =>
     renderRow(label, formatRupees(amountMinor), isTotal ? 'total' : ''),
   );
-  const bodyHtml = `<h1>${escapeHtml(title)}</h1>
+  const bodyHtml = `${renderTextElement('h1', title)}
     <table>${detailRows.join('')}</table>
     <table>${amountRows.join('')}</table>
-    <p>${escapeHtml(t('receipt.taxNote'))}</p>`;
+    ${renderTextElement('p', t('receipt.taxNote'))}`;
   return { title, css: PRINT_STYLE, bodyHtml };
 }

@@ -12,7 +12,7 @@ import {
 } from '@cake-market/contract';
 import { renderCakeSvg } from '@cake-market/sketch';
 import escapeHtml from 'escape-html';
-import type { PrintDocument } from '../../platform/printDocument';
+import { renderTextElement, type PrintDocument } from '../../platform/printDocument';
 import { serverUrl } from '../../platform/server';
 import { formatShape } from '../designs/CakeDetails';
 import { t as designWords } from '../designs/words';
@@ -39,11 +39,6 @@ const PRINT_STYLE = `
   .label { color: #555 }
   .message { display: inline-block; padding: 0 2mm; border: 1px dashed; font: 15pt/1.6 Georgia, serif }
   strong { font-size: 12pt }`;
-
-/** Escapes `text`, and returns an empty string for an empty one. */
-function renderText(tag: string, text: string): string {
-  return text && `<${tag}>${escapeHtml(text)}</${tag}>`;
-}
 
 function renderDetail(label: string, value: string, className = ''): string {
   if (!value) return '';
@@ -79,17 +74,17 @@ function renderItem(item: BakeSheetItem): string {
   const { cake } = item;
   return `<article>
     <div class="due">
-      ${renderText('h2', formatWindowHours(item.deliveryAt))}
-      ${renderText('p', item.reference)}
-      ${renderText('p', item.customerName)}
-      ${renderText('p', item.deliveryLabel)}
+      ${renderTextElement('h2', formatWindowHours(item.deliveryAt))}
+      ${renderTextElement('p', item.reference)}
+      ${renderTextElement('p', item.customerName)}
+      ${renderTextElement('p', item.deliveryLabel)}
     </div>
     <div class="picture">${renderPicture(item)}</div>
     <div class="cake">
-      ${renderText('h3', joinParts([translatePreset(cake.flavor), formatSizeAndWeight(cake, item.weightKg)]))}
-      <p>${renderText('strong', formatRestrictions(item))}</p>
+      ${renderTextElement('h3', joinParts([translatePreset(cake.flavor), formatSizeAndWeight(cake, item.weightKg)]))}
+      <p>${renderTextElement('strong', formatRestrictions(item))}</p>
       ${renderDetail(t('sheet.message'), cake.message, 'message')}
-      ${renderText('p', formatAppearance(cake))}
+      ${renderTextElement('p', formatAppearance(cake))}
       ${renderDetail(designWords('field.theme'), translatePreset(cake.theme))}
       ${renderDetail(t('sheet.notes'), cake.notes)}
       ${renderDetail(t('sheet.quote'), item.quoteDescription)}
@@ -110,9 +105,9 @@ export function createBakeSheetDocument(
   const title = t('sheet.title', { day: formatCalendarDay(day) });
   const summary = t('sheet.summary', { count: items.length, printedAt: formatMoment(printedAt) });
   const bodyHtml = `<header>
-      ${renderText('h1', title)}
-      ${renderText('p', summary)}
-      ${unpaidCount ? renderText('p', t('sheet.unpaid', { count: unpaidCount })) : ''}
+      ${renderTextElement('h1', title)}
+      ${renderTextElement('p', summary)}
+      ${unpaidCount ? renderTextElement('p', t('sheet.unpaid', { count: unpaidCount })) : ''}
     </header>
     ${items.map(renderItem).join('')}`;
   return { title, css: PRINT_STYLE, bodyHtml };

@@ -4,7 +4,7 @@ import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Form';
 import { FormSheet, useSheetForm } from '../../ui/FormSheet';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
-import { AttachmentsField, useAttachments } from './ComplaintPhotos';
+import { AttachmentsField, useAttachments } from './AttachmentsField';
 import { addComplaintEntry } from './queries';
 import { t } from './words';
 
@@ -23,8 +23,7 @@ export function AddEntryButton({
 }: AddEntryButtonProps): ReactNode {
   const attachments = useAttachments();
   const form = useSheetForm(NewComplaintEntry, { body: '' }, async ({ body }) => {
-    const imageIds = attachments.images.map((image) => image.id);
-    await addComplaintEntry({ complaintId, id: entryId, body, imageIds });
+    await addComplaintEntry({ complaintId, id: entryId, body, imageIds: attachments.imageIds });
     onSent();
   });
   useLeaveGuard(form);

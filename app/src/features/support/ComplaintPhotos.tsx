@@ -1,36 +1,7 @@
-import { supportLimits, type Image } from '@cake-market/contract';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState, type ReactNode } from 'react';
-import { useAction } from '../../platform/mutations';
-import { pickPhotos, uploadPhoto, useCanPickPhotos } from '../../platform/photos';
-import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/layout';
+import type { Image } from '@cake-market/contract';
+import type { ReactNode } from 'react';
 import { ReferencePhotos } from '../designs/ReferencePhotos';
 import { t } from './words';
-
-interface Attachments {
-  images: Image[];
-  isUploading: boolean;
-  add: () => void;
-  remove: (imageId: string) => void;
-}
-
-/** Uploads each photo when it is picked, so that resubmitting the form does not upload it again. */
-export function useAttachments(): Attachments {
-  const [images, setImages] = useState<Image[]>([]);
-  const upload = useAction(async () => {
-    for (const photo of await pickPhotos(supportLimits.photosPerEntry - images.length)) {
-      const image = await uploadPhoto(photo);
-      setImages((current) => [...current, image]);
-    }
-  });
-  return {
-    images,
-    isUploading: upload.isPending,
-    add: () => upload.mutate(),
-    remove: (imageId) => setImages((current) => current.filter(({ id }) => id !== imageId)),
-  };
-}
 
 export function ComplaintPhotos(props: {
   photos: Image[];
@@ -38,25 +9,4 @@ export function ComplaintPhotos(props: {
 }): ReactNode {
   if (!props.photos.length) return null;
   return <ReferencePhotos {...props} formatLabel={(number) => t('photos.item', { number })} />;
-}
-
-export function AttachmentsField({ attachments }: { attachments: Attachments }): ReactNode {
-  const { images, isUploading, add, remove } = attachments;
-  const canAdd = useCanPickPhotos() && images.length < supportLimits.photosPerEntry;
-  return (
-    <Stack gap="sm" align="flex-start">
-      <ComplaintPhotos photos={images} onRemove={remove} />
-      {canAdd && (
-        <Button
-          small
-          needsConnection
-          kind="secondary"
-          icon={ImagePlus}
-          label={t('photos.add')}
-          busy={isUploading}
-          onPress={add}
-        />
-      )}
-    </Stack>
-  );
 }

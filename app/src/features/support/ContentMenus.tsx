@@ -1,7 +1,8 @@
 import { displayName, type Image, type Review } from '@cake-market/contract';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { Menu, ReportMenuItem } from './Menu';
+import { Menu } from '../../ui/Menu';
+import { ReportMenuItem } from './ReportMenuItem';
 import { useCanReport } from './useCanReport';
 import { t } from './words';
 

@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../platform/routes';
 import { ChipField } from '../../ui/ChipField';
 import { Field, FormScreen, SubmitButton } from '../../ui/Form';
 import { useForm } from '../../ui/useForm';
-import { AttachmentsField, useAttachments } from './ComplaintPhotos';
+import { AttachmentsField, useAttachments } from './AttachmentsField';
 import { createComplaint } from './queries';
 import { t } from './words';
 
@@ -15,8 +15,7 @@ export function NewComplaintScreen({ route, navigation }: ScreenProps<'NewCompla
   const [id] = useState(newId);
   const attachments = useAttachments();
   const form = useForm(NewComplaint, { body: '' }, async (complaint) => {
-    const imageIds = attachments.images.map((image) => image.id);
-    await createComplaint({ ...complaint, orderId, id, imageIds });
+    await createComplaint({ ...complaint, orderId, id, imageIds: attachments.imageIds });
     navigation.popTo('Complaints', { orderId });
   });
   const submitLabel = t('complaint.submit');

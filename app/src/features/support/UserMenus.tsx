@@ -7,10 +7,11 @@ import { useOnline } from '../../platform/connection';
 import { useOptionalUser } from '../../platform/currentUser';
 import { useAction } from '../../platform/mutations';
 import { ListRow } from '../../ui/ListRow';
+import { Menu, MenuItem } from '../../ui/Menu';
 import { t as uiWords } from '../../ui/words';
-import { Menu, MenuItem, ReportMenuItem } from './Menu';
 import { isSelectingMessageAtom } from './MessageSelection';
 import { setBlocked, useBlock } from './queries';
+import { ReportMenuItem } from './ReportMenuItem';
 import { useCanReport } from './useCanReport';
 import { t } from './words';
 

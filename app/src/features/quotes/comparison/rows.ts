@@ -15,7 +15,7 @@ import {
 } from './cells';
 import { t } from './words';
 
-export interface ComparisonRow {
+interface ComparisonRow {
   label: string;
   /** Returns null if `request` has no value in this row. */
   createCell: (request: ComparedRequest) => Cell | null;

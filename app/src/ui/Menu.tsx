@@ -1,7 +1,4 @@
-import type { ReportSubject } from '@cake-market/contract';
-import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Flag from 'lucide-react-native/icons/flag';
 import {
   createContext,
   use,
@@ -10,12 +7,11 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { IconButton } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import type { Glyph } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
-import { t } from './words';
+import { IconButton } from './Button';
+import { Card } from './Card';
+import type { Glyph } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
 
 const CloseMenuContext = createContext<(() => void) | null>(null);
 
@@ -61,18 +57,4 @@ export function MenuItem({
   }
 
   return <ListRow {...row} onPress={handlePress} />;
-}
-
-export function ReportMenuItem({
-  title,
-  ...subject
-}: ReportSubject & { title?: string }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <MenuItem
-      icon={Flag}
-      title={title ?? t(`report.title.${subject.subjectType}`)}
-      onPress={() => navigation.navigate('Report', subject)}
-    />
-  );
 }

@@ -115,7 +115,7 @@ function AddressSection({ order: { id, address } }: { order: Order }): ReactNode
   );
 }
 
-export function DeliverySection({ order }: { order: Order }): ReactNode {
+export function CheckoutDelivery({ order }: { order: Order }): ReactNode {
   if (!order.isCollection) return <AddressSection order={order} />;
   return (
     <Section title={t('collection.title')}>
