@@ -1,6 +1,7 @@
 // Builds the server's gazetteer file. See docs/gazetteer.md.
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
+import { groupBy } from 'es-toolkit';
 import {
   GAZETTEER_PATH,
   type Entry,
@@ -9,7 +10,6 @@ import {
 } from '../../server/src/features/places/gazetteer';
 import { correctPopulations, findMetro, selectCities } from './cities';
 import { cleanPoints } from './cleanPoints';
-import { groupBy } from './collections';
 import { createAliasEntries, createOfficeEntry, createTownEntries } from './createEntries';
 import { applyAliasPoint, mergeDuplicates } from './mergeDuplicates';
 import { readOffices } from './readOffices';

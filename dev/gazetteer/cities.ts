@@ -1,6 +1,6 @@
 import { getDistanceKm, type Point } from '@cake-market/contract';
+import { minBy } from 'es-toolkit';
 import { isWithinRadius, LARGE_CITY_POPULATION } from '../../server/src/features/places/gazetteer';
-import { findMinBy } from './collections';
 import type { Office } from './readOffices';
 import type { Town } from './readTowns';
 
@@ -68,7 +68,7 @@ export function findEnclosingCity(
   const candidates = cities.filter(
     (city) => isWithinRadius(place, city, getRadiusKm(city)) && city.state === place.state,
   );
-  return findMinBy(candidates, (city) => getDistanceKm(place, city) / getRadiusKm(city));
+  return minBy(candidates, (city) => getDistanceKm(place, city) / getRadiusKm(city));
 }
 
 export function isMetro(town: Town): boolean {

@@ -1,6 +1,6 @@
 import { getDistanceKm, type Point } from '@cake-market/contract';
+import { groupBy, minBy, sumBy, uniq } from 'es-toolkit';
 import { findMetro } from './cities';
-import { findMinBy, getMedian, groupBy } from './collections';
 import { ADJACENT_PINS } from './pinCorrections';
 import type { Office } from './readOffices';
 import type { Town } from './readTowns';
@@ -41,26 +41,31 @@ function repairPoint(office: Office, metro: Town | undefined): Office {
 /** A point shared by many PINs was copied from their head office. */
 function rejectSharedPoints(offices: Office[]): Office[] {
   const groups = groupBy(offices, ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`);
-  return [...groups.values()].flatMap((group) =>
+  return Object.values(groups).flatMap((group) =>
     new Set(group.map(({ pin }) => pin)).size > MAX_PINS_PER_POINT
       ? group.filter((office) => office.type === 'HO')
       : group,
   );
 }
 
+/** Never averages, because the mean of a correct and a misplaced point is misplaced too. */
+function getUpperMedian(values: number[]): number {
+  return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)] ?? NaN;
+}
+
 function getMedianPoint(points: Point[]): Point {
   return {
-    lat: getMedian(points.map(({ lat }) => lat)),
-    lon: getMedian(points.map(({ lon }) => lon)),
+    lat: getUpperMedian(points.map(({ lat }) => lat)),
+    lon: getUpperMedian(points.map(({ lon }) => lon)),
   };
 }
 
 /** Returns each division's offices ordered by distance from its centre, without the outliers. */
 function rejectDivisionOutliers(offices: Office[]): Office[] {
-  return [...groupBy(offices, (office) => office.division).values()].flatMap((group) => {
+  return Object.values(groupBy(offices, (office) => office.division)).flatMap((group) => {
     const center = getMedianPoint(group);
     const measured = group.map((office) => ({ office, km: getDistanceKm(office, center) }));
-    const medianKm = getMedian(measured.map(({ km }) => km));
+    const medianKm = getUpperMedian(measured.map(({ km }) => km));
     return measured
       .filter(({ km }) => km <= Math.max(medianKm * DIVISION_RADIUS_FACTOR, MIN_DIVISION_RADIUS_KM))
       .sort((first, second) => first.km - second.km)
@@ -70,9 +75,7 @@ function rejectDivisionOutliers(offices: Office[]): Office[] {
 
 /** Returns the point with the least total distance to the others, or the first on a tie. */
 export function findMedoid<Item extends Point>(points: Item[]): Item | undefined {
-  return findMinBy(points, (point) =>
-    points.reduce((totalKm, other) => totalKm + getDistanceKm(point, other), 0),
-  );
+  return minBy(points, (point) => sumBy(points, (other) => getDistanceKm(point, other)));
 }
 
 /** Replaces each missing or implausible point with its PIN's medoid, or drops the office. */
@@ -83,12 +86,13 @@ export function cleanPoints(sourceOffices: Office[], cities: Town[]): Office[] {
     return !metro || getDistanceKm(office, metro) <= MAX_METRO_DISTANCE_KM;
   });
   const validByPin = groupBy(rejectDivisionOutliers(rejectSharedPoints(inRange)), ({ pin }) => pin);
+  const officesByPin = groupBy(offices, ({ pin }) => pin);
 
-  return [...groupBy(offices, ({ pin }) => pin)].flatMap(([pin, group]) => {
-    const validOffices = validByPin.get(ADJACENT_PINS[pin] ?? pin) ?? [];
+  return uniq(offices.map(({ pin }) => pin)).flatMap((pin) => {
+    const validOffices = validByPin[ADJACENT_PINS[pin] ?? pin] ?? [];
     const medoid = findMedoid(validOffices);
     if (!medoid) return [];
-    return group.map((office) => {
+    return (officesByPin[pin] ?? []).map((office) => {
       const isUrban = office.type !== 'BO' && findMetro(cities, pin);
       const maxKm = MAX_PIN_DISTANCE_KM[isUrban ? 'urban' : 'rural'];
       const isValid = validOffices.includes(office) && getDistanceKm(office, medoid) <= maxKm;

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { getDistanceKm } from '@cake-market/contract';
+import { minBy } from 'es-toolkit';
 import {
   isWithinRadius,
   type Entry,
@@ -8,7 +9,6 @@ import {
 import { toNameKey } from '../../server/src/features/places/searchKey';
 import { findEnclosingCity, findMetro, isMetro } from './cities';
 import { findMedoid } from './cleanPoints';
-import { findMinBy } from './collections';
 import type { Office } from './readOffices';
 import type { Town } from './readTowns';
 
@@ -59,7 +59,7 @@ export function createOfficeEntry(office: Office, cities: Town[]): Entry {
 
 /** Returns one entry per name. A town inside a metro's PIN range is a locality of that metro. */
 export function createTownEntries(town: Town, cities: Town[], metroOffices: Office[]): Entry[] {
-  const nearestOffice = findMinBy(
+  const nearestOffice = minBy(
     metroOffices.filter((office) => isWithinRadius(office, town, SUBURB_OFFICE_RADIUS_KM)),
     (office) => getDistanceKm(office, town),
   );

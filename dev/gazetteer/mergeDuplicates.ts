@@ -1,5 +1,5 @@
+import { groupBy } from 'es-toolkit';
 import { isWithinRadius, type Entry } from '../../server/src/features/places/gazetteer';
-import { groupBy } from './collections';
 
 const DUPLICATE_RADIUS_KM = 5;
 /** GeoNames points are more reliable than post office points, so a town absorbs a wider area. */
@@ -15,14 +15,14 @@ function isDuplicate(kept: Entry, entry: Entry): boolean {
 }
 
 /** Moves an entry to the point of the alias with its name and region, if there is one. */
-export function applyAliasPoint(entry: Entry, aliasesByKey: Map<string, Entry[]>): Entry {
-  const alias = aliasesByKey.get(entry.key)?.find((candidate) => isSameRegion(candidate, entry));
+export function applyAliasPoint(entry: Entry, aliasesByKey: Record<string, Entry[]>): Entry {
+  const alias = aliasesByKey[entry.key]?.find((candidate) => isSameRegion(candidate, entry));
   return alias ? { ...entry, lat: alias.lat, lon: alias.lon } : entry;
 }
 
 /** Merges entries for one place into the heaviest, and appends the PIN to namesakes in a region. */
 export function mergeDuplicates(entries: Entry[]): Entry[] {
-  return [...groupBy(entries, ({ key }) => key).values()].flatMap((namesakes) => {
+  return Object.values(groupBy(entries, ({ key }) => key)).flatMap((namesakes) => {
     const merged: Entry[] = [];
     for (const entry of namesakes.toSorted((first, second) => second.weight - first.weight)) {
       const original = merged.find((kept) => isDuplicate(kept, entry));

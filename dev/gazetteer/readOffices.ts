@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import type { Point } from '@cake-market/contract';
-import { groupBy } from './collections';
+import { groupBy } from 'es-toolkit';
 
 export interface Office extends Point {
   name: string;
@@ -49,7 +49,7 @@ export function readOffices(): Office[] {
   const rowsByPin = groupBy(rows, (row) => row.p);
   return rows.flatMap((row) => {
     const name = cleanName(row.o);
-    const regionRow = [row, ...(rowsByPin.get(row.p) ?? [])].find(({ s }) => s !== MISSING_VALUE);
+    const regionRow = [row, ...(rowsByPin[row.p] ?? [])].find(({ s }) => s !== MISSING_VALUE);
     if (!regionRow || !/[a-z]/i.test(name)) return [];
     return {
       name,

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { getDistanceKm, type Point } from '@cake-market/contract';
+import { minBy } from 'es-toolkit';
 import { isWithinRadius } from '../../server/src/features/places/gazetteer';
 import { toNameKey } from '../../server/src/features/places/searchKey';
-import { findMinBy } from './collections';
 
 export interface Town extends Point {
   name: string;
@@ -62,7 +62,7 @@ export function readTowns(): Town[] {
         (getDistanceKm(details, point) === 0 ||
           details.alternateNames.map(toNameKey).includes(toNameKey(name))),
     );
-    const details = findMinBy(candidates, (candidate) => getDistanceKm(candidate, point));
+    const details = minBy(candidates, (candidate) => getDistanceKm(candidate, point));
     return {
       ...point,
       name,
