@@ -8,6 +8,7 @@ import {
   later,
 } from '@cake-market/contract';
 import { openQuote, sampleCake, sharedDesign } from '../support/journey';
+import { runOperator } from '../support/operator';
 import { newBaker, newCustomer, northOf } from '../support/people';
 import { button, expect, field, shown, tab, test } from './support/fixtures';
 import { answerFoodSafety } from './support/foodSafety';
@@ -161,6 +162,24 @@ test('a baker who is closed on the requested day is not asked', async ({ market,
 
   await expect(shown(page, 'Waiting for 2 bakers to answer')).toBeVisible();
   await expect(shown(page, 'Sample Crumbs')).toBeHidden();
+});
+
+test('a suspended baker is named, and the others get the request', async ({ market, openApp }) => {
+  const customer = await newCustomer(market);
+  const [suspendedBaker] = await createBakers(market, customer, 'Adyar');
+  await customer.saveDesign({ id: randomUUID(), ...sampleCake });
+  const page = await openApp({ as: customer, viewport });
+  await tab(page, 'Bakers').click();
+  await steps.selectPlace(page, 'Delivery address', 'Adyar');
+  await openRequestForm(page);
+  await runOperator(market, 'accounts', 'suspend', suspendedBaker.email);
+
+  await button(page, 'Send request').click();
+
+  await expect(shown(page, 'Waiting for 2 bakers to answer')).toBeVisible();
+  await expect(shown(page, 'Your request to Sample Crumbs wasn’t sent')).toBeVisible();
+  await button(page, 'Got it').click();
+  await expect(shown(page, /Sample Crumbs/)).toBeHidden();
 });
 
 test('a design sent to two bakers leads to their comparison', async ({ market, openApp }) => {

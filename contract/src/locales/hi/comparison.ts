@@ -11,6 +11,7 @@ export default {
   'empty.title': 'तुलना के लिए कोई कोटेशन नहीं है',
   'empty.body': 'बेकर टैब में {{max}} बेकर तक चुनें, और सबसे एक साथ पूछें।',
   notSent: '{{name}} को आपकी रिक्वेस्ट नहीं गई',
+  dismiss: 'ठीक है',
   openChat: 'चैट',
   chatWith: '{{name}} से चैट करें',
   cell: '{{name}}, {{label}}: {{value}}',

@@ -1,5 +1,6 @@
 import { describeProblem, MAX_BAKERS_PER_REQUEST } from '@cake-market/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
@@ -10,9 +11,10 @@ import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useBakerSelection, type SelectedBaker } from '../../bakers/search/useBakerSelection';
 import { DesignChoice, useDesignChoice } from '../../chat/DesignChoice';
-import { enqueueDesignRequest, openDesignConversation } from '../../chat/designRequests';
+import { enqueueDesignRequest } from '../../chat/designRequests';
 import { RequestFields, useRequestForm } from '../../chat/RequestFields';
 import { useRequestProblems } from '../../schedule/useRequestProblems';
+import { openAvailableConversations, unavailableBakersAtom } from './unavailableBakers';
 import { t } from './words';
 
 interface AskBakersFormProps {
@@ -26,15 +28,18 @@ function AskBakersForm({ bakers, onSent }: AskBakersFormProps): ReactNode {
   const listProblems = useRequestProblems(bakerIds);
   const designChoice = useDesignChoice();
   const design = designChoice.selectedDesign;
+  const setUnavailableBakers = useSetAtom(unavailableBakersAtom);
 
   const form = useRequestForm(bakerIds, undefined, async (details) => {
     if (!design) return;
     const problems = listProblems(details.requestedDeliveryAt);
-    const availableIds = bakerIds.filter((_, index) => !problems[index]);
+    const recipients = bakers.filter((_, index) => !problems[index]);
     // Nothing is queued until every chat is open, so that a retry sends no request twice.
-    const conversationIds = await Promise.all(
-      availableIds.map((id) => openDesignConversation(id, design)),
+    const { conversationIds, unavailableBakers } = await openAvailableConversations(
+      recipients,
+      design,
     );
+    setUnavailableBakers(unavailableBakers);
     for (const id of conversationIds) enqueueDesignRequest(id, design, details);
     navigation.dispatch(StackActions.replace('CompareQuotes', { designId: design.id }));
     onSent();

@@ -6,7 +6,7 @@ import {
   type ComparedRequest,
 } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
+import { useAtom, useAtomValue } from 'jotai';
 import Columns from 'lucide-react-native/icons/columns-3';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +21,7 @@ import { messageOutbox, type MessageEntry } from '../../chat/messageOutbox';
 import { getCachedConversation } from '../../chat/queries';
 import { useComparedRequests } from '../queries';
 import { ComparisonTable } from './ComparisonTable';
+import { unavailableBakersAtom } from './unavailableBakers';
 import { t } from './words';
 
 function formatSubtitle(requests: ComparedRequest[] = []): string | undefined {
@@ -53,6 +54,24 @@ function FailedRequestNotice({ entry: { problem, payload } }: { entry: MessageEn
   );
 }
 
+function UnavailableBakerNotices({ designId }: { designId: string }): ReactNode {
+  const [bakers, setBakers] = useAtom(unavailableBakersAtom);
+  return bakers
+    .filter((baker) => baker.designId === designId)
+    .map(({ id, businessName: name, code }) => (
+      <View key={id} style={styles.notice}>
+        <Notice tone="danger" title={t('notSent', { name })} text={describeProblem({ code })}>
+          <Button
+            small
+            kind="quiet"
+            label={t('dismiss')}
+            onPress={() => setBakers(bakers.filter((baker) => baker.id !== id))}
+          />
+        </Notice>
+      </View>
+    ));
+}
+
 export function CompareQuotesScreen({ route }: ScreenProps<'CompareQuotes'>): ReactNode {
   const { designId } = route.params;
   const query = useComparedRequests(designId);
@@ -70,6 +89,7 @@ export function CompareQuotesScreen({ route }: ScreenProps<'CompareQuotes'>): Re
 
   return (
     <Screen fixed title={t('title')} subtitle={formatSubtitle(query.data)}>
+      <UnavailableBakerNotices designId={designId} />
       {unsentRequests.map((entry) => (
         <FailedRequestNotice key={entry.id} entry={entry} />
       ))}

@@ -14,6 +14,7 @@ export const t = defineWords('comparison', {
   'empty.title': 'No quotes to compare',
   'empty.body': 'Choose up to {{max}} bakers on the Bakers tab, and ask them all at once.',
   notSent: 'Your request to {{name}} wasn’t sent',
+  dismiss: 'Got it',
   openChat: 'Chat',
   chatWith: 'Chat with {{name}}',
   cell: '{{name}}, {{label}}: {{value}}',
