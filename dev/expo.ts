@@ -1,19 +1,21 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { setTimeout as pause } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
 import { API_PREFIX, MINUTE, notFound } from '@cake-market/contract';
 import replyFrom from '@fastify/reply-from';
 import type { FastifyInstance } from 'fastify';
 import { WebSocket } from 'ws';
+import { waitUntil } from './waitUntil';
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-const expoUrl = (port: number): string => `http://localhost:${port}`;
+const getExpoUrl = (port: number): string => `http://localhost:${port}`;
 
-export function startExpo(port: number, serverUrl: string): ChildProcess {
-  return spawn(process.execPath, [expoCli, 'start', '--port', String(port)], {
+/** Runs until this process exits, and ends this process if it exits first. */
+export async function startExpo(port: number, serverUrl: string): Promise<void> {
+  const expo = spawn(process.execPath, [expoCli, 'start', '--port', String(port)], {
     cwd: 'app',
-    // With no terminal of its own, Expo leaves the screen and Ctrl-C to us.
+    // Without a TTY, Expo neither clears the screen nor captures Ctrl-C.
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
@@ -21,17 +23,20 @@ export function startExpo(port: number, serverUrl: string): ChildProcess {
       REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
     },
   });
-}
-
-export async function untilExpoAnswers(port: number): Promise<void> {
-  while (!(await fetch(`${expoUrl(port)}/status`).catch(() => undefined))) await pause(300);
+  process.once('exit', () => expo.kill());
+  expo.once('exit', (exitCode) => process.exit(exitCode ?? 0));
+  createInterface({ input: expo.stdout }).on('line', (line) => {
+    // Hides Expo's own URL, at which the app cannot reach the API.
+    if (!line.includes('Waiting on')) console.log(line);
+  });
+  await waitUntil('Expo responds', () => fetch(`${getExpoUrl(port)}/status`).catch(() => null));
 }
 
 /** Serves Expo's web app from the API's address, so that a browser sees one origin. */
 export async function forwardToExpo(http: FastifyInstance, port: number): Promise<void> {
-  // The first bundle is slow to make.
+  // The first bundle takes long to build.
   await http.register(replyFrom, {
-    base: expoUrl(port),
+    base: getExpoUrl(port),
     disableRequestLogging: true,
     undici: { headersTimeout: 5 * MINUTE },
   });
@@ -45,16 +50,16 @@ export async function forwardToExpo(http: FastifyInstance, port: number): Promis
   });
   for (const path of ['/hot', '/message']) {
     http.get(path, { websocket: true }, (browser, request) => {
-      const expo = new WebSocket(expoUrl(port) + request.url);
+      const expo = new WebSocket(getExpoUrl(port) + request.url);
       browser.pause();
       expo.once('open', () => browser.resume());
-      relay(browser, expo);
-      relay(expo, browser);
+      relayMessages(browser, expo);
+      relayMessages(expo, browser);
     });
   }
 }
 
-function relay(from: WebSocket, to: WebSocket): void {
+function relayMessages(from: WebSocket, to: WebSocket): void {
   from.on('message', (data, binary) => to.send(data, { binary }));
   from.on('error', () => to.terminate());
   from.on('close', () => to.close());

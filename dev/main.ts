@@ -6,15 +6,15 @@ import { defaultSettings } from '../server/src/settings';
 import { databaseUrl, seedEmptyDatabase } from './databases';
 import { formatDemoInstructions } from './demo/instructions';
 import { seedDemoData } from './demo/seed';
-import { forwardToExpo, startExpo, untilExpoAnswers } from './expo';
+import { forwardToExpo, startExpo } from './expo';
 import { requireDatabase, requireFreePort } from './preflight';
 import { startStandIns } from './stand-ins';
 import { MAILBOX_PATH } from './stand-ins/mailbox';
 
-const EVERY_INTERFACE = '0.0.0.0';
+const ALL_INTERFACES = '0.0.0.0';
 
 /** The address at which a phone on the same Wi-Fi finds this machine. */
-function localNetworkAddress(): string {
+function getLocalNetworkAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   return (
     addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
@@ -22,17 +22,18 @@ function localNetworkAddress(): string {
 }
 
 const { env } = process;
-const host = env.HOST ?? EVERY_INTERFACE;
+const host = env.HOST ?? ALL_INTERFACES;
 const port = Number(env.PORT ?? 4000);
 const expoPort = Number(env.EXPO_PORT ?? port + 1);
-const publicUrl = new URL(
-  env.PUBLIC_URL ?? `http://${host === EVERY_INTERFACE ? localNetworkAddress() : host}:${port}`,
-);
-const localUrl = `http://${host === EVERY_INTERFACE ? 'localhost' : host}:${port}`;
 
 await requireFreePort(host, port, 'PORT');
 await requireFreePort(host, expoPort, 'EXPO_PORT');
 await requireDatabase(databaseUrl);
+
+const publicUrl = new URL(
+  env.PUBLIC_URL ?? `http://${host === ALL_INTERFACES ? getLocalNetworkAddress() : host}:${port}`,
+);
+const localUrl = `http://${host === ALL_INTERFACES ? 'localhost' : host}:${port}`;
 
 const standIns = await startStandIns(env.MEDIA_DIR ?? '.data/media');
 await seedEmptyDatabase(databaseUrl, (stagingUrl) => {
@@ -56,11 +57,8 @@ await forwardToExpo(server.http, expoPort);
 await server.http.listen({ host, port });
 server.startSweeps();
 
-const expo = startExpo(expoPort, publicUrl.origin);
-process.once('exit', () => expo.kill());
-expo.once('exit', (code) => process.exit(code ?? 0));
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
-await untilExpoAnswers(expoPort);
+await startExpo(expoPort, publicUrl.origin);
 
 const phoneUrl = `exp://${publicUrl.hostname}:${expoPort}`;
 console.log(`
@@ -74,6 +72,3 @@ Cake Market is running. Ctrl-C stops it.
                  or enter the address in a development build.
   Mail it sends  ${localUrl}${MAILBOX_PATH}
 ${await formatDemoInstructions(server.services)}`);
-// What Expo has said so far names its own port, where the app can't reach the API.
-expo.stdout?.read();
-expo.stdout?.pipe(process.stdout);
