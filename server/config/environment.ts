@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv6 } from 'node:net';
 import { type } from 'arktype';
 
 function isUrlWithProtocol(value: string, protocols: string[]): boolean {
@@ -27,8 +27,15 @@ const SmtpUrl = type('string')
 
 const splitList = (list: string): string[] => list.split(/[\s,]+/).filter(Boolean);
 
+/** Rejects a prefix length of 0, which would trust every client. */
+function isIpRange(range: string): boolean {
+  const [, address = '', prefixLength] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(range) ?? [];
+  const maxPrefixLength = isIPv6(address) ? 128 : 32;
+  return isIP(address) !== 0 && Number(prefixLength ?? maxPrefixLength) <= maxPrefixLength;
+}
+
 const IpRangeList = type('string')
-  .narrow((list) => splitList(list).every((range) => isIP(range.replace(/\/\d+$/, ''))))
+  .narrow((list) => splitList(list).every(isIpRange))
   .describe('a comma-separated list of IP addresses or CIDR ranges')
   .pipe(splitList);
 

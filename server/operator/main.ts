@@ -3,6 +3,7 @@ import { exitUnlessDatabaseUsable } from '../config/databaseCheck';
 import { loadEnvironment } from '../config/environment';
 import { createProviders } from '../config/providers';
 import { createSettings } from '../config/settings';
+import { hasPendingMigrations } from '../src/platform/database/migrate';
 import { createServices, systemClock } from '../src/platform/services';
 import { CommandError } from './context';
 import { createOperatorProgram } from './program';
@@ -16,6 +17,9 @@ const services = createServices({
 });
 
 try {
+  if (await hasPendingMigrations(services.db)) {
+    throw new CommandError('The database has pending migrations. Start the server to run them.');
+  }
   await createOperatorProgram({ services, output: console }).parseAsync();
 } catch (error) {
   if (error instanceof Refusal) console.error(describeProblem(error));

@@ -1,4 +1,4 @@
-import { execSync, spawnSync } from 'node:child_process';
+import { execSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
@@ -8,7 +8,12 @@ import { httpClient } from '../../dev/httpClient';
 import { createPool } from '../../server/src/platform/database/connect';
 import { listenAs } from '../support/api';
 import { newCustomer, PASSWORD } from '../support/people';
-import { findFreePort, SERVER_BUNDLE, startProductionServer } from '../support/productionServer';
+import {
+  findFreePort,
+  OPERATOR_BUNDLE,
+  SERVER_BUNDLE,
+  startProductionServer,
+} from '../support/productionServer';
 
 execSync('npm run build:server');
 const database = await createScratchDatabase();
@@ -22,6 +27,7 @@ const [first, second] = await Promise.all([
     APPLE_TEAM_ID: 'SAMPLETEAM',
     COMMISSION_PERCENT: ' 12.5 ',
     SMTP_URL: '',
+    TRUSTED_PROXIES: '127.0.0.1, 10.0.0.0/8, fd00::/64',
   }),
 ]);
 afterAll(async () => {
@@ -55,6 +61,11 @@ describe('settings', () => {
     const { stderr } = runServerUntilExit({ SECRET_KEY: 'hunter2', DATABASE_URL: 'me:hunter2@db' });
     expect(stderr).toContain('SECRET_KEY must be at least 32 random characters');
     expect(stderr).not.toContain('hunter2');
+  });
+
+  test('a proxy range with an invalid prefix length is named', () => {
+    const { stderr } = runServerUntilExit({ ...first.env, TRUSTED_PROXIES: '::1, 10.0.0.0/33' });
+    expect(stderr).toContain('TRUSTED_PROXIES must be');
   });
 
   test('a missing database is reported in one line', () => {
@@ -140,6 +151,30 @@ test('SIGTERM lets an in-flight request finish, then exits with code 0', async (
   const [response] = await once(login, 'response');
   expect(response.resume().statusCode).toBe(200);
   expect(await exitCode).toBe(0);
+});
+
+test('SIGTERM to `npm start` reaches the server', async () => {
+  const env = { ...process.env, ...first.env, PORT: '0', METRICS_PORT: '', LOG_LEVEL: 'info' };
+  const npm = spawn('npm', ['start'], { env });
+  onTestFinished(() => void npm.kill());
+  let output = '';
+  npm.stdout.on('data', (chunk) => (output += chunk));
+  await expect.poll(() => output, { timeout: 25_000 }).toContain('Server listening');
+
+  npm.kill('SIGTERM');
+
+  await expect.poll(() => output).toContain('Shutting down');
+});
+
+test('the operator’s command explains a database that has not been migrated', async () => {
+  const emptyDatabase = await createScratchDatabase();
+  onTestFinished(() => emptyDatabase.drop());
+  const env = { ...first.env, DATABASE_URL: emptyDatabase.url };
+  const { stderr } = spawnSync(process.execPath, [OPERATOR_BUNDLE, 'audit'], {
+    env,
+    encoding: 'utf8',
+  });
+  expect(stderr).toBe('The database has pending migrations. Start the server to run them.\n');
 });
 
 test('the process survives a connection that is cut while a job completes', async () => {

@@ -4,6 +4,7 @@ import getPort from 'get-port';
 import { waitUntil } from '../../dev/waitUntil';
 
 export const SERVER_BUNDLE = 'server/dist/main.js';
+export const OPERATOR_BUNDLE = 'server/dist/operator.js';
 const HOST = '127.0.0.1';
 /** As in `npm start`. */
 const NODE_FLAGS = ['--heap-growing-percent=25'];

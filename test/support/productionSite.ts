@@ -5,11 +5,9 @@ import { createScratchDatabase, runStatement } from '../../dev/databases';
 import { startMailbox } from '../../dev/stand-ins/mailbox';
 import { startExpoPushMock } from './expoPushMock';
 import { IMAGE_API_KEY, startImageApiMock } from './imageApiMock';
-import { startProductionServer } from './productionServer';
+import { OPERATOR_BUNDLE, startProductionServer } from './productionServer';
 import { startRazorpayMock } from './razorpayMock';
 import { startS3Mock } from './s3Mock';
-
-const OPERATOR_BUNDLE = 'server/dist/operator.js';
 
 /** The built server on its own database, with each real adapter connected to a local mock. */
 export async function startProductionSite(variables: Record<string, string>) {

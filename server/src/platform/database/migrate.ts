@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit/object';
-import { Migrator, sql, type Migration, type MigrationProvider } from 'kysely';
+import { Migrator, sql, type Migration } from 'kysely';
 import { migrations } from '../../../migrations';
 import type { Database } from './connect';
 
@@ -11,11 +11,20 @@ function toMigration(statements: string): Migration {
   };
 }
 
+function createMigrator(db: Database): Migrator {
+  return new Migrator({
+    db,
+    provider: { getMigrations: async () => mapValues(migrations, toMigration) },
+  });
+}
+
 /** Safe to run from several processes at once: Kysely takes an advisory lock. */
 export async function migrate(db: Database): Promise<void> {
-  const provider: MigrationProvider = {
-    getMigrations: async () => mapValues(migrations, toMigration),
-  };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw new Error('The database could not be migrated.', { cause: error });
+}
+
+export async function hasPendingMigrations(db: Database): Promise<boolean> {
+  const states = await createMigrator(db).getMigrations();
+  return states.some(({ executedAt }) => !executedAt);
 }
