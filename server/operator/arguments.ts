@@ -49,3 +49,10 @@ export function parseBankReference(argument: string): string {
   }
   return reference;
 }
+
+/** The id is a chargeback's idempotency key, so surrounding spaces must not make it a new one. */
+export function parseDisputeId(argument: string): string {
+  const disputeId = argument.trim();
+  if (!/^\S+$/.test(disputeId)) throw new InvalidArgumentError('Expected an id with no spaces.');
+  return disputeId;
+}

@@ -1,62 +1,13 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
 import { atBusinessHour, businessDay, DAY, formatRupees, later } from '@cake-market/contract';
 import type { Command } from 'commander';
-import { stringify } from 'csv-stringify';
 import { selectAmountSum } from '../src/features/ledger/entries';
-import { csvOptions, formatCreditAndDebit } from '../src/platform/csv';
-import { readFromSnapshot } from '../src/platform/database/snapshot';
-import type { Reader } from '../src/platform/services';
 import { parseDay } from './arguments';
 import { recordAction } from './audit';
 import { CommandError, type OperatorContext } from './context';
+import { exportLedger } from './ledgerExport';
 import { findDiscrepancies } from './reconciliation';
 
-const EXPORT_BATCH_SIZE = 5000;
 const DEFAULT_RECONCILIATION_PERIOD = 30 * DAY;
-
-async function* iterateLedgerRows({ db }: Reader): AsyncGenerator<unknown[]> {
-  yield ['id', 'date', 'kind', 'source_id', 'account', 'baker_id', 'order', 'credit', 'debit'];
-  let lastId: number | undefined = 0;
-  while (lastId !== undefined) {
-    const afterId: number = lastId;
-    const entries = await db
-      .selectFrom('ledgerEntries')
-      .leftJoin('orders', 'orders.id', 'ledgerEntries.orderId')
-      .selectAll('ledgerEntries')
-      .select('orders.number as orderNumber')
-      .where('ledgerEntries.id', '>', afterId)
-      .orderBy('ledgerEntries.id')
-      .limit(EXPORT_BATCH_SIZE)
-      .execute();
-    for (const {
-      id,
-      createdAt,
-      kind,
-      sourceId,
-      account,
-      bakerId,
-      orderNumber,
-      amountMinor,
-    } of entries) {
-      const amounts = formatCreditAndDebit(amountMinor);
-      yield [id, businessDay(createdAt), kind, sourceId, account, bakerId, orderNumber, ...amounts];
-    }
-    lastId = entries.at(-1)?.id;
-  }
-}
-
-/** Reads from one snapshot, so the file balances even while the server posts new entries. */
-async function exportLedger(
-  { services, output }: OperatorContext,
-  filePath: string,
-): Promise<void> {
-  await recordAction(services, 'ledger export');
-  await readFromSnapshot(services, (reader) =>
-    pipeline(iterateLedgerRows(reader), stringify(csvOptions), createWriteStream(filePath)),
-  );
-  output.log(`Wrote ${filePath}.`);
-}
 
 async function printBalances({ services, output }: OperatorContext): Promise<void> {
   await recordAction(services, 'ledger balances');
@@ -78,6 +29,7 @@ async function reconcileLedger(
   { services, output }: OperatorContext,
   sinceDay?: string,
 ): Promise<void> {
+  if (!services.providers.payments) throw new CommandError('RAZORPAY_KEY_ID is not set.');
   await recordAction(services, 'ledger reconcile');
   const since = sinceDay
     ? atBusinessHour(sinceDay, 0)

@@ -17,3 +17,11 @@ export async function lockOrderByNumber(tx: Tx, orderNumber: number): Promise<Or
     .executeTakeFirstOrThrow(() => new CommandError(`No order has the number ${orderNumber}.`));
   return lockOrder(tx, id);
 }
+
+export async function assertPayoutExists({ db }: Reader, payoutNumber: number): Promise<void> {
+  await db
+    .selectFrom('payouts')
+    .select('id')
+    .where('number', '=', payoutNumber)
+    .executeTakeFirstOrThrow(() => new CommandError(`No payout has the number ${payoutNumber}.`));
+}

@@ -4,6 +4,7 @@ import { participantColumns } from '../src/features/orders/visibility';
 import { recordAction } from './audit';
 import type { OperatorContext } from './context';
 import { getAccountByEmail, lockOrderByNumber } from './lookups';
+import { escapeUserText } from './terminal';
 
 const MAX_LISTED_ORDERS = 50;
 
@@ -61,7 +62,9 @@ export function printOrder(
       .execute();
 
     output.table([summarizeOrder(order)]);
-    output.table(participants);
+    output.table(
+      participants.map((user) => ({ ...user, name: user.name && escapeUserText(user.name) })),
+    );
     output.table(
       history.map(({ createdAt, status, actor }) => ({
         time: formatMoment(createdAt),

@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import { transitionOrder } from '../src/features/orders/lifecycle';
 import { recordChargeback } from '../src/features/payments/chargebacks';
 import { refundOrder } from '../src/features/payments/refunds';
-import { parseAmount, parseEmail, parsePositiveInteger } from './arguments';
+import { parseAmount, parseDisputeId, parseEmail, parsePositiveInteger } from './arguments';
 import { recordAction } from './audit';
 import type { OperatorContext } from './context';
 import { lockOrderByNumber } from './lookups';
@@ -74,7 +74,7 @@ export function addOrderCommands(program: Command, context: OperatorContext): vo
     .description('record that the customer’s bank reversed a payment')
     .argument('<number>', 'order number', parsePositiveInteger)
     .argument('<amount>', 'rupees', parseAmount)
-    .argument('<dispute>', 'the payment provider’s dispute id')
+    .argument('<dispute>', 'the payment provider’s dispute id', parseDisputeId)
     .action((number: number, amountMinor: number, disputeRef: string) =>
       recordOrderChargeback(context, number, { amountMinor, disputeRef }),
     );

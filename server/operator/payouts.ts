@@ -19,7 +19,8 @@ import type { Reader, Tx } from '../src/platform/services';
 import { parseBankReference, parseEmail, parsePositiveInteger } from './arguments';
 import { recordAction } from './audit';
 import type { OperatorContext } from './context';
-import { getAccountByEmail } from './lookups';
+import { assertPayoutExists, getAccountByEmail } from './lookups';
+import { escapeUserText } from './terminal';
 
 interface DuePayout {
   baker: Account;
@@ -50,8 +51,9 @@ async function listDuePayouts(reader: Reader): Promise<DuePayout[]> {
 
 function formatDestination(destination: PayoutDestination | null): string {
   if (!destination) return 'an erased destination';
-  if (destination.method === 'upi') return `${destination.holderName}, UPI ${destination.upiId}`;
-  return `${destination.holderName}, account ${destination.accountNumber}, IFSC ${destination.ifsc}`;
+  const holderName = escapeUserText(destination.holderName);
+  if (destination.method === 'upi') return `${holderName}, UPI ${destination.upiId}`;
+  return `${holderName}, account ${destination.accountNumber}, IFSC ${destination.ifsc}`;
 }
 
 function formatPayout({ number, status, amountMinor, destination }: PayoutRow): string {
@@ -137,14 +139,16 @@ export function addPayoutCommands(program: Command, context: OperatorContext): v
     .description('mark a reserved payout as paid')
     .argument('<number>', 'payout number', parsePositiveInteger)
     .argument('<reference>', 'unique bank reference (UTR)', parseBankReference)
-    .action((number: number, reference: string) =>
-      changePayout(context, 'payouts record', (tx) => recordPayout(tx, number, reference)),
-    );
+    .action(async (number: number, reference: string) => {
+      await assertPayoutExists(context.services, number);
+      await changePayout(context, 'payouts record', (tx) => recordPayout(tx, number, reference));
+    });
   payouts
     .command('release')
     .description('cancel a reserved payout')
     .argument('<number>', 'payout number', parsePositiveInteger)
-    .action((number: number) =>
-      changePayout(context, 'payouts release', (tx) => releasePayout(tx, number)),
-    );
+    .action(async (number: number) => {
+      await assertPayoutExists(context.services, number);
+      await changePayout(context, 'payouts release', (tx) => releasePayout(tx, number));
+    });
 }

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { HOUR } from '@cake-market/contract';
+import { DAY, HOUR } from '@cake-market/contract';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
+import { createConfirmedBaker, sampleUpiDestination } from '../support/earnings';
 import { openQuote, orderIn } from '../support/journey';
 import { runOperator } from '../support/operator';
 import { newBaker, newCustomer, newEmail, PASSWORD } from '../support/people';
@@ -26,6 +27,13 @@ describe('orders', () => {
     expect(history).toMatchObject([{ status: 'pending_payment' }, { status: 'confirmed' }]);
   });
 
+  test('show escapes a direction override in a name', async () => {
+    const customer = await newCustomer(market, 'Sample\u202eName');
+    const { order } = await orderIn(market, 'pending_payment', { customer });
+    const [, participants] = (await runOperator(market, 'orders', 'show', order.number)).tables;
+    expect(participants[0].name).toBe('Sample\\u202eName');
+  });
+
   test('refund takes an amount in rupees', async () => {
     const { customer, order } = await orderIn(market, 'baking');
     await runOperator(market, 'orders', 'refund', order.number, 'Rs. 1,099.10');
@@ -36,6 +44,13 @@ describe('orders', () => {
   test('a chargeback reduces the baker’s earnings', async () => {
     const { baker, order } = await orderIn(market, 'delivered');
     await runOperator(market, 'orders', 'chargeback', order.number, '800', 'disp_sample');
+    expect((await baker.getEarnings()).pendingMinor).toBe(725_00);
+  });
+
+  test('a dispute id that is pasted again with spaces is charged once', async () => {
+    const { baker, order } = await orderIn(market, 'delivered');
+    await runOperator(market, 'orders', 'chargeback', order.number, '800', 'disp_pasted');
+    await runOperator(market, 'orders', 'chargeback', order.number, '800', ' disp_pasted ');
     expect((await baker.getEarnings()).pendingMinor).toBe(725_00);
   });
 
@@ -142,6 +157,13 @@ describe('ledger', () => {
     expect(sumColumn(-1)).toBe(sumColumn(-2));
   });
 
+  test('export names a path that it cannot write', async () => {
+    const filePath = join(market.mediaDir, 'missing', 'ledger.csv');
+    await expect(runOperator(market, 'ledger', 'export', filePath)).rejects.toThrow(
+      `Cannot write ${filePath}: ENOENT.`,
+    );
+  });
+
   test('reconcile reports a capture until the ledger has it', async () => {
     await orderIn(market, 'confirmed');
     payments.capturePayment(payments.listPayments().at(-1).ref);
@@ -154,6 +176,23 @@ describe('ledger', () => {
     await expect
       .poll(async () => (await runOperator(market, 'ledger', 'reconcile')).text)
       .toContain('matches');
+  });
+});
+
+describe('payouts', () => {
+  test('a direction override in the holder’s name cannot reverse the destination', async () => {
+    const baker = await createConfirmedBaker(market);
+    await baker.savePayoutDestination({ ...sampleUpiDestination, holderName: 'Sample\u202eName' });
+    await orderIn(market, 'delivered', { baker });
+    market.clock.advance(8 * DAY);
+    const { text } = await runOperator(market, 'payouts', 'reserve', baker.email);
+    expect(text).toContain('Sample\\u202eName, UPI sample@okbank');
+  });
+
+  test('an unknown number is named', async () => {
+    await expect(runOperator(market, 'payouts', 'release', 999)).rejects.toThrow(
+      'No payout has the number 999.',
+    );
   });
 });
 
