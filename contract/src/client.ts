@@ -23,11 +23,17 @@ export interface ClientResponse {
 
 type Input = Record<string, unknown>;
 
-function toQuery(fields: Input): string {
-  const pairs = Object.entries(fields).flatMap(([name, value]) =>
-    [value ?? []].flat().map((item) => `${name}=${encodeURIComponent(item as string)}`),
-  );
-  return pairs.length ? `?${pairs.join('&')}` : '';
+/** Omits null and undefined values, and repeats the name for each item of an array. */
+function toQueryString(fields: Input): string {
+  const params = new URLSearchParams();
+  for (const [name, value] of Object.entries(fields)) {
+    const items: unknown[] = Array.isArray(value) ? value : [value];
+    for (const item of items) {
+      if (item !== undefined && item !== null) params.append(name, item as string);
+    }
+  }
+  const query = params.toString();
+  return query && `?${query}`;
 }
 
 function toRequest(endpoint: Endpoint, input: Input): ClientRequest {
@@ -37,7 +43,7 @@ function toRequest(endpoint: Endpoint, input: Input): ClientRequest {
     delete fields[name];
     return encodeURIComponent(input[name] as string);
   });
-  if (method === 'GET') return { method, path: path + toQuery(fields), headers: {} };
+  if (method === 'GET') return { method, path: path + toQueryString(fields), headers: {} };
   if (endpoint.upload) {
     const body = fields.bytes as Uint8Array<ArrayBuffer>;
     return { method, path, body, headers: { 'content-type': 'application/octet-stream' } };
