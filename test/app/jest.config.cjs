@@ -1,23 +1,22 @@
 const path = require('node:path');
 
 const rootDir = path.join(__dirname, '../..');
-const babel = [
-  'babel-jest',
-  {
-    configFile: path.join(rootDir, 'app/babel.config.js'),
-    // Reanimated is mocked, and its Babel plugin is the slowest part of a cold run.
-    presets: [['babel-preset-expo', { reanimated: false }]],
-    plugins: ['dynamic-import-node'],
-  },
-];
+const babelOptions = {
+  configFile: path.join(rootDir, 'app/babel.config.js'),
+  // Reanimated is mocked, and its Babel plugin is slow.
+  presets: [['babel-preset-expo', { reanimated: false }]],
+  plugins: ['dynamic-import-node'],
+};
 
-// These ship only ES modules or untranspiled source.
-const transpiled = [
-  '.*react-native.*',
-  '@?expo.*',
+// These ship Flow, or source that needs Expo's Babel preset.
+const babelPackages = ['@?react-native', 'jest-expo', '@?expo[^/]*'];
+
+// These ship ES modules or TypeScript, which esbuild converts far faster than Babel.
+const esbuildPackages = [
+  'react-native-[^/]+',
   '@react-navigation',
   'standard-navigation',
-  '@shopify',
+  'lucide-react-native',
   'sonner-native',
   'arktype',
   'uuid',
@@ -34,14 +33,15 @@ const project = (platform) => ({
   roots: ['<rootDir>/test/app', '<rootDir>/app/src'],
   testMatch: ['<rootDir>/test/app/**/*.test.tsx'],
   transform: {
+    [`/node_modules/(${esbuildPackages.join('|')})/.+\\.m?[jt]sx?$`]:
+      '<rootDir>/test/app/support/esbuildTransformer.cjs',
     '\\.[jt]sx?$': [
-      babel[0],
-      { ...babel[1], caller: { name: 'metro', bundler: 'metro', platform } },
+      'babel-jest',
+      { ...babelOptions, caller: { name: 'metro', bundler: 'metro', platform } },
     ],
-    '\\.mjs$': babel,
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${transpiled.join('|').replaceAll('.*', '[^/]*')})/)`,
+    `/node_modules/(?!(${[...babelPackages, ...esbuildPackages].join('|')})/)`,
   ],
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   setupFilesAfterEnv: [
