@@ -2,8 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
 
-export { GestureHandlerRootView as GestureRoot };
-
 export function DeviceProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <GestureHandlerRootView>

@@ -30,6 +30,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant]}
+      // React Native maps `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
       style={[
         styles.wraps,

@@ -11,7 +11,6 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { Button, IconButton } from './Button';
 import { Calendar, type CalendarProps } from './Calendar';
 import { Choice } from './Choice';
@@ -140,17 +139,12 @@ export function WindowPicker({
   const { value, onChange } = selection;
   const displayValue = value ? formatWindow(value) : t('placeholder');
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <Labelled label={label} optional={optional} hint={hint} error={error}>
       <Row gap="none" style={[styles.field, Boolean(error) && styles.invalid]}>
         <Touchable
           aria-label={t('fieldName', { label, value: displayValue })}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
           style={styles.trigger}
         >
           <Icon glyph={CalendarDays} color="muted" />

@@ -9,7 +9,15 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
-    <Stack accessible role="progressbar" aria-label={label} aria-valuenow={percent} gap="sm">
+    <Stack
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      gap="sm"
+    >
       <Text variant="small" color="muted">
         {label}
       </Text>

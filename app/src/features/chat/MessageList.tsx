@@ -62,6 +62,8 @@ export function MessageList({ conversation, items, olderCursor }: MessageListPro
         keyExtractor={(item) => item.id}
         renderItem={renderItem}
         initialNumToRender={15}
+        // Android closes the sheet of a clipped row, as when the sheet's keyboard shrinks the list.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
           autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,

@@ -8,6 +8,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { t } from './words';
 
 /** True while the user chooses a message to report in the focused chat. */
@@ -19,6 +20,7 @@ export function MessageSelectionBanner(): ReactNode {
   // The cleanup ends the selection when the chat loses focus.
   useFocusEffect(useCallback(() => (): void => setIsSelecting(false), [setIsSelecting]));
   useHardwareBack(isSelecting, () => setIsSelecting(false));
+  useAnnouncement(isSelecting ? t('report.selectMessage') : undefined);
   if (!isSelecting) return null;
   return (
     <Row style={styles.banner}>

@@ -2,7 +2,6 @@ import type { SavedReply } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { newId } from '../../../platform/ids';
 import { Button, IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -18,11 +17,6 @@ export function SavedRepliesButton({ onSelect }: { onSelect: (body: string) => v
   const query = useSavedReplies();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isEmpty = query.data?.length === 0;
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
 
   function openEditor(): void {
     setIsSheetOpen(false);
@@ -44,7 +38,12 @@ export function SavedRepliesButton({ onSelect }: { onSelect: (body: string) => v
 
   return (
     <>
-      <IconButton icon={MessageSquareText} color="muted" label={t('title')} onPress={openSheet} />
+      <IconButton
+        icon={MessageSquareText}
+        color="muted"
+        label={t('title')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet
           title={t('title')}

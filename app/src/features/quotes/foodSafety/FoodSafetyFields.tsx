@@ -16,6 +16,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row, Section, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { toggleValue } from '../../../ui/toggleValue';
 import { mergeKitchenAnswers } from './kitchenAnswers';
 import { getIngredientLabel, getRestrictionLabel } from './labels';
@@ -33,6 +34,8 @@ function Question({
   problem,
   children,
 }: PropsWithChildren<{ label: string; problem?: Problem }>): ReactNode {
+  useAnnouncement(problem && `${label}: ${describeProblem(problem)}`);
+
   return (
     <Stack gap="sm" role="group" aria-label={label}>
       <Text variant="label">{label}</Text>
