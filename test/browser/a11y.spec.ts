@@ -3,12 +3,15 @@ import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { catalog } from './catalog';
 import { test, type CatalogNavigator } from './catalog/fixtures';
-import { expect } from './support/fixtures';
+import type { CatalogScreen } from './catalog/types';
+import { button, expect } from './support/fixtures';
 import { containsFocus } from './support/keyboard';
 
 const MIN_TARGET_SIZE = 44;
 const TARGET_SELECTOR = `a[href], button, input, textarea,
   [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch]`;
+/** These screens, like the tabs, have no Back button. */
+const FIRST_SCREEN_PATHS = ['/welcome', '/setup', '/setup/bakery'];
 const viewport = { width: 360, height: 740 };
 
 const appSource = new URL('../../app/src/', import.meta.url);
@@ -16,7 +19,7 @@ const appSource = new URL('../../app/src/', import.meta.url);
 /** Read as text, because the route tables import React Native. */
 function readRoutePaths() {
   return readdirSync(appSource, { recursive: true, encoding: 'utf8' })
-    .filter((file) => /\b(screens|tabSets)\.tsx?$/.test(file))
+    .filter((file) => /\b(routes|tabSets)\.tsx?$/.test(file))
     .flatMap((file) => [
       ...readFileSync(new URL(file, appSource), 'utf8').matchAll(/path: '(.+?)'/g),
     ])
@@ -66,6 +69,19 @@ async function expectPageTitle(page: Page, name: string) {
   expect.soft(await page.title(), `${name}: title`).toContain(heading);
 }
 
+async function expectBackToParent(app: CatalogNavigator, screen: CatalogScreen) {
+  const { page } = app;
+  const isTab = await page.getByRole('navigation').isVisible();
+  if (isTab || FIRST_SCREEN_PATHS.includes(screen.path)) return;
+
+  await button(page, 'Back').click();
+  if (screen.dialogs?.discard) await button(page, 'Discard').click();
+
+  const backPath = screen.backPath ?? screen.path.replace(/\/[^/]+$/, '');
+  await expect(page, 'Back leads to the parent screen').toHaveURL(app.toUrl(backPath));
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+}
+
 test('@a11y the catalog has every route', () => {
   const screens = Object.values(catalog).flatMap((audience) => audience.screens);
   const catalogPatterns = screens.map(({ path }) => toPathPattern(path));
@@ -94,6 +110,8 @@ for (const [audienceName, audience] of Object.entries(catalog)) {
           .soft(await containsFocus(app.page.getByRole('main')), `${name}: focus returns`)
           .toBe(true);
       }
+
+      await expectBackToParent(app, screen);
     });
   }
 }

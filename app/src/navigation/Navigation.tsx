@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOptionalUser } from '../platform/currentUser';
 import { audienceOf, type Audience, type RouteList } from '../platform/routes';
+import { cancelConfirmation } from '../ui/confirm';
 import { useColors, useIsDark } from '../ui/theme';
 import { LanguageBoundary } from './LanguageBoundary';
 import { RouteScreen } from './RouteScreen';
 import { getRoutes, hasTabs } from './routeTable';
+import { overrideStackRouter } from './stackRouter';
 import { useLinkingProps } from './useLinkingProps';
 
 const Stack = createNativeStackNavigator<RouteList>();
@@ -43,7 +45,11 @@ function AudienceNavigation({
       theme={theme}
       documentTitle={{ formatter: formatPageTitle }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ state: cancelConfirmation }}
+        UNSTABLE_router={overrideStackRouter}
+      >
         {hasTabs(audience) && <Stack.Screen name="Home" component={RouteScreen} />}
         <Stack.Group
           screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}

@@ -37,7 +37,8 @@ export function Tabs(): ReactNode {
       <NotificationListener />
       <OfflineJobCache />
       <Tab.Navigator
-        backBehavior="history"
+        // A browser's history keeps every visit to a tab, and Android's Back keeps only the last.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
         tabBar={(props) => (
           <View role="navigation" style={isWide && styles.sidebar}>

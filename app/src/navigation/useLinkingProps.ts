@@ -1,6 +1,7 @@
 import { roles } from '@cake-market/contract';
 import {
   findFocusedRoute,
+  getActionFromState,
   getPathFromState,
   getStateFromPath,
   useNavigationContainerRef,
@@ -9,6 +10,7 @@ import {
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useOptionalUser } from '../platform/currentUser';
 import {
   clearDestination,
@@ -17,8 +19,9 @@ import {
   setCurrentPath,
 } from '../platform/destination';
 import type { Audience, RouteList } from '../platform/routes';
-import { hasTabs } from './features';
+import { getBackStackFromPath, type LinkState } from './backStack';
 import { linkingFor } from './linking';
+import { hasTabs } from './routeTable';
 
 interface LinkingProps {
   ref: NavigationContainerRefWithCurrent<RouteList>;
@@ -36,15 +39,28 @@ function isSignedInPath(path: string): boolean {
   });
 }
 
-function createLinking(audience: Audience, acceptsLinks: () => boolean): LinkingOptions<RouteList> {
+function createLinking(
+  audience: Audience,
+  isLaunch: boolean,
+  ref: LinkingProps['ref'],
+): LinkingOptions<RouteList> {
   return {
     ...linkingFor(audience),
+
     getStateFromPath(path, config) {
-      if (!acceptsLinks()) return undefined;
-      const state = getStateFromPath(path, config);
-      if (!state && !hasTabs(audience) && isSignedInPath(path)) saveDestination(path);
-      return state;
+      // Every container reads the initial URL as it mounts, but only the first may act on it.
+      if (!isLaunch && !ref.isReady()) return undefined;
+      const state = getBackStackFromPath(path, config);
+      if (state) return state;
+
+      if (!hasTabs(audience) && isSignedInPath(path)) saveDestination(path);
+      // Back can reach another audience's path, such as sign-in. This restores the screen's URL.
+      return Platform.OS === 'web' && ref.isReady() ? (ref.getRootState() as LinkState) : undefined;
     },
+
+    // A running app opens a link above its current screens, without the link's ancestors.
+    getActionFromState: ({ routes }, config) =>
+      getActionFromState({ routes: routes.slice(-1) }, config),
   };
 }
 
@@ -55,11 +71,10 @@ function createLinking(audience: Audience, acceptsLinks: () => boolean): Linking
 export function useLinkingProps(audience: Audience, isLaunch: boolean): LinkingProps {
   const ref = useNavigationContainerRef<RouteList>();
   const user = useOptionalUser();
-  // Every container reads the initial URL as it mounts, but only the first may act on it.
-  const [linking] = useState(() => createLinking(audience, () => isLaunch || ref.isReady()));
+  const [linking] = useState(() => createLinking(audience, isLaunch, ref));
   const [initialState] = useState(() => {
     const path = user && hasTabs(audience) && getDestinationPath(user.id);
-    return path ? getStateFromPath(path, linking.config) : undefined;
+    return path ? getBackStackFromPath(path, linking.config) : undefined;
   });
 
   function recordCurrentPath(): void {

@@ -6,6 +6,7 @@ import { Stack } from './layout';
 import { Notice } from './Notice';
 import { Screen, type FrameProps } from './Screen';
 import { TextField, type TextFieldProps } from './TextField';
+import { useFinishedScreenGuard } from './useFinishedScreenGuard';
 import type { Form } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -64,7 +65,9 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...frame
 }: PropsWithChildren<Of<Values> & FrameProps & { submitLabel: string }>): ReactNode {
+  const { isSubmitting } = useFormState({ control: form.control });
   useLeaveGuard(form);
+  useFinishedScreenGuard(isSubmitting);
 
   return (
     <Screen footer={<SubmitButton form={form} label={submitLabel} />} {...frame}>

@@ -17,9 +17,15 @@ interface Question {
 
 const openQuestionAtom = atom<(Question & { resolve: (yes: boolean) => void }) | null>(null);
 
+/** Closes the open confirmation, if any, and resolves it to false. */
+export function cancelConfirmation(): void {
+  store.get(openQuestionAtom)?.resolve(false);
+  store.set(openQuestionAtom, null);
+}
+
 /** Asks before something that can't be undone. iOS shows one sheet at a time, so close any first. */
 export function confirm(question: Question): Promise<boolean> {
-  store.get(openQuestionAtom)?.resolve(false);
+  cancelConfirmation();
   return new Promise((resolve) => store.set(openQuestionAtom, { ...question, resolve }));
 }
 

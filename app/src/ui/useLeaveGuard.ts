@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { confirm } from './confirm';
 import type { Form } from './useForm';
 import { t } from './words';
@@ -8,8 +10,17 @@ import { t } from './words';
 export function useLeaveGuard<Values extends FieldValues>(form: Form<Values>): void {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const hasUnsavedInput = isDirty && !isSubmitting;
 
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
+  // The navigator does not see a reload or a closing tab, so the browser shows its own prompt.
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedInput) return undefined;
+    const preventUnload = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return (): void => window.removeEventListener('beforeunload', preventUnload);
+  }, [hasUnsavedInput]);
+
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
     void confirm({
       title: t('leave.title'),
       body: t('leave.body'),

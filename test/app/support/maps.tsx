@@ -7,6 +7,9 @@ const DEFAULT_LOCATION = {
   point: { lat: 19.0596, lon: 72.8295 } as { lat: number; lon: number } | null,
 };
 const mockLocation = { ...DEFAULT_LOCATION };
+let mockPromptCount = 0;
+
+export const getLocationPromptCount = () => mockPromptCount;
 
 /** Applies until the end of the current test. */
 export function setDeviceLocation(overrides: Partial<typeof DEFAULT_LOCATION>) {
@@ -21,11 +24,13 @@ export function setHasMapsKey(hasMapsKey: boolean) {
 beforeEach(() => {
   setDeviceLocation(DEFAULT_LOCATION);
   setHasMapsKey(true);
+  mockPromptCount = 0;
 });
 
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   requestForegroundPermissionsAsync: async () => {
+    mockPromptCount++;
     if (mockLocation.permission === 'unanswered') return new Promise(() => {});
     return { status: mockLocation.permission, granted: mockLocation.permission === 'granted' };
   },

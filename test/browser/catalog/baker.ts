@@ -22,7 +22,12 @@ export const bakerScreens: CatalogScreen[] = [
   },
   { name: 'chat with quote', path: '/chats/:quotedChatId', dialogs: { withdraw: 'Withdraw' } },
   { name: 'send quote', path: '/chats/:quotedChatId/quote' },
-  { name: 'saved replies', path: '/saved-replies', dialogs: { delete: 'Delete reply' } },
+  {
+    name: 'saved replies',
+    path: '/saved-replies',
+    backPath: '/chats',
+    dialogs: { delete: 'Delete reply' },
+  },
   { name: 'saved reply', path: '/saved-replies/:savedReplyId' },
 
   { name: 'board', path: '/orders' },
@@ -42,14 +47,20 @@ export const bakerScreens: CatalogScreen[] = [
     dialogs: { answer: 'Answer', refund: 'Refund' },
   },
 
-  { name: 'calendar', path: '/calendar' },
+  { name: 'calendar', path: '/calendar', backPath: '/orders' },
   { name: 'day', path: '/calendar/:bookedDay' },
-  { name: 'availability', path: '/availability', dialogs: { discard: leaveWithUnsavedCapacity } },
-  { name: 'closed dates', path: '/closed-dates' },
-  { name: 'new outside order', path: '/outside-orders/new' },
+  {
+    name: 'availability',
+    path: '/availability',
+    backPath: '/calendar',
+    dialogs: { discard: leaveWithUnsavedCapacity },
+  },
+  { name: 'closed dates', path: '/closed-dates', backPath: '/calendar' },
+  { name: 'new outside order', path: '/outside-orders/new', backPath: '/calendar' },
   {
     name: 'outside order',
     path: '/outside-orders/:outsideOrderId',
+    backPath: '/calendar',
     dialogs: { delete: 'Delete outside order' },
   },
 

@@ -62,7 +62,7 @@ export const customerScreens: CatalogScreen[] = [
     setUp: saveDeliveryAddress,
     trigger: selectTwoBakers,
   },
-  { name: 'ask bakers', path: '/ask-bakers', setUp: saveBakerSelection },
+  { name: 'ask bakers', path: '/ask-bakers', backPath: '/bakers', setUp: saveBakerSelection },
   {
     name: 'baker',
     path: '/bakers/:bakerId',
@@ -81,8 +81,13 @@ export const customerScreens: CatalogScreen[] = [
     path: '/chats/:quotedChatId',
     dialogs: { decline: 'Decline', menu: 'Report or block' },
   },
-  { name: 'compare quotes', path: '/compare/:designId' },
-  { name: 'checkout', path: '/checkout/:unpaidOrderId', dialogs: { cancel: 'Cancel order' } },
+  { name: 'compare quotes', path: '/compare/:designId', backPath: '/designs' },
+  {
+    name: 'checkout',
+    path: '/checkout/:unpaidOrderId',
+    backPath: '/orders',
+    dialogs: { cancel: 'Cancel order' },
+  },
   { name: 'checkout address', path: '/checkout/:unpaidOrderId/address' },
 
   { name: 'orders', path: '/orders' },
@@ -109,9 +114,9 @@ export const customerScreens: CatalogScreen[] = [
     dialogs: { photo: 'Photo 1', close: 'Close complaint' },
   },
   { name: 'new complaint', path: '/orders/:pickedUpOrderId/complaints/new' },
-  { name: 'report', path: '/report/:reportSubjectType/:bakerId' },
+  { name: 'report', path: '/report/:reportSubjectType/:bakerId', backPath: '/designs' },
 
-  { name: 'notifications', path: '/notifications' },
+  { name: 'notifications', path: '/notifications', backPath: '/designs' },
   {
     name: 'account',
     path: '/account',
@@ -119,7 +124,7 @@ export const customerScreens: CatalogScreen[] = [
   },
   { name: 'name and phone', path: '/account/details' },
   { name: 'change e-mail', path: '/account/email' },
-  { name: 'confirm e-mail', path: '/account/email/confirm' },
+  { name: 'confirm e-mail', path: '/account/email/confirm', backPath: '/account' },
   { name: 'password', path: '/account/password' },
   { name: 'notification settings', path: '/account/notifications' },
   { name: 'blocked users', path: '/account/blocked' },

@@ -40,6 +40,8 @@ function createNavigator(page: Page, pathParams: Record<string, string>) {
     }).toPass({ intervals: [50], timeout: 20_000 });
   }
 
+  const toUrl = (path: string) => path.replace(/:(\w+)/g, (_match, name) => pathParams[name]);
+
   async function runTrigger(trigger: Trigger) {
     if (typeof trigger === 'function') await trigger(page);
     else await button(page, trigger).first().click();
@@ -48,15 +50,14 @@ function createNavigator(page: Page, pathParams: Record<string, string>) {
 
   return {
     page,
+    toUrl,
     waitUntilIdle,
     async openScreen({ path, setUp, trigger }: CatalogScreen) {
       if (setUp) await runTrigger(setUp);
-      const url = path.replace(/:(\w+)/g, (_match, name) => pathParams[name]);
-      await page.goto(url);
+      await page.goto(toUrl(path));
       await page.getByRole('heading').first().waitFor();
       await waitUntilIdle();
-      if (url !== '/welcome')
-        expect(page.url(), 'The session was restored').not.toContain('/welcome');
+      await expect(page, 'A reload keeps the screen').toHaveURL(toUrl(path));
       if (trigger) await runTrigger(trigger);
     },
     async openDialog(trigger: Trigger) {

@@ -7,14 +7,19 @@ import type { CatalogAudience, CatalogScreen } from './types';
 
 const visitorScreens: CatalogScreen[] = [
   { name: 'welcome', path: '/welcome', dialogs: { language: 'Language' } },
-  { name: 'sign up', path: '/sign-up' },
-  { name: 'sign up with errors', path: '/sign-up', trigger: 'Create account' },
-  { name: 'sign in', path: '/sign-in' },
-  { name: 'request code', path: '/code/:codePurpose' },
+  { name: 'sign up', path: '/sign-up', backPath: '/welcome' },
+  {
+    name: 'sign up with errors',
+    path: '/sign-up',
+    backPath: '/welcome',
+    trigger: 'Create account',
+  },
+  { name: 'sign in', path: '/sign-in', backPath: '/welcome' },
+  { name: 'request code', path: '/code/:codePurpose', backPath: '/sign-in' },
   { name: 'enter code', path: '/code/:codePurpose/enter' },
-  { name: 'about', path: '/about' },
-  { name: 'shop', path: '/s/:shopSlug' },
-  { name: 'unknown shop', path: '/s/unknown' },
+  { name: 'about', path: '/about', backPath: '/welcome' },
+  { name: 'shop', path: '/s/:shopSlug', backPath: '/welcome' },
+  { name: 'unknown shop', path: '/s/unknown', backPath: '/welcome' },
 ];
 
 const riderScreens: CatalogScreen[] = [

@@ -7,6 +7,8 @@ export interface CatalogScreen {
   name: string;
   /** Each `:name` segment is a key of the result of `createPathParams`. */
   path: string;
+  /** Where Back leads when `path` was opened directly. The default is `path` without its last segment. */
+  backPath?: string;
   /** Stores the device state that the screen needs. Runs before `path` is opened. */
   setUp?: (page: Page) => Promise<void>;
   /** Leads from `path` to a state that has no URL. */

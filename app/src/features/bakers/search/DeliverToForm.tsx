@@ -1,6 +1,7 @@
 import { roundCoordinates, type Place } from '@cake-market/contract';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useIsOnScreen } from '../../../platform/useIsOnScreen';
 import { Button } from '../../../ui/Button';
 import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
@@ -37,6 +38,8 @@ interface DeliverToFormProps {
 
 export function DeliverToForm({ locateOnMount = false, onSelect }: DeliverToFormProps): ReactNode {
   const [isLocating, setIsLocating] = useState(locateOnMount);
+  // A link mounts this tab below its screen, where a permission prompt would have no context.
+  const isOnScreen = useIsOnScreen();
   return (
     <Stack gap="lg">
       <PlaceField
@@ -44,7 +47,7 @@ export function DeliverToForm({ locateOnMount = false, onSelect }: DeliverToForm
         value={null}
         onChange={(place) => place && onSelect(place)}
       />
-      {isLocating ? (
+      {isLocating && isOnScreen ? (
         <LocationRequest onSelect={onSelect} />
       ) : (
         <LocateButton onPress={() => setIsLocating(true)} />

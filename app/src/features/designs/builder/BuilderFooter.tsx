@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { isShareable } from '../designView';
@@ -20,15 +21,23 @@ export function BuilderFooter({
   const nextStep = stepNames[stepNames.indexOf(currentStep) + 1];
   const canShare = isShareable(design);
 
+  function openBakersTab(): void {
+    if (Platform.OS !== 'web') {
+      navigation.dispatch(StackActions.popTo('Home', { screen: 'Bakers' }));
+      return;
+    }
+    // A single action would overwrite the previous tab's history entry, and Back would leave the site.
+    navigation.dispatch(StackActions.popTo('Home'));
+    setTimeout(() => navigation.navigate('Home', { screen: 'Bakers' }));
+  }
+
   function finishDesign(): void {
     // A design has at most one open order, so ordering it again uses a copy.
     const isOrdered = design.status === 'ordered';
     setSelectedDesignId(isOrdered ? createDraft(getLatestContent(design.id)) : design.id);
-    navigation.dispatch(
-      bakerId
-        ? StackActions.popTo('ShareDesign', { bakerId }, { merge: true })
-        : StackActions.popTo('Home', { screen: 'Bakers' }),
-    );
+    if (bakerId)
+      navigation.dispatch(StackActions.popTo('ShareDesign', { bakerId }, { merge: true }));
+    else openBakersTab();
   }
 
   return (

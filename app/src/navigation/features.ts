@@ -1,1 +1,0 @@
-export { hasTabs } from './routeTable';
