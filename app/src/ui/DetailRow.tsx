@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type DimensionValue } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 import { Stack } from './layout';
 import { Text } from './Text';
-import { space } from './theme';
-
-/** From this font scale, two columns are too narrow for a word. */
-const MIN_STACKED_FONT_SCALE = 1.3;
+import { space, useIsLargeText } from './theme';
 
 interface DetailRowProps {
   label: string;
@@ -16,7 +13,7 @@ interface DetailRowProps {
 
 /** Renders nothing for an empty `value`. */
 export function DetailRow({ label, value, labelWidth }: DetailRowProps): ReactNode {
-  const isRow = useWindowDimensions().fontScale < MIN_STACKED_FONT_SCALE;
+  const isRow = !useIsLargeText();
   if (!value) return null;
   return (
     <Stack gap="none" style={isRow && styles.row}>

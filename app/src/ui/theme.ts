@@ -107,6 +107,9 @@ export const useColors = (): Colors => (useIsDark() ? dark : light);
 /** True on a laptop or a tablet held sideways. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
+/** True from the font scale at which two columns on a phone are too narrow for a word. */
+export const useIsLargeText = (): boolean => useWindowDimensions().fontScale >= 1.3;
+
 /** Gives a hook for styles that depend on the colours. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (colors: Colors) => Styles,

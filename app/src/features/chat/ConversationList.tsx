@@ -55,9 +55,10 @@ export function ConversationList({ selectedId, onSelect }: ConversationListProps
   const [searchInput, setSearchInput] = useState('');
   const search = useDebouncedValue(searchInput.trim(), SEARCH_DEBOUNCE_MS);
   const query = useConversations(search);
+  const isInboxEmpty = searchInput === '' && search === '' && query.data?.length === 0;
   return (
     <Stack gap="xs" grow>
-      {role === 'baker' && (
+      {role === 'baker' && !isInboxEmpty && (
         <Row style={styles.search}>
           <PillInput
             label={t('search')}

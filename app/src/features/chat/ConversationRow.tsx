@@ -6,13 +6,15 @@ import { CakePicture } from '../../ui/CakePicture';
 import { Card } from '../../ui/Card';
 import { CountBadge } from '../../ui/CountBadge';
 import { Row, Stack } from '../../ui/layout';
-import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { MAX_FIXED_FONT_SCALE, space, themedStyles } from '../../ui/theme';
+import { MAX_FIXED_FONT_SCALE, space, themedStyles, useIsLargeText } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { QuoteShortcut } from '../quotes/QuoteShortcut';
 import { formatRelativeTime } from './timeline';
 import { t } from './words';
 
 const PICTURE_SIZE = 68;
+const LARGE_TEXT_PICTURE_SIZE = 44;
 
 function formatPreview({ lastMessage, other }: Conversation): string {
   if (!lastMessage) return '';
@@ -33,50 +35,52 @@ export function ConversationRow({
 }: ConversationRowProps): ReactNode {
   const styles = useStyles();
   const { role } = useUser();
+  const isLargeText = useIsLargeText();
+  const pictureSize = isLargeText ? LARGE_TEXT_PICTURE_SIZE : PICTURE_SIZE;
   const { other, design, lastMessage, unreadCount, requestStatus, isClosed } = conversation;
   const needsQuote = role === 'baker' && requestStatus === 'pending' && !isClosed;
   return (
-    <Card flush onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
-      {design ? (
-        <CakePicture design={design} size={PICTURE_SIZE} />
-      ) : (
-        <Avatar name={other.name} size={PICTURE_SIZE} />
-      )}
-      <Stack gap="none" grow>
-        <Row>
-          <Text variant="strong" numberOfLines={1} grow>
-            {displayName(other.name)}
-          </Text>
-          {lastMessage && (
-            <Text
-              variant="caption"
-              color={unreadCount ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            >
-              {formatRelativeTime(lastMessage.sentAt)}
+    <Card flush style={isSelected && styles.selectedCard}>
+      <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
+        {design ? (
+          <CakePicture design={design} size={pictureSize} />
+        ) : (
+          <Avatar name={other.name} size={pictureSize} />
+        )}
+        <Stack gap="none" grow>
+          <Row>
+            <Text variant="strong" numberOfLines={isLargeText ? 2 : 1} grow>
+              {displayName(other.name)}
             </Text>
-          )}
-        </Row>
-        {design && (
-          <Row wrap gap="xs" justify="space-between">
+            {lastMessage && (
+              <Text
+                variant="caption"
+                color={unreadCount ? 'accent' : 'muted'}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              >
+                {formatRelativeTime(lastMessage.sentAt)}
+              </Text>
+            )}
+          </Row>
+          {design && (
             <Text variant="small" numberOfLines={1}>
               {formatCakeTitle(design.cake)}
             </Text>
-            {needsQuote && <Tag tone="warning" label={t('needsQuote')} />}
+          )}
+          <Row style={styles.preview}>
+            <Text
+              variant={unreadCount ? 'label' : 'small'}
+              color={unreadCount ? 'text' : 'muted'}
+              numberOfLines={1}
+              grow
+            >
+              {formatPreview(conversation)}
+            </Text>
+            <CountBadge count={unreadCount} />
           </Row>
-        )}
-        <Row style={styles.preview}>
-          <Text
-            variant={unreadCount ? 'label' : 'small'}
-            color={unreadCount ? 'text' : 'muted'}
-            numberOfLines={1}
-            grow
-          >
-            {formatPreview(conversation)}
-          </Text>
-          <CountBadge count={unreadCount} />
-        </Row>
-      </Stack>
+        </Stack>
+      </Touchable>
+      {needsQuote && <QuoteShortcut conversation={conversation} onSelectChat={onPress} />}
     </Card>
   );
 }
@@ -89,6 +93,7 @@ const useStyles = themedStyles((colors) => ({
     padding: space.sm,
     paddingRight: space.md,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  selectedCard: { borderColor: colors.accent },
+  selectedRow: { backgroundColor: colors.accentSoft },
   preview: { marginTop: 2 },
 }));

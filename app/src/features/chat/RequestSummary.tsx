@@ -13,7 +13,8 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { CakePicture } from '../../ui/CakePicture';
 import { DetailRow } from '../../ui/DetailRow';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
+import { PictureRow } from '../../ui/PictureRow';
 import { Text } from '../../ui/Text';
 import { useBakery } from '../bakers/queries';
 import { DietaryTags } from '../designs/DietaryTags';
@@ -44,18 +45,15 @@ export function RequestSummary({ design, request }: RequestSummaryProps): ReactN
   const { requestedDeliveryAt, requestedLocality, budgetMinor } = request;
   return (
     <Stack gap="sm">
-      <Row gap="md">
-        <CakePicture design={design} size={104} />
-        <Stack gap="none" grow>
-          <Text variant="heading">{formatCakeTitle(design.cake)}</Text>
-          <Text variant="small" color="muted">
-            {formatCakeSize(design.cake)}
-          </Text>
-          <Text variant="small" color="muted">
-            {formatCakeServings(design.cake)}
-          </Text>
-        </Stack>
-      </Row>
+      <PictureRow picture={<CakePicture design={design} size={104} />}>
+        <Text variant="heading">{formatCakeTitle(design.cake)}</Text>
+        <Text variant="small" color="muted">
+          {formatCakeSize(design.cake)}
+        </Text>
+        <Text variant="small" color="muted">
+          {formatCakeServings(design.cake)}
+        </Text>
+      </PictureRow>
       {design.preview && (
         <Text variant="caption" color="muted">
           {designWords('preview.disclaimer')}

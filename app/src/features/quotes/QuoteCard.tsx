@@ -47,7 +47,7 @@ function PriceBreakdown({ quote }: { quote: Quote }): ReactNode {
           value={deliveryFeeMinor ? formatRupees(deliveryFeeMinor) : t('noFee')}
         />
       )}
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="strong">{t('total')}</Text>
         <Text variant="title" style={isVoid && styles.voidTotal}>
           {formatRupees(totalMinor)}

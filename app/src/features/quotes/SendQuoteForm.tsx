@@ -1,33 +1,34 @@
-import {
-  displayName,
-  formatRupees,
-  formatWindow,
-  MIN_QUOTE_LEAD_TIME,
-  quoteLimits,
-} from '@cake-market/contract';
-import { useNavigation } from '@react-navigation/native';
+import { displayName, formatWindow, MIN_QUOTE_LEAD_TIME, quoteLimits } from '@cake-market/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Card } from '../../ui/Card';
-import { DetailRow } from '../../ui/DetailRow';
-import { Field, FormScreen, SubmitButton } from '../../ui/Form';
-import { Stack } from '../../ui/layout';
-import { DesignDetailsButton } from '../chat/DesignDetailsButton';
-import { RequestSummary } from '../chat/RequestSummary';
+import { Field, FormScreen } from '../../ui/Form';
+import { Columns } from '../../ui/layout';
+import { useIsWide } from '../../ui/theme';
 import { PlaceField } from '../places/PlaceField';
 import { BakerWindowPicker } from '../schedule/BakerWindowPicker';
 import { FoodSafetyFields } from './foodSafety/FoodSafetyFields';
 import { PriceFields } from './PriceFields';
 import { useQuoteForm, type QuoteContext } from './quoteForm';
+import { QuoteRequest } from './QuoteRequest';
 import { QuoteTotals } from './QuoteTotals';
 import { t } from './words';
 
-export function SendQuoteForm(props: QuoteContext): ReactNode {
+/** On a wide screen the chat is always below the form. On a phone the inbox may be instead. */
+function useReturnToChat(conversationId: string): () => void {
   const navigation = useNavigation();
+  const isWide = useIsWide();
+  return () =>
+    navigation.dispatch(
+      isWide ? StackActions.pop() : StackActions.popTo('Chat', { conversationId }),
+    );
+}
+
+export function SendQuoteForm(props: QuoteContext): ReactNode {
   // Captured on mount, so that a design shared during editing doesn't get the price of this one.
   const [context] = useState(props);
-  const { conversation, design, basePriceMinor } = context;
-  const form = useQuoteForm(context, () => navigation.goBack());
+  const { conversation, design } = context;
+  const form = useQuoteForm(context, useReturnToChat(conversation.id));
   const deliveryAt = useController({ control: form.control, name: 'deliveryAt' });
   const locality = useController({ control: form.control, name: 'locality' });
   const foodSafety = useController({ control: form.control, name: 'foodSafety' });
@@ -39,28 +40,8 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
       ? t('form.window.hint', { window: formatWindow(requestedDeliveryAt) })
       : undefined;
 
-  return (
-    <FormScreen
-      form={form}
-      title={t('send')}
-      subtitle={t('form.subtitle', { name: displayName(conversation.other.name) })}
-      submitLabel={t('send')}
-      footer={
-        <>
-          <QuoteTotals form={form} />
-          <SubmitButton form={form} label={t('send')} />
-        </>
-      }
-    >
-      <Card>
-        <Stack gap="sm">
-          <RequestSummary design={design} request={conversation} />
-          {basePriceMinor !== undefined && (
-            <DetailRow label={t('form.basePrice')} value={formatRupees(basePriceMinor)} />
-          )}
-        </Stack>
-        <DesignDetailsButton design={design} />
-      </Card>
+  const fields = (
+    <>
       <PriceFields form={form} />
       <FoodSafetyFields
         cake={design.cake}
@@ -94,6 +75,18 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
         label={t('form.description')}
         limit={quoteLimits.description}
       />
+    </>
+  );
+  return (
+    <FormScreen
+      wide
+      form={form}
+      title={t('send')}
+      subtitle={t('form.subtitle', { name: displayName(conversation.other.name) })}
+      submitLabel={t('send')}
+      summary={<QuoteTotals form={form} />}
+    >
+      <Columns gap="lg" start={<QuoteRequest {...context} />} end={fields} />
     </FormScreen>
   );
 }

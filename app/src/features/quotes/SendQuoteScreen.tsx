@@ -25,7 +25,7 @@ export function SendQuoteScreen({ route }: ScreenProps<'SendQuote'>): ReactNode 
   const pendingQuery = queries.find(({ data }) => data === undefined);
   if (pendingQuery || !conversation?.design) {
     return (
-      <Screen title={t('send')}>
+      <Screen wide title={t('send')}>
         <Loaded<unknown> query={pendingQuery ?? conversationQuery}>
           {() => (
             <EmptyState
