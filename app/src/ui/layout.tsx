@@ -45,7 +45,7 @@ interface ColumnsProps {
 export function Columns({ start, end, gap = 'xl' }: ColumnsProps): ReactNode {
   const isWide = useIsWide();
   return (
-    <Stack gap={gap} style={isWide && styles.columns}>
+    <Stack gap={isWide ? 'xxl' : gap} style={isWide && styles.columns}>
       <Stack gap={gap} grow={isWide}>
         {start}
       </Stack>
@@ -74,4 +74,4 @@ export function Section({
   );
 }
 
-const styles = StyleSheet.create({ columns: { flexDirection: 'row', columnGap: space.xxl } });
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
-import { Row, Stack } from '../../ui/layout';
+import { Columns, Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
@@ -28,8 +28,8 @@ import { t } from './words';
 export function AccountScreen(): ReactNode {
   const navigation = useNavigation();
   const { name, phone, email, role, hasPassword } = useUser();
-  return (
-    <Screen title={t('account.title')}>
+  const overview = (
+    <>
       <Row gap="lg">
         <Avatar name={name} size={64} />
         <Stack gap="xs" grow>
@@ -59,7 +59,6 @@ export function AccountScreen(): ReactNode {
         </Card>
       )}
       <Card flush>
-        <LanguageRow />
         <ListRow
           icon={UserRound}
           title={t('details.title')}
@@ -77,6 +76,13 @@ export function AccountScreen(): ReactNode {
           title={t(hasPassword ? 'password.change' : 'password.set')}
           onPress={() => navigation.navigate('Password')}
         />
+      </Card>
+    </>
+  );
+  const settings = (
+    <>
+      <Card flush>
+        <LanguageRow />
         <ListRow
           icon={Bell}
           title={t('notifications')}
@@ -94,6 +100,11 @@ export function AccountScreen(): ReactNode {
         <SignOutButton kind="secondary" />
         <SignOutButton kind="quiet" everywhere />
       </Stack>
+    </>
+  );
+  return (
+    <Screen wide title={t('account.title')}>
+      <Columns start={overview} end={settings} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
-import { formatDate, formatRupees, type EarningsEntry } from '@cake-market/contract';
+import { formatDate, type EarningsEntry } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/Card';
-import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { AmountRow } from './AmountRow';
 import { t } from './words';
 
 export function EntryCard({ entry }: { entry: EarningsEntry }): ReactNode {
@@ -11,19 +10,12 @@ export function EntryCard({ entry }: { entry: EarningsEntry }): ReactNode {
   const navigation = useNavigation();
   return (
     <Card onPress={orderId ? () => navigation.navigate('Order', { orderId }) : undefined}>
-      <Row>
-        <Stack gap="none" grow>
-          <Text variant="strong">
-            {t(`entry.${kind}`, { order: orderNumber ?? '', reference: bankReference ?? '' })}
-          </Text>
-          <Text variant="small" color="muted">
-            {formatDate(createdAt)}
-          </Text>
-        </Stack>
-        <Text variant="strong" color={amountMinor > 0 ? 'success' : 'text'}>
-          {formatRupees(amountMinor)}
-        </Text>
-      </Row>
+      <AmountRow
+        label={t(`entry.${kind}`, { order: orderNumber ?? '', reference: bankReference ?? '' })}
+        detail={formatDate(createdAt)}
+        amountMinor={amountMinor}
+        amountColor={amountMinor > 0 ? 'success' : 'text'}
+      />
     </Card>
   );
 }

@@ -4,28 +4,37 @@ import { View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Row, Section } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { radius, themedStyles } from '../../ui/theme';
+import { radius, themedStyles, useIsLargeText } from '../../ui/theme';
 import { t } from './words';
 
-/** The bars are horizontal, so that full amounts fit on a narrow phone with large text. */
+function Bar({ fraction, isFullWidth }: { fraction: number; isFullWidth?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.track, isFullWidth && styles.fullWidth]}>
+      <View style={[styles.bar, { flex: Math.max(fraction, 0) }]} />
+    </View>
+  );
+}
+
+/** The bars are horizontal, so that full amounts fit on a phone. Large text moves them below. */
 export function MonthlyChart({ months }: Pick<Earnings, 'months'>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const maxAmountMinor = Math.max(...months.map(({ amountMinor }) => amountMinor));
   if (maxAmountMinor <= 0) return null;
   return (
     <Section title={t('chart.title')}>
       <Card>
         {months.map(({ month, amountMinor }) => (
-          <Row key={month} accessible>
+          <Row key={month} accessible wrap={isLargeText} justify="space-between">
             <Text variant="label" color="muted" style={styles.month}>
               {formatMonth(`${month}-01`)}
             </Text>
-            <View style={styles.track}>
-              <View style={[styles.bar, { flex: Math.max(amountMinor, 0) / maxAmountMinor }]} />
-            </View>
+            {!isLargeText && <Bar fraction={amountMinor / maxAmountMinor} />}
             <Text variant="label" style={styles.amount}>
               {formatRupees(amountMinor)}
             </Text>
+            {isLargeText && <Bar isFullWidth fraction={amountMinor / maxAmountMinor} />}
           </Row>
         ))}
       </Card>
@@ -35,12 +44,13 @@ export function MonthlyChart({ months }: Pick<Earnings, 'months'>): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   month: { minWidth: 40 },
+  fullWidth: { width: '100%' },
   track: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     borderRadius: radius.round,
     backgroundColor: colors.sunken,
   },
   bar: { height: 12, borderRadius: radius.round, backgroundColor: colors.accent },
-  amount: { minWidth: 84, textAlign: 'right' },
+  amount: { minWidth: 92, textAlign: 'right' },
 }));

@@ -1,7 +1,7 @@
 import {
   displayName,
+  formatCakeSize,
   formatShortPlaceName,
-  formatWindow,
   type OrderSummary,
 } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -9,13 +9,15 @@ import Bike from 'lucide-react-native/icons/bike';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { CakePicture } from '../../ui/CakePicture';
 import { Card } from '../../ui/Card';
 import { IconLabel } from '../../ui/IconLabel';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
+import { PictureRow } from '../../ui/PictureRow';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
@@ -28,6 +30,7 @@ import { formatOrderTitle } from './formatOrderTitle';
 import { isAwaitingRider } from './isAwaitingRider';
 import { OrderStatusTag } from './OrderStatusTag';
 import { useUrgency } from './urgency';
+import { WindowHeading } from './WindowHeading';
 import { t } from './words';
 
 const urgencyTones = { late: 'danger', due_soon: 'warning' } as const;
@@ -36,13 +39,13 @@ function DeliverySummary({ order }: { order: OrderSummary }): ReactNode {
   const { isCollection, localityName, rider, actions } = order;
   if (isCollection) return <IconLabel icon={Store} label={t('card.collection')} />;
   return (
-    <Row wrap>
+    <>
       {localityName && (
         <IconLabel icon={MapPin} label={formatShortPlaceName(localityName)} numberOfLines={1} />
       )}
       {rider && <IconLabel icon={Bike} label={displayName(rider.name)} numberOfLines={1} />}
       {!rider && actions.includes('assign') && <IconLabel icon={Bike} label={t('card.noRider')} />}
-    </Row>
+    </>
   );
 }
 
@@ -60,31 +63,37 @@ export function BoardCard({ order, statusRow }: BoardCardProps): ReactNode {
   const buttonKind = urgency ? 'primary' : 'secondary';
   const openOrder = (): void => navigation.navigate('Order', { orderId: order.id });
   return (
-    <Card flush testID={`order-${number}`} style={urgency && styles[urgency]}>
+    <Card flush testID={`order-${number}`} style={[styles.card, urgency && styles[urgency]]}>
       <Touchable style={styles.body} onPress={openOrder}>
         <OpenChangeTag order={order} />
-        <Row gap="md">
-          <CakePicture design={design} size={80} />
-          <Stack gap="none" grow>
-            {urgency && (
-              <Tag icon={Clock} tone={urgencyTones[urgency]} label={t(`urgency.${urgency}`)} />
-            )}
-            {!statusRow && getDisplayStatus(order) !== order.status && (
-              <OrderStatusTag order={order} />
-            )}
-            <Text variant="heading">{formatWindow(order.deliveryAt)}</Text>
-            <Text variant="label">{formatOrderTitle(order)}</Text>
-            <Text variant="small" color="muted" numberOfLines={1}>
-              {t('card.reference', { number, name: displayName(customer.name) })}
+        <PictureRow picture={<CakePicture design={design} size={80} />}>
+          {urgency && (
+            <Tag icon={Clock} tone={urgencyTones[urgency]} label={t(`urgency.${urgency}`)} />
+          )}
+          {!statusRow && getDisplayStatus(order) !== order.status && (
+            <OrderStatusTag order={order} />
+          )}
+          <WindowHeading deliveryAt={order.deliveryAt} />
+          <Text variant="label">{formatOrderTitle(order)}</Text>
+          {design && !statusRow && (
+            <Text variant="small" color="muted">
+              {formatCakeSize(design.cake)}
             </Text>
-          </Stack>
-        </Row>
+          )}
+        </PictureRow>
         {statusRow}
         {design?.cake.message ? (
           <Text variant="strong">{t('card.message', { message: design.cake.message })}</Text>
         ) : null}
         {design && <DietaryTags cake={design.cake} />}
-        <DeliverySummary order={order} />
+        <Stack gap="xs">
+          <IconLabel
+            icon={UserRound}
+            label={t('card.reference', { number, name: displayName(customer.name) })}
+            numberOfLines={1}
+          />
+          <DeliverySummary order={order} />
+        </Stack>
       </Touchable>
       {getAdvanceStatus(order) && (
         <View style={styles.footer}>
@@ -101,7 +110,8 @@ export function BoardCard({ order, statusRow }: BoardCardProps): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  body: { gap: space.sm, padding: space.md },
+  card: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: space.sm, padding: space.md },
   footer: { paddingHorizontal: space.md, paddingBottom: space.md },
   late: { borderColor: colors.danger },
   due_soon: { borderColor: colors.warning },

@@ -127,12 +127,7 @@ export function BoardScreen(): ReactNode {
     />
   );
   return (
-    <Screen
-      title={t('orders')}
-      fixed
-      wide={isWide}
-      actions={isWide ? calendarToggle : <CalendarButton />}
-    >
+    <Screen title={t('orders')} fixed wide actions={isWide ? calendarToggle : <CalendarButton />}>
       <View style={styles.panes}>
         <View style={styles.boardPane}>
           <Loaded query={countsQuery}>
@@ -147,7 +142,7 @@ export function BoardScreen(): ReactNode {
         </View>
         {isWide && isCalendarOpen && (
           <ScrollView style={styles.calendarPane} contentContainerStyle={styles.calendarContent}>
-            <ScheduleOverview />
+            <ScheduleOverview isPane />
           </ScrollView>
         )}
       </View>
@@ -166,7 +161,7 @@ const useStyles = themedStyles((colors) => ({
     width: COLUMN_WIDTH,
     overflow: 'hidden',
     borderRadius: radius.lg,
-    backgroundColor: colors.sunken,
+    backgroundColor: colors.backdrop,
   },
   columnTitle: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
 }));

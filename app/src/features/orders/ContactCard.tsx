@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/Avatar';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -26,19 +26,18 @@ export function ContactCard({ party, phone, conversationId }: ContactCardProps):
           {displayName(party.name)}
         </Text>
       </Row>
-      <Row>
+      <ButtonRow>
         {conversationId && (
           <Button
             kind="secondary"
             icon={MessageCircle}
             label={t('openChat')}
             small
-            grow
             onPress={() => navigation.navigate('Chat', { conversationId })}
           />
         )}
-        {phone && <CallButton phone={phone} small grow />}
-      </Row>
+        {phone && <CallButton phone={phone} small />}
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,6 +1,8 @@
 import type { Order } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Columns, Stack } from '../../ui/layout';
+import { radius, space, themedStyles, useIsWide } from '../../ui/theme';
 import { OrderPaymentSection } from '../payments/OrderPaymentSection';
 import { QuoteTerms } from '../quotes/QuoteTerms';
 import { OrderReviewSection } from '../reviews/OrderReviewSection';
@@ -20,8 +22,10 @@ import { ProgressCard } from './ProgressCard';
 
 /** The baker's view of an order. */
 export function OrderDetails({ order }: { order: Order }): ReactNode {
-  // Once the cake is baked, its delivery takes precedence over its specification.
+  const styles = useStyles();
   const isBaked = order.history.some((entry) => entry.status === 'ready');
+  // In a single column, a baked cake's delivery comes before its specification.
+  const isDeliveryFirst = !useIsWide() && isBaked;
   const specification = (
     <>
       <CakeSection order={order} />
@@ -41,11 +45,13 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
         <OrderNotice order={order} />
         <LatestComplaintCard orderId={order.id} />
         <OpenChangeCard order={order} />
-        <OrderGallery order={order} />
+        <View style={styles.gallery}>
+          <OrderGallery order={order} />
+        </View>
         <OrderPhotoButton order={order} />
       </Stack>
       <OrderReviewSection order={order} />
-      {isBaked ? delivery : specification}
+      {isDeliveryFirst ? delivery : specification}
     </>
   );
   const details = (
@@ -55,7 +61,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
         phone={order.customerPhone}
         conversationId={order.conversationId}
       />
-      {isBaked ? specification : delivery}
+      {isDeliveryFirst ? specification : delivery}
       <Stack>
         <ProgressCard order={order} />
         <ProposeChangeRow order={order} />
@@ -66,3 +72,7 @@ export function OrderDetails({ order }: { order: Order }): ReactNode {
   );
   return <Columns start={currentWork} end={details} />;
 }
+
+const useStyles = themedStyles((colors) => ({
+  gallery: { padding: space.sm, borderRadius: radius.lg, backgroundColor: colors.sunken },
+}));

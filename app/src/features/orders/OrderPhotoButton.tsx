@@ -6,8 +6,7 @@ import { useUser } from '../../platform/currentUser';
 import { useAction } from '../../platform/mutations';
 import { pickPhotos, takePhoto, uploadPhoto, useCanPickPhotos } from '../../platform/photos';
 import { toast } from '../../platform/toast';
-import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
+import { Button, ButtonRow } from '../../ui/Button';
 import { setOrderPhoto } from './queries';
 import { t } from './words';
 
@@ -32,7 +31,7 @@ export function OrderPhotoButton({ order }: { order: Order }): ReactNode {
 
   const currentPhoto = role === 'baker' ? order.readyPhoto : order.deliveryPhoto;
   return (
-    <Row align="flex-start">
+    <ButtonRow>
       {sources.map((source) => (
         <Button
           key={source}
@@ -40,13 +39,12 @@ export function OrderPhotoButton({ order }: { order: Order }): ReactNode {
           icon={sourceIcons[source]}
           label={t(currentPhoto ? `photo.replace.${source}` : `photo.add.${source}`)}
           small
-          grow
           needsConnection
           disabled={upload.isPending}
           busy={upload.isPending && upload.variables === source}
           onPress={() => upload.mutate(source)}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 }

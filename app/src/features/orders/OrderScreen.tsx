@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useIsWide } from '../../ui/theme';
+import { MAX_FIXED_FONT_SCALE } from '../../ui/theme';
 import { RequestFreshQuoteButton } from '../quotes/RequestFreshQuoteButton';
 import { AdvanceButton, getAdvanceStatus } from './AdvanceButton';
 import { getDisplayStatus } from './displayStatus';
@@ -23,7 +23,6 @@ function formatSubtitle(order: Order): string {
 export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactNode {
   const { orderId } = route.params;
   const isBaker = useUser().role === 'baker';
-  const isWide = useIsWide();
   const query = useOrder(orderId);
   const order = query.data;
   const Content = isBaker ? OrderDetails : OrderTracking;
@@ -37,7 +36,7 @@ export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactN
     }
     if (isBaker && order.status === 'ready' && order.rider) {
       return (
-        <Text color="muted" center>
+        <Text color="muted" center maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t('awaitingPickup', { name: displayName(order.rider.name) })}
         </Text>
       );
@@ -54,7 +53,7 @@ export function OrderScreen({ navigation, route }: ScreenProps<'Order'>): ReactN
 
   return (
     <Screen
-      wide={isWide}
+      wide
       title={order ? t('orderNumber', { number: order.number }) : t('order')}
       subtitle={order && isBaker ? formatSubtitle(order) : undefined}
       footer={renderPrimaryAction()}

@@ -8,7 +8,7 @@ import { t } from './words';
 
 export function CalendarScreen(): ReactNode {
   return (
-    <Screen title={t('calendar.title')}>
+    <Screen wide title={t('calendar.title')}>
       <ScheduleOverview />
     </Screen>
   );

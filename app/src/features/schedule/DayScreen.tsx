@@ -1,47 +1,25 @@
 import { getDayStatus, isCalendarDay, type DayOrders, type Schedule } from '@cake-market/contract';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../platform/routes';
 import { ActionButton } from '../../ui/ActionButton';
-import { EmptyState } from '../../ui/EmptyState';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { PrintButton } from '../../ui/PrintButton';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { SidePaneLayout } from '../../ui/SidePaneLayout';
+import { space, useIsWide } from '../../ui/theme';
 import { getFirstWindowDay } from '../../ui/WindowPicker';
-import { BoardCard } from '../orders/BoardCard';
-import { OrderStatusTag } from '../orders/OrderStatusTag';
 import { AddOutsideOrderButton } from './AddOutsideOrderButton';
 import { createBakeSheetDocument } from './bakeSheet';
+import { CalendarCard } from './CalendarCard';
 import { CalendarScreen } from './CalendarScreen';
-import { isMarketOrder, mergeByDueTime, type DayEntry } from './dayEntries';
-import { formatDayLoad, getDayLoad } from './dayLoad';
-import { formatCalendarDay, formatSizeAndWeight } from './format';
-import { OutsideOrderCard } from './OutsideOrderCard';
-import { setDayClosed, useDayOrders, useSchedule } from './queries';
+import { mergeByDueTime } from './dayEntries';
+import { DayEntryList } from './DayEntryList';
+import { formatDayLoad, getDayLoad, toLoadNote } from './dayLoad';
+import { formatCalendarDay } from './format';
+import { getFirstCalendarDay, setDayClosed, useDayOrders, useSchedule } from './queries';
 import { t } from './words';
-
-function EntryCard({ entry }: { entry: DayEntry }): ReactNode {
-  if (!isMarketOrder(entry)) return <OutsideOrderCard order={entry} />;
-  const { design, weightKg } = entry;
-  const statusRow = (
-    <Row wrap>
-      <OrderStatusTag order={entry} />
-      {design && <Text variant="label">{formatSizeAndWeight(design.cake, weightKg)}</Text>}
-    </Row>
-  );
-  return <BoardCard order={entry} statusRow={statusRow} />;
-}
-
-function EntryList({ entries }: { entries: DayEntry[] }): ReactNode {
-  if (!entries.length) {
-    return (
-      <EmptyState icon={CalendarDays} title={t('day.empty.title')} body={t('day.empty.body')} />
-    );
-  }
-  return entries.map((entry) => <EntryCard key={entry.id} entry={entry} />);
-}
 
 function CloseDayButton({ schedule, day }: { schedule: Schedule; day: string }): ReactNode {
   const isClosed = getDayStatus(schedule, day) === 'closed';
@@ -64,33 +42,76 @@ function BakeSheetButton({ day, dayOrders }: { day: string; dayOrders: DayOrders
   );
 }
 
-function DayView({ day }: { day: string }): ReactNode {
+function DayView({
+  day,
+  onSelectDay,
+}: {
+  day: string;
+  onSelectDay: (day: string) => void;
+}): ReactNode {
+  const isWide = useIsWide();
   const { data: schedule } = useSchedule();
   const query = useDayOrders(day);
   const entries = query.data ? mergeByDueTime(query.data) : [];
   const isUpcoming = day >= getFirstWindowDay(0);
+
+  const entryList = (
+    <Loaded query={query}>
+      {() => <DayEntryList entries={entries} columnCount={isWide ? 2 : 1} />}
+    </Loaded>
+  );
+  const actions = isUpcoming && schedule && (
+    <Stack gap="xs">
+      <AddOutsideOrderButton day={day} />
+      <CloseDayButton schedule={schedule} day={day} />
+    </Stack>
+  );
+  const calendarPane = schedule && (
+    <>
+      <CalendarCard
+        selectedDay={day}
+        minDay={getFirstCalendarDay()}
+        getDayNote={(otherDay) => toLoadNote(getDayLoad(schedule, otherDay))}
+        onSelect={onSelectDay}
+      />
+      {actions}
+    </>
+  );
+
   return (
     <Screen
+      wide
+      fixed={isWide}
       title={formatCalendarDay(day)}
       subtitle={schedule && formatDayLoad(getDayLoad(schedule, day))}
       footer={
         query.data && entries.length > 0 && <BakeSheetButton day={day} dayOrders={query.data} />
       }
     >
-      <Loaded query={query}>
-        {() => (
-          <Stack>
-            <EntryList entries={entries} />
-            {isUpcoming && <AddOutsideOrderButton day={day} />}
-            {isUpcoming && schedule && <CloseDayButton schedule={schedule} day={day} />}
-          </Stack>
-        )}
-      </Loaded>
+      {isWide ? (
+        <SidePaneLayout pane={calendarPane}>
+          <ScrollView key={day} contentContainerStyle={styles.entries}>
+            {entryList}
+          </ScrollView>
+        </SidePaneLayout>
+      ) : (
+        <>
+          {entryList}
+          {actions}
+        </>
+      )}
     </Screen>
   );
 }
 
-export function DayScreen({ route }: ScreenProps<'ScheduleDay'>): ReactNode {
+export function DayScreen({ route, navigation }: ScreenProps<'ScheduleDay'>): ReactNode {
   const { day } = route.params;
-  return isCalendarDay(day) ? <DayView day={day} /> : <CalendarScreen />;
+  if (!isCalendarDay(day)) return <CalendarScreen />;
+  return (
+    <DayView day={day} onSelectDay={(selectedDay) => navigation.setParams({ day: selectedDay })} />
+  );
 }
+
+const styles = StyleSheet.create({
+  entries: { flexGrow: 1, padding: space.lg, paddingTop: space.sm },
+});

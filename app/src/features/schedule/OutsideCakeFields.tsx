@@ -38,10 +38,8 @@ function PhotoField({ form }: { form: OutsideOrderForm }): ReactNode {
   );
 }
 
-/** The optional fields of an outside order. */
-export function OutsideCakeFields({ form }: { form: OutsideOrderForm }): ReactNode {
-  const { field: sizeField } = useController({ control: form.control, name: 'size' });
-
+/** The optional typed fields of an outside order's cake. */
+export function OutsideCakeTextFields({ form }: { form: OutsideOrderForm }): ReactNode {
   return (
     <>
       <Field optional form={form} name="flavor" label={designWords('field.flavor')} />
@@ -54,6 +52,16 @@ export function OutsideCakeFields({ form }: { form: OutsideOrderForm }): ReactNo
         label={designWords('field.message')}
         limit={cakeLimits.message}
       />
+    </>
+  );
+}
+
+/** The remaining optional fields: choices, the photo and the notes. */
+export function OutsideCakeOptionFields({ form }: { form: OutsideOrderForm }): ReactNode {
+  const { field: sizeField } = useController({ control: form.control, name: 'size' });
+
+  return (
+    <>
       <RadioChipGroup
         label={designWords('field.size')}
         options={sizes}

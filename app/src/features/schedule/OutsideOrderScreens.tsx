@@ -8,9 +8,10 @@ import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Field, FormScreen } from '../../ui/Form';
 import { FormLoader } from '../../ui/FormLoader';
+import { Columns } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { BakerWindowPicker } from './BakerWindowPicker';
-import { OutsideCakeFields } from './OutsideCakeFields';
+import { OutsideCakeOptionFields, OutsideCakeTextFields } from './OutsideCakeFields';
 import { useOutsideOrderForm, type OutsideOrderSource } from './outsideOrderForm';
 import { deleteOutsideOrder, useOutsideOrder } from './queries';
 import { t } from './words';
@@ -25,9 +26,8 @@ function OutsideOrderEditor({
   const navigation = useNavigation();
   const form = useOutsideOrderForm(source, () => navigation.goBack());
   const deliveryAt = useController({ control: form.control, name: 'deliveryAt' });
-  return (
-    <FormScreen form={form} title={t('outside.title')} submitLabel={t('save')}>
-      <Text color="muted">{t('outside.help')}</Text>
+  const mainFields = (
+    <>
       <Field
         form={form}
         name="customerName"
@@ -43,8 +43,19 @@ function OutsideOrderEditor({
         error={deliveryAt.fieldState.error?.message}
         minLeadTime={MIN_LEAD_TIME}
       />
-      <OutsideCakeFields form={form} />
+      <OutsideCakeTextFields form={form} />
+    </>
+  );
+  const otherFields = (
+    <>
+      <OutsideCakeOptionFields form={form} />
       {children}
+    </>
+  );
+  return (
+    <FormScreen wide form={form} title={t('outside.title')} submitLabel={t('save')}>
+      <Text color="muted">{t('outside.help')}</Text>
+      <Columns gap="lg" start={mainFields} end={otherFields} />
     </FormScreen>
   );
 }
@@ -80,7 +91,7 @@ export function EditOutsideOrderScreen({
 
   if (isDeleted) return null;
   return (
-    <FormLoader title={t('outside.title')} query={query}>
+    <FormLoader wide title={t('outside.title')} query={query}>
       {(order) => (
         <OutsideOrderEditor order={order}>
           <Button

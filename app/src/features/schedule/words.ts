@@ -18,7 +18,7 @@ export const t = defineWords('schedule', {
   'quote.closed': 'Choose another date, or open this one in your calendar.',
 
   'calendar.title': 'Calendar',
-  'calendar.help': 'Tap a day for its cakes and bake sheet.',
+  'calendar.help': 'Small numbers count your cakes. Tap a day for its bake sheet.',
   'pause.active.title': 'Taking requests',
   'pause.active.detail': 'Pause to leave search for a while.',
   'pause.paused.title': 'Requests are paused',

@@ -11,9 +11,8 @@ import { exportFile } from '../../platform/exportFile';
 import { useAction } from '../../platform/mutations';
 import { shareText } from '../../platform/shareText';
 import { toast } from '../../platform/toast';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -45,21 +44,15 @@ function ShareActions({ slug, url, qrPngBase64, isShared }: ShopLink): ReactNode
 
   return (
     <>
-      <Row>
+      <ButtonRow>
         <Button
-          grow
           kind="secondary"
           icon={Copy}
           label={t('link.copy')}
           onPress={() => sharing.mutate(copyLink)}
         />
-        <Button
-          grow
-          icon={Share2}
-          label={t('link.share')}
-          onPress={() => sharing.mutate(shareLink)}
-        />
-      </Row>
+        <Button icon={Share2} label={t('link.share')} onPress={() => sharing.mutate(shareLink)} />
+      </ButtonRow>
       <Button
         small
         kind="quiet"

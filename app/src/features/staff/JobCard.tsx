@@ -24,7 +24,9 @@ function StopRow({ icon, label, name }: { icon: Glyph; label: string; name: stri
         <Text variant="small" color="muted">
           {label}
         </Text>
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
       </Stack>
     </Row>
   );
@@ -38,7 +40,7 @@ function OpenJobNotices({ orderId }: { orderId: string }): ReactNode {
 export function JobCard({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();
   return (
-    <Card flush>
+    <Card flush style={styles.card}>
       <Touchable
         style={styles.body}
         onPress={() => navigation.navigate('Job', { orderId: order.id })}
@@ -64,6 +66,7 @@ export function JobCard({ order }: { order: OrderSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.md, padding: space.lg },
+  card: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: space.md, padding: space.lg },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

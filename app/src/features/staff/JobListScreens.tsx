@@ -5,11 +5,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
+import { useIsWide } from '../../ui/theme';
 import { useOrders } from '../orders/queries';
 import { JobCard } from './JobCard';
 import { JoinBakerPrompt } from './JoinBakerForm';
 import { useLinks } from './queries';
 import { t } from './words';
+
+const useColumnCount = (): number => (useIsWide() ? 2 : 1);
 
 function JobsEmptyState(): ReactNode {
   const links = useLinks();
@@ -29,8 +32,9 @@ function JobsEmptyState(): ReactNode {
 export function JobsScreen(): ReactNode {
   const orders = useOrders({ open: true });
   return (
-    <Screen title={t('jobs.title')} fixed>
+    <Screen title={t('jobs.title')} fixed wide>
       <PagedList
+        columnCount={useColumnCount()}
         query={orders}
         renderItem={(order) => <JobCard order={order} />}
         empty={<JobsEmptyState />}
@@ -42,8 +46,9 @@ export function JobsScreen(): ReactNode {
 export function HistoryScreen(): ReactNode {
   const orders = useOrders({ open: false });
   return (
-    <Screen title={t('history.title')} fixed>
+    <Screen title={t('history.title')} fixed wide>
       <PagedList
+        columnCount={useColumnCount()}
         query={orders}
         renderItem={(order) => <JobCard order={order} />}
         empty={

@@ -14,6 +14,7 @@ import { Card } from '../../ui/Card';
 import { Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { AddressText } from '../orders/AddressText';
 import { CallButton } from '../orders/CallButton';
 import type { MapMarker } from '../places/mapTypes';
@@ -68,23 +69,39 @@ function DropOffCard({ job, address }: { job: Job; address: Address }): ReactNod
   );
 }
 
-/** The map and both stops of a job. The next stop comes first. */
-export function JobRoute({ job }: { job: Job }): ReactNode {
+interface JobStops {
+  pickup: NonNullable<Job['pickup']>;
+  address: Address;
+}
+
+/** Returns null once the rider may no longer see the stops. */
+function useJobStops({ pickup, address, closedAt }: Job): JobStops | null {
   const now = useNow();
-  const { pickup, address, closedAt } = job;
   // The server applies the same deadline, but an offline device never receives its response.
   const isAccessExpired = closedAt !== null && now >= Date.parse(closedAt) + RIDER_GRACE_PERIOD;
-  if (!pickup || !address || isAccessExpired) return <Notice text={t('job.detailsRemoved')} />;
+  return pickup && address && !isAccessExpired ? { pickup, address } : null;
+}
 
-  const isPickedUp = job.status === 'picked_up' || job.status === 'delivered';
+export function JobMap({ job }: { job: Job }): ReactNode {
+  const stops = useJobStops(job);
+  const isWide = useIsWide();
+  if (!stops) return null;
   const markers: MapMarker[] = [
-    { ...pickup, id: 'pickup', kind: 'baker', label: t('job.pickup') },
-    { ...address.locality, id: 'dropOff', kind: 'destination', label: t('job.dropOff') },
+    { ...stops.pickup, id: 'pickup', kind: 'baker', label: t('job.pickup') },
+    { ...stops.address.locality, id: 'dropOff', kind: 'destination', label: t('job.dropOff') },
   ];
+  return <PlaceMap markers={markers} height={isWide ? 420 : 180} />;
+}
+
+/** The next stop comes first. */
+export function JobStopCards({ job }: { job: Job }): ReactNode {
+  const stops = useJobStops(job);
+  if (!stops) return <Notice text={t('job.detailsRemoved')} />;
+  const { pickup, address } = stops;
+  const isPickedUp = job.status === 'picked_up' || job.status === 'delivered';
   const dropOffCard = <DropOffCard job={job} address={address} />;
   return (
-    <Stack>
-      <PlaceMap markers={markers} height={180} />
+    <>
       {isPickedUp && dropOffCard}
       <StopCard title={t('job.pickup')} point={pickup} phone={job.bakerPhone}>
         <Stack gap="none">
@@ -93,6 +110,6 @@ export function JobRoute({ job }: { job: Job }): ReactNode {
         </Stack>
       </StopCard>
       {!isPickedUp && dropOffCard}
-    </Stack>
+    </>
   );
 }

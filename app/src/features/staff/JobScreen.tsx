@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../platform/routes';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Section, Stack } from '../../ui/layout';
+import { Columns, Section } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Picture } from '../../ui/Picture';
 import { Screen } from '../../ui/Screen';
@@ -14,29 +14,35 @@ import { radius } from '../../ui/theme';
 import { AdvanceButton } from '../orders/AdvanceButton';
 import { OrderPhotoButton } from '../orders/OrderPhotoButton';
 import { OrderTimeline } from '../orders/OrderTimeline';
-import { JobRoute } from './JobRoute';
+import { JobMap, JobStopCards } from './JobRoute';
 import { JobNotices, JobSummary } from './JobSummary';
 import { useJob, type Job } from './queries';
 import { ReportFailureButton } from './ReportFailureButton';
 import { t } from './words';
 
 function JobDetails({ job }: { job: Job }): ReactNode {
-  return (
-    <Stack>
+  const overview = (
+    <>
       <JobSummary order={job} />
       <JobNotices job={job} />
       {job.deliveryPhoto && (
         <Picture image={job.deliveryPhoto} description={t('job.photo')} full style={styles.photo} />
       )}
-      <JobRoute job={job} />
+      <JobMap job={job} />
+    </>
+  );
+  const steps = (
+    <>
+      <JobStopCards job={job} />
       {job.transitions.length > 0 && <ReportFailureButton orderId={job.id} />}
       <Card>
         <Section title={t('job.progress')}>
           <OrderTimeline order={job} />
         </Section>
       </Card>
-    </Stack>
+    </>
   );
+  return <Columns gap="md" start={overview} end={steps} />;
 }
 
 function renderFooter(job: Job): ReactNode {
@@ -49,18 +55,18 @@ export function JobScreen({ route }: ScreenProps<'Job'>): ReactNode {
   const query = useJob(route.params.orderId);
   if (isRefusal(query.error, 'not_found')) {
     return (
-      <Screen title={t('job.title')}>
+      <Screen wide title={t('job.title')}>
         <EmptyState icon={Bike} title={t('job.unassigned.title')} body={t('job.unassigned.body')} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('job.title')} footer={query.data && renderFooter(query.data)}>
+    <Screen wide title={t('job.title')} footer={query.data && renderFooter(query.data)}>
       <Loaded query={query}>{(job) => <JobDetails job={job} />}</Loaded>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.lg },
+  photo: { width: '100%', maxWidth: 420, aspectRatio: 4 / 3, borderRadius: radius.lg },
 });

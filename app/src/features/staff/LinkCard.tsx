@@ -3,21 +3,24 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ActionIconButton } from '../../ui/ActionButton';
 import { Avatar } from '../../ui/Avatar';
+import { ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { CallButton } from '../orders/CallButton';
 import { deleteLink } from './queries';
 import { t } from './words';
 
 /** A linked rider or baker. `children` are extra buttons beside Call. */
 export function LinkCard({ link, children }: PropsWithChildren<{ link: RiderLink }>): ReactNode {
+  const isLargeText = useIsLargeText();
   const name = displayName(link.name);
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={link.name} />
+        {!isLargeText && <Avatar name={link.name} />}
         <Stack gap="none" grow>
           <Row wrap>
             <Text variant="strong">{name}</Text>
@@ -38,10 +41,10 @@ export function LinkCard({ link, children }: PropsWithChildren<{ link: RiderLink
           action={() => deleteLink({ userId: link.id })}
         />
       </Row>
-      <Row align="flex-start">
-        {link.phone ? <CallButton small grow phone={link.phone} /> : null}
+      <ButtonRow>
+        {link.phone ? <CallButton small phone={link.phone} /> : null}
         {children}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

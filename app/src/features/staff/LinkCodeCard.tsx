@@ -7,9 +7,9 @@ import { serverUrl } from '../../platform/server';
 import { shareText } from '../../platform/shareText';
 import { toast } from '../../platform/toast';
 import { ActionButton } from '../../ui/ActionButton';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Row, Section, Stack } from '../../ui/layout';
+import { Section, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
@@ -35,15 +35,14 @@ function ActiveCode({ code, expiresAt }: LinkCode): ReactNode {
           {t('code.expiry', { time })}
         </Text>
       </Stack>
-      <Row>
-        <Button grow kind="secondary" icon={Copy} label={t('code.copy')} onPress={copyCode} />
+      <ButtonRow>
+        <Button kind="secondary" icon={Copy} label={t('code.copy')} onPress={copyCode} />
         <Button
-          grow
           icon={Share2}
           label={t('code.share')}
           onPress={() => shareText(t('code.invitation', { url: serverUrl, code, time }))}
         />
-      </Row>
+      </ButtonRow>
     </Stack>
   );
 }

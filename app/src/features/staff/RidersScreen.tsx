@@ -5,6 +5,8 @@ import { ActionButton, type Confirmation } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
+import { SidePaneLayout } from '../../ui/SidePaneLayout';
+import { useIsWide } from '../../ui/theme';
 import { LinkCard } from './LinkCard';
 import { LinkCodeCard } from './LinkCodeCard';
 import { setRiderAway, useLinks } from './queries';
@@ -22,7 +24,6 @@ function AwayButton({ rider }: { rider: RiderLink }): ReactNode {
   return (
     <ActionButton
       small
-      grow
       kind="secondary"
       label={t(rider.away ? 'link.markAvailable' : 'link.markAway')}
       needsConnection
@@ -34,20 +35,24 @@ function AwayButton({ rider }: { rider: RiderLink }): ReactNode {
 
 export function RidersScreen(): ReactNode {
   const riders = useLinks();
+  const isWide = useIsWide();
+  const list = (
+    <PagedList
+      query={riders}
+      header={isWide ? undefined : <LinkCodeCard />}
+      renderItem={(rider) => (
+        <LinkCard link={rider}>
+          <AwayButton rider={rider} />
+        </LinkCard>
+      )}
+      empty={
+        <EmptyState icon={Bike} title={t('riders.empty.title')} body={t('riders.empty.body')} />
+      }
+    />
+  );
   return (
-    <Screen title={t('riders.title')} fixed>
-      <PagedList
-        query={riders}
-        header={<LinkCodeCard />}
-        renderItem={(rider) => (
-          <LinkCard link={rider}>
-            <AwayButton rider={rider} />
-          </LinkCard>
-        )}
-        empty={
-          <EmptyState icon={Bike} title={t('riders.empty.title')} body={t('riders.empty.body')} />
-        }
-      />
+    <Screen title={t('riders.title')} fixed wide>
+      {isWide ? <SidePaneLayout pane={<LinkCodeCard />}>{list}</SidePaneLayout> : list}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { useController } from 'react-hook-form';
 import { useSite } from '../../../platform/useSite';
 import { ChipField } from '../../../ui/ChipField';
 import { Field } from '../../../ui/Form';
-import { Section, Stack } from '../../../ui/layout';
+import { Columns, Section } from '../../../ui/layout';
 import type { Form } from '../../../ui/useForm';
 import { PinPicker } from '../../places/PinPicker';
 import { PlaceField } from '../../places/PlaceField';
@@ -58,8 +58,8 @@ function PickupPointField({ form }: FieldsProps): ReactNode {
 
 export function BakeryFields({ form }: FieldsProps): ReactNode {
   const requireFssai = useSite()?.requireFssai;
-  return (
-    <Stack gap="xl">
+  const locationFields = (
+    <>
       <Field
         form={form}
         name="businessName"
@@ -84,33 +84,36 @@ export function BakeryFields({ form }: FieldsProps): ReactNode {
         />
         <PickupPointField form={form} />
       </Section>
-      <Section title={t('details.about')}>
-        <Field
-          form={form}
-          name="bio"
-          label={t('details.bio')}
-          placeholder={t('details.bioPlaceholder')}
-          limit={bakerLimits.bio}
-          multiline
-          optional
-        />
-        <ChipField
-          multiple
-          form={form}
-          name="dietarySupport"
-          label={t('details.dietary')}
-          options={dietaryFlags}
-          getLabel={getDietaryLabel}
-        />
-        <Field
-          form={form}
-          name="fssaiNumber"
-          inputMode="numeric"
-          label={t('details.fssai')}
-          hint={t(requireFssai ? 'details.fssaiRequiredHint' : 'details.fssaiHint')}
-          optional={!requireFssai}
-        />
-      </Section>
-    </Stack>
+    </>
   );
+  const aboutFields = (
+    <Section title={t('details.about')}>
+      <Field
+        form={form}
+        name="bio"
+        label={t('details.bio')}
+        placeholder={t('details.bioPlaceholder')}
+        limit={bakerLimits.bio}
+        multiline
+        optional
+      />
+      <ChipField
+        multiple
+        form={form}
+        name="dietarySupport"
+        label={t('details.dietary')}
+        options={dietaryFlags}
+        getLabel={getDietaryLabel}
+      />
+      <Field
+        form={form}
+        name="fssaiNumber"
+        inputMode="numeric"
+        label={t('details.fssai')}
+        hint={t(requireFssai ? 'details.fssaiRequiredHint' : 'details.fssaiHint')}
+        optional={!requireFssai}
+      />
+    </Section>
+  );
+  return <Columns start={locationFields} end={aboutFields} />;
 }

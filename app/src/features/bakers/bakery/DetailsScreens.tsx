@@ -26,7 +26,7 @@ export function SetUpBakeryScreen(): ReactNode {
     saveBakery,
   );
   return (
-    <FormScreen form={form} title={t('setup.title')} submitLabel={t('setup.submit')}>
+    <FormScreen wide form={form} title={t('setup.title')} submitLabel={t('setup.submit')}>
       <BakeryFields form={form} />
       <SignOutButton kind="quiet" />
     </FormScreen>
@@ -45,7 +45,7 @@ function EditBakeryForm({ bakery }: { bakery: Bakery }): ReactNode {
     },
   );
   return (
-    <FormScreen form={form} title={t('details.title')} submitLabel={t('save')}>
+    <FormScreen wide form={form} title={t('details.title')} submitLabel={t('save')}>
       <BakeryFields form={form} />
     </FormScreen>
   );
@@ -53,7 +53,7 @@ function EditBakeryForm({ bakery }: { bakery: Bakery }): ReactNode {
 
 export function EditBakeryScreen(): ReactNode {
   return (
-    <FormLoader query={useBakery()} title={t('details.title')}>
+    <FormLoader wide query={useBakery()} title={t('details.title')}>
       {(bakery) => <EditBakeryForm bakery={bakery} />}
     </FormLoader>
   );

@@ -14,11 +14,12 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../../platform/currentUser';
 import { useSite } from '../../../platform/useSite';
 import { Card } from '../../../ui/Card';
-import { Section } from '../../../ui/layout';
+import { Columns, Section } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { useIsWide } from '../../../ui/theme';
 import { PauseControl } from '../../schedule/PauseControl';
 import { BakerCard } from '../BakerCard';
 import { formatFromPrice } from '../format';
@@ -34,11 +35,18 @@ interface ProfileContentProps {
 
 function ProfileContent({ bakery, portfolio }: ProfileContentProps): ReactNode {
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const isUnlisted = useSite()?.requireFssai && !bakery.fssaiNumber;
   const prices = bakery.basePrices.map((price) => price.priceMinor);
   const fromPriceMinor = prices.length ? Math.min(...prices) : null;
   const photos = portfolio.slice(0, CARD_PHOTO_COUNT).map((item) => item.image);
-  return (
+  const preview = (
+    <Section title={t('profile.preview')}>
+      <BakerCard baker={{ ...bakery, fromPriceMinor, photos }} />
+      <UploadControls photoCount={portfolio.length} />
+    </Section>
+  );
+  const sections = (
     <>
       {isUnlisted && <Notice tone="warning" text={t('profile.unlisted')} />}
       {bakery.isPaused && <PauseControl />}
@@ -51,10 +59,7 @@ function ProfileContent({ bakery, portfolio }: ProfileContentProps): ReactNode {
           onPress={() => navigation.navigate('ShopLink')}
         />
       </Card>
-      <Section title={t('profile.preview')}>
-        <BakerCard baker={{ ...bakery, fromPriceMinor, photos }} />
-        <UploadControls photoCount={portfolio.length} />
-      </Section>
+      {!isWide && preview}
       <Card flush>
         <ListRow
           icon={Images}
@@ -86,13 +91,14 @@ function ProfileContent({ bakery, portfolio }: ProfileContentProps): ReactNode {
       </Card>
     </>
   );
+  return isWide ? <Columns start={sections} end={preview} /> : sections;
 }
 
 export function ProfileScreen(): ReactNode {
   const bakeryQuery = useBakery();
   const portfolioQuery = usePortfolio(useUser().id);
   return (
-    <Screen title={t('profile.title')}>
+    <Screen wide title={t('profile.title')}>
       <Loaded query={bakeryQuery}>
         {(bakery) => (
           <Loaded query={portfolioQuery}>

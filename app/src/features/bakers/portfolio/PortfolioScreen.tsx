@@ -14,10 +14,11 @@ import { UploadControls } from './UploadControls';
 
 export function PortfolioScreen(): ReactNode {
   const query = usePortfolio(useUser().id);
-  const columnCount = useIsWide() ? 3 : 2;
+  const columnCount = useIsWide() ? 4 : 2;
   const photoCount = query.data?.length ?? 0;
   return (
     <Screen
+      wide
       title={t('portfolio.title')}
       subtitle={query.data && t('portfolio.count', { photoCount, max: bakerLimits.portfolio })}
       footer={query.data && <UploadControls photoCount={photoCount} />}

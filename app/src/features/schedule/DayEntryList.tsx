@@ -1,0 +1,44 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { Grid } from '../bakers/portfolio/Grid';
+import { BoardCard } from '../orders/BoardCard';
+import { OrderStatusTag } from '../orders/OrderStatusTag';
+import { isMarketOrder, type DayEntry } from './dayEntries';
+import { formatSizeAndWeight } from './format';
+import { OutsideOrderCard } from './OutsideOrderCard';
+import { t } from './words';
+
+function EntryCard({ entry }: { entry: DayEntry }): ReactNode {
+  if (!isMarketOrder(entry)) return <OutsideOrderCard order={entry} />;
+  const { design, weightKg } = entry;
+  const statusRow = (
+    <Row wrap>
+      <OrderStatusTag order={entry} />
+      {design && <Text variant="label">{formatSizeAndWeight(design.cake, weightKg)}</Text>}
+    </Row>
+  );
+  return <BoardCard order={entry} statusRow={statusRow} />;
+}
+
+interface DayEntryListProps {
+  entries: DayEntry[];
+  columnCount: number;
+}
+
+export function DayEntryList({ entries, columnCount }: DayEntryListProps): ReactNode {
+  if (!entries.length) {
+    return (
+      <EmptyState icon={CalendarDays} title={t('day.empty.title')} body={t('day.empty.body')} />
+    );
+  }
+  return (
+    <Grid
+      items={entries}
+      columnCount={columnCount}
+      renderItem={(entry) => <EntryCard entry={entry} />}
+    />
+  );
+}
