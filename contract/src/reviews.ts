@@ -25,7 +25,7 @@ export const Review = type({
   photo: Image.or('null'),
   /** The first name only. Null once the author is erased. */
   authorName: 'string | null',
-  /** Empty if the operator hid it. */
+  /** Empty, and final, if the operator hid it or the review's author is erased. */
   reply: 'string | null',
   /** A hidden review has no content, is unlisted and does not count toward the rating. */
   isHidden: 'boolean',

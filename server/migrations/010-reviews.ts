@@ -6,7 +6,7 @@ export default /* sql */ `
     customer_id uuid not null references users,
     rating smallint not null check (rating between 1 and 5),
     text text not null,
-    image_id uuid references images on delete set null,
+    image_id uuid references images,
     reply text,
     is_hidden boolean not null default false,
     created_at timestamptz not null

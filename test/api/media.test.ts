@@ -1,4 +1,5 @@
 import { DAY, imageLimits } from '@cake-market/contract';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { fileKey } from '../../server/src/features/media/images';
@@ -49,6 +50,23 @@ test.each([
   await expectRefusal(customer.uploadImage({ bytes: await makeBytes() }), code);
 });
 
+test.each(['jpeg', 'png', 'webp', 'avif'])(
+  'a corrupted %s is stored, or refused with a cause',
+  async (format) => {
+    const validBytes = await blankPicture(16, 16).toFormat(format).toBuffer();
+    const byteIndexes = fc.nat(validBytes.length - 1);
+    const property = fc.asyncProperty(byteIndexes, fc.nat(255), async (index, value) => {
+      const bytes = Buffer.from(validBytes).fill(value, index, index + 1);
+      const outcome = await customer.uploadImage({ bytes }).then(
+        () => 'stored',
+        ({ code }) => code,
+      );
+      expect(outcome).toMatch(/^stored$|^image_/);
+    });
+    await fc.assert(property, { numRuns: 10 });
+  },
+);
+
 test('a private link opens only as it was signed, and only for a while', async () => {
   const [image, other] = [
     await customer.uploadImage({ bytes: await samplePhoto() }),
@@ -74,4 +92,11 @@ test('an upload that nothing uses is deleted after a day', async () => {
   market.clock.advance(DAY);
   await market.sweep();
   expect(await stored()).toBeNull();
+});
+
+test('every foreign key to an image prevents the sweep from deleting it', async () => {
+  const { rows } = await market.services.pool.query(
+    `select conname from pg_constraint where confrelid = 'images'::regclass and confdeltype <> 'a'`,
+  );
+  expect(rows).toEqual([]);
 });

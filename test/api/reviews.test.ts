@@ -1,3 +1,4 @@
+import { DAY, DELETION_GRACE_PERIOD } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn, type Given } from '../support/journey';
@@ -32,6 +33,15 @@ describe('review', () => {
   test('a repeated request returns the stored review', async () => {
     const { customer, orderId, review } = await createReview();
     expect(await customer.reviewOrder({ orderId, rating: 1, text: 'Changed' })).toEqual(review);
+  });
+
+  test('keeps its photo after the sweep of unused uploads', async () => {
+    const { customer, orderId } = await createDeliveredOrder();
+    const { id: imageId } = await uploadSamplePhoto(customer);
+    const { photo } = await customer.reviewOrder({ orderId, rating: 5, imageId });
+    market.clock.advance(DAY);
+    await market.sweep();
+    expect((await fetch(market.url + photo.url)).status).toBe(200);
   });
 
   test('parallel reviews and retries count each order once', async () => {
@@ -117,6 +127,16 @@ describe('reply', () => {
     const sendReply = () => baker.replyToReview({ id: review.id, reply: 'Thank you' });
     await Promise.all([sendReply(), sendReply()]);
     expect(await listNotificationsOfKind(customer, 'review_replied')).toMatchObject([{ orderId }]);
+  });
+
+  test('cannot be written again after the customer’s erasure', async () => {
+    const { customer, baker, review } = await createReview();
+    await baker.replyToReview({ id: review.id, reply: 'Thank you' });
+    await customer.requestDeletion();
+    market.clock.advance(DELETION_GRACE_PERIOD);
+    await market.sweep();
+    const { reply } = await baker.replyToReview({ id: review.id, reply: 'Thank you again' });
+    expect(reply).toBe('');
   });
 
   test('is rejected from another baker', async () => {

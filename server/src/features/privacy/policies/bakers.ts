@@ -30,10 +30,10 @@ export const bakerPolicies = {
         .select(['orderId', 'rating', 'text', 'imageId', 'reply', 'createdAt'])
         .where((eb) => eb.or({ customerId: userId, bakerId: userId })),
     buildErasure: (db, userId) => [
-      // The reply is erased with the review, because it may name the customer.
+      // The reply may name the customer. It is left empty, not null, so that none can follow.
       db
         .updateTable('reviews')
-        .set({ text: '', imageId: null, reply: null })
+        .set({ text: '', imageId: null, reply: '' })
         .where('customerId', '=', userId),
       db.updateTable('reviews').set({ reply: null }).where('bakerId', '=', userId),
     ],
