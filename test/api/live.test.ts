@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { ClientEvent, CLOSE_SIGNED_OUT, LIVE_PATH } from '@cake-market/contract';
+import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { httpClient } from '../../dev/httpClient';
@@ -121,6 +122,14 @@ describe('client events', () => {
     ['nested arrays', '['.repeat(500) + ']'.repeat(500)],
   ])('%s terminates the socket', async (_description, message) => {
     expect(await sendUntilClosed(message)).toEqual({ closeCode: CLOSE_ABNORMAL, eventTypes: [] });
+  });
+
+  test('hello with a random JSON value as its token is never answered', async () => {
+    const property = fc.asyncProperty(fc.json({ stringUnit: 'binary' }), async (json) => {
+      const { eventTypes } = await sendUntilClosed(`{"type":"hello","token":${json}}`);
+      expect(eventTypes).toEqual([]);
+    });
+    await fc.assert(property, { numRuns: 25 });
   });
 
   test('a valid hello above 1 kB is not answered', async () => {

@@ -1,9 +1,10 @@
-import { hash, randomBytes } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { HOUR, later, Refusal, SESSION_IDLE_LIMIT, type SignedIn } from '@cake-market/contract';
 import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { hideFromPlanner, prepared } from '../../platform/database/prepared';
 import type { Served } from '../../platform/http/route';
+import { createToken } from '../../platform/http/tokens';
 import type { FindViewer, Viewer } from '../../platform/http/viewer';
 import type { Services, Tx } from '../../platform/services';
 import { presentUser, type Account } from './users';
@@ -32,7 +33,7 @@ async function deleteExcessSessions(tx: Tx, userId: string): Promise<void> {
 
 export async function startSession(tx: Tx, account: Account): Promise<Served<SignedIn>> {
   if (account.suspendedAt) throw new Refusal('account_suspended');
-  const token = randomBytes(32).toString('base64url');
+  const token = createToken(tx.settings);
   await tx.db
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), userId: account.id, lastUsedAt: tx.clock.now() })

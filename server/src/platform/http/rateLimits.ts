@@ -1,7 +1,9 @@
 import { HOUR, MINUTE, Refusal, type endpoints } from '@cake-market/contract';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { defaultSettings, type Settings } from '../../settings';
+import { isIssuedToken } from './tokens';
+import { getToken } from './viewer';
 
 const DEFAULT_WRITES_PER_HOUR = 1000;
 
@@ -27,6 +29,10 @@ const requestsPerHour: Partial<Record<string, number>> = {
 /** Reduces an IPv6 address to its /64 prefix, because one subscriber controls that whole range. */
 export function getClientAddress(request: FastifyRequest): string {
   return normalizeIP(request.ip);
+}
+
+function createLimitRefusal(ttl: number): Refusal {
+  return new Refusal('too_many_tries', { minutes: Math.ceil(ttl / MINUTE) });
 }
 
 function getHourlyLimit({ method, schema }: RouteOptions): number | undefined {
@@ -56,7 +62,28 @@ export async function registerRateLimits(
     timeWindow: MINUTE,
     // Keyed by account where possible, because many phones share one carrier address.
     keyGenerator: (request) => request.viewer?.id ?? getClientAddress(request),
-    errorResponseBuilder: (_request, { ttl }) =>
-      new Refusal('too_many_tries', { minutes: Math.ceil(ttl / MINUTE) }),
+    errorResponseBuilder: (_request, { ttl }) => createLimitRefusal(ttl),
   });
+}
+
+/**
+ * Returns the check that precedes a session lookup. It counts an issued token on its own and any
+ * other by address, so invented tokens can't lock out the signed-in users of a shared address.
+ */
+export function createLookupLimiter(
+  http: FastifyInstance,
+  settings: Settings,
+): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+  const countLookup = http.createRateLimit({
+    keyGenerator(request) {
+      const token = getToken(request, settings);
+      return token && isIssuedToken(settings, token) ? token : getClientAddress(request);
+    },
+  });
+  return async (request, reply) => {
+    const limit = await countLookup(request);
+    if (limit.isAllowed || !limit.isExceeded) return;
+    reply.header('retry-after', limit.ttlInSeconds);
+    throw createLimitRefusal(limit.ttl);
+  };
 }

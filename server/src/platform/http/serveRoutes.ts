@@ -1,8 +1,10 @@
 import { API_PREFIX } from '@cake-market/contract';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Services } from '../services';
+import { scopeToUser } from '../userScope';
 import { inputReader } from './input';
 import { toJsonSchema } from './jsonSchema';
+import { createLookupLimiter } from './rateLimits';
 import type { Route } from './route';
 import { admit, type FindViewer, type Viewer } from './viewer';
 
@@ -44,6 +46,8 @@ export function serveRoutes(
   services: Services,
   findViewer: FindViewer,
 ): void {
+  const limitLookups = createLookupLimiter(http, services.settings);
+
   function serve(scope: FastifyInstance, route: Route): void {
     const { method, path, access, output, upload } = route.endpoint;
     const readInput = inputReader(route.endpoint);
@@ -55,14 +59,15 @@ export function serveRoutes(
       // The contract's own schemas validate. Fastify's only describe and serialise.
       validatorCompiler: () => () => true,
       // Before the body is read, so that a stranger can't make the server take an upload.
-      async onRequest(request) {
-        if (access !== 'public')
-          request.viewer = await admit(request, access, services, findViewer);
+      async onRequest(request, reply) {
+        if (access === 'public') return;
+        await limitLookups(request, reply);
+        request.viewer = await admit(request, access, services, findViewer);
       },
       async handler(request, reply) {
         const { viewer } = request;
         const result = await route.handle({
-          services,
+          services: viewer && method !== 'GET' ? scopeToUser(services, viewer.id) : services,
           viewer,
           input: readInput(request),
           request,

@@ -43,7 +43,7 @@ export function dropSessionInBrowser(reply: FastifyReply): void {
   reply.clearCookie(SESSION_COOKIE, { path: '/' });
 }
 
-function tokenOf(request: FastifyRequest, settings: Settings): string | undefined {
+export function getToken(request: FastifyRequest, settings: Settings): string | undefined {
   const bearer = /^bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (bearer) return bearer;
   const cookie = request.cookies[SESSION_COOKIE];
@@ -59,7 +59,7 @@ export async function admit(
   services: Services,
   findViewer: FindViewer,
 ): Promise<Viewer> {
-  const token = tokenOf(request, services.settings);
+  const token = getToken(request, services.settings);
   const viewer = token ? await findViewer(token) : undefined;
   const expectedId = request.headers[ACCOUNT_HEADER] ?? viewer?.id;
   if (!viewer || viewer.id !== expectedId) throw new Refusal('signed_out');
