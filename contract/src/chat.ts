@@ -13,9 +13,16 @@ import { Place } from './places';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_CHAT_SEARCH_LENGTH = 80;
+export const MAX_MESSAGES_PER_CONVERSATION = 20_000;
+export const MAX_CONVERSATIONS_PER_CUSTOMER = 2000;
 
 export const chatProblems = {
   chat_closed: [409, 'This person can no longer be reached here.'],
+  chat_full: [409, 'This chat is full: it has {{max}} messages. A new design starts a new chat.'],
+  chat_limit_reached: [
+    409,
+    'An account can start {{max}} chats. You can still use the ones you have.',
+  ],
 } as const satisfies ProblemTable;
 
 export const chatNotices = {

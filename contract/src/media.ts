@@ -3,7 +3,12 @@ import { roles, type EndpointTable } from './core/endpoint';
 import { Id } from './core/fields';
 import type { ProblemTable } from './core/refusal';
 
-export const imageLimits = { bytes: 15 * 1024 * 1024, pixels: 64_000_000, uploadsPerDay: 200 };
+export const imageLimits = {
+  bytes: 15 * 1024 * 1024,
+  pixels: 64_000_000,
+  uploadsPerDay: 200,
+  gigabytesPerAccount: 10,
+};
 
 /** The longest side of each stored size, in pixels. */
 export const imageSizes = { full: 1600, thumbnail: 480 };
@@ -13,6 +18,10 @@ export const mediaProblems = {
   image_damaged: [400, 'This picture is damaged or incomplete. Try another.'],
   image_too_many_pixels: [400, 'This picture is over 64 megapixels. Choose a smaller one.'],
   image_link_invalid: [403, 'This picture’s link is wrong or has expired.'],
+  image_storage_full: [
+    409,
+    'Your photos have filled this account’s {{gigabytes}} GB, so no more can be added.',
+  ],
   image_format: [415, 'This file isn’t a JPEG, PNG, WebP or AVIF picture.'],
   image_heic: [415, 'HEIC pictures can’t be read. Save it as a JPEG first.'],
 } as const satisfies ProblemTable;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, roles, type Endpoint, type Role } from '@cake-market/contract';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { httpClient } from '../../dev/httpClient';
 import { expectRefusal, marketForFile } from '../support/api';
 import { caseMarketOptions, endpointCases } from '../support/endpointCases';
@@ -52,6 +52,13 @@ async function createSuspendedAccount(role: Role) {
   return person;
 }
 
+/** Reproduces an erasure that commits after the request's session lookup. */
+async function markAsErased(id: string, email: string) {
+  const update = market.services.db.updateTable('users').where('id', '=', id);
+  await update.set({ email: null, erasedAt: market.clock.now() }).execute();
+  onTestFinished(() => update.set({ email, erasedAt: null }).execute());
+}
+
 function findLeaks(response: unknown, secrets: string[]) {
   return secrets.filter((secret) => JSON.stringify(response).includes(secret));
 }
@@ -88,6 +95,15 @@ describe.each(endpointCases)('$title', (endpointCase) => {
     test.each(wrongRoles)('refuses the %s role', (role) =>
       expectRefusal(sendAs(strangers[role]), 'wrong_role'),
     );
+
+    // `checkPayment` stores only the provider's answer, and nothing from its caller.
+    if (method !== 'GET' && name !== 'checkPayment') {
+      test('refuses a caller who was erased after her session lookup', async () => {
+        await markAsErased(owner.id, owner.email);
+        const code = expect.toBeOneOf(['signed_out', 'not_found']);
+        await expect(sendAs(owner)).rejects.toMatchObject({ code });
+      });
+    }
 
     if (hasIds && !readOwnerState) {
       test.each(access)('refuses a stranger in the %s role', async (role) => {

@@ -36,23 +36,29 @@ interface Guess {
   code: string;
 }
 
+/** Returns the account that the code is for. Its lock keeps an erasure from missing the row. */
+async function storeCode(tx: Tx, userId: string, code: string): Promise<Account> {
+  const account = await lockAccount(tx, userId);
+  const stored = {
+    // With the address in the hash, a code can't confirm one that it wasn't sent to.
+    codeHash: sign(tx.settings, 'code', account.email, code),
+    expiresAt: later(tx.clock.now(), CODE_LIFETIME),
+  };
+  await tx.db
+    .insertInto('emailCodes')
+    .values({ userId, ...stored })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(stored))
+    .execute();
+  return account;
+}
+
 /** The code is made here, so that no job row holds it. */
 export const mailCode: Job<{ userId: string }> = {
   name: 'mail-code',
   maxAttempts: 3,
   async run(services, { userId }) {
-    const { email, language } = await readAccount(services, userId);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
-    const stored = {
-      // With the address in the hash, a code can't confirm one that it wasn't sent to.
-      codeHash: sign(services.settings, 'code', email, code),
-      expiresAt: later(services.clock.now(), CODE_LIFETIME),
-    };
-    await services.db
-      .insertInto('emailCodes')
-      .values({ userId, ...stored })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet(stored))
-      .execute();
+    const { email, language } = await services.transact((tx) => storeCode(tx, userId, code));
     const params = { code, minutes: CODE_LIFETIME / MINUTE };
     await services.providers.mailer?.send({
       to: email,

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '@cake-market/contract';
+import { MAX_MESSAGES_PER_CONVERSATION, Refusal } from '@cake-market/contract';
 import { sql, type Selectable } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Messages, RequestStatus } from '../../platform/database/tables';
 import type { Reader, Writer } from '../../platform/services';
+import { assertNotErased, selectUnerasedUser } from '../../platform/userScope';
 import {
   buildNotificationUpsert,
   publishNotification,
@@ -12,6 +13,7 @@ import {
 } from '../notifications/notifyUser';
 import { isClosedByBlock } from './blocking';
 import { requireConversation } from './conversations';
+import { isBelowMessageLimit } from './limits';
 
 type MessageRow = Selectable<Messages>;
 
@@ -40,12 +42,15 @@ export const contentColumns = [
   'sentAt',
 ] as const;
 
+type InsertParameters = MessageValues & NotificationValues & { isExemptFromLimit: boolean };
+
 /**
- * One statement that locks the conversation, takes its next number, inserts the message and upserts
- * the recipient's notification. It returns no row if `id` exists, the sender is not a participant
- * or the recipient is unreachable. `isDispatchScheduled` is null if the upsert was a no-op.
+ * One statement that locks the sender and the conversation, takes the next number, inserts the
+ * message and upserts the recipient's notification. It returns no row if `id` exists, the sender is
+ * erased or not a participant, the conversation is full or the recipient is unreachable.
+ * `isDispatchScheduled` is null if the upsert was a no-op.
  */
-const insertMessage = prepared<MessageValues & NotificationValues>()((db, bind) => {
+const insertMessage = prepared<InsertParameters>()((db, bind) => {
   const isFromCustomer = sql<boolean>`customer_id = ${bind('senderId')}`;
   const recipientId = sql<string>`case when ${isFromCustomer} then baker_id else customer_id end`;
   const advanceConversation = db
@@ -57,7 +62,9 @@ const insertMessage = prepared<MessageValues & NotificationValues>()((db, bind) 
       awaitsBaker: isFromCustomer,
       requestStatus: sql`coalesce(${bind('requestStatus')}, request_status)`,
     })
+    .where(sql<boolean>`exists (${selectUnerasedUser(bind('senderId'))})`)
     .where('conversations.id', '=', bind('conversationId'))
+    .where((eb) => eb.or([isBelowMessageLimit, bind('isExemptFromLimit')]))
     .where(sql<boolean>`${bind('senderId')} in (customer_id, baker_id)`)
     .where(sql<boolean>`not exists (select from messages where id = ${bind('id')})`)
     .where('recipient.id', '=', recipientId)
@@ -111,16 +118,21 @@ export async function appendMessage(
 ): Promise<MessageRow> {
   const { conversationId, senderId } = input;
   const values = applyDefaults(writer, input);
+  // A full conversation can still be answered with a refusal, which occurs once per quote or request.
+  const isExemptFromLimit = input.type === 'quote_declined' || input.type === 'request_rejected';
   const [result] = await insertMessage(writer, {
     ...values,
     ...notice,
     conversationId,
     actorId: senderId,
     createdAt: values.sentAt,
+    isExemptFromLimit,
   });
   if (!result) {
-    await requireConversation(writer, senderId, conversationId);
-    throw new Refusal('chat_closed');
+    await assertNotErased(writer, senderId);
+    const { lastMessageNumber } = await requireConversation(writer, senderId, conversationId);
+    const max = MAX_MESSAGES_PER_CONVERSATION;
+    throw lastMessageNumber >= max ? new Refusal('chat_full', { max }) : new Refusal('chat_closed');
   }
   const { number, recipientId, isDispatchScheduled } = result;
   publishMessage(writer, { conversationId, senderId, recipientId });

@@ -4,6 +4,7 @@ import type { Conversations, DB } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { lockDesign } from '../designs/designs';
+import { assertBelowConversationLimit, isBelowMessageLimit } from './limits';
 
 export type ConversationRow = Selectable<Conversations>;
 
@@ -34,18 +35,22 @@ export function lockConversation(tx: Tx, userId: string, id: string): Promise<Co
   return selectOwnConversation(tx, userId, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound);
 }
 
-async function findOrCreateConversation({ db, clock }: Tx, key: ConversationKey): Promise<string> {
+async function findOrCreateConversation(tx: Tx, key: ConversationKey): Promise<string> {
   const identity = { ...key, isGeneral: key.designId === null };
-  await db
-    .insertInto('conversations')
-    .values({ ...identity, lastMessageAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const { id } = await db
+  const query = tx.db
     .selectFrom('conversations')
     .select('id')
-    .where((eb) => eb.and(identity))
-    .executeTakeFirstOrThrow();
+    .where((eb) => eb.and(identity));
+  const existing = await query.executeTakeFirst();
+  if (existing) return existing.id;
+
+  await assertBelowConversationLimit(tx, key.customerId);
+  await tx.db
+    .insertInto('conversations')
+    .values({ ...identity, lastMessageAt: tx.clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { id } = await query.executeTakeFirstOrThrow();
   return id;
 }
 
@@ -64,7 +69,7 @@ export async function openConversation(tx: Tx, key: ConversationKey): Promise<st
 
 /**
  * Returns the id of the conversation that receives a design shared in `source`. A general `source`
- * becomes that conversation unless one exists. The caller must hold the design's lock.
+ * becomes that conversation unless one exists or it is full. The caller holds the design's lock.
  */
 export async function resolveDesignConversation(
   tx: Tx,
@@ -78,6 +83,7 @@ export async function resolveDesignConversation(
     .set({ designId, isGeneral: false })
     .where('id', '=', source.id)
     .where('isGeneral', '=', true)
+    .where(isBelowMessageLimit)
     .where((eb) => eb.not(eb.exists(existing)))
     .execute();
   return findOrCreateConversation(tx, { customerId, bakerId, designId });

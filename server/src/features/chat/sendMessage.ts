@@ -1,4 +1,5 @@
 import {
+  notFound,
   Refusal,
   roundCoordinates,
   type Message,
@@ -7,7 +8,7 @@ import {
 } from '@cake-market/contract';
 import { violates } from '../../platform/database/sql';
 import type { Served } from '../../platform/http/route';
-import type { Services, Tx, Writer } from '../../platform/services';
+import type { Services, Tx } from '../../platform/services';
 import { requireOpenForBusiness } from '../accounts/users';
 import { createDesignCopy } from '../designs/copies';
 import { isPaidToOtherBaker } from '../designs/paidOrder';
@@ -42,32 +43,19 @@ async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope)
   });
 }
 
-async function appendPlainMessage(
-  writer: Writer,
-  message: Exclude<NewMessage, NewDesignMessage> & Envelope,
-): Promise<Served<Message>> {
-  return toMessage(writer, { ...(await appendMessage(writer, message)), design: null });
-}
-
-function storeMessage(
+async function storeMessage(
   services: Services,
   message: NewMessage & Envelope,
 ): Promise<Served<Message>> {
-  switch (message.type) {
-    case 'text':
-      // It is a single statement, so it needs no transaction.
-      return appendPlainMessage(services, message);
-    case 'image':
-      return services.transact(async (tx) => {
-        await requireOwnImage(tx, message.senderId, message.imageId);
-        return appendPlainMessage(tx, message);
-      });
-    case 'design':
-      return services.transact(async (tx) => {
-        await appendDesignMessage(tx, message);
-        return getSentMessage(tx, message.senderId, message.id);
-      });
+  if (message.type === 'design') {
+    return services.transact(async (tx) => {
+      await appendDesignMessage(tx, message);
+      return getSentMessage(tx, message.senderId, message.id);
+    });
   }
+  if (message.type === 'image') await requireOwnImage(services, message.senderId, message.imageId);
+  // The write is a single statement, so it needs no transaction.
+  return toMessage(services, { ...(await appendMessage(services, message)), design: null });
 }
 
 /** Idempotent by `message.id`. A retry is detected after the insert fails, to keep first sends fast. */
@@ -78,6 +66,8 @@ export async function sendMessage(
   try {
     return await storeMessage(services, message);
   } catch (error) {
+    // The sweep deleted the unused image after `requireOwnImage` saw it.
+    if (violates(error, 'foreignKey')) throw notFound();
     const isRejected = error instanceof Refusal || violates(error, 'unique');
     const envelope = isRejected && (await findMessageEnvelope(services, message.id));
     if (!envelope) throw error;

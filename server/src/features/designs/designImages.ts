@@ -4,6 +4,7 @@ import type { DesignImageKind } from '../../platform/database/tables';
 import type { Tx } from '../../platform/services';
 import { releaseImages } from '../media/images';
 
+/** The lock keeps a concurrent erasure or moderation from missing a copy of these ids. */
 export async function listDesignImageIds(
   { db }: Tx,
   designId: string,
@@ -15,6 +16,7 @@ export async function listDesignImageIds(
     .where('designId', '=', designId)
     .where('kind', '=', kind)
     .orderBy('position')
+    .forKeyShare()
     .execute();
   return rows.map((row) => row.imageId);
 }
@@ -67,6 +69,7 @@ export async function requireReferencePhotoAccess(
     .selectFrom('images')
     .select('id')
     .where('id', 'in', imageIds)
+    .where('isHidden', '=', false)
     .where(isAccessible)
     .forKeyShare()
     .execute();

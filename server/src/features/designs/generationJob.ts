@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { GENERATION_TIMEOUT, PREVIEWS_PER_GENERATION, type Cake } from '@cake-market/contract';
 import type { Job } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
+import { scopeToUser } from '../../platform/userScope';
 import { storeImage } from '../media/images';
 import { containsBlockedWord } from './blocklist';
 import { replaceDesignImages } from './designImages';
@@ -60,7 +61,7 @@ async function generateImages(
     const imageIds = await Promise.all(
       images
         .slice(0, PREVIEWS_PER_GENERATION)
-        .map((bytes) => storeImage(services, customerId, bytes)),
+        .map((bytes) => storeImage(scopeToUser(services, customerId), customerId, bytes)),
     );
     return { state: 'done', imageIds };
   } catch (error) {

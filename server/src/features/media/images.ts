@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, later, notFound } from '@cake-market/contract';
+import { DAY, later, notFound, Refusal } from '@cake-market/contract';
 import { violates } from '../../platform/database/sql';
 import { eachInTurn } from '../../platform/jobs';
-import type { Services, Tx } from '../../platform/services';
+import type { Reader, Services, Tx } from '../../platform/services';
 import { resize, type ImageSize } from './resize';
 
 const TIME_TO_USE_AN_UPLOAD = DAY;
@@ -10,26 +10,41 @@ const sizes: ImageSize[] = ['full', 'thumbnail'];
 
 export const fileKey = (imageId: string, size: ImageSize): string => `${imageId}-${size}.webp`;
 
-/** Gives the new image's id. It is deleted unless a row refers to it within a day. */
+async function removeFiles({ providers }: Services, imageId: string): Promise<void> {
+  await Promise.all(sizes.map((size) => providers.files.remove(fileKey(imageId, size))));
+}
+
+/** Returns the new image's id. It is deleted unless a row refers to it within a day. */
 export async function storeImage(
-  { db, clock, providers }: Services,
+  services: Services,
   ownerId: string,
   bytes: Uint8Array,
 ): Promise<string> {
+  const { db, clock, providers } = services;
   const resized = await resize(bytes);
   const id = randomUUID();
+  const byteCount = resized.full.length + resized.thumbnail.length;
   const createdAt = clock.now();
+  const collectAt = later(createdAt, TIME_TO_USE_AN_UPLOAD);
   // The row comes first, so that a crash leaves no file that nothing knows about.
-  await db
-    .insertInto('images')
-    .values({ id, ownerId, createdAt, collectAt: later(createdAt, TIME_TO_USE_AN_UPLOAD) })
-    .execute();
+  await services.transact((tx) =>
+    tx.db.insertInto('images').values({ id, ownerId, byteCount, createdAt, collectAt }).execute(),
+  );
   await Promise.all(sizes.map((size) => providers.files.write(fileKey(id, size), resized[size])));
-  return id;
+
+  const row = await db.selectFrom('images').select('id').where('id', '=', id).executeTakeFirst();
+  if (row) return id;
+  // The owner was erased meanwhile, and the sweep may have run before the files existed.
+  await removeFiles(services, id);
+  throw new Refusal('signed_out');
 }
 
 /** An image that the operator hid counts as missing, so it can't be published again. */
-export async function requireOwnImage({ db }: Tx, ownerId: string, imageId: string): Promise<void> {
+export async function requireOwnImage(
+  { db }: Reader,
+  ownerId: string,
+  imageId: string,
+): Promise<void> {
   await db
     .selectFrom('images')
     .select('id')
@@ -76,7 +91,7 @@ async function deleteUnlessUsed(
 }
 
 export async function deleteUnusedImages(services: Services): Promise<void> {
-  const { db, clock, providers } = services;
+  const { db, clock } = services;
   const due = await db
     .selectFrom('images')
     .select(['id', 'collectAt'])
@@ -86,7 +101,7 @@ export async function deleteUnusedImages(services: Services): Promise<void> {
 
   const deleted = await db.selectFrom('deletedImages').select('id').execute();
   await eachInTurn(services, deleted, async ({ id }) => {
-    await Promise.all(sizes.map((size) => providers.files.remove(fileKey(id, size))));
+    await removeFiles(services, id);
     await db.deleteFrom('deletedImages').where('id', '=', id).execute();
   });
 }

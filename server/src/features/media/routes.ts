@@ -5,6 +5,7 @@ import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
 import { deleteUnusedImages, fileKey, storeImage } from './images';
+import { assertStorageAvailable } from './limits';
 import { assertValidImageLink, IMAGE_PATH, NEVER, privateImage, type SignedQuery } from './links';
 import { isImageHidden } from './moderation';
 
@@ -36,6 +37,7 @@ function serveFiles(http: FastifyInstance, services: Services): void {
 export const media: Feature = {
   routes: implement(mediaEndpoints, {
     async uploadImage({ services, viewer, input }) {
+      await assertStorageAvailable(services, viewer.id);
       await spendTry(services, uploads, viewer.id);
       return privateImage(services, await storeImage(services, viewer.id, input.bytes));
     },

@@ -4,6 +4,7 @@ import type { Database } from '../../platform/database/connect';
 import { prepared, type SlotOf } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 import type { Tx, Writer } from '../../platform/services';
+import { selectUnerasedUser } from '../../platform/userScope';
 import { scheduleDispatch } from './dispatch';
 import { selectPendingIds } from './pending';
 
@@ -62,10 +63,10 @@ export async function publishNotification(
 }
 
 const upsertNotification = prepared<NotificationValues & { userId: string }>()((db, bind) =>
-  buildNotificationUpsert(db, bind, sql`select ${bind('userId')}::uuid`),
+  buildNotificationUpsert(db, bind, selectUnerasedUser(bind('userId'))),
 );
 
-/** Stores a notification and schedules its delivery. */
+/** Stores a notification and schedules its delivery. Does nothing for an erased user. */
 export async function notifyUser(tx: Tx, userId: string, notice: Notice): Promise<void> {
   const [stored] = await upsertNotification(tx, { ...notice, userId, createdAt: tx.clock.now() });
   if (stored) await publishNotification(tx, { ...stored, userId });

@@ -14,6 +14,8 @@ interface ActionInput extends VisibilityInput {
   bakerId: string;
   /** Null once the baker is erased. */
   bakerName: string | null;
+  /** For an order with an address, null once the customer is erased. */
+  localityName: string | null;
   changeResponderId: string | null;
 }
 
@@ -38,7 +40,11 @@ export function getAllowedActions(order: ActionInput, role: Role, now: Date): Or
       propose_change: canProposeChange,
       answer_change: order.changeResponderId === order.bakerId,
     },
-    delivery: { add_photo: isInRiderGracePeriod(order, now) },
+    delivery: {
+      // An erasure that waited for the order runs within the grace period.
+      add_photo:
+        isInRiderGracePeriod(order, now) && order.localityName !== null && order.bakerName !== null,
+    },
   };
   return orderActions.filter((action) => rules[role][action]);
 }

@@ -45,11 +45,13 @@ export async function createLinkCode(
 ): Promise<Served<LinkCode>> {
   const linkCode = { code: generateCode(), expiresAt: later(services.clock.now(), LINK_CODE_TTL) };
   try {
-    await services.db
-      .insertInto('linkCodes')
-      .values({ bakerId, ...linkCode })
-      .onConflict((conflict) => conflict.column('bakerId').doUpdateSet(linkCode))
-      .execute();
+    await services.transact(({ db }) =>
+      db
+        .insertInto('linkCodes')
+        .values({ bakerId, ...linkCode })
+        .onConflict((conflict) => conflict.column('bakerId').doUpdateSet(linkCode))
+        .execute(),
+    );
     return linkCode;
   } catch (error) {
     // The code collided with another baker's.

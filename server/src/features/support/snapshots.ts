@@ -1,6 +1,7 @@
 import { notFound, type ReportSubject } from '@cake-market/contract';
 import { sql } from 'kysely';
-import type { Reader } from '../../platform/services';
+import type { Reader, Tx } from '../../platform/services';
+import { selectUnerasedUser } from '../../platform/userScope';
 import { selectDesignCopy } from '../designs/copies';
 import { getVisibleProfile } from './profiles';
 
@@ -61,6 +62,8 @@ const loadReviewReply: SnapshotLoader = async ({ db }, _viewerId, id) => {
     .select(['bakerId', 'reply'])
     .where('id', '=', id)
     .where('reply', '!=', '')
+    // The reviewer's erasure also erases the reply, without locking its author.
+    .forShare()
     .executeTakeFirstOrThrow(notFound);
   return { authorId: bakerId, texts: [reply], imageIds: [] };
 };
@@ -94,10 +97,14 @@ const snapshotLoaders: Record<ReportSubject['subjectType'], SnapshotLoader> = {
 };
 
 /** Throws `not_found` unless `viewerId` can see the subject. */
-export function loadSnapshot(
-  reader: Reader,
+export async function loadSnapshot(
+  tx: Tx,
   viewerId: string,
   { subjectType, subjectId }: ReportSubject,
 ): Promise<Snapshot> {
-  return snapshotLoaders[subjectType](reader, viewerId, subjectId);
+  const loadSubject = snapshotLoaders[subjectType];
+  const { authorId } = await loadSubject(tx, viewerId, subjectId);
+  // Loads it again under the author's lock, so that it copies nothing that an erasure is removing.
+  await selectUnerasedUser(sql.val(authorId)).execute(tx.db);
+  return loadSubject(tx, viewerId, subjectId);
 }

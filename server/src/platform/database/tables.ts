@@ -206,6 +206,7 @@ export interface HandlingNotes {
 }
 
 export interface Images {
+  byteCount: number;
   collectAt: Date | null;
   createdAt: Date;
   id: string;

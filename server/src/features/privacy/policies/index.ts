@@ -14,6 +14,7 @@ import { supportPolicies } from './support';
 
 /** Every table must have a policy. Erasure applies them in this order. */
 export const tablePolicies: Record<keyof DB, TablePolicy> = {
+  ...mediaPolicies,
   ...quotePolicies,
   ...chatPolicies,
   ...designPolicies,
@@ -23,6 +24,5 @@ export const tablePolicies: Record<keyof DB, TablePolicy> = {
   ...orderPolicies,
   ...moneyPolicies,
   ...supportPolicies,
-  ...mediaPolicies,
   ...accountPolicies,
 };
