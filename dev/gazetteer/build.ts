@@ -2,12 +2,8 @@
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { groupBy } from 'es-toolkit';
-import {
-  GAZETTEER_PATH,
-  type Entry,
-  type Gazetteer,
-  type Region,
-} from '../../server/src/features/places/gazetteer';
+import type { Entry, Gazetteer, Region } from '../../server/src/features/places/gazetteer';
+import { GAZETTEER_PATH } from '../../server/src/features/places/loadGazetteer';
 import { correctPopulations, findMetro, selectCities } from './cities';
 import { cleanPoints } from './cleanPoints';
 import { createAliasEntries, createOfficeEntry, createTownEntries } from './createEntries';

@@ -1,10 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
 import { getDistanceKm, type Place, type Point } from '@cake-market/contract';
-
-/** Relative to the repository root, which is the server's working directory. */
-export const GAZETTEER_PATH = 'server/data/gazetteer.json.gz';
 
 /** At this population, a city's centre is too imprecise to stand for an address in it. */
 export const LARGE_CITY_POPULATION = 1_000_000;
@@ -42,18 +36,6 @@ export interface Entry extends Point {
 export interface Gazetteer {
   regions: Region[];
   columns: { [Field in keyof Omit<Entry, 'region'>]: Entry[Field][] } & { regionIndex: number[] };
-}
-
-async function readGazetteer(): Promise<Gazetteer> {
-  const json = await promisify(gunzip)(await readFile(GAZETTEER_PATH));
-  return JSON.parse(json.toString()) as Gazetteer;
-}
-
-let cachedGazetteer: Promise<Gazetteer> | undefined;
-
-/** Reads the file on first use, once per process. */
-export function loadGazetteer(): Promise<Gazetteer> {
-  return (cachedGazetteer ??= readGazetteer());
 }
 
 function getEntry({ columns, regions }: Gazetteer, index: number): Entry {

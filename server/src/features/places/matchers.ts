@@ -89,11 +89,10 @@ export function matchAddressPart(gazetteer: Gazetteer, interpretation: Interpret
       if (nameTokens.length === 1 && BOUNDARY_TOKEN.test(nameTokens.join(''))) continue;
 
       const bonus = (isDelimited ? EXACT_KEY_BONUS : 0) + nameTokens.length + end / tokens.length;
-      for (const entry of filterByArea(
-        findByKey(gazetteer, toSearchKey(nameTokens)),
-        interpretation,
-      ))
+      const entries = filterByArea(findByKey(gazetteer, toSearchKey(nameTokens)), interpretation);
+      for (const entry of entries) {
         if (!isLargeCity(entry)) matches.push({ entry, score: entry.weight + bonus });
+      }
     }
   }
   return matches;

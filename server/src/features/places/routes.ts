@@ -2,7 +2,7 @@ import { placeEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
 import { findNearestPlace } from './findNearestPlace';
-import { loadGazetteer } from './gazetteer';
+import { loadGazetteer } from './loadGazetteer';
 import { searchPlaces } from './searchPlaces';
 
 export const places: Feature = {

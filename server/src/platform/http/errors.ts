@@ -5,6 +5,7 @@ import {
   type Language,
   type Problem,
 } from '@cake-market/contract';
+import { mapValues } from 'es-toolkit/object';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { getRequestLanguage } from './language';
 
@@ -37,10 +38,7 @@ export function sendError(
   const refusal = toRefusal(error, request);
   const language = getRequestLanguage(request);
   const fields =
-    refusal.fields &&
-    Object.fromEntries(
-      Object.entries(refusal.fields).map(([name, field]) => [name, addMessage(field, language)]),
-    );
+    refusal.fields && mapValues(refusal.fields, (problem) => addMessage(problem, language));
   const [status] = problems[refusal.code];
   void reply.code(status).send({ error: { ...addMessage(refusal, language), fields } });
 }

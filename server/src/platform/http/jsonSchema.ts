@@ -7,14 +7,18 @@ export interface JsonSchema {
   properties?: Record<string, JsonSchema>;
 }
 
-/** Fastify's serialiser validates a value against each branch of an `anyOf`, which is slow. */
-function inlineNull(key: string, node: JsonSchema | null): unknown {
+/**
+ * A JSON reviver that drops `$schema` and rewrites `anyOf: [X, null]` as X with a nullable type.
+ * Fastify's serialiser validates a value against each branch of an `anyOf`, which is slow.
+ */
+function simplifyNode(key: string, node: JsonSchema | null): unknown {
   if (key === '$schema') return undefined;
-  const [only, ...others] = node?.anyOf?.filter((branch) => branch.type !== 'null') ?? [];
-  if (!only || others.length) return node;
-  return { ...only, type: [only.type, 'null'], ...(only.enum && { enum: [...only.enum, null] }) };
+  const [branch, ...otherBranches] = node?.anyOf?.filter(({ type }) => type !== 'null') ?? [];
+  if (!branch || otherBranches.length) return node;
+  const nullable = { ...branch, type: [branch.type, 'null'] };
+  return branch.enum ? { ...nullable, enum: [...branch.enum, null] } : nullable;
 }
 
 export function toJsonSchema(schema: Type<object>): JsonSchema {
-  return JSON.parse(JSON.stringify(schema.in.toJsonSchema()), inlineNull) as JsonSchema;
+  return JSON.parse(JSON.stringify(schema.in.toJsonSchema()), simplifyNode) as JsonSchema;
 }
