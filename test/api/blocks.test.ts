@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DELETION_GRACE_PERIOD } from '@cake-market/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
+import { eraseAccount } from '../support/erasure';
 import { buildQuoteTerms, openQuote, orderIn, sharedDesign } from '../support/journey';
 import { runOperator } from '../support/operator';
 import { bandra, newBaker, newCustomer } from '../support/people';
@@ -119,16 +119,10 @@ test('a baker cannot block a customer who never wrote to her, or herself', async
   await expectRefusal(baker.blockUser({ userId: baker.id }), 'not_found');
 });
 
-async function eraseCustomer({ customer }) {
-  await customer.requestDeletion();
-  market.clock.advance(DELETION_GRACE_PERIOD);
-  await market.sweep();
-}
-
 test.each([
   ['blocked', ({ baker, customer }) => baker.blockUser({ userId: customer.id })],
   ['suspended', ({ customer }) => runOperator(market, 'accounts', 'suspend', customer.email)],
-  ['erased', eraseCustomer],
+  ['erased', ({ customer }) => eraseAccount(market, customer)],
 ])('a request leaves the top of the inbox when its customer is %s', async (_state, closeChat) => {
   const closedChat = await sharedDesign(market);
   const { baker } = closedChat;

@@ -10,9 +10,10 @@ import {
 } from '../../server/src/features/notifications/notifyUser';
 import { expectFieldRefusal, marketForFile } from '../support/api';
 import { createErrorBody, createPushToken, startExpoPushMock } from '../support/expoPushMock';
+import { countJobs } from '../support/jobs';
 import { sharedDesign } from '../support/journey';
 import { mailedCode, mailsTo } from '../support/mail';
-import { countJobs, runDeliveryStages } from '../support/notificationDelivery';
+import { runDeliveryStages } from '../support/notificationDelivery';
 import { newCustomer, PASSWORD, type Person } from '../support/people';
 
 const expo = await startExpoPushMock();

@@ -2,10 +2,11 @@ import { MINUTE } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { lockOrder, transitionOrder } from '../../server/src/features/orders/lifecycle';
 import { expectRefusal, marketForFile } from '../support/api';
-import { orderIn, sampleAddress } from '../support/journey';
-import { createCollectionOrder, markRefunded, payOrder } from '../support/orders';
+import { orderIn, payOrder, sampleAddress } from '../support/journey';
+import { createCollectionOrder, markRefunded } from '../support/orders';
 import { bandra, newBaker, newCustomer, newRider } from '../support/people';
 import { uploadSamplePhoto } from '../support/pictures';
+import { createJob } from '../support/staff';
 
 const market = await marketForFile();
 
@@ -13,13 +14,8 @@ const PROFILE_PHONE = '+919876543210';
 const pickup = { address: '12 Sample Lane', lat: bandra.lat, lon: bandra.lon };
 const noContactDetails = { address: null, pickup: null, bakerPhone: null, customerPhone: null };
 
-async function createAssignedOrder(status, given = {}) {
-  const baker = await newBaker(market);
-  return orderIn(market, status, { ...given, baker, rider: await newRider(market, baker) });
-}
-
 test('only participants can read an order', async () => {
-  const { baker, order } = await createAssignedOrder('confirmed');
+  const { baker, order } = await createJob(market, 'confirmed');
   const others = [await newCustomer(market), await newBaker(market), await newRider(market, baker)];
   for (const other of others) await expectRefusal(other.getOrder({ id: order.id }), 'not_found');
 });
@@ -77,7 +73,7 @@ describe('the baker', () => {
 
 describe('the assigned rider', () => {
   test('sees both addresses and the baker phone', async () => {
-    const { rider, order } = await createAssignedOrder('confirmed');
+    const { rider, order } = await createJob(market, 'confirmed');
     expect(await rider.getOrder({ id: order.id })).toMatchObject({
       address: sampleAddress,
       pickup,
@@ -87,7 +83,7 @@ describe('the assigned rider', () => {
   });
 
   test('sees no amounts, chat or design notes', async () => {
-    const { rider, order } = await createAssignedOrder('ready', { cake: { notes: 'Private' } });
+    const { rider, order } = await createJob(market, 'ready', { cake: { notes: 'Private' } });
     const summary = { totalMinor: null, design: { cake: { notes: '' } } };
     expect((await rider.listOrders({})).items).toMatchObject([summary]);
     expect(await rider.getOrder({ id: order.id })).toMatchObject({
@@ -104,7 +100,7 @@ describe('the assigned rider', () => {
     const customer = await newCustomer(market);
     const image = await uploadSamplePhoto(customer);
     const cake = { referencePhotoIds: [image.id] };
-    const { rider, order } = await createAssignedOrder('confirmed', { customer, cake });
+    const { rider, order } = await createJob(market, 'confirmed', { customer, cake });
     expect(order.design.referencePhotos).toHaveLength(1);
     expect((await rider.getOrder({ id: order.id })).design.referencePhotos).toEqual([]);
   });
@@ -118,7 +114,7 @@ describe('the assigned rider', () => {
   });
 
   test('loses the contact details on cancellation', async () => {
-    const { rider, order } = await createAssignedOrder('cancelled');
+    const { rider, order } = await createJob(market, 'cancelled');
     expect(await rider.getOrder({ id: order.id })).toMatchObject(noContactDetails);
   });
 
@@ -140,7 +136,7 @@ describe('the assigned rider', () => {
   });
 
   test('loses all access on reassignment', async () => {
-    const { baker, rider, order } = await createAssignedOrder('ready');
+    const { baker, rider, order } = await createJob(market, 'ready');
     await baker.assignRider({ orderId: order.id, riderId: (await newRider(market, baker)).id });
     await expectRefusal(rider.moveOrder({ id: order.id, status: 'picked_up' }), 'not_found');
     await expectRefusal(rider.getOrder({ id: order.id }), 'not_found');
@@ -148,7 +144,7 @@ describe('the assigned rider', () => {
   });
 
   test('gets the phone of the buyer, not the recipient, for a surprise', async () => {
-    const { customer, baker, rider, order } = await createAssignedOrder('pending_payment');
+    const { customer, baker, rider, order } = await createJob(market, 'pending_payment');
     await customer.setOrderAddress({ id: order.id, ...sampleAddress, isSurprise: true });
     await payOrder(customer, order.id);
     await baker.assignRider({ orderId: order.id, riderId: rider.id });

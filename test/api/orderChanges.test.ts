@@ -6,11 +6,11 @@ import {
 } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { eraseDueAccounts } from '../../server/src/features/privacy/erasure';
-import { expectRefusal, marketForFile } from '../support/api';
-import { orderIn, sampleAddress, sampleCake } from '../support/journey';
+import { expectRefusal, listErrorCodes, marketForFile } from '../support/api';
+import { orderIn, payOrder, sampleAddress, sampleCake } from '../support/journey';
 import { listNotificationsOfKind } from '../support/notifications';
-import { createOrderWithProposal, listErrorCodes, proposeChange } from '../support/orderChanges';
-import { createCollectionOrder, markRefunded, payOrder } from '../support/orders';
+import { createOrderWithProposal, proposeChange } from '../support/orderChanges';
+import { createCollectionOrder, markRefunded } from '../support/orders';
 import { bandra, newCustomer, newRider, northOf } from '../support/people';
 
 const market = await marketForFile();

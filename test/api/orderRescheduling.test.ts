@@ -1,9 +1,9 @@
 import { DAY, HOUR, businessDay, later } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
-import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
+import { expectFieldRefusal, expectRefusal, listErrorCodes, marketForFile } from '../support/api';
 import { orderIn, windowIn } from '../support/journey';
 import { listNotificationsOfKind } from '../support/notifications';
-import { createOrderWithProposal, listErrorCodes, proposeChange } from '../support/orderChanges';
+import { createOrderWithProposal, proposeChange } from '../support/orderChanges';
 import { newBaker } from '../support/people';
 import { saveSampleOutsideOrder } from '../support/schedule';
 

@@ -2,6 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 import { createRazorpayProvider } from '../../server/adapters/razorpay';
 import { PAYMENT_WEBHOOK_PATH } from '../../server/src/features/payments/webhook';
 import { marketForFile } from '../support/api';
+import { countJobs } from '../support/jobs';
 import { orderIn } from '../support/journey';
 import { getLedgerBalances, getOrderStatus, listRefunds, startCheckout } from '../support/payments';
 import { signWebhook, startRazorpayMock } from '../support/razorpayMock';
@@ -15,10 +16,7 @@ const webhookUrl = market.url + PAYMENT_WEBHOOK_PATH;
 mock.state.webhookUrl = webhookUrl;
 mock.state.newRefundStatus = 'pending';
 
-async function countWebhookJobs() {
-  const query = "select from graphile_worker.jobs where task_identifier = 'payment-webhook'";
-  return (await market.services.pool.query(query)).rowCount;
-}
+const countWebhookJobs = () => countJobs(market, 'payment-webhook');
 
 async function createPendingRefund() {
   const fixture = await orderIn(market, 'cancelled');

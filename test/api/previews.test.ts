@@ -10,7 +10,7 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { waitForGeneration } from '../../dev/waitForGeneration';
 import { generationJob } from '../../server/src/features/designs/generationJob';
 import { reserveGeneration } from '../../server/src/features/designs/quota';
-import { expectRefusal, listenAs, marketForFile } from '../support/api';
+import { expectRefusal, listenAs, listErrorCodes, marketForFile } from '../support/api';
 import { sampleCake } from '../support/journey';
 import { newCustomer, type Person } from '../support/people';
 import { blankPicture } from '../support/pictures';
@@ -126,12 +126,9 @@ describe('quota', () => {
     const designs = await Promise.all(
       Array.from({ length: GENERATIONS_PER_DAY + 3 }, () => saveDesign({ id: randomUUID() })),
     );
-    const results = await Promise.allSettled(
+    const errorCodes = await listErrorCodes(
       designs.map((design) => runGeneration(customer, design.id)),
     );
-    const errorCodes = results
-      .filter((result) => result.status === 'rejected')
-      .map(({ reason }) => reason.code);
     expect(errorCodes).toEqual(Array(3).fill('generation_limit_reached'));
     expect(generate).toHaveBeenCalledTimes(GENERATIONS_PER_DAY);
   });

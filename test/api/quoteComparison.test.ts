@@ -5,10 +5,10 @@ import {
   answerPayPage,
   buildQuoteTerms,
   openQuote,
+  payOrder,
   sampleAddress,
   sampleCake,
 } from '../support/journey';
-import { payOrder } from '../support/orders';
 import { bandra, newBaker, newCustomer } from '../support/people';
 
 const market = await marketForFile();

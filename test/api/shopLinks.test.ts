@@ -1,11 +1,11 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DELETION_GRACE_PERIOD } from '@cake-market/contract';
 import sharp from 'sharp';
 import { encode } from 'uqr';
 import { afterAll, describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
+import { eraseAccount } from '../support/erasure';
 import { runOperator } from '../support/operator';
 import { bandra, newBaker, newCustomer } from '../support/people';
 import { samplePhoto } from '../support/pictures';
@@ -20,12 +20,6 @@ const market = await marketForFile({ settings: { webRoot } });
 async function createShop(businessName) {
   const baker = await newBaker(market, { businessName });
   return { baker, ...(await baker.getShopLink()) };
-}
-
-async function eraseBaker(baker) {
-  await baker.requestDeletion();
-  market.clock.advance(DELETION_GRACE_PERIOD);
-  await market.sweep();
 }
 
 async function fetchOpenGraphTags(url) {
@@ -136,14 +130,14 @@ describe('page', () => {
 test('erasure removes the link and its preview', async () => {
   const { baker, slug, url } = await createShop('Sample Erased');
   const { image } = await fetchOpenGraphTags(url);
-  await eraseBaker(baker);
+  await eraseAccount(market, baker);
   await expectRefusal(market.visitor.resolveShopLink({ slug }), 'not_found');
   expect((await fetch(image)).status).toBe(404);
 });
 
 test('an erased baker’s slug is not given to a new baker of the same name', async () => {
   const { baker, slug } = await createShop('नमूना Retired');
-  await eraseBaker(baker);
+  await eraseAccount(market, baker);
   expect(await createShop('नमूना Retired')).toMatchObject({ slug: `${slug}-2` });
 });
 

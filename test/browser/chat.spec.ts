@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DELETION_GRACE_PERIOD,
-  describeProblem,
-  PING_INTERVAL,
-  SECOND,
-} from '@cake-market/contract';
+import { DELETION_GRACE_PERIOD, PING_INTERVAL, SECOND } from '@cake-market/contract';
 import { sql } from 'kysely';
 import { sampleCake, sharedDesign } from '../support/journey';
-import { samplePhoto } from '../support/pictures';
 import { button, expect, field, shown, tab, test } from './support/fixtures';
+import { readDeviceStorage } from './support/storage';
 
 const POLLING_BANNER = /Live updates are interrupted/;
 const SEND_URL = '**/conversations/*/messages/*';
@@ -28,9 +23,6 @@ async function listStoredMessages({ baker, conversationId }) {
   const { items } = await baker.listMessages({ conversationId, after: 1 });
   return items.map(({ type, body }) => body || type).reverse();
 }
-
-const readDeviceStorage = async (page) =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 const waitUntilPersisted = (page, text) =>
   expect.poll(() => readDeviceStorage(page)).toContain(text);

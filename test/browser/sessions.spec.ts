@@ -1,6 +1,7 @@
 import { orderIn, sharedDesign } from '../support/journey';
 import { newBaker, newCustomer } from '../support/people';
 import { button, expect, field, locatedAt, shown, signIn, tab, test } from './support/fixtures';
+import { readDeviceStorage } from './support/storage';
 
 const API_URL = '**/api/**';
 const SEND_URL = '**/conversations/*/messages/*';
@@ -45,11 +46,6 @@ async function openSecondTab(page) {
   const secondTab = await page.context().newPage();
   await secondTab.goto(page.url());
   return secondTab;
-}
-
-async function readDeviceStorage(page) {
-  const { origins } = await page.context().storageState({ indexedDB: true });
-  return JSON.stringify(origins);
 }
 
 test('an order link opens after sign-in, also after a reload midway', async ({

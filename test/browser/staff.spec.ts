@@ -4,11 +4,11 @@ import { sampleAddress } from '../support/journey';
 import { newBaker, newPerson, newRider } from '../support/people';
 import { createJob } from '../support/staff';
 import { button, expect, field, shown, tab, test } from './support/fixtures';
+import { readDeviceStorage } from './support/storage';
 
 /** Whether the delivery address is anywhere in the app's IndexedDB store. */
 async function isAddressStored(page: Page) {
-  const storageState = await page.context().storageState({ indexedDB: true });
-  return JSON.stringify(storageState).includes(sampleAddress.building);
+  return (await readDeviceStorage(page)).includes(sampleAddress.building);
 }
 
 test('acceptance 10: Picked up and Delivered appear on the timeline with timestamps', async ({

@@ -19,6 +19,12 @@ export function expectFieldRefusal(call: Promise<unknown>, field: string, code: 
   return expect(call).rejects.toMatchObject({ fields: { [field]: { code } } });
 }
 
+/** Waits for all `requests`, and returns the error codes of those that were rejected. */
+export async function listErrorCodes(requests) {
+  const results = await Promise.allSettled(requests);
+  return results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason.code);
+}
+
 /** Opens a person's socket and collects the hints that arrive on it. */
 export async function listenAs(market: { url: string }, { token }: { token: string }) {
   const socket = new WebSocket(market.url + LIVE_PATH);

@@ -100,33 +100,31 @@ export async function answerPayPage(url: string, outcome: 'succeed' | 'fail') {
   await fetch(url, { method: 'POST', body: new URLSearchParams({ outcome }), redirect: 'manual' });
 }
 
-const forward: OrderStatus[] = [
-  'pending_payment',
-  'confirmed',
-  'baking',
-  'ready',
-  'picked_up',
-  'delivered',
-];
+export async function payOrder(customer: Person, orderId: string) {
+  await answerPayPage((await customer.startPayment({ orderId })).url, 'succeed');
+  return customer.checkPayment({ orderId });
+}
 
-/** It has a rider if one is given, or from `picked_up` on. A cancelled one was paid first. */
+const fulfilmentStatuses: OrderStatus[] = ['baking', 'ready', 'picked_up', 'delivered'];
+
+/** The order has a rider if one is given, or from `picked_up` on. A cancelled one was paid first. */
 export async function orderIn(market: Market, status: OrderStatus, given: Given = {}) {
   const quoted = await openQuote(market, given);
   const { customer, baker } = quoted;
-  const reaches = (step: OrderStatus) => forward.indexOf(status) >= forward.indexOf(step);
-  const rider = given.rider ?? (reaches('picked_up') ? await newRider(market, baker) : undefined);
+  const steps = fulfilmentStatuses.slice(0, fulfilmentStatuses.indexOf(status) + 1);
+  const needsRider = steps.includes('picked_up');
+  const rider = given.rider ?? (needsRider ? await newRider(market, baker) : undefined);
 
   const { id } = await customer.acceptQuote({ id: quoted.quote.id });
   await customer.setOrderAddress({ id, ...sampleAddress });
   if (status !== 'pending_payment') {
-    await answerPayPage((await customer.startPayment({ orderId: id })).url, 'succeed');
-    await customer.checkPayment({ orderId: id });
+    await payOrder(customer, id);
     if (rider) await baker.assignRider({ orderId: id, riderId: rider.id });
   }
   if (status === 'cancelled') await customer.moveOrder({ id, status });
-  for (const step of forward.slice(2).filter(reaches)) {
-    const mover = step === 'baking' || step === 'ready' ? baker : rider!;
-    await mover.moveOrder({ id, status: step });
+  for (const step of steps) {
+    const actor = step === 'baking' || step === 'ready' ? baker : rider!;
+    await actor.moveOrder({ id, status: step });
   }
   return { ...quoted, rider: rider!, order: await customer.getOrder({ id }) };
 }

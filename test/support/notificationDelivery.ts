@@ -1,15 +1,8 @@
 import { MINUTE } from '@cake-market/contract';
 import { expect } from 'vitest';
 import { selectPendingIds } from '../../server/src/features/notifications/pending';
+import { countJobs } from './jobs';
 import type { Market } from './market';
-
-export async function countJobs(market: Market, ...names: string[]) {
-  const { rowCount } = await market.services.pool.query(
-    'select from graphile_worker.jobs where task_identifier = any($1)',
-    [names],
-  );
-  return rowCount!;
-}
 
 async function sweepAndWaitForJobs(market: Market) {
   await market.sweep();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ChangeValues, OrderStatus } from '@cake-market/contract';
-import { orderIn } from './journey';
 import type { Market } from './market';
-import { newBaker, newRider, type Person } from './people';
+import type { Person } from './people';
+import { createJob } from './staff';
 
 /** Returns the proposal's path parameters, for `resolveOrderChange`. */
 export async function proposeChange(proposer: Person, orderId: string, values: ChangeValues) {
@@ -17,12 +17,6 @@ export async function createOrderWithProposal(
   values: ChangeValues,
   status: OrderStatus = 'confirmed',
 ) {
-  const baker = await newBaker(market);
-  const context = await orderIn(market, status, { baker, rider: await newRider(market, baker) });
+  const context = await createJob(market, status);
   return { ...context, change: await proposeChange(context.customer, context.order.id, values) };
-}
-
-export async function listErrorCodes(requests) {
-  const results = await Promise.allSettled(requests);
-  return results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason.code);
 }

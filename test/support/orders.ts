@@ -1,12 +1,7 @@
 import { lockOrder, markOrderRefunded } from '../../server/src/features/orders/lifecycle';
-import { answerPayPage, openQuote } from './journey';
+import { openQuote, payOrder } from './journey';
 import type { Market } from './market';
 import type { Person } from './people';
-
-export async function payOrder(customer: Person, orderId: string) {
-  await answerPayPage((await customer.startPayment({ orderId })).url, 'succeed');
-  return customer.checkPayment({ orderId });
-}
 
 /** A paid order that the customer collects. */
 export async function createCollectionOrder(market: Market) {

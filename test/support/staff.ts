@@ -1,12 +1,16 @@
 import type { OrderStatus } from '@cake-market/contract';
-import { orderIn } from './journey';
+import { orderIn, type Given } from './journey';
 import type { Market } from './market';
 import { newBaker, newRider, type Person } from './people';
 
 /** Creates an order in `status` that is assigned to a new rider. */
-export async function createJob(market: Market, status: OrderStatus) {
+export async function createJob(market: Market, status: OrderStatus, given: Given = {}) {
   const baker = await newBaker(market);
-  const job = await orderIn(market, status, { baker, rider: await newRider(market, baker) });
+  const job = await orderIn(market, status, {
+    ...given,
+    baker,
+    rider: await newRider(market, baker),
+  });
   return { ...job, orderId: job.order.id };
 }
 

@@ -1,4 +1,4 @@
-import { payOrder } from '../orders';
+import { payOrder } from '../journey';
 import { markedLocality } from './chat';
 import { marks, uploadPhoto, type MarkedOrder } from './marks';
 
