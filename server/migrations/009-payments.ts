@@ -86,7 +86,9 @@ export default /* sql */ `
     created_at timestamptz not null,
     unique (source_id, kind, account)
   );
-  create index on ledger_entries (baker_id, created_at, source_id) where baker_id is not null;
+  -- A baker's entries are scattered over the table, so her sums read only this index.
+  create index on ledger_entries (baker_id, created_at, source_id)
+    include (kind, order_id, amount_minor) where baker_id is not null;
   create index on ledger_entries (order_id);
 
   create function reject_ledger_change() returns trigger language plpgsql as $$

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { businessDay, DAY, HOUR, later, MINUTE, WINDOW_LENGTH } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
+import { formatCsv } from '../../server/src/platform/csv';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import {
   createConfirmedBaker,
@@ -194,6 +195,35 @@ describe('activity', () => {
       { kind: 'refund', amountMinor: -362_50 },
       { kind: 'capture', amountMinor: 1450_00, orderNumber: order.number },
     ]);
+  });
+
+  test('the statement has a row for each entry, oldest first', async () => {
+    const { baker, order } = await createPayableOrder(market);
+    await baker.refundOrder({ orderId: order.id, id: randomUUID(), amountMinor: 400_00 });
+    const payoutNumber = await reservePayout(market, baker);
+    await runOperator(market, 'payouts', 'record', payoutNumber, 'UTR-STATEMENT');
+    const { csv } = await baker.getEarningsStatement();
+    const rowsWithoutDate = csv.replaceAll(/"\d{4}-\d\d-\d\d",/g, '').split('\r\n');
+    expect(rowsWithoutDate.slice(1, -1)).toEqual([
+      `"${order.number}","Payment from Sample Customer","1600.00",`,
+      `"${order.number}","Commission",,"150.00"`,
+      `"${order.number}","Refund to Sample Customer",,"400.00"`,
+      `"${order.number}","Commission returned","37.50",`,
+      ',"Payout, bank reference UTR-STATEMENT",,"1087.50"',
+    ]);
+  });
+
+  test('the statement dates a payment just after midnight in India on the new day', async () => {
+    const day = businessDay(later(market.clock.now(), DAY));
+    market.clock.set(`${day}T00:10:00+05:30`);
+    const { baker } = await orderIn(market, 'confirmed');
+    expect((await baker.getEarningsStatement()).csv).toContain(`\r\n"${day}",`);
+  });
+
+  test('a CSV file of several chunks has each row once', async () => {
+    const cells = Array.from({ length: 1001 }, (_, index) => String(index));
+    const csv = await formatCsv(['Index'], cells, (cell) => [cell]);
+    expect(csv.split('\r\n').slice(1, -1)).toEqual(cells.map((cell) => `"${cell}"`));
   });
 
   test('a customer’s name stays inside one text cell of the statement', async () => {

@@ -62,7 +62,8 @@ test('a message with SQL, JSON and HTML syntax is stored unchanged', async () =>
 
 test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '\t=1+1'])(
   'the CSV cell %j is not a formula',
-  (cell) => {
-    expect(formatCsv([[cell]])).toBe(`\uFEFF"'${cell}"\r\n`);
+  async (cell) => {
+    const csv = await formatCsv(['Name'], [cell], (name) => [name]);
+    expect(csv).toBe(`\uFEFF"Name"\r\n"'${cell}"\r\n`);
   },
 );

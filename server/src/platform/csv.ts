@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify, type Options } from 'csv-stringify/sync';
 
 /** Excel needs the BOM to read UTF-8. Quoting and escaping keep each cell from becoming a formula. */
@@ -8,8 +9,21 @@ export const csvOptions: Options = {
   record_delimiter: 'windows',
 };
 
-export function formatCsv(rows: (string | null)[][]): string {
-  return stringify(rows, csvOptions);
+const CHUNK_ROW_COUNT = 500;
+
+/** Formats `items` in chunks, so a long file doesn't block other requests. */
+export async function formatCsv<Item>(
+  header: string[],
+  items: readonly Item[],
+  toRow: (item: Item) => (string | null)[],
+): Promise<string> {
+  let csv = stringify([header], csvOptions);
+  for (let start = 0; start < items.length; start += CHUNK_ROW_COUNT) {
+    await yieldToEventLoop();
+    const rows = items.slice(start, start + CHUNK_ROW_COUNT).map(toRow);
+    csv += stringify(rows, { ...csvOptions, bom: false });
+  }
+  return csv;
 }
 
 /** Rupees in two unsigned columns, because a leading minus sign would be escaped as a formula. */

@@ -13,8 +13,10 @@ export type Balances = Pick<
 export function isReadyForPayout(now: Date): Expression<SqlBool> {
   const eb = expressionBuilder<DB, 'orders'>();
   const cutoff = later(now, -EARNINGS_HOLD_DURATION);
-  const payoutLink = eb
+  // A scalar subquery, because PostgreSQL can plan EXISTS as a scan of every baker's rows.
+  const payoutId = eb
     .selectFrom('payoutOrders')
+    .select('payoutOrders.payoutId')
     .whereRef('payoutOrders.orderId', '=', 'orders.id');
   const openComplaint = eb
     .selectFrom('complaints')
@@ -26,7 +28,8 @@ export function isReadyForPayout(now: Date): Expression<SqlBool> {
     eb('orders.deliveryAt', '<=', later(cutoff, -WINDOW_LENGTH)),
     eb.not(eb.exists(openComplaint)),
   ]);
-  return eb.or([eb.exists(payoutLink), hasHoldEnded]);
+  // In this order, most orders need no lookup of their payout.
+  return eb.or([hasHoldEnded, eb(payoutId, 'is not', null)]);
 }
 
 /** Uses one statement, so the balances are consistent during a concurrent refund or payout. */
@@ -36,33 +39,28 @@ export async function getBalances({ db, clock }: Reader, bakerId: string): Promi
     .select('payouts.amountMinor')
     .where('payouts.bakerId', '=', bakerId)
     .where('payouts.status', '=', 'reserved');
-  // An order has several entries. Summing them first looks each order up once.
-  const orderTotals = db
+  const pendingOrderIds = db
+    .selectFrom('orders')
+    .select('orders.id')
+    .where('orders.bakerId', '=', bakerId)
+    .where((eb) => eb.not(isReadyForPayout(clock.now())));
+  const totals = await db
     .selectFrom('ledgerEntries')
     .select((eb) => [
-      'orderId',
-      eb('kind', '=', 'payout').as('isPayout'),
-      eb.fn.sum('amountMinor').as('amountMinor'),
-    ])
-    .where('bakerId', '=', bakerId)
-    .groupBy(['orderId', 'isPayout']);
-  const totals = await db
-    .selectFrom(orderTotals.as('orderTotals'))
-    .leftJoin('orders', 'orders.id', 'orderTotals.orderId')
-    .select((eb) => [
-      selectAmountSum(eb.not(eb.ref('isPayout'))).as('earnedMinor'),
-      selectAmountSum(isReadyForPayout(clock.now())).as('clearedMinor'),
-      selectAmountSum(eb.ref('isPayout')).as('payoutDebitsMinor'),
+      selectAmountSum().as('balanceMinor'),
+      selectAmountSum(eb('orderId', 'in', pendingOrderIds)).as('pendingMinor'),
+      selectAmountSum(eb('kind', '=', 'payout')).as('payoutDebitsMinor'),
       reservedAmount.as('reservedMinor'),
     ])
+    .where('bakerId', '=', bakerId)
     .executeTakeFirstOrThrow();
 
-  const paidMinor = Math.abs(totals.payoutDebitsMinor);
+  const { balanceMinor, pendingMinor } = totals;
   const reservedMinor = totals.reservedMinor ?? 0;
   return {
-    pendingMinor: totals.earnedMinor - totals.clearedMinor,
-    payableMinor: totals.clearedMinor - paidMinor - reservedMinor,
+    pendingMinor,
+    payableMinor: balanceMinor - pendingMinor - reservedMinor,
     reservedMinor,
-    paidMinor,
+    paidMinor: Math.abs(totals.payoutDebitsMinor),
   };
 }

@@ -1,5 +1,7 @@
-import { businessDay, defineWords, displayName } from '@cake-market/contract';
+import { defineWords, displayName } from '@cake-market/contract';
 import { formatCreditAndDebit, formatCsv } from '../../platform/csv';
+import { prepared } from '../../platform/database/prepared';
+import { selectBusinessDay } from '../../platform/database/businessDay';
 import type { LedgerEntryKind } from '../../platform/database/tables';
 import type { Reader } from '../../platform/services';
 import { readAccount } from '../accounts/users';
@@ -23,35 +25,49 @@ const COLUMNS = ['date', 'order', 'description', 'credit', 'debit'] as const;
 /** The kinds that can post to a baker's account. */
 type BakerEntryKind = Exclude<LedgerEntryKind, 'gateway_fee' | 'refund_settlement'>;
 
+// Prepared statements also skip Kysely's row mapping, which blocks for thousands of rows.
+
+const listEntries = prepared<{ bakerId: string }>()((db, bind) =>
+  db
+    .selectFrom('ledgerEntries')
+    .select(['kind', 'orderId', 'amountMinor', selectBusinessDay('createdAt').as('day')])
+    .select((eb) => {
+      const bankReference = eb
+        .selectFrom('payouts')
+        .select('bankReference')
+        .whereRef('payouts.id', '=', 'sourceId');
+      return eb.case().when('kind', '=', 'payout').then(bankReference).end().as('bankReference');
+    })
+    .where('bakerId', '=', bind('bakerId'))
+    .orderBy('id')
+    .$narrowType<{ kind: BakerEntryKind }>(),
+);
+
+const listOrders = prepared<{ bakerId: string }>()((db, bind) =>
+  db
+    .selectFrom('orders')
+    .innerJoin('users', 'users.id', 'orders.customerId')
+    .select(['orders.id', 'orders.number', 'users.name as customerName'])
+    .where('bakerId', '=', bind('bakerId')),
+);
+
 export async function renderStatementCsv(reader: Reader, bakerId: string): Promise<string> {
   const { language } = await readAccount(reader, bakerId);
-  const entries = await reader.db
-    .selectFrom('ledgerEntries as entry')
-    .leftJoin('orders', 'orders.id', 'entry.orderId')
-    .leftJoin('users as customer', 'customer.id', 'orders.customerId')
-    .leftJoin('payouts', 'payouts.id', 'entry.sourceId')
-    .select([
-      'entry.kind',
-      'entry.amountMinor',
-      'entry.createdAt',
-      'orders.number as orderNumber',
-      'customer.name as customerName',
-      'payouts.bankReference',
-    ])
-    .where('entry.bakerId', '=', bakerId)
-    .orderBy('entry.id')
-    .$narrowType<{ kind: BakerEntryKind }>()
-    .execute();
+  const entries = await listEntries(reader, { bakerId });
+  // Read after the entries, so that each entry's order is included.
+  const orders = await listOrders(reader, { bakerId });
+  const ordersById = new Map(orders.map((order) => [order.id, order]));
+
   const header = COLUMNS.map((column) => t(column, {}, language));
-  const rows = entries.map((entry) => [
-    businessDay(entry.createdAt),
-    entry.orderNumber,
-    t(
-      entry.kind,
-      { name: displayName(entry.customerName, language), reference: entry.bankReference ?? '' },
-      language,
-    ),
-    ...formatCreditAndDebit(entry.amountMinor),
-  ]);
-  return formatCsv([header, ...rows]);
+  // Half of all entries have this description, and translating is the costliest step of a row.
+  const commissionDescription = t('commission', {}, language);
+  return formatCsv(header, entries, ({ kind, orderId, amountMinor, day, bankReference }) => {
+    const order = orderId ? ordersById.get(orderId) : undefined;
+    const params = {
+      name: order ? displayName(order.customerName, language) : '',
+      reference: bankReference ?? '',
+    };
+    const description = kind === 'commission' ? commissionDescription : t(kind, params, language);
+    return [day, order?.number ?? null, description, ...formatCreditAndDebit(amountMinor)];
+  });
 }

@@ -1,5 +1,6 @@
 import { atBusinessHour, businessDay, type Earnings } from '@cake-market/contract';
 import { sql } from 'kysely';
+import { selectBusinessDay } from '../../platform/database/businessDay';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { selectAmountSum } from '../ledger/entries';
@@ -24,7 +25,7 @@ async function listMonthlyEarnings(
   const totals = await db
     .selectFrom('ledgerEntries')
     .select((eb) => [
-      sql<string>`to_char(created_at at time zone 'Asia/Kolkata', 'YYYY-MM')`.as('month'),
+      sql<string>`left(${selectBusinessDay('createdAt')}::text, 7)`.as('month'),
       selectAmountSum(eb('kind', '!=', 'payout')).as('amountMinor'),
     ])
     .where('bakerId', '=', bakerId)

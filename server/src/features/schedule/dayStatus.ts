@@ -1,5 +1,6 @@
 import type { DayStatus } from '@cake-market/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { selectBusinessDay } from '../../platform/database/businessDay';
 
 /** Column references in these expressions must be qualified with their table. */
 interface BakerDay {
@@ -18,7 +19,7 @@ export const bookings = sql<{ bakerId: string; deliveryAt: Date }>`(
   select baker_id, delivery_at, null::uuid from outside_orders
 )`;
 
-export const deliveryDay = sql<string>`(delivery_at at time zone 'Asia/Kolkata')::date`;
+export const deliveryDay = selectBusinessDay('deliveryAt');
 
 /** Equivalent to `deliveryDay = day`, as a range that an index on `delivery_at` can serve. */
 export function isDueOn(day: BakerDay['day']): RawBuilder<boolean> {
