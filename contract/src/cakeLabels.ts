@@ -62,6 +62,10 @@ export function formatCakeTitle({ flavor, shape }: Pick<Cake, 'flavor' | 'shape'
   return t(`title.${shape ?? 'round'}`, { flavor: translatePreset(flavor) });
 }
 
+export function formatCakeShape({ shape, customShape }: Cake): string | null {
+  return shape === 'custom' ? customShape : shape && getShapeLabel(shape);
+}
+
 /** Example: "8 in, 2 tiers". */
 export function formatCakeSize({ size, tiers }: Pick<Cake, 'size' | 'tiers'>): string {
   return size ? t('size', { size, count: tiers }) : t('size.unset');

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { Party } from './accounts';
 import type { EndpointTable } from './core/endpoint';
 import { Id, text } from './core/fields';
-import { paise, priceRange, rupees } from './core/money';
+import { paise, priceRange } from './core/money';
 import { pageOf, PageQuery } from './core/paging';
 import type { ProblemTable } from './core/refusal';
 import { Instant, WindowStart } from './core/time';
@@ -62,13 +62,6 @@ export const Message = CakeRequest.merge({
   readAt: Instant.or('null'),
 });
 export type Message = typeof Message.infer;
-
-const RequiredBudgetInput = rupees(priceRange);
-
-/** Form field for an optional budget in rupees. Outputs paise, or null for blank input. */
-export const BudgetInput = type('string').pipe((input) =>
-  input.trim() ? RequiredBudgetInput(input) : null,
-);
 
 export const NewMessage = type.or(
   { type: "'text'", body: text({ min: 1, max: MAX_MESSAGE_LENGTH, multiline: true }) },

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useOnline } from '../platform/connection';
 import { useAction } from '../platform/mutations';
 import { Button, IconButton, type ButtonProps, type IconButtonProps } from './Button';
-import { confirm } from './confirm';
-
-export type Confirmation = Parameters<typeof confirm>[0];
+import { confirm, type Confirmation } from './confirm';
 
 interface ActionProps {
   /** Its error is shown as a toast. */

@@ -4,7 +4,6 @@ import {
   defineWords,
   formatDate,
   formatMonthAndYear,
-  formatWeekdayName,
   getFirstDayOfMonth,
   toMonth,
 } from '@cake-market/contract';
@@ -27,6 +26,7 @@ import {
   type Tone,
 } from './theme';
 import { Touchable } from './Touchable';
+import { formatWeekday, weekdayIndexes } from './weekdays';
 
 const t = defineWords('calendar', {
   previousMonth: 'Previous month',
@@ -58,14 +58,6 @@ export interface CalendarProps {
 }
 
 const formatMonth = (month: string): string => formatMonthAndYear(getFirstDayOfMonth(month));
-
-/** 0 is Sunday. */
-export const weekdayIndexes = [0, 1, 2, 3, 4, 5, 6];
-
-export function formatWeekday(weekdayIndex: number): string {
-  // 1 January 2023 was a Sunday.
-  return formatWeekdayName(Date.UTC(2023, 0, 1 + weekdayIndex));
-}
 
 /** Starts on the Sunday on or before the first of `month`. */
 function getGridDays(month: string): string[] {

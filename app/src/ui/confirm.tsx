@@ -6,58 +6,62 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { t } from './words';
 
-interface Question {
+export interface Confirmation {
   title: string;
   body: string;
-  /** Names the deed: "Delete design", never "OK". */
+  /** Names the action: "Delete design", never "OK". */
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
 }
 
-const openQuestionAtom = atom<(Question & { resolve: (yes: boolean) => void }) | null>(null);
+interface PendingConfirmation extends Confirmation {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const pendingConfirmationAtom = atom<PendingConfirmation | null>(null);
 
 /** Closes the open confirmation, if any, and resolves it to false. */
 export function cancelConfirmation(): void {
-  store.get(openQuestionAtom)?.resolve(false);
-  store.set(openQuestionAtom, null);
+  store.get(pendingConfirmationAtom)?.resolve(false);
+  store.set(pendingConfirmationAtom, null);
 }
 
-/** Asks before something that can't be undone. iOS shows one sheet at a time, so close any first. */
-export function confirm(question: Question): Promise<boolean> {
+/** Resolves to true if the user confirms. iOS shows one sheet at a time, so close any other first. */
+export function confirm(confirmation: Confirmation): Promise<boolean> {
   cancelConfirmation();
-  return new Promise((resolve) => store.set(openQuestionAtom, { ...question, resolve }));
+  return new Promise((resolve) => store.set(pendingConfirmationAtom, { ...confirmation, resolve }));
 }
 
 export function ConfirmHost(): ReactNode {
-  const [question, setQuestion] = useAtom(openQuestionAtom);
-  if (!question) return null;
+  const [confirmation, setConfirmation] = useAtom(pendingConfirmationAtom);
+  if (!confirmation) return null;
 
-  const answer = (yes: boolean): void => {
-    setQuestion(null);
-    question.resolve(yes);
+  const closeSheet = (isConfirmed: boolean): void => {
+    setConfirmation(null);
+    confirmation.resolve(isConfirmed);
   };
 
   return (
     <Sheet
-      title={question.title}
-      onClose={() => answer(false)}
+      title={confirmation.title}
+      onClose={() => closeSheet(false)}
       footer={
         <>
           <Button
-            kind={question.danger ? 'danger' : 'primary'}
-            label={question.confirmLabel}
-            onPress={() => answer(true)}
+            kind={confirmation.danger ? 'danger' : 'primary'}
+            label={confirmation.confirmLabel}
+            onPress={() => closeSheet(true)}
           />
           <Button
             kind="quiet"
-            label={question.cancelLabel ?? t('notNow')}
-            onPress={() => answer(false)}
+            label={confirmation.cancelLabel ?? t('notNow')}
+            onPress={() => closeSheet(false)}
           />
         </>
       }
     >
-      <Text color="muted">{question.body}</Text>
+      <Text color="muted">{confirmation.body}</Text>
     </Sheet>
   );
 }

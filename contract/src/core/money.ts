@@ -67,3 +67,8 @@ export function rupees({ min, max }: AmountRange): TypedField<number> {
     return new Refusal('amount_out_of_range', { min: formatRupees(min), max: formatRupees(max) });
   });
 }
+
+/** Form field for an optional price in rupees. Outputs paise, or null for blank input. */
+export const OptionalPriceInput = type('string')
+  .pipe((input) => input.trim() || null)
+  .pipe(rupees(priceRange).or('null'));

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { outboxAtom } from '../../platform/outbox';
 import { signOut } from '../../platform/session';
-import { ActionButton, type Confirmation } from '../../ui/ActionButton';
+import { ActionButton } from '../../ui/ActionButton';
 import type { ButtonProps } from '../../ui/Button';
+import type { Confirmation } from '../../ui/confirm';
 import { composerDraftCountAtom } from '../chat/composerDrafts';
 import { t } from './words';
 

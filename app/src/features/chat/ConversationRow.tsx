@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { MAX_FIXED_FONT_SCALE, space, themedStyles, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { QuoteShortcut } from '../quotes/QuoteShortcut';
-import { formatRelativeTime } from './timeline';
+import { formatRelativeTime } from './relativeTime';
 import { t } from './words';
 
 const PICTURE_SIZE = 68;

@@ -9,7 +9,8 @@ import { Tag } from '../../ui/Tag';
 import { space } from '../../ui/theme';
 import { MessageBubble } from './MessageBubble';
 import { fetchOlderPage } from './messageCache';
-import { formatRelativeDay, isSameDay, type TimelineItem } from './timeline';
+import { formatRelativeDay, isSameDay } from './relativeTime';
+import type { TimelineItem } from './timeline';
 import { t } from './words';
 
 /** Within this scroll offset, in points, the list follows new messages. */

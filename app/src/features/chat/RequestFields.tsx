@@ -1,5 +1,5 @@
 import {
-  BudgetInput,
+  OptionalPriceInput,
   formatAmount,
   businessDay,
   isQuotableWindow,
@@ -25,7 +25,7 @@ import { t } from './words';
 const RequestSchema = type({
   deliveryAt: 'string',
   locality: Place.or('null'),
-  budget: BudgetInput,
+  budget: OptionalPriceInput,
 });
 
 type RequestForm = Form<typeof RequestSchema.inferIn>;

@@ -1,16 +1,5 @@
-import {
-  businessDay,
-  DAY,
-  formatDate,
-  formatDay,
-  formatTime,
-  later,
-  type Conversation,
-  type Message,
-  type Moment,
-} from '@cake-market/contract';
+import type { Conversation, Message, Moment } from '@cake-market/contract';
 import type { MessageEntry } from './messageOutbox';
-import { t } from './words';
 
 /** A row of the chat: a stored message, or one that is still in the outbox. */
 export interface TimelineItem {
@@ -45,20 +34,4 @@ export function buildTimeline(
     .map(toQueuedItem)
     .reverse();
   return [...queuedItems, ...messages.map((message) => toStoredItem(message, conversation))];
-}
-
-export function isSameDay(first: Moment, second: Moment): boolean {
-  return businessDay(first) === businessDay(second);
-}
-
-export function formatRelativeDay(moment: Moment): string {
-  const now = new Date();
-  if (isSameDay(moment, now)) return t('today');
-  if (isSameDay(moment, later(now, -DAY))) return t('yesterday');
-  return later(moment, 7 * DAY) > now ? formatDay(moment) : formatDate(moment);
-}
-
-/** The time for today, and the day otherwise. */
-export function formatRelativeTime(moment: Moment): string {
-  return isSameDay(moment, new Date()) ? formatTime(moment) : formatRelativeDay(moment);
 }

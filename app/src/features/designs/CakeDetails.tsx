@@ -1,10 +1,10 @@
 import {
   formatCakeServings,
+  formatCakeShape,
   formatCakeSize,
   getColorLabel,
   getDecorationLabel,
   getFrostingLabel,
-  getShapeLabel,
   translatePreset,
   type Cake,
 } from '@cake-market/contract';
@@ -36,10 +36,6 @@ function ColorList({ colors }: Pick<Cake, 'colors'>): ReactNode {
   ));
 }
 
-export function formatShape({ shape, customShape }: Cake): string | null {
-  return shape === 'custom' ? customShape : shape && getShapeLabel(shape);
-}
-
 interface CakeDetailsProps {
   /** A `DesignCopy` or a design in the builder. */
   design: Pick<DesignView, 'cake' | 'preview' | 'referencePhotos'>;
@@ -58,7 +54,7 @@ export function CakeDetails({ design }: CakeDetailsProps): ReactNode {
       <DietaryTags cake={cake} />
       <FieldRow label={t('field.size')} value={cake.size && formatCakeSize(cake)} />
       <FieldRow label={t('field.weight')} value={formatCakeServings(cake)} />
-      <FieldRow label={t('field.shape')} value={formatShape(cake)} />
+      <FieldRow label={t('field.shape')} value={formatCakeShape(cake)} />
       <FieldRow label={t('field.flavor')} value={translatePreset(cake.flavor)} />
       <FieldRow
         label={t('field.frosting')}

@@ -1,16 +1,9 @@
-import { formatShortPlaceName, type Address } from '@cake-market/contract';
+import type { Address } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { formatAddressLine } from './formatAddressLine';
 import { t } from './words';
-
-export function formatAddressLine({
-  building,
-  street,
-  locality,
-}: Pick<Address, 'building' | 'street' | 'locality'>): string {
-  return [building, street, formatShortPlaceName(locality.name)].join(', ');
-}
 
 export function AddressText({ address }: { address: Address }): ReactNode {
   const { recipientName, landmark } = address;

@@ -1,14 +1,12 @@
-import { displayName, formatShortPlaceName, type Order, type Point } from '@cake-market/contract';
+import { displayName, formatShortPlaceName, type Order } from '@cake-market/contract';
 import Gift from 'lucide-react-native/icons/gift';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Section } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { openDirections } from '../places/openDirections';
+import { DirectionsButton } from '../places/DirectionsButton';
 import { AddressText } from './AddressText';
 import { CallButton } from './CallButton';
 import { t } from './words';
@@ -18,25 +16,13 @@ interface DetailsProps {
   isBaker: boolean;
 }
 
-function DirectionsButton({ destination }: { destination: Point }): ReactNode {
-  return (
-    <Button
-      kind="secondary"
-      icon={Navigation}
-      label={t('directions')}
-      small
-      onPress={() => openDirections(destination)}
-    />
-  );
-}
-
 function CollectionDetails({ order: { pickup }, isBaker }: DetailsProps): ReactNode {
   if (isBaker) return <Text>{t('collection.baker')}</Text>;
   if (!pickup) return <Text color="muted">{t('collection.customer')}</Text>;
   return (
     <>
       <Text selectable>{pickup.address}</Text>
-      <DirectionsButton destination={pickup} />
+      <DirectionsButton small label={t('directions')} destination={pickup} />
     </>
   );
 }
@@ -60,7 +46,7 @@ function DeliveryDetails({ order, isBaker }: DetailsProps): ReactNode {
       )}
       {isBaker && order.isOpen && (
         <Row wrap>
-          <DirectionsButton destination={address.locality} />
+          <DirectionsButton small label={t('directions')} destination={address.locality} />
           {!address.isSurprise && (
             <CallButton phone={address.recipientPhone} label={t('callRecipient')} small />
           )}

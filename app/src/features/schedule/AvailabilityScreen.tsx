@@ -2,12 +2,12 @@ import { DailyCapacityInput, ScheduleSettings } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { toast } from '../../platform/toast';
-import { formatWeekday, weekdayIndexes } from '../../ui/Calendar';
 import { ChipField } from '../../ui/ChipField';
 import { Field, FormScreen } from '../../ui/Form';
 import { FormLoader } from '../../ui/FormLoader';
 import { Text } from '../../ui/Text';
 import { useForm } from '../../ui/useForm';
+import { formatWeekday, weekdayIndexes } from '../../ui/weekdays';
 import { saveScheduleSettings, useSchedule } from './queries';
 import { t } from './words';
 

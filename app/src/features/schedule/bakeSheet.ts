@@ -1,4 +1,5 @@
 import {
+  formatCakeShape,
   formatMoment,
   formatWindowHours,
   getColorLabel,
@@ -14,7 +15,6 @@ import { renderCakeSvg } from '@cake-market/sketch';
 import escapeHtml from 'escape-html';
 import { renderTextElement, type PrintDocument } from '../../platform/printDocument';
 import { serverUrl } from '../../platform/server';
-import { formatShape } from '../designs/CakeDetails';
 import { t as designWords } from '../designs/words';
 import { t as foodSafetyWords } from '../quotes/foodSafety/words';
 import { toBakeSheetItem, type BakeSheetItem } from './bakeSheetItems';
@@ -63,7 +63,7 @@ function formatRestrictions({ cake: { dietary, allergens }, vegMark }: BakeSheet
 
 function formatAppearance(cake: Cake): string {
   return joinParts([
-    formatShape(cake),
+    formatCakeShape(cake),
     cake.frosting && getFrostingLabel(cake.frosting),
     cake.colors.map(getColorLabel).join(', '),
     cake.decorations.map(getDecorationLabel).join(', '),

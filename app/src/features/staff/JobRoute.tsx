@@ -6,10 +6,9 @@ import {
   type Point,
 } from '@cake-market/contract';
 import Gift from 'lucide-react-native/icons/gift';
-import Navigation from 'lucide-react-native/icons/navigation';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useNow } from '../../platform/useNow';
-import { Button, ButtonRow } from '../../ui/Button';
+import { ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Section, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -17,8 +16,8 @@ import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
 import { AddressText } from '../orders/AddressText';
 import { CallButton } from '../orders/CallButton';
+import { DirectionsButton } from '../places/DirectionsButton';
 import type { MapMarker } from '../places/mapTypes';
-import { openDirections } from '../places/openDirections';
 import { PlaceMap } from '../places/PlaceMap';
 import type { Job } from './queries';
 import { t } from './words';
@@ -41,12 +40,7 @@ function StopCard({ title, point, phone, children }: PropsWithChildren<StopCardP
         ) : null}
         <ButtonRow role="group" aria-label={title}>
           {phone ? <CallButton phone={phone} /> : null}
-          <Button
-            kind="secondary"
-            icon={Navigation}
-            label={t('job.navigate')}
-            onPress={() => openDirections(point)}
-          />
+          <DirectionsButton label={t('job.navigate')} destination={point} />
         </ButtonRow>
       </Section>
     </Card>

@@ -1,7 +1,8 @@
 import { displayName, type RiderLink } from '@cake-market/contract';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactNode } from 'react';
-import { ActionButton, type Confirmation } from '../../ui/ActionButton';
+import { ActionButton } from '../../ui/ActionButton';
+import type { Confirmation } from '../../ui/confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';

@@ -1,4 +1,4 @@
-import { formatAmount, priceRange, rupees, sizes, type Bakery } from '@cake-market/contract';
+import { formatAmount, OptionalPriceInput, sizes, type Bakery } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import { type } from 'arktype';
 import type { ReactNode } from 'react';
@@ -11,13 +11,8 @@ import { formatBaseServings } from '../format';
 import { saveBasePrices, useBakery } from '../queries';
 import { t } from '../words';
 
-/** Blank input parses to null. */
-const OptionalPrice = type('string')
-  .pipe((input) => input.trim() || null)
-  .pipe(rupees(priceRange).or('null'));
-
 /** `prices[index]` is the price of `sizes[index]`. */
-const PricesFormSchema = type({ prices: OptionalPrice.array() });
+const PricesFormSchema = type({ prices: OptionalPriceInput.array() });
 
 function toPriceTexts({ basePrices }: Bakery): string[] {
   return sizes.map((size) => {

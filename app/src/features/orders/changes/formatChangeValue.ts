@@ -5,7 +5,7 @@ import {
   type ChangeField,
   type ChangeValues,
 } from '@cake-market/contract';
-import { formatAddressLine } from '../AddressText';
+import { formatAddressLine } from '../formatAddressLine';
 import { t as orderWords } from '../words';
 import { t } from './words';
 
