@@ -1,11 +1,19 @@
 export default /* sql */ `
+  create extension if not exists btree_gist;
+  create extension if not exists cube;
+
+  -- Cartesian coordinates in km from the Earth's centre. The chord between two locations grows with
+  -- their haversine distance, so a GiST index can return rows in order of that distance.
   -- 6371.0088 km is the Earth radius that @turf/distance uses, so SQL and the contract agree.
-  create function haversine_km(lat1 float8, lon1 float8, lat2 float8, lon2 float8)
-    returns float8 language sql immutable parallel safe
-    return 2 * 6371.0088 * asin(least(1, sqrt(
-      sin(radians(lat2 - lat1) / 2) ^ 2
-      + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lon2 - lon1) / 2) ^ 2
-    )));
+  create function to_location(lat float8, lon float8) returns cube language sql immutable parallel safe
+    return cube(array[
+      6371.0088 * cos(radians(lat)) * cos(radians(lon)),
+      6371.0088 * cos(radians(lat)) * sin(radians(lon)),
+      6371.0088 * sin(radians(lat))
+    ]);
+
+  create function to_haversine_km(chord_km float8) returns float8 language sql immutable parallel safe
+    return 2 * 6371.0088 * asin(least(1, chord_km / (2 * 6371.0088)));
 
   -- Removes letter case, Latin accents, whitespace, apostrophes, periods and hyphens.
   create function to_search_name(name text) returns text language sql immutable parallel safe
@@ -33,22 +41,72 @@ export default /* sql */ `
     is_paused boolean not null default false,
     rating_sum integer not null default 0,
     rating_count integer not null default 0,
-    -- The search's bands, from 0 to 100: steps of 0.05 stars down from 5, and of 50 rupees up.
-    rating_band integer not null generated always as (
-      (500 - rating_sum * 100 / greatest(rating_count, 1)) / 5
+    -- The search's sort keys, all ascending. No rating or no price ranks last.
+    rating_rank integer not null generated always as (
+      500 - rating_sum * 100 / greatest(rating_count, 1)
     ) stored,
-    price_band integer not null generated always as (
-      least(get_lowest_price(base_prices) / 5000, 100)
+    price_rank integer not null generated always as (
+      coalesce(get_lowest_price(base_prices), 2147483647)
+    ) stored,
+    location cube not null generated always as (to_location(lat, lon)) stored,
+    -- The first 48 bits of user_id break ties, because GiST cannot order by a uuid.
+    id_prefix bigint not null generated always as (
+      ('x' || replace(user_id::text, '-', ''))::bit(48)::bigint
     ) stored
   );
   comment on column bakers.base_prices is 'Bakery["basePrices"]';
-  -- One index per sort. Each covers the search's filters and its sort key, for an index-only scan.
-  create index bakers_by_location on bakers (lat, lon)
-    include (radius_km, user_id, dietary_bits, search_name);
-  create index bakers_by_rating on bakers (rating_band, lat, lon)
-    include (radius_km, user_id, rating_sum, rating_count, dietary_bits, search_name);
-  create index bakers_by_price on bakers (price_band, lat, lon)
-    include (radius_km, user_id, from_price_minor, dietary_bits, search_name);
+  -- One index per sort, which covers the search's filters. The predicates are always true. They
+  -- keep the planner from using a ranked index for the distance sort, which it costs as equal.
+  create index bakers_by_distance on bakers using gist (location, id_prefix)
+    include (user_id, radius_km, dietary_bits, search_name);
+  create index bakers_by_rating on bakers using gist (rating_rank, location, id_prefix)
+    include (user_id, radius_km, dietary_bits, search_name) where rating_rank >= 0;
+  create index bakers_by_price on bakers using gist (price_rank, location, id_prefix)
+    include (user_id, radius_km, dietary_bits, search_name) where price_rank >= 0;
+  -- Lets the search exclude these accounts without reading each result's users row.
+  create index unlisted_users on users (id) where not takes_new_business;
+
+  -- The cells of a 50 km grid that hold the corners of bounds. A search is no wider than a cell.
+  create function list_grid_cells(bounds cube) returns setof integer language sql immutable
+  begin atomic
+    select distinct (floor(x / 50) * 1e6 + floor(y / 50) * 1e3 + floor(z / 50))::integer
+    from unnest(array[bounds ~> 1, bounds ~> 2]) x, unnest(array[bounds ~> 3, bounds ~> 4]) y,
+      unnest(array[bounds ~> 5, bounds ~> 6]) z;
+  end;
+
+  -- Every suffix of search_name, truncated to 20 characters. A substring is a prefix of a suffix,
+  -- so its matches are one index range. pg_trgm cannot index a search for one or two letters, nor
+  -- Indian scripts in the C locale.
+  create table baker_name_suffixes (
+    baker_id uuid not null references bakers on delete cascade,
+    grid_cell integer not null,
+    suffix text collate "C" not null
+  );
+  create index on baker_name_suffixes (grid_cell, suffix) include (baker_id);
+  create index on baker_name_suffixes (baker_id);
+
+  create function replace_name_suffixes() returns trigger language plpgsql as $$
+  begin
+    if tg_op = 'UPDATE' then
+      delete from baker_name_suffixes where baker_id = old.user_id;
+    end if;
+    insert into baker_name_suffixes (baker_id, grid_cell, suffix)
+    select new.user_id, grid_cell, substr(new.search_name, start_index, 20)
+    from list_grid_cells(new.location) grid_cell,
+      generate_series(1, greatest(length(new.search_name), 1)) start_index;
+    return null;
+  end $$;
+  create trigger name_suffixes_are_current after insert or update of business_name, lat, lon on bakers
+    for each row execute function replace_name_suffixes();
+
+  -- A superset of the bakers in bounds whose search_name contains search_text, with duplicates.
+  create function list_name_matches(bounds cube, search_text text) returns setof uuid
+    language sql stable
+  begin atomic
+    select baker_id from baker_name_suffixes
+    where grid_cell = any(array(select * from list_grid_cells(bounds)))
+      and suffix between (select left(search_text, 20)) and (select rpad(search_text, 20, U&'\\+10FFFF'));
+  end;
 
   -- Display names: the business name for a baker, otherwise the user's name.
   create view parties as

@@ -1,9 +1,15 @@
 export default /* sql */ `
   create type request_status as enum ('none', 'pending', 'quoted', 'rejected', 'closed');
 
+  -- Combining marks can make a valid name longer than the 2,704 bytes of a btree index row.
+  create function to_inbox_search_name(name text) returns text language sql immutable
+    return left(lower(name), 600);
+
   create table conversations (
     id uuid primary key default gen_random_uuid(),
     customer_id uuid not null references users,
+    -- Denormalized from users.name, so that a baker's inbox search reads only one index.
+    customer_search_name text,
     baker_id uuid not null references users,
     design_id uuid references designs on delete set null,
     -- No design was ever attached. Unlike a null design_id, it stays unique when designs are deleted.
@@ -18,7 +24,18 @@ export default /* sql */ `
   create unique index one_general_conversation on conversations (customer_id, baker_id)
     where is_general;
   create index on conversations (customer_id, last_message_at, id);
-  create index on conversations (baker_id, awaits_baker, last_message_at, id);
+  create index on conversations (baker_id, awaits_baker, last_message_at, id)
+    include (last_message_number, customer_search_name);
+
+  create function copy_customer_search_name() returns trigger language plpgsql as $$
+  begin
+    update conversations set customer_search_name = to_inbox_search_name(new.name)
+    where customer_id = new.id;
+    return null;
+  end $$;
+  create trigger customer_search_name_is_current after update of name on users
+    for each row when (new.name is distinct from old.name)
+    execute function copy_customer_search_name();
 
   create type message_type as enum (
     'text', 'image', 'design', 'quote', 'quote_requested', 'quote_declined', 'request_rejected',

@@ -3,6 +3,7 @@ import { bakerSorts, dietaryFlags, getDistanceKm } from '@cake-market/contract';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { toDietaryBits } from '../../server/src/features/bakers/columns';
+import { MIN_UUID } from '../../server/src/platform/database/paging';
 import { jsonb } from '../../server/src/platform/database/sql';
 import { expectFieldRefusal, marketForFile } from '../support/api';
 import { bandra, newBaker, newCustomer, northOf } from '../support/people';
@@ -62,12 +63,28 @@ async function searchAllPages(search) {
 const searchNames = async (search = {}) =>
   (await searchAllPages(search)).map((baker) => baker.businessName);
 
-test.each(bakerSorts)('paging by %s matches a full scan with @turf/distance', async (sort) => {
-  const getRank = {
-    distance: () => 0,
-    rating: (baker) => -(baker.rating ?? 0),
-    price: (baker) => baker.priceMinor ?? Number.MAX_SAFE_INTEGER,
-  }[sort];
+const rankGetters = {
+  distance: () => 0,
+  rating: (baker) => -(baker.rating ?? 0),
+  price: (baker) => baker.priceMinor ?? Number.MAX_SAFE_INTEGER,
+};
+
+/** The reference search. It filters and sorts every baker, with distances from @turf/distance. */
+function listExpectedResults(bakers, search) {
+  const { sort, dietary = [], businessName } = search;
+  const getRank = rankGetters[sort];
+  return bakers
+    .map((baker) => ({ ...baker, distanceKm: getDistanceKm(search, baker.point) }))
+    .filter((baker) => baker.distanceKm <= Math.min(25, baker.radiusKm))
+    .filter((baker) => dietary.every((flag) => baker.dietary.includes(flag)))
+    .filter((baker) => !businessName || baker.name.includes(businessName))
+    .sort(
+      (a, b) => getRank(a) - getRank(b) || a.distanceKm - b.distanceKm || (a.id < b.id ? -1 : 1),
+    )
+    .map(({ id, distanceKm }) => ({ id, distanceKm: expect.closeTo(distanceKm, 6) }));
+}
+
+test.each(bakerSorts)('paging by %s matches a full scan', async (sort) => {
   // The 0.37 makes offsets asymmetric: mirrored points would tie up to floating-point error.
   const offsetDegrees = fc.integer({ min: -2400, max: 2400 }).map((step) => (step + 0.37) / 10_000);
   const bakerFixture = fc.record({
@@ -91,19 +108,38 @@ test.each(bakerSorts)('paging by %s matches a full scan with @turf/distance', as
     const bakers = await insertBakers(
       fixtures.map((fixture) => {
         const point = { lat: search.lat + fixture.latOffset, lon: search.lon + fixture.lonOffset };
-        return { ...fixture, point, distanceKm: getDistanceKm(search, point) };
+        return { ...fixture, point };
       }),
     );
-    const expected = bakers
-      .filter((baker) => baker.distanceKm <= Math.min(25, baker.radiusKm))
-      .filter((baker) => search.dietary.every((flag) => baker.dietary.includes(flag)))
-      .sort(
-        (a, b) => getRank(a) - getRank(b) || a.distanceKm - b.distanceKm || (a.id < b.id ? -1 : 1),
-      )
-      .map(({ id, distanceKm }) => ({ id, distanceKm: expect.closeTo(distanceKm, 6) }));
+    const expected = listExpectedResults(bakers, { ...search, sort });
     expect(await searchAllPages({ ...search, sort })).toMatchObject(expected);
   });
   await fc.assert(property, { numRuns: 15 });
+});
+
+describe('a dense city, whose bakers share 40 points', () => {
+  const points = Array.from({ length: 40 }, (_, index) => ({
+    lat: origin.lat + 0.006 * index * Math.sin(index),
+    lon: origin.lon + 0.006 * index * Math.cos(index),
+  }));
+  const bakerFixture = fc.record({
+    name: fc.string({ unit: fc.constantFrom('a', 'b', 'क'), minLength: 6, maxLength: 12 }),
+    point: fc.constantFrom(...points),
+    radiusKm: fc.integer({ min: 1, max: 50 }),
+    rating: fc.constantFrom(undefined, 1, 4.5, 5),
+    priceMinor: fc.constantFrom(undefined, 100, 800_00, 5_00_000_00),
+  });
+  const fixtures = fc.sample(bakerFixture, { numRuns: 400, seed: 1 });
+
+  // One letter occurs about 1,200 times, which makes it a common name. Three make a rare one.
+  describe.each(['', 'क', 'aकb'])('with the name %j', (businessName) => {
+    test.each(bakerSorts)('paging by %s matches a full scan', async (sort) => {
+      const search = { ...origin, sort, businessName, limit: 30 };
+      const expected = listExpectedResults(await insertBakers(fixtures), search);
+      expect(expected.length).toBeGreaterThan(search.limit);
+      expect(await searchAllPages(search)).toMatchObject(expected);
+    });
+  });
 });
 
 test.each(bakerSorts)('paging by %s returns bakers at the same point once each', async (sort) => {
@@ -156,9 +192,42 @@ test.each([
   expect(await searchNames({ businessName })).toEqual(expected);
 });
 
-test('a malformed cursor is rejected', async () => {
-  await expectFieldRefusal(customer.searchBakers({ ...origin, cursor: 'x' }), 'cursor', 'invalid');
+test('a name search compares characters after the twentieth', async () => {
+  const names = ['Sample Celebration Cakes East', 'Sample Celebration Cakes West'];
+  await insertBakers(names.map((name) => ({ name })));
+  expect(await searchNames({ businessName: names[1] })).toEqual([names[1]]);
 });
+
+test('a name of only punctuation is found', async () => {
+  await insertBakers([{ name: '...' }]);
+  expect(await searchNames({ businessName: '...' })).toEqual(['...']);
+});
+
+test('a renamed baker is found by her new name', async () => {
+  const baker = await newBaker(market);
+  await baker.saveBakery({ ...(await baker.getBakery()), businessName: 'Renamed Oven' });
+  expect(await searchNames({ businessName: 'renamed' })).toEqual(['Renamed Oven']);
+});
+
+test('a baker who moved is found by name in her new city', async () => {
+  const baker = await newBaker(market);
+  const bakery = await baker.getBakery();
+  const { lat, lon } = northOf(bandra, 500);
+  await baker.saveBakery({
+    ...bakery,
+    locality: { ...bandra, lat, lon },
+    pickupPoint: { lat, lon },
+  });
+  const { businessName } = bakery;
+  expect(await searchNames({ lat, lon, businessName })).toEqual([businessName]);
+});
+
+test.each(['x', `1_${MIN_UUID}`, `0.5_1_${MIN_UUID}`, `2147483648_1_${MIN_UUID}`])(
+  'the malformed cursor %s is rejected',
+  async (cursor) => {
+    await expectFieldRefusal(customer.searchBakers({ ...origin, cursor }), 'cursor', 'invalid');
+  },
+);
 
 describe('a result', () => {
   test('has the lowest base price', async () => {

@@ -99,6 +99,22 @@ describe('inbox', () => {
     expect(await listChatIds(baker, { q: ' SEARCHA ' })).toEqual([chatId]);
   });
 
+  test('searches by a customer’s current name', async () => {
+    const renamedCustomer = await newCustomer(market, 'Sample Former');
+    const chatId = await createChat({ customer: renamedCustomer });
+    await renamedCustomer.updateMe({ name: 'Sample Current' });
+    expect(await listChatIds(baker, { q: 'current' })).toEqual([chatId]);
+    expect(await listChatIds(baker, { q: 'former' })).toEqual([]);
+  });
+
+  test('a customer searches by business name', async () => {
+    const searcher = await newCustomer(market);
+    const chatId = await createChat({ customer: searcher });
+    const { businessName } = await baker.getBakery();
+    expect(await listChatIds(searcher, { q: businessName.toUpperCase() })).toEqual([chatId]);
+    expect(await listChatIds(searcher, { q: 'unknown' })).toEqual([]);
+  });
+
   test('treats a wildcard in the search as text', async () => {
     expect(await listChatIds(baker, { q: '%' })).toEqual([]);
   });

@@ -4,19 +4,19 @@ import {
   type Page,
   type PageQuery,
 } from '@cake-market/contract';
-import { MIN_UUID, readCursor, toPage } from '../../platform/database/paging';
+import { MIN_UUID, readRankedCursor, toPage } from '../../platform/database/paging';
 import type { Reader } from '../../platform/services';
 import { publicImage } from '../media/links';
 import { toBakerSummary, toDietaryBits } from './columns';
-import { dayFilteredSearchQueries, searchQueries, type SearchRow } from './searchQuery';
+import { getSearchQuery, isRareName, type SearchRow } from './searchQuery';
 
-const FIRST_PAGE_CURSOR = { sortKey: -1, id: MIN_UUID };
+const FIRST_PAGE_CURSOR = { rank: 0, sortKey: -1, id: MIN_UUID };
 
 export function toSearchPage(reader: Reader, rows: SearchRow[], limit: number): Page<NearbyBaker> {
   return toPage(
     rows,
     limit,
-    (row) => [row.sortKey, row.userId],
+    (row) => [row.rank, row.chordKm, row.userId],
     (row) => ({
       ...toBakerSummary(row),
       distanceKm: row.distanceKm,
@@ -32,11 +32,13 @@ export async function searchBakers(
   search: BakerSearch & PageQuery,
 ): Promise<Page<NearbyBaker>> {
   const { lat, lon, limit, dietary = [], businessName: name = '', sort = 'distance' } = search;
-  const cursor = search.cursor ? readCursor(search.cursor) : FIRST_PAGE_CURSOR;
-  const queries = search.availableOn ? dayFilteredSearchQueries : searchQueries;
-  // A name rarely fills a page, and reading every ring would scan the inner ones repeatedly.
-  const order = name && sort === 'distance' ? 'unbandedDistance' : sort;
-  const rows = await queries[order](reader, {
+  const cursor = search.cursor ? readRankedCursor(search.cursor) : FIRST_PAGE_CURSOR;
+  const query = getSearchQuery({
+    sort,
+    filtersByDay: search.availableOn !== undefined,
+    usesNameIndex: name !== '' && (await isRareName(reader, { lat, lon, name })),
+  });
+  const rows = await query(reader, {
     lat,
     lon,
     name,
@@ -45,7 +47,8 @@ export async function searchBakers(
     dietaryBits: toDietaryBits(dietary),
     customerId,
     requireFssai: reader.settings.requireFssai,
-    cursorSortKey: cursor.sortKey,
+    cursorRank: cursor.rank,
+    cursorChordKm: cursor.sortKey,
     cursorId: cursor.id,
     rowLimit: limit + 1,
   });

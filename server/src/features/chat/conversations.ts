@@ -45,9 +45,15 @@ async function findOrCreateConversation(tx: Tx, key: ConversationKey): Promise<s
   if (existing) return existing.id;
 
   await assertBelowConversationLimit(tx, key.customerId);
+  // The lock makes a concurrent rename wait, so that its trigger sees the new conversation.
+  const customerSearchName = tx.db
+    .selectFrom('users')
+    .select((eb) => eb.fn<string | null>('to_inbox_search_name', ['name']).as('searchName'))
+    .where('id', '=', key.customerId)
+    .forShare();
   await tx.db
     .insertInto('conversations')
-    .values({ ...identity, lastMessageAt: tx.clock.now() })
+    .values({ ...identity, customerSearchName, lastMessageAt: tx.clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   const { id } = await query.executeTakeFirstOrThrow();

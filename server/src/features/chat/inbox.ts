@@ -34,20 +34,26 @@ const isClosed = sql<boolean>`(
 )`;
 
 /** A baker's other party is a customer, who has no business name to look up. */
-export function selectOtherName(viewerRole: Role): RawBuilder<string | null> {
+function selectOtherName(viewerRole: Role): RawBuilder<string | null> {
   return viewerRole === 'baker'
     ? sql`users.name`
     : sql`(select name from parties where id = users.id)`;
 }
 
-export function selectInbox(
-  db: Database,
-  viewer: { id: Expression<string>; role: Role },
-): InboxQuery {
-  const [viewerColumn, otherColumn] =
-    viewer.role === 'baker'
-      ? (['conversations.bakerId', 'conversations.customerId'] as const)
-      : (['conversations.customerId', 'conversations.bakerId'] as const);
+interface InboxViewer {
+  id: Expression<string>;
+  role: Role;
+}
+
+export function isInInbox({ id, role }: InboxViewer): RawBuilder<boolean> {
+  const column = role === 'baker' ? 'conversations.bakerId' : 'conversations.customerId';
+  return sql`${sql.ref(column)} = ${id}`;
+}
+
+/** Selects every conversation. The caller must restrict them with `isInInbox`. */
+export function selectInboxRows(db: Database, viewer: InboxViewer): InboxQuery {
+  const otherColumn =
+    viewer.role === 'baker' ? 'conversations.customerId' : 'conversations.bakerId';
   const unreadMessages = sql`messages where conversation_id = conversations.id and read_at is null`;
   return db
     .selectFrom('conversations')
@@ -87,8 +93,7 @@ export function selectInbox(
         select coalesce(min(number) - 1, last_message_number)
         from ${unreadMessages} and recipient_id = users.id
       )`.as('otherReadNumber'),
-    ])
-    .where(viewerColumn, '=', viewer.id);
+    ]);
 }
 
 export function toConversation(reader: Reader, row: InboxRow): Served<Conversation> {
@@ -106,9 +111,12 @@ interface ConversationKey {
 }
 
 function prepareConversationQuery(role: Role): Prepared<ConversationKey, InboxRow> {
-  return prepared<ConversationKey>()((db, bind) =>
-    selectInbox(db, { role, id: bind('viewerId') }).where('conversations.id', '=', bind('id')),
-  );
+  return prepared<ConversationKey>()((db, bind) => {
+    const viewer = { role, id: bind('viewerId') };
+    return selectInboxRows(db, viewer)
+      .where(isInInbox(viewer))
+      .where('conversations.id', '=', bind('id'));
+  });
 }
 
 const queryBakerConversation = prepareConversationQuery('baker');
@@ -131,7 +139,9 @@ export async function listDesignConversations(
   viewer: Viewer,
   { designId, limit }: { designId: string; limit: number },
 ): Promise<Served<Conversation>[]> {
-  const rows = await selectInbox(reader.db, { role: viewer.role, id: sql.val(viewer.id) })
+  const inboxViewer = { role: viewer.role, id: sql.val(viewer.id) };
+  const rows = await selectInboxRows(reader.db, inboxViewer)
+    .where(isInInbox(inboxViewer))
     .where('conversations.designId', '=', designId)
     .where('requestStatus', '!=', 'none')
     .orderBy('lastMessageAt', 'desc')

@@ -1,23 +1,22 @@
 import type { Conversation, Page, PageQuery } from '@cake-market/contract';
 import { sql } from 'kysely';
-import { MAX_UUID, readCursor, toPage, type Position } from '../../platform/database/paging';
+import { MAX_UUID, readRankedCursor, toPage, type Position } from '../../platform/database/paging';
 import { hideFromPlanner, prepared, type Prepared } from '../../platform/database/prepared';
 import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader } from '../../platform/services';
-import { selectInbox, selectOtherName, toConversation, type InboxRow } from './inbox';
+import { isInInbox, selectInboxRows, toConversation, type InboxRow } from './inbox';
 
-/** A cursor has one numeric sort key, so `awaitsBaker` is encoded as an offset above any timestamp. */
-const AWAITS_BAKER_OFFSET = 1e14;
-
-const FIRST_PAGE_CURSOR = {
-  sortKey: 2 * AWAITS_BAKER_OFFSET - 1,
-  id: MAX_UUID,
-};
+const FIRST_PAGE_CURSOR = { rank: 1, sortKey: Date.UTC(9999, 0), id: MAX_UUID };
 
 function getPosition({ id, awaitsBaker, lastMessageAt }: InboxRow): Position {
-  return [lastMessageAt.getTime() + (awaitsBaker ? AWAITS_BAKER_OFFSET : 0), id];
+  return [Number(awaitsBaker), lastMessageAt, id];
 }
+
+const otherSearchNames = {
+  customer: sql`(select lower(name) from parties where id = conversations.baker_id)`,
+  baker: sql`customer_search_name`,
+};
 
 const sortColumns = {
   customer: ['lastMessageAt', 'id'],
@@ -35,14 +34,23 @@ function prepareListQuery(role: keyof typeof sortColumns): Prepared<ListParamete
   return prepared<ListParameters>()((db, bind) => {
     const columns = sortColumns[role].map((column) => sql.ref(`conversations.${column}`));
     const cursorValues = sortColumns[role].map((column) => bind(column));
-    const otherName = selectOtherName(role);
-    let query = selectInbox(db, { role, id: bind('viewerId') })
+    const order = sql.join(columns.map((column) => sql`${column} desc`));
+    const viewer = { role, id: bind('viewerId') };
+    // For a baker this is an index-only scan, which a search may continue through her whole inbox.
+    const pageIds = db
+      .selectFrom('conversations')
+      .select('id')
+      .where(isInInbox(viewer))
       .where('lastMessageNumber', '>', sql.lit(0))
-      .where(sql<boolean>`strpos(lower(coalesce(${otherName}, '')), lower(${bind('name')})) > 0`)
+      .where(
+        sql<boolean>`strpos(coalesce(${otherSearchNames[role]}, ''), (select lower(${bind('name')}))) > 0`,
+      )
       .where(sql`(${sql.join(columns)})`, '<', sql`(${sql.join(cursorValues)})`)
+      .orderBy(order)
       .limit(hideFromPlanner(bind('rowLimit'), 'integer'));
-    for (const column of columns) query = query.orderBy(column, 'desc');
-    return query;
+    return selectInboxRows(db, viewer)
+      .where(sql<boolean>`conversations.id = any(array${pageIds})`)
+      .orderBy(order);
   });
 }
 
@@ -55,13 +63,13 @@ export async function listConversations(
   viewer: Viewer,
   { q = '', cursor, limit }: PageQuery & { q?: string },
 ): Promise<Page<Served<Conversation>>> {
-  const { sortKey, id } = cursor ? readCursor(cursor) : FIRST_PAGE_CURSOR;
+  const { rank, sortKey, id } = cursor ? readRankedCursor(cursor) : FIRST_PAGE_CURSOR;
   const query = viewer.role === 'baker' ? queryBakerList : queryCustomerList;
   const rows = await query(reader, {
     viewerId: viewer.id,
     name: q,
-    awaitsBaker: sortKey >= AWAITS_BAKER_OFFSET,
-    lastMessageAt: new Date(sortKey % AWAITS_BAKER_OFFSET),
+    awaitsBaker: rank > 0,
+    lastMessageAt: new Date(sortKey),
     id,
     rowLimit: limit + 1,
   });

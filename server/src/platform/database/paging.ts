@@ -1,8 +1,12 @@
 import { Id, Refusal, type Page, type PageQuery } from '@cake-market/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
-/** A row's place in a list: what the list is sorted by, then its id to break ties. */
-export type Position = readonly [sortKey: number | Date, id: string];
+/** A row's sort keys, then its id to break ties. */
+export type Position = readonly [...sortKeys: (number | Date)[], id: string];
+
+function toCursor(position: Position): string {
+  return position.map((value) => (value instanceof Date ? value.getTime() : value)).join('_');
+}
 
 /** Takes up to `limit + 1` rows: the extra one shows that there is a next page. */
 export function toPage<Row, Item>(
@@ -15,7 +19,7 @@ export function toPage<Row, Item>(
   const position = last && positionOf(last);
   return {
     items: rows.slice(0, limit).map(present),
-    nextCursor: position ? `${Number(position[0])}_${position[1]}` : null,
+    nextCursor: position ? toCursor(position) : null,
   };
 }
 
@@ -24,12 +28,25 @@ export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 export const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const LARGEST_SORT_KEY = Date.UTC(9999, 0);
+const MAX_SQL_INTEGER = 2 ** 31 - 1;
+
+function createCursorRefusal(): Refusal {
+  return Refusal.ofField('cursor', 'invalid', { detail: 'must come from the page before' });
+}
 
 export function readCursor(cursor: string): { sortKey: number; id: string } {
   const [key, id] = cursor.split('_');
   const sortKey = Number(key);
   if (sortKey >= 0 && sortKey <= LARGEST_SORT_KEY && Id.allows(id)) return { sortKey, id };
-  throw Refusal.ofField('cursor', 'invalid', { detail: 'must come from the page before' });
+  throw createCursorRefusal();
+}
+
+/** Reads the cursor of a list whose `Position` is `[rank, sortKey, id]`, with an integer rank. */
+export function readRankedCursor(cursor: string): { rank: number; sortKey: number; id: string } {
+  const [rankText, ...remainder] = cursor.split('_');
+  const rank = Number(rankText);
+  if (!Number.isInteger(rank) || rank < 0 || rank > MAX_SQL_INTEGER) throw createCursorRefusal();
+  return { rank, ...readCursor(remainder.join('_')) };
 }
 
 interface TimeOrder {

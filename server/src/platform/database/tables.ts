@@ -49,6 +49,12 @@ export type RequestStatus = "closed" | "none" | "pending" | "quoted" | "rejected
 
 export type Role = "baker" | "customer" | "delivery";
 
+export interface BakerNameSuffixes {
+  bakerId: string;
+  gridCell: number;
+  suffix: string;
+}
+
 export interface Bakers {
   address: string;
   /**
@@ -60,16 +66,18 @@ export interface Bakers {
   dietaryBits: number;
   fromPriceMinor: Generated<number | null>;
   fssaiNumber: string | null;
+  idPrefix: Generated<number>;
   isPaused: Generated<boolean>;
   lat: number;
   localityName: string;
+  location: Generated<string>;
   lon: number;
   pickupLat: number;
   pickupLon: number;
-  priceBand: Generated<number>;
+  priceRank: Generated<number>;
   radiusKm: number;
-  ratingBand: Generated<number>;
   ratingCount: Generated<number>;
+  ratingRank: Generated<number>;
   ratingSum: Generated<number>;
   searchName: Generated<string>;
   userId: string;
@@ -120,6 +128,7 @@ export interface Conversations {
   bakerId: string;
   contentRevision: Generated<number>;
   customerId: string;
+  customerSearchName: string | null;
   designId: string | null;
   id: Generated<string>;
   isGeneral: boolean;
@@ -598,6 +607,7 @@ export interface Users {
 }
 
 export interface DB {
+  bakerNameSuffixes: BakerNameSuffixes;
   bakers: Bakers;
   blocks: Blocks;
   chargebacks: Chargebacks;

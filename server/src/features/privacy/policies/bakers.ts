@@ -10,6 +10,7 @@ export const bakerPolicies = {
       db.deleteFrom('bakers').where('userId', '=', userId),
     ],
   },
+  bakerNameSuffixes: { buildErasure: () => [] },
   // A view of `users` and `bakers`.
   parties: { buildErasure: () => [] },
   portfolioItems: {

@@ -1,7 +1,8 @@
 import type { TablePolicies } from './policy';
 
 export const chatPolicies = {
-  conversations: 'no_personal_data',
+  // A trigger blanks `customerSearchName` together with `users.name`.
+  conversations: { buildErasure: () => [] },
   messages: {
     buildExport: (db, userId) =>
       db
