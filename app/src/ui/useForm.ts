@@ -15,11 +15,11 @@ import { toProblem } from '../platform/api';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
   submit: () => void;
-  /** Why the last try failed, unless a field shows it. */
+  /** Why the last submit failed, unless a field shows it. */
   problem: Problem | undefined;
 }
 
-function resolverFor<Values extends FieldValues>(
+function createResolver<Values extends FieldValues>(
   schema: Schema,
 ): Resolver<Values, unknown, unknown> {
   return (values) => {
@@ -34,40 +34,45 @@ function resolverFor<Values extends FieldValues>(
   };
 }
 
-/** A form checked by a contract schema. What the server refuses shows beside its field too. */
-export function useForm<Values extends FieldValues, Clean>(
-  schema: Schema<Values, Clean>,
+/** A form that `schema` validates. The server's field errors also appear beside their fields. */
+export function useForm<Values extends FieldValues, Parsed>(
+  schema: Schema<Values, Parsed>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  onSubmit: (clean: Clean) => unknown,
+  onSubmit: (values: Parsed) => unknown,
 ): Form<Values> {
   const form = useHookForm<Values, unknown, unknown>({
     defaultValues,
-    resolver: resolverFor(schema),
+    resolver: createResolver(schema),
   });
   const [problem, setProblem] = useState<Problem>();
-  const underWay = useRef(false);
+  const isSubmitting = useRef(false);
 
-  function showRefusal(error: unknown): void {
-    const refused = Object.entries((error instanceof Refusal && error.fields) || {});
-    const ownFields = refused.filter(([name]) => get(form.getValues(), name) !== undefined);
-    for (const [name, field] of ownFields) {
+  function showError(error: unknown): void {
+    const fieldProblems = error instanceof Refusal ? Object.entries(error.fields ?? {}) : [];
+    const ownFieldProblems = fieldProblems.filter(
+      ([name]) => get(form.getValues(), name) !== undefined,
+    );
+    for (const [name, fieldProblem] of ownFieldProblems) {
       form.setError(
         name as Path<Values>,
-        { message: describeProblem(field) },
+        { message: describeProblem(fieldProblem) },
         { shouldFocus: true },
       );
     }
-    if (!ownFields.length) setProblem(toProblem(error));
+    if (!ownFieldProblems.length) setProblem(toProblem(error));
   }
 
   function submit(): void {
-    if (underWay.current) return;
-    underWay.current = true;
+    // `formState.isSubmitting` updates a render later, so it would let a double tap through.
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     setProblem(undefined);
-    void form
-      .handleSubmit((clean) => onSubmit(clean as Clean))()
-      .catch(showRefusal)
-      .finally(() => (underWay.current = false));
+    const validateAndSubmit = form.handleSubmit((values) => onSubmit(values as Parsed));
+    void validateAndSubmit()
+      .catch(showError)
+      .finally(() => {
+        isSubmitting.current = false;
+      });
   }
 
   return { ...form, submit, problem };
