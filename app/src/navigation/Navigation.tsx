@@ -13,10 +13,6 @@ import { useLinkingProps } from './useLinkingProps';
 
 const Stack = createNativeStackNavigator<RouteList>();
 
-function formatPageTitle(options: { title?: string } | undefined): string {
-  return options?.title ? `${options.title} · Cake Market` : 'Cake Market';
-}
-
 function useNavigationTheme(): Theme {
   const dark = useIsDark();
   const colors = useColors();
@@ -40,11 +36,7 @@ function AudienceNavigation({
   const theme = useNavigationTheme();
   const linkingProps = useLinkingProps(audience, isLaunch);
   return (
-    <NavigationContainer
-      {...linkingProps}
-      theme={theme}
-      documentTitle={{ formatter: formatPageTitle }}
-    >
+    <NavigationContainer {...linkingProps} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenListeners={{ state: cancelConfirmation }}

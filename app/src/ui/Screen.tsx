@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '../platform/DeviceProviders';
+import { usePageTitle } from '../platform/usePageTitle';
 import { IconButton } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
@@ -45,10 +46,7 @@ function Header({ title, subtitle, actions }: FrameProps): ReactNode {
   const navigation = useNavigation();
   const tab = use(TabContext);
   const hasBack = !tab && navigation.canGoBack();
-  // Sets the page title. A tab's title is its label in the tab bar.
-  useEffect(() => {
-    if (!tab) navigation.setOptions({ title });
-  }, [navigation, tab, title]);
+  usePageTitle(title);
   return (
     <Row gap="xs" style={[styles.header, hasBack && styles.headerWithBack]}>
       {hasBack && (
