@@ -91,5 +91,5 @@ export function assertFoodSafety(
   draft: FoodSafetyDraft,
 ): asserts draft is FoodSafety {
   const [problem] = Object.values(findFoodSafetyProblems(cake, draft));
-  if (problem) throw new Refusal(problem.code);
+  if (problem) throw Refusal.ofField('foodSafety', problem.code);
 }

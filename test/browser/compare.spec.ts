@@ -206,8 +206,7 @@ test('only kitchen answers carry over to the baker’s next quote', async ({ mar
   await button(page, 'Send quote').click();
 
   await expect(page.getByRole('radio', { name: 'Yes' })).toBeChecked();
-  await expect(getCheckbox(page, 'I confirm: Eggless')).not.toBeChecked();
-  await expect(page.getByRole('radio', { name: 'Veg', exact: true })).not.toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Veg. I confirm: Eggless' })).not.toBeChecked();
 });
 
 test('a quote for collection is paid with no fee and no address', async ({ market, openApp }) => {

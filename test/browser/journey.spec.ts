@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 import { newBaker, newCustomer } from '../support/people';
-import { expect, locatedAt, shown, test } from './support/fixtures';
+import { expect, shown, test } from './support/fixtures';
 import { setExpectedLanguage } from './support/labels';
 import * as steps from './support/steps';
 import { countTaps } from './support/taps';
 
 // Tests share a database, so each search uses a city of its own.
 const mysuru = { name: 'Mysuru, Karnataka, India', lat: 12.3, lon: 76.65 };
-const madurai = { name: 'Madurai, Tamil Nadu, India', lat: 9.93, lon: 78.12 };
 
 async function completeOrder([customer, baker, rider]: Page[], locality: string) {
   await test.step('sign up', async () => {
@@ -85,25 +84,4 @@ test('a starter becomes a sent request in at most 12 taps', async ({ openApp, ma
   });
 
   expect(tapCount).toBeLessThanOrEqual(12);
-});
-
-test('a request in the inbox is quoted at the base price in at most 4 taps', async ({
-  openApp,
-  market,
-}) => {
-  const baker = await newBaker(market, { locality: madurai });
-  await baker.saveBasePrices({ basePrices: [{ size: '8', priceMinor: 1500_00 }] });
-  const customerPage = await openApp({ as: await newCustomer(market), ...locatedAt(madurai) });
-  await steps.startDesign(customerPage);
-  await steps.findBakers(customerPage);
-  await steps.requestQuote(customerPage, 'Sample Bakes');
-  const bakerPage = await openApp({ as: baker });
-
-  const tapCount = await countTaps(bakerPage, async () => {
-    await steps.openChat(bakerPage, 'Sample Customer');
-    await steps.sendQuote(bakerPage);
-  });
-
-  await expect(steps.getQuoteCard(customerPage, '₹1,500')).toBeVisible();
-  expect(tapCount).toBeLessThanOrEqual(4);
 });

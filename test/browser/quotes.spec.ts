@@ -4,7 +4,8 @@ import { buildQuoteTerms, openQuote, sampleCake, sharedDesign, windowIn } from '
 import { bandra, newBaker, newCustomer } from '../support/people';
 import { button, expect, field, shown, test } from './support/fixtures';
 import { answerFoodSafety } from './support/foodSafety';
-import { getQuoteCard, selectWindow } from './support/steps';
+import { getQuoteCard, goBack, selectWindow, sendQuote } from './support/steps';
+import { countTaps } from './support/taps';
 
 const openChat = (openApp, user, conversationId) =>
   openApp({ as: user, path: `/chats/${conversationId}` });
@@ -18,7 +19,28 @@ const sendSecondQuote = (market, { baker, conversationId, copy }) =>
     priceMinor: 1800_00,
   });
 
-/** Selects 4–6 pm on the 15th of the next month. */
+const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
+
+/** A pending request for a one-tier cake, with a delivery window and a locality. */
+async function createRequest(market, baker, cake) {
+  const shared = await sharedDesign(market, { baker, cake: { tiers: 1, ...cake } });
+  const request = { requestedDeliveryAt: windowIn(market, 5), requestedLocality: bandra };
+  await shared.customer.sendMessage({
+    ...request,
+    conversationId: shared.conversationId,
+    id: randomUUID(),
+    type: 'design',
+    designId: shared.design.id,
+  });
+  return { ...shared, ...request };
+}
+
+/** Her base price for the sample cake is ₹1,200. */
+async function createBakerWithBasePrice(market) {
+  const baker = await newBaker(market);
+  await baker.saveBasePrices({ basePrices: [{ size: '8', priceMinor: 1200_00 }] });
+  return baker;
+}
 
 const setVisibility = (page, state) =>
   page.evaluate((value) => {
@@ -85,31 +107,91 @@ test('a re-quote sent while the app is in the background shows on return', async
   await expect(getQuoteCard(page, '₹1,900')).toContainText('Open');
 });
 
-test('a request without restrictions is quoted from the inbox in four taps', async ({
-  market,
-  openApp,
-}) => {
-  const { customer, baker, design, conversationId } = await sharedDesign(market, {
-    cake: { tiers: 1, dietary: [] },
+test.describe('from the inbox to a sent quote', () => {
+  test('the base price takes 3 taps', async ({ market, openApp }) => {
+    const baker = await createBakerWithBasePrice(market);
+    const { requestedDeliveryAt } = await createRequest(market, baker, { dietary: [] });
+    const page = await openApp({ as: baker });
+
+    const tapCount = await countTaps(page, async () => {
+      await button(page, 'Quote now').click();
+      await expect(shown(page, /You receive/)).toBeVisible();
+      await getRadio(page, 'Veg').click();
+      await button(page, 'Send quote').click();
+    });
+
+    await expect(getQuoteCard(page, '₹1,200')).toContainText(formatWindow(requestedDeliveryAt));
+    expect(tapCount).toBe(3);
   });
-  const request = { requestedDeliveryAt: windowIn(market, 5), requestedLocality: bandra };
-  await customer.sendMessage({
-    ...request,
-    conversationId,
-    id: randomUUID(),
-    type: 'design',
-    designId: design.id,
+
+  test('a first eggless cake at the base price takes 4 taps on a laptop', async ({
+    market,
+    openApp,
+  }) => {
+    const baker = await createBakerWithBasePrice(market);
+    await createRequest(market, baker, { dietary: ['eggless', 'low_calorie'] });
+    const page = await openApp({ as: baker, viewport: { width: 1366, height: 768 } });
+
+    const tapCount = await countTaps(page, async () => {
+      await button(page, 'Quote now').click();
+      await getRadio(page, 'Veg. I confirm: Eggless, Low-calorie').click();
+      await getRadio(page, 'Yes').click();
+      await button(page, 'Send quote').click();
+    });
+
+    await expect(getQuoteCard(page, '₹1,200')).toContainText(
+      'Baker confirms: Eggless, Low-calorie',
+    );
+    expect(tapCount).toBe(4);
   });
-  await baker.saveBasePrices({ basePrices: [{ size: '8', priceMinor: 1200_00 }] });
+
+  test('a later eggless cake with a typed price takes 4 taps', async ({ market, openApp }) => {
+    const { baker, conversationId } = await openQuote(market);
+    const page = await openChat(openApp, baker, conversationId);
+    await sendQuote(page);
+    await goBack(page);
+    await createRequest(market, baker, { dietary: ['eggless'] });
+
+    const tapCount = await countTaps(page, async () => {
+      await button(page, 'Quote now').click();
+      await field(page, 'Cake price in ₹').fill('1750');
+      await getRadio(page, 'Veg. I confirm: Eggless').click();
+      await button(page, 'Send quote').click();
+    });
+
+    // The total includes the previous quote's fee of ₹100.
+    await expect(getQuoteCard(page, '₹1,850')).toContainText('Baker confirms: Eggless');
+    expect(tapCount).toBe(4);
+  });
+});
+
+test('the veg mark does not confirm an allergen', async ({ market, openApp }) => {
+  const baker = await createBakerWithBasePrice(market);
+  await createRequest(market, baker, { dietary: ['low_calorie'], allergens: ['peanuts'] });
   const page = await openApp({ as: baker });
 
-  await button(page, /Sample Customer/).click();
+  await button(page, 'Quote now').click();
+  await getRadio(page, 'Veg. I confirm: Low-calorie').click();
+  await getRadio(page, 'No').click();
   await button(page, 'Send quote').click();
-  await expect(shown(page, /You receive/)).toBeVisible();
-  await page.getByRole('radio', { name: 'Veg', exact: true }).click();
-  await button(page, 'Send quote').click();
-  await expect(getQuoteCard(page, '₹1,200')).toContainText(
-    formatWindow(request.requestedDeliveryAt),
+
+  await expect(shown(page, /^Confirm each of the customer’s needs/)).toBeInViewport();
+  await expect(page.getByRole('checkbox', { name: 'I confirm: No peanuts' })).not.toBeChecked();
+});
+
+test('the quote form shows the customer’s unanswered messages', async ({ market, openApp }) => {
+  const { customer, baker, conversationId } = await sharedDesign(market);
+  const sendText = (sender, body) =>
+    sender.sendMessage({ conversationId, id: randomUUID(), type: 'text', body });
+  await sendText(customer, 'Are you open?');
+  await sendText(baker, 'Yes, I am');
+  await sendText(customer, 'Less sugar, please');
+  const page = await openApp({ as: baker });
+
+  await button(page, 'Quote now').click();
+
+  await expect(page.getByRole('group', { name: 'From the customer' })).toHaveText(
+    'From the customerLess sugar, please',
   );
 });
 

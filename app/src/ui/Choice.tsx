@@ -61,7 +61,7 @@ const indicatorGlyphs = {
   checkbox: { checked: SquareCheck, unchecked: Square },
 };
 
-function Indicator({
+export function ChoiceIndicator({
   role = 'radio',
   selected,
 }: Pick<ChoiceProps, 'role' | 'selected'>): ReactNode {
@@ -92,7 +92,7 @@ export function ChoiceRow({
           </Text>
         ) : null}
       </Stack>
-      <Indicator role={props.role} selected={props.selected} />
+      <ChoiceIndicator role={props.role} selected={props.selected} />
     </Choice>
   );
 }
@@ -102,7 +102,7 @@ export function CheckboxRow(props: Omit<ChoiceProps, 'role'>): ReactNode {
   const { label, selected } = props;
   return (
     <Choice {...props} role="checkbox" style={styles.row}>
-      <Indicator role="checkbox" selected={selected} />
+      <ChoiceIndicator role="checkbox" selected={selected} />
       <Text variant="strong" grow>
         {label}
       </Text>

@@ -3,7 +3,7 @@ import { matchLabel, matchLabelPrefix } from './labels';
 
 /** Marks the cake veg and confirms every restriction. The kitchen handles `handledIngredients`. */
 export async function answerFoodSafety(page: Page, handledIngredients = ['Egg']) {
-  await page.getByRole('radio', { name: matchLabel(page, 'Veg') }).click();
+  await page.getByRole('radio', { name: matchLabelPrefix(page, 'Veg') }).click();
   const confirmation = matchLabelPrefix(page, 'I confirm: {{restriction}}', { restriction: '' });
   for (const checkbox of await page.getByRole('checkbox', { name: confirmation }).all()) {
     await checkbox.click();

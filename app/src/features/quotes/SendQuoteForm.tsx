@@ -44,6 +44,7 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
     <>
       <PriceFields form={form} />
       <FoodSafetyFields
+        ref={foodSafety.field.ref}
         cake={design.cake}
         value={foodSafety.field.value}
         onChange={foodSafety.field.onChange}

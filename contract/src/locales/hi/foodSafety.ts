@@ -10,11 +10,12 @@ export default {
   confirmed: 'बेकर ने कन्फ़र्म किया: {{restrictions}}',
   handled: 'किचन में इनका भी इस्तेमाल होता है: {{ingredients}}। केक में इनके अंश आ सकते हैं।',
   notHandled: 'किचन में इनका इस्तेमाल नहीं होता: {{ingredients}}',
-  'form.restrictions': 'ग्राहक की हर ज़रूरत कन्फ़र्म करें',
+  'form.allergens': 'एलर्जी वाली हर चीज़ के लिए कन्फ़र्म करें',
   'form.confirm': 'कन्फ़र्म है: {{restriction}}',
   'form.kitchen': 'क्या आपके किचन में इनका भी इस्तेमाल होता है?',
   'form.kitchen.hint': 'हम ये जवाब आपके अगले कोटेशन के लिए याद रखेंगे।',
   'form.yes': 'हाँ',
   'form.no': 'नहीं',
   'form.vegMark': 'यह केक वेज है या नॉन-वेज?',
+  'form.vegMarkWithDietary': 'वेज या नॉन-वेज चुनकर ग्राहक की डाइट की ज़रूरतें कन्फ़र्म करें',
 };

@@ -3,16 +3,21 @@ import {
   findFoodSafetyProblems,
   listAllowedVegMarks,
   listExcludedIngredients,
-  listRestrictions,
   type Cake,
   type FoodSafetyDraft,
   type Problem,
+  type VegMark,
 } from '@cake-market/contract';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { CheckboxRow, Chip, Choice } from '../../../ui/Choice';
-import { Icon } from '../../../ui/Icon';
+import {
+  useImperativeHandle,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CheckboxRow, Chip, Choice, ChoiceIndicator } from '../../../ui/Choice';
+import { useScrollToView } from '../../../ui/FormScrollView';
 import { Row, Section, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
@@ -49,15 +54,14 @@ function Question({
   );
 }
 
-function RestrictionCheckboxes({ cake, value, onChange }: AnswerProps): ReactNode {
-  return listRestrictions(cake).map((restriction) => {
-    const isConfirmed = value.confirmedRestrictions.includes(restriction);
-    const confirmedRestrictions = toggleValue(value.confirmedRestrictions, restriction);
+function AllergenCheckboxes({ cake, value, onChange }: AnswerProps): ReactNode {
+  return cake.allergens.map((allergen) => {
+    const confirmedRestrictions = toggleValue(value.confirmedRestrictions, allergen);
     return (
       <CheckboxRow
-        key={restriction}
-        label={t('form.confirm', { restriction: getRestrictionLabel(restriction) })}
-        selected={isConfirmed}
+        key={allergen}
+        label={t('form.confirm', { restriction: getRestrictionLabel(allergen) })}
+        selected={value.confirmedRestrictions.includes(allergen)}
         onPress={() => onChange({ ...value, confirmedRestrictions })}
       />
     );
@@ -88,49 +92,85 @@ function KitchenAnswerRows({ cake, value, onChange }: AnswerProps): ReactNode {
   });
 }
 
+/** Each option also states and confirms `cake.dietary`. Allergens have their own checkboxes. */
 function VegMarkChoices({ cake, value, onChange }: AnswerProps): ReactNode {
+  const dietaryLabels = cake.dietary.map(getRestrictionLabel).join(', ');
+  const confirmation = dietaryLabels && t('form.confirm', { restriction: dietaryLabels });
+
+  function selectVegMark(vegMark: VegMark): void {
+    const confirmedRestrictions = [...new Set([...value.confirmedRestrictions, ...cake.dietary])];
+    onChange({ ...value, vegMark, confirmedRestrictions });
+  }
+
   return listAllowedVegMarks(cake).map((vegMark) => (
     <Choice
       key={vegMark}
-      label={t(`vegMark.${vegMark}`)}
+      label={[t(`vegMark.${vegMark}`), confirmation].filter(Boolean).join('. ')}
       selected={value.vegMark === vegMark}
-      onPress={() => onChange({ ...value, vegMark })}
+      onPress={() => selectVegMark(vegMark)}
       style={styles.vegMark}
     >
-      <VegMarkLabel grow vegMark={vegMark} />
-      {value.vegMark === vegMark && <Icon glyph={CircleCheck} size={22} color="accent" />}
+      <VegMarkLabel grow vegMark={vegMark}>
+        {confirmation ? <Text variant="strong">{confirmation}</Text> : null}
+      </VegMarkLabel>
+      <ChoiceIndicator selected={value.vegMark === vegMark} />
     </Choice>
   ));
 }
 
-export function FoodSafetyFields({
-  showsErrors,
-  ...props
-}: AnswerProps & { showsErrors: boolean }): ReactNode {
+interface FoodSafetyFieldsProps extends AnswerProps {
+  showsErrors: boolean;
+  /** The form calls `focus` when an answer is missing, which scrolls the section into view. */
+  ref: Ref<{ focus: () => void }>;
+}
+
+export function FoodSafetyFields({ showsErrors, ref, ...props }: FoodSafetyFieldsProps): ReactNode {
   const { cake, value } = props;
+  const containerRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
+  useImperativeHandle(ref, () => ({ focus: (): void => scrollToView(containerRef.current) }), [
+    scrollToView,
+  ]);
+
   const problems = showsErrors ? findFoodSafetyProblems(cake, value) : {};
+  const areAllergensConfirmed = cake.allergens.every((allergen) =>
+    value.confirmedRestrictions.includes(allergen),
+  );
   return (
-    <Section title={t('title')}>
-      {listRestrictions(cake).length > 0 && (
-        <Question label={t('form.restrictions')} problem={problems.confirmedRestrictions}>
-          <RestrictionCheckboxes {...props} />
+    <View ref={containerRef} collapsable={false}>
+      <Section title={t('title')}>
+        <Question
+          label={t(cake.dietary.length ? 'form.vegMarkWithDietary' : 'form.vegMark')}
+          problem={problems.vegMark}
+        >
+          <VegMarkChoices {...props} />
         </Question>
-      )}
-      {listExcludedIngredients(cake).length > 0 && (
-        <Question label={t('form.kitchen')} problem={problems.kitchenAnswers}>
-          <KitchenAnswerRows {...props} />
-          <Text variant="small" color="muted">
-            {t('form.kitchen.hint')}
-          </Text>
-        </Question>
-      )}
-      <Question label={t('form.vegMark')} problem={problems.vegMark}>
-        <VegMarkChoices {...props} />
-      </Question>
-    </Section>
+        {cake.allergens.length > 0 && (
+          <Question
+            label={t('form.allergens')}
+            problem={areAllergensConfirmed ? undefined : problems.confirmedRestrictions}
+          >
+            <AllergenCheckboxes {...props} />
+          </Question>
+        )}
+        {listExcludedIngredients(cake).length > 0 && (
+          <Question label={t('form.kitchen')} problem={problems.kitchenAnswers}>
+            <KitchenAnswerRows {...props} />
+            <Text variant="small" color="muted">
+              {t('form.kitchen.hint')}
+            </Text>
+          </Question>
+        )}
+      </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  vegMark: { flexDirection: 'row', paddingHorizontal: space.lg, paddingVertical: space.sm },
+  vegMark: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
 });

@@ -1,5 +1,5 @@
 import type { VegMark } from '@cake-market/contract';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Row, Stack } from '../../../ui/layout';
@@ -26,7 +26,11 @@ export function VegSymbol({ vegMark, size = 22 }: { vegMark: VegMark; size?: num
   );
 }
 
-export function VegMarkLabel({ vegMark, grow }: { vegMark: VegMark; grow?: boolean }): ReactNode {
+export function VegMarkLabel({
+  vegMark,
+  grow,
+  children,
+}: PropsWithChildren<{ vegMark: VegMark; grow?: boolean }>): ReactNode {
   return (
     <Row gap="md" grow={grow}>
       <VegSymbol vegMark={vegMark} />
@@ -35,6 +39,7 @@ export function VegMarkLabel({ vegMark, grow }: { vegMark: VegMark; grow?: boole
         <Text variant="caption" color="muted">
           {t(`vegMark.${vegMark}.detail`)}
         </Text>
+        {children}
       </Stack>
     </Row>
   );

@@ -14,11 +14,12 @@ export const t = defineWords('foodSafety', {
   handled: 'Kitchen also handles: {{ingredients}}. Traces are possible.',
   notHandled: 'Not used in the kitchen: {{ingredients}}',
 
-  'form.restrictions': 'Confirm each of the customer’s needs',
+  'form.allergens': 'Confirm each allergen to leave out',
   'form.confirm': 'I confirm: {{restriction}}',
   'form.kitchen': 'Does your kitchen also handle these?',
   'form.kitchen.hint': 'We remember these answers for your next quotes.',
   'form.yes': 'Yes',
   'form.no': 'No',
   'form.vegMark': 'Is this cake veg or non-veg?',
+  'form.vegMarkWithDietary': 'Confirm the customer’s dietary needs, as veg or non-veg',
 });
