@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { FastifyPluginAsync } from 'fastify';
 import { diskFileStore } from '../../server/adapters/disk';
-import { smtpMailer } from '../../server/adapters/smtp';
+import { createSmtpMailer } from '../../server/adapters/smtp';
 import type { Providers } from '../../server/src/providers';
 import { sketchImageGenerator } from './imageGenerator';
 import { startMailbox, type Mailbox } from './mailbox';
@@ -24,7 +24,7 @@ export async function startStandIns(mediaDir: string): Promise<StandIns> {
     providers: {
       files: diskFileStore(mediaDir),
       imageGenerator: sketchImageGenerator,
-      mailer: smtpMailer({ url: mailbox.smtpUrl, from: 'Cake Market <hello@example.com>' }),
+      mailer: createSmtpMailer({ url: mailbox.smtpUrl, from: 'Cake Market <hello@example.com>' }),
       payments: payments.provider,
     },
     mailbox,

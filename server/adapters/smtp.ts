@@ -11,9 +11,11 @@ function escapeSubject(subject: string): string {
   return subject.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;
 }
 
-export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
+export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
+    // Otherwise `smtp://` sends the password in clear text to a server that offers no STARTTLS.
+    requireTLS: new URL(url).password !== '',
     connectionTimeout: TIMEOUT,
     greetingTimeout: TIMEOUT,
     socketTimeout: TIMEOUT,

@@ -3,7 +3,7 @@ import { createExpoPushSender } from '../adapters/expoPush';
 import { createOpenAiImageGenerator } from '../adapters/openAiImages';
 import { createRazorpayProvider } from '../adapters/razorpay';
 import { createS3FileStore } from '../adapters/s3';
-import { smtpMailer } from '../adapters/smtp';
+import { createSmtpMailer } from '../adapters/smtp';
 import type {
   FileStore,
   ImageGenerator,
@@ -28,7 +28,7 @@ function createFileStore(env: Environment): FileStore {
 
 function createMailer(env: Environment): Mailer | undefined {
   if (!env.SMTP_URL || !env.MAIL_FROM) return undefined;
-  return smtpMailer({ url: env.SMTP_URL, from: env.MAIL_FROM });
+  return createSmtpMailer({ url: env.SMTP_URL, from: env.MAIL_FROM });
 }
 
 function createPaymentProvider(env: Environment): PaymentProvider | undefined {
