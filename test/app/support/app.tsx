@@ -11,6 +11,8 @@ import { http, HttpResponse, passthrough } from 'msw';
 import { setupServer } from 'msw/native';
 import { DeviceEventEmitter, Linking, Modal } from 'react-native';
 import { App } from '../../../app/src/App';
+// Loading these during a test would block its timers for as long as Babel takes on a cold cache.
+import '../../../app/src/navigation/deferredScreens';
 import { setOnline } from '../../../app/src/platform/connection';
 import { keepSessionToken } from '../../../app/src/platform/server';
 import type { Market } from '../../support/market';

@@ -11,7 +11,13 @@ export function setDeviceLanguage(languageCode: string) {
 
 beforeEach(() => setDeviceLanguage('en'));
 
-globalThis.WebSocket = require('ws');
+// Unlike a phone's WebSocket, `ws` throws when an error event has no listener.
+globalThis.WebSocket = class extends require('ws') {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => undefined);
+  }
+};
 
 jest
   .spyOn(Linking, 'addEventListener')
