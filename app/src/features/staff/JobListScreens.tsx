@@ -14,30 +14,33 @@ import { t } from './words';
 
 const useColumnCount = (): number => (useIsWide() ? 2 : 1);
 
-function JobsEmptyState(): ReactNode {
-  const links = useLinks();
-  return (
-    <Loaded query={links}>
-      {(bakers) =>
-        bakers.length ? (
-          <EmptyState icon={Bike} title={t('jobs.empty.title')} body={t('jobs.empty.body')} />
-        ) : (
-          <JoinBakerPrompt />
-        )
-      }
-    </Loaded>
-  );
-}
-
 export function JobsScreen(): ReactNode {
   const orders = useOrders({ open: true });
+  const bakers = useLinks();
+  const columnCount = useColumnCount();
+
+  // Outside the list, which does not scroll a focused input above the keyboard.
+  if (bakers.data?.length === 0 && orders.data?.length === 0) {
+    return (
+      <Screen title={t('jobs.title')} wide>
+        <JoinBakerPrompt />
+      </Screen>
+    );
+  }
+
   return (
     <Screen title={t('jobs.title')} fixed wide>
       <PagedList
-        columnCount={useColumnCount()}
+        columnCount={columnCount}
         query={orders}
         renderItem={(order) => <JobCard order={order} />}
-        empty={<JobsEmptyState />}
+        empty={
+          <Loaded query={bakers}>
+            {() => (
+              <EmptyState icon={Bike} title={t('jobs.empty.title')} body={t('jobs.empty.body')} />
+            )}
+          </Loaded>
+        }
       />
     </Screen>
   );

@@ -26,17 +26,23 @@ function JoinAnotherBakerButton(): ReactNode {
 
 export function MyBakersScreen(): ReactNode {
   const bakers = useLinks();
+
+  // Outside the list, which does not scroll a focused input above the keyboard.
+  if (bakers.data?.length === 0) {
+    return (
+      <Screen title={t('bakers.title')}>
+        <JoinBakerPrompt />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       title={t('bakers.title')}
       fixed
       footer={bakers.data?.length ? <JoinAnotherBakerButton /> : null}
     >
-      <PagedList
-        query={bakers}
-        renderItem={(baker) => <LinkCard link={baker} />}
-        empty={<JoinBakerPrompt />}
-      />
+      <PagedList query={bakers} renderItem={(baker) => <LinkCard link={baker} />} empty={null} />
     </Screen>
   );
 }
