@@ -10,6 +10,7 @@ import { Field, FormScreen } from '../../ui/Form';
 import { FormLoader } from '../../ui/FormLoader';
 import { Columns } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useFinishedScreenGuard } from '../../ui/useFinishedScreenGuard';
 import { BakerWindowPicker } from './BakerWindowPicker';
 import { OutsideCakeOptionFields, OutsideCakeTextFields } from './OutsideCakeFields';
 import { useOutsideOrderForm, type OutsideOrderSource } from './outsideOrderForm';
@@ -73,6 +74,7 @@ export function EditOutsideOrderScreen({
   const query = useOutsideOrder(id);
   const deleteAction = useAction(deleteOutsideOrder);
   const isDeleted = deleteAction.isSuccess;
+  useFinishedScreenGuard(isDeleted);
 
   // The form unmounts first, so that its unsaved-changes prompt doesn't block the navigation.
   useEffect(() => {

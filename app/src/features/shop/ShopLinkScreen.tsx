@@ -79,6 +79,7 @@ export function ShopLinkScreen(): ReactNode {
               </Text>
               <Image
                 source={{ uri: `data:image/png;base64,${qrPngBase64}` }}
+                accessible
                 accessibilityLabel={t('link.qrCode')}
                 style={styles.qrCode}
               />
