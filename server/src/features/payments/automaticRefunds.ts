@@ -44,7 +44,12 @@ export async function refundUndeliveredOrders(services: Services): Promise<void>
     .selectFrom('orders')
     .select('id')
     .where((eb) => {
-      const isCancelledAndOwed = eb.and({ status: 'cancelled', isPaid: true, refunded: false });
+      // The object form of `and` emits IS TRUE, which doesn't match the partial index.
+      const isCancelledAndOwed = eb.and([
+        eb('status', '=', 'cancelled'),
+        eb('isPaid', '=', true),
+        eb('refunded', '=', false),
+      ]);
       const isOverdue = eb.and([
         eb('closedAt', 'is', null),
         eb('status', 'in', statusesBeforePickup),
