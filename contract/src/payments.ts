@@ -47,6 +47,7 @@ export const paymentProblems = {
   refund_in_progress: [409, 'The payment provider is still working on this refund.'],
   refund_already_completed: [409, 'This refund is already paid.'],
   chargeback_too_large: [409, 'At most {{max}} of this order can be charged back.'],
+  chargeback_payment_required: [400, 'Give the id of the disputed payment: one of {{refs}}.'],
   payment_reference_used: [409, 'This reference is already recorded for something else.'],
 } as const satisfies ProblemTable;
 

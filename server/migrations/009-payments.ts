@@ -57,12 +57,12 @@ export default /* sql */ `
 
   create table chargebacks (
     id uuid primary key default gen_random_uuid(),
-    order_id uuid not null references orders,
+    capture_id uuid not null references payment_captures,
     dispute_ref text not null unique,
     amount_minor integer not null check (amount_minor > 0),
     created_at timestamptz not null
   );
-  create index on chargebacks (order_id);
+  create index on chargebacks (capture_id);
 
   create type ledger_account as enum (
     'gateway', 'bank', 'baker', 'refunds_payable', 'commission', 'gateway_fees', 'chargeback_losses'

@@ -1,7 +1,7 @@
 import { formatRupees } from '@cake-market/contract';
 import type { Command } from 'commander';
 import { transitionOrder } from '../src/features/orders/lifecycle';
-import { recordChargeback } from '../src/features/payments/chargebacks';
+import { recordChargeback, type NewChargeback } from '../src/features/payments/chargebacks';
 import { refundOrder } from '../src/features/payments/refunds';
 import { parseAmount, parseDisputeId, parseEmail, parsePositiveInteger } from './arguments';
 import { recordAction } from './audit';
@@ -26,7 +26,7 @@ async function refundOrderByNumber(
 async function recordOrderChargeback(
   { services, output }: OperatorContext,
   orderNumber: number,
-  chargeback: { amountMinor: number; disputeRef: string },
+  chargeback: NewChargeback,
 ): Promise<void> {
   const { amountMinor } = chargeback;
   await services.transact(async (tx) => {
@@ -75,8 +75,14 @@ export function addOrderCommands(program: Command, context: OperatorContext): vo
     .argument('<number>', 'order number', parsePositiveInteger)
     .argument('<amount>', 'rupees', parseAmount)
     .argument('<dispute>', 'the payment provider’s dispute id', parseDisputeId)
-    .action((number: number, amountMinor: number, disputeRef: string) =>
-      recordOrderChargeback(context, number, { amountMinor, disputeRef }),
+    .option('--payment <id>', 'the provider’s id of the disputed payment, if the order has several')
+    .action(
+      (number: number, amountMinor: number, disputeRef: string, options: { payment?: string }) =>
+        recordOrderChargeback(context, number, {
+          amountMinor,
+          disputeRef,
+          captureRef: options.payment,
+        }),
     );
   orders
     .command('deliver')

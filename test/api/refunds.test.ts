@@ -12,11 +12,14 @@ import {
   cancelOrder,
   getLedgerBalances,
   getOrderStatus,
+  listProviderRefunds,
   listRefunds,
   refundAsBaker,
   resetPaymentStandIn,
   runOrderOperation,
   runSweepsAfter,
+  startRefund,
+  waitForRefundStatus,
 } from '../support/payments';
 import { newBaker } from '../support/people';
 
@@ -25,31 +28,13 @@ const market = await marketForFile({ settings: { operatorEmail, logLevel: 'silen
 const standIn = market.standIns.payments;
 afterEach(() => resetPaymentStandIn(market));
 
-async function listProviderRefunds({ customer, order }) {
-  const { capture } = await customer.getOrderPayment({ orderId: order.id });
-  return standIn.listRefunds().filter((refund) => refund.captureRef === capture.ref);
-}
-
-const waitForRefundStatus = (fixture, status: string) =>
-  expect.poll(() => listRefunds(fixture)).toMatchObject([{ status }]);
-
-/** Creates a ₹400 refund whose first attempt ends in `outcome`. */
-async function startRefund(outcome: 'pending' | 'failed') {
-  const fixture = { ...(await orderIn(market, 'baking')), refundId: randomUUID() };
-  standIn.setRefundOutcome(outcome);
-  await refundAsBaker(fixture, 400_00, fixture.refundId);
-  await expect.poll(() => listProviderRefunds(fixture)).toHaveLength(1);
-  await waitForRefundStatus(fixture, outcome === 'failed' ? 'delayed' : 'pending');
-  return fixture;
-}
-
 describe('cancelling a paid order', () => {
   test('twice refunds once', async () => {
     const fixture = await orderIn(market, 'confirmed');
     await Promise.all([cancelOrder(fixture), cancelOrder(fixture)]);
     await market.sweep();
     await waitForRefundStatus(fixture, 'completed');
-    expect(await listProviderRefunds(fixture)).toMatchObject([{ amountMinor: 1600_00 }]);
+    expect(await listProviderRefunds(market, fixture)).toMatchObject([{ amountMinor: 1600_00 }]);
   });
 
   test('as the baker starts baking refunds only if the cancellation wins', async () => {
@@ -96,14 +81,20 @@ describe('a refund by the baker', () => {
   });
 
   test('repeated with another amount is rejected', async () => {
-    const fixture = await startRefund('pending');
+    const fixture = await startRefund(market, 'pending');
     await expectRefusal(refundAsBaker(fixture, 500_00, fixture.refundId), 'refund_id_conflict');
   });
 
   test('with the id of another order’s refund is rejected', async () => {
-    const { refundId } = await startRefund('pending');
+    const { refundId } = await startRefund(market, 'pending');
     const otherFixture = await orderIn(market, 'baking');
     await expectRefusal(refundAsBaker(otherFixture, 400_00, refundId), 'refund_id_conflict');
+  });
+
+  test('with the id of a payment in her earnings is rejected', async () => {
+    const fixture = await orderIn(market, 'baking');
+    const { items } = await fixture.baker.listEarningsEntries({});
+    await expectRefusal(refundAsBaker(fixture, 400_00, items[0].id), 'refund_id_conflict');
   });
 
   test('in full closes the order and keeps its status', async () => {
@@ -146,31 +137,31 @@ describe('provider faults', () => {
 
   test('a timed-out attempt is repeated with the same key', async () => {
     standIn.faults.set('createRefund', 'timeout');
-    const fixture = await startRefund('pending');
+    const fixture = await startRefund(market, 'pending');
     resetPaymentStandIn(market);
     await runSweepsAfter(market, MINUTE);
     await runSweepsAfter(market, HOUR);
-    expect(await listProviderRefunds(fixture)).toMatchObject([{ state: 'completed' }]);
+    expect(await listProviderRefunds(market, fixture)).toMatchObject([{ state: 'completed' }]);
   });
 
   test('a failed attempt is not retried before its backoff', async () => {
-    const fixture = await startRefund('failed');
+    const fixture = await startRefund(market, 'failed');
     await runSweepsAfter(market, 4 * MINUTE);
-    expect(await listProviderRefunds(fixture)).toHaveLength(1);
+    expect(await listProviderRefunds(market, fixture)).toHaveLength(1);
   });
 
   test('a failed attempt is retried with a new key', async () => {
-    const fixture = await startRefund('failed');
+    const fixture = await startRefund(market, 'failed');
     standIn.setRefundOutcome('completed');
     await runSweepsAfter(market, 5 * MINUTE);
-    expect(await listProviderRefunds(fixture)).toMatchObject([
+    expect(await listProviderRefunds(market, fixture)).toMatchObject([
       { state: 'failed' },
       { state: 'completed' },
     ]);
   });
 
   test('the third failure mails the operator', async () => {
-    const { refundId } = await startRefund('failed');
+    const { refundId } = await startRefund(market, 'failed');
     await runSweepsAfter(market, 5 * MINUTE);
     await runSweepsAfter(market, 30 * MINUTE);
     await expect.poll(() => listOperatorMails(refundId)).toHaveLength(1);
@@ -178,7 +169,7 @@ describe('provider faults', () => {
 
   test('the 15th call without a result mails the operator', async () => {
     standIn.faults.set('createRefund', 'timeout');
-    const { refundId } = await startRefund('pending');
+    const { refundId } = await startRefund(market, 'pending');
     for (let callCount = 1; callCount < 15; callCount++) await runSweepsAfter(market, MINUTE);
     await expect.poll(() => listOperatorMails(refundId)).toHaveLength(1);
   });
@@ -189,21 +180,21 @@ describe('a manual refund', () => {
     market.services.transact((tx) => recordManualRefund(tx, refundId, `UTR-${refundId}`));
 
   test('stops the retries', async () => {
-    const fixture = await startRefund('failed');
+    const fixture = await startRefund(market, 'failed');
     await recordTransfer(fixture);
     await runSweepsAfter(market, DAY);
-    expect(await listProviderRefunds(fixture)).toHaveLength(1);
+    expect(await listProviderRefunds(market, fixture)).toHaveLength(1);
   });
 
   test('recorded twice is paid from the bank account once', async () => {
-    const fixture = await startRefund('failed');
+    const fixture = await startRefund(market, 'failed');
     await recordTransfer(fixture);
     await recordTransfer(fixture);
     expect(await getLedgerBalances(market, fixture)).toMatchObject({ bank: 400_00 });
   });
 
   test('is rejected while the provider may still pay', async () => {
-    await expectRefusal(recordTransfer(await startRefund('pending')), 'refund_in_progress');
+    await expectRefusal(recordTransfer(await startRefund(market, 'pending')), 'refund_in_progress');
   });
 });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { waitUntil } from '../../dev/waitUntil';
 import { lockOrder } from '../../server/src/features/orders/lifecycle';
 import { orderIn } from './journey';
 import type { Market } from './market';
@@ -57,4 +58,30 @@ export function resetPaymentStandIn({ standIns: { payments } }: Market) {
 export async function runSweepsAfter(market: Market, duration: number) {
   market.clock.advance(duration);
   await market.sweep();
+}
+
+export async function listProviderRefunds(market: Market, { customer, order }: OrderFixture) {
+  const { capture } = await customer.getOrderPayment({ orderId: order.id });
+  return market.standIns.payments
+    .listRefunds()
+    .filter(({ captureRef }) => captureRef === capture?.ref);
+}
+
+export const waitForRefundStatus = (fixture: OrderFixture, status: string) =>
+  waitUntil(`the order has one refund, which is ${status}`, async () => {
+    const refunds = await listRefunds(fixture);
+    return refunds.length === 1 && refunds[0]?.status === status;
+  });
+
+/** Creates a ₹400 refund whose first attempt ends in `outcome`. */
+export async function startRefund(market: Market, outcome: 'pending' | 'failed') {
+  const fixture = { ...(await orderIn(market, 'baking')), refundId: randomUUID() };
+  market.standIns.payments.setRefundOutcome(outcome);
+  await refundAsBaker(fixture, 400_00, fixture.refundId);
+  await waitUntil('the provider has the refund', async () => {
+    const providerRefunds = await listProviderRefunds(market, fixture);
+    return providerRefunds.length === 1;
+  });
+  await waitForRefundStatus(fixture, outcome === 'failed' ? 'delayed' : 'pending');
+  return fixture;
 }

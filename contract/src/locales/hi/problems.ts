@@ -101,6 +101,7 @@ export default {
   refund_in_progress: 'पेमेंट कंपनी अभी इस रिफ़ंड पर काम कर रही है।',
   refund_already_completed: 'यह रिफ़ंड पहले ही दिया जा चुका है।',
   chargeback_too_large: 'इस ऑर्डर पर ज़्यादा से ज़्यादा {{max}} का चार्जबैक हो सकता है।',
+  chargeback_payment_required: 'विवादित पेमेंट की आईडी दें: {{refs}} में से एक।',
   payment_reference_used: 'यह रेफ़रेंस किसी और लेन-देन के लिए पहले से दर्ज है।',
   link_code_malformed: 'कोड में अक्षर और अंक मिलाकर {{length}} होते हैं।',
   link_code_wrong: 'यह कोड गलत है या इसका समय खत्म हो गया है। बेकर से नया कोड माँगें।',

@@ -28,9 +28,10 @@ export async function getNextPayout(
 
 /** Freezes the baker's payable amount and her destination in a new payout. */
 export async function reservePayout(tx: Tx, bakerId: string): Promise<PayoutRow> {
-  const now = tx.clock.now();
   const nextPayout = await getNextPayout(tx, await lockAccount(tx, bakerId));
   if (nextPayout instanceof Refusal) throw nextPayout;
+  // Read after the balance, so `includedOrders` has each order whose hold had ended by then.
+  const now = tx.clock.now();
   const payout = await tx.db
     .insertInto('payouts')
     .values({ ...nextPayout, bakerId, reservedAt: now })

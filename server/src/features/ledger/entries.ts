@@ -58,3 +58,23 @@ export async function getBakerBalance(
   const { balanceMinor } = await query.executeTakeFirstOrThrow();
   return balanceMinor;
 }
+
+/** Paise that the order's chargebacks returned on top of its refunds. */
+export async function getChargebackLoss({ db }: Reader, orderId: string): Promise<number> {
+  const { balanceMinor } = await db
+    .selectFrom('ledgerEntries')
+    .select(selectAmountSum().as('balanceMinor'))
+    .where('orderId', '=', orderId)
+    .where('account', '=', 'chargeback_losses')
+    .executeTakeFirstOrThrow();
+  return -balanceMinor;
+}
+
+export async function hasPostings({ db }: Reader, sourceId: string): Promise<boolean> {
+  const entry = await db
+    .selectFrom('ledgerEntries')
+    .select('id')
+    .where('sourceId', '=', sourceId)
+    .executeTakeFirst();
+  return entry !== undefined;
+}

@@ -20,6 +20,9 @@ interface Reversal extends Source {
   refundableMinor: number;
 }
 
+/** Who paid a refund: the provider, the operator by transfer, or the customer's bank. */
+export type FundingAccount = 'gateway' | 'bank' | 'chargeback_losses';
+
 function getPostingIds(
   order: LedgerOrder,
   source: Source,
@@ -84,7 +87,7 @@ export async function postRefund(tx: Tx, order: LedgerOrder, refund: Reversal): 
 export function postRefundSettlement(
   tx: Tx,
   refund: Source & { orderId: string },
-  fundingAccount: 'gateway' | 'bank',
+  fundingAccount: FundingAccount,
 ): Promise<void> {
   return insertPosting(tx, {
     kind: 'refund_settlement',
@@ -94,12 +97,12 @@ export function postRefundSettlement(
   });
 }
 
-/** The baker is debited at most `refundableMinor`. The excess is the marketplace's loss. */
+/** Returns the baker's share, at most `refundableMinor`. The excess is the marketplace's loss. */
 export async function postChargeback(
   tx: Tx,
   order: LedgerOrder,
   chargeback: Reversal,
-): Promise<void> {
+): Promise<number> {
   const { amountMinor, refundableMinor } = chargeback;
   const bakerShareMinor = Math.min(amountMinor, refundableMinor);
   const lossMinor = amountMinor - bakerShareMinor;
@@ -109,6 +112,7 @@ export async function postChargeback(
     amounts: { baker: -bakerShareMinor, chargeback_losses: -lossMinor, gateway: amountMinor },
   });
   await postCommissionReversal(tx, order, chargeback);
+  return bakerShareMinor;
 }
 
 export function postPayout(tx: Tx, payout: Source & { bakerId: string }): Promise<void> {

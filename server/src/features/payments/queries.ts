@@ -6,7 +6,7 @@ import type { Reader, Services } from '../../platform/services';
 import { getBakerBalance } from '../ledger/entries';
 import { participantColumns } from '../orders/visibility';
 import { findAppliedCapture } from './refunds';
-import type { RefundRow } from './refundSettlement';
+import { listRefunds, type RefundRow } from './refundSettlement';
 
 function getRefundStatus({ completedAt, failureCount }: RefundRow): Refund['status'] {
   if (completedAt) return 'completed';
@@ -25,12 +25,7 @@ async function readOrderPayment(
     .where(participantColumns[viewer.role], '=', viewer.id)
     .executeTakeFirstOrThrow(notFound);
   const capture = await findAppliedCapture(reader, orderId);
-  const allRefunds = await reader.db
-    .selectFrom('refunds')
-    .selectAll()
-    .where('orderId', '=', orderId)
-    .orderBy('createdAt')
-    .execute();
+  const allRefunds = await listRefunds(reader, orderId);
   const appliedRefunds = allRefunds.filter((refund) => refund.captureId === capture?.id);
   const isBaker = viewer.role === 'baker';
   const visibleRefunds = isBaker ? appliedRefunds : allRefunds;

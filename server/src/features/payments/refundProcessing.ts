@@ -9,6 +9,7 @@ import { getPaymentProvider, PROVIDER_BATCH_SIZE } from './provider';
 import { refundAlertJob } from './refundAlert';
 import {
   completeRefund,
+  completeRefundIfChargedBack,
   lockRefund,
   updateRefund,
   type LockedRefund,
@@ -53,7 +54,8 @@ function leaseDueRefunds({ db, clock }: Services, refundId?: string): Promise<Le
     .execute();
 }
 
-async function scheduleRetry(tx: Tx, { order, refund }: LockedRefund): Promise<void> {
+async function recordFailure(tx: Tx, locked: LockedRefund): Promise<void> {
+  const { order, refund } = locked;
   const delay = FIRST_RETRY_DELAY * RETRY_BACKOFF_FACTOR ** refund.failureCount;
   const failureCount = refund.failureCount + 1;
   await updateRefund(tx, refund.id, {
@@ -63,6 +65,7 @@ async function scheduleRetry(tx: Tx, { order, refund }: LockedRefund): Promise<v
     unresolvedCallCount: 0,
     nextCheckAt: later(tx.clock.now(), Math.min(delay, MAX_RETRY_DELAY)),
   });
+  if (await completeRefundIfChargedBack(tx, locked)) return;
   if (failureCount >= ALERT_FAILURE_COUNT) {
     await enqueue(tx, refundAlertJob, { refundId: refund.id, cause: 'failed' });
   }
@@ -77,7 +80,7 @@ async function recordAttemptResult(
   const locked = await lockRefund(tx, id);
   const isStale = locked.refund.completedAt !== null || locked.refund.attemptId !== attemptId;
   if (isStale) return;
-  if (state === 'failed') return scheduleRetry(tx, locked);
+  if (state === 'failed') return recordFailure(tx, locked);
   const nextCheckAt = later(tx.clock.now(), PENDING_POLL_INTERVAL);
   await updateRefund(tx, id, { providerRef: ref, unresolvedCallCount: 0, nextCheckAt });
   if (state === 'completed') await completeRefund(tx, locked, 'gateway');

@@ -2,8 +2,9 @@ import { notFound, Refusal } from '@cake-market/contract';
 import type { Selectable, Updateable } from 'kysely';
 import { violates } from '../../platform/database/sql';
 import type { Refunds } from '../../platform/database/tables';
-import type { Tx } from '../../platform/services';
-import { postRefundSettlement } from '../ledger/postings';
+import type { Reader, Tx } from '../../platform/services';
+import { getChargebackLoss } from '../ledger/entries';
+import { postRefundSettlement, type FundingAccount } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
 import { lockOrder, publishOrderChange, type OrderRow } from '../orders/lifecycle';
 
@@ -12,6 +13,15 @@ export type RefundRow = Selectable<Refunds>;
 export interface LockedRefund {
   order: OrderRow;
   refund: RefundRow;
+}
+
+export function listRefunds({ db }: Reader, orderId: string): Promise<RefundRow[]> {
+  return db
+    .selectFrom('refunds')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .orderBy('createdAt')
+    .execute();
 }
 
 /** Locks the refund's order first, as the lock order requires. */
@@ -34,7 +44,7 @@ export async function updateRefund(
 export async function completeRefund(
   tx: Tx,
   { order, refund }: LockedRefund,
-  fundingAccount: 'gateway' | 'bank',
+  fundingAccount: FundingAccount,
 ): Promise<void> {
   await updateRefund(tx, refund.id, { completedAt: tx.clock.now() });
   await postRefundSettlement(tx, refund, fundingAccount);
@@ -44,6 +54,17 @@ export async function completeRefund(
     amountMinor: refund.amountMinor,
   });
   publishOrderChange(tx, order);
+}
+
+/**
+ * Completes an unpaid refund whose amount a chargeback has already returned to the customer, so
+ * that she is not paid twice. Returns true if it did.
+ */
+export async function completeRefundIfChargedBack(tx: Tx, locked: LockedRefund): Promise<boolean> {
+  const lossMinor = await getChargebackLoss(tx, locked.order.id);
+  if (lossMinor < locked.refund.amountMinor) return false;
+  await completeRefund(tx, locked, 'chargeback_losses');
+  return true;
 }
 
 /**

@@ -3,13 +3,14 @@ import type { Selectable } from 'kysely';
 import type { PaymentCaptures } from '../../platform/database/tables';
 import { enqueue } from '../../platform/jobs';
 import type { Reader, Tx } from '../../platform/services';
+import { hasPostings } from '../ledger/entries';
 import { postRefund } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
 import { markOrderRefunded, publishOrderChange, type OrderRow } from '../orders/lifecycle';
 import { processRefundJob } from './refundProcessing';
 import type { RefundRow } from './refundSettlement';
 
-type CaptureRow = Selectable<PaymentCaptures>;
+export type CaptureRow = Selectable<PaymentCaptures>;
 
 interface NewRefund {
   /** Idempotency key. Generated if omitted. */
@@ -112,6 +113,8 @@ async function findRepeatedRefund(
 export async function refundOrder(tx: Tx, order: OrderRow, request: NewRefund): Promise<RefundRow> {
   const repeated = await findRepeatedRefund(tx, order.id, request);
   if (repeated) return repeated;
+  // The client chooses `id`, and the ledger treats postings with one source id as one event.
+  if (request.id && (await hasPostings(tx, request.id))) throw new Refusal('refund_id_conflict');
   const capture = await findAppliedCapture(tx, order.id);
   if (!capture?.refundableMinor) throw new Refusal('nothing_to_refund');
   const { refundableMinor } = capture;

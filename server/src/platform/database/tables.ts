@@ -93,10 +93,10 @@ export interface Blocks {
 
 export interface Chargebacks {
   amountMinor: number;
+  captureId: string;
   createdAt: Date;
   disputeRef: string;
   id: Generated<string>;
-  orderId: string;
 }
 
 export interface ComplaintEntries {
