@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { DELETION_GRACE_PERIOD, PING_INTERVAL, SECOND } from '@cake-market/contract';
+import {
+  DELETION_GRACE_PERIOD,
+  describeProblem,
+  PING_INTERVAL,
+  SECOND,
+} from '@cake-market/contract';
 import { sql } from 'kysely';
 import { sampleCake, sharedDesign } from '../support/journey';
+import { samplePhoto } from '../support/pictures';
 import { button, expect, field, shown, tab, test } from './support/fixtures';
 import { readDeviceStorage } from './support/storage';
 
