@@ -55,13 +55,15 @@ export default /* sql */ `
     ) stored
   );
   comment on column bakers.base_prices is 'Bakery["basePrices"]';
-  -- One index per sort, which covers the search's filters. The predicates are always true. They
-  -- keep the planner from using a ranked index for the distance sort, which it costs as equal.
+  -- One index per sort, which covers the search's filters.
   create index bakers_by_distance on bakers using gist (location, id_prefix)
     include (user_id, radius_km, dietary_bits, search_name);
-  create index bakers_by_rating on bakers using gist (rating_rank, location, id_prefix)
+  -- floor(lat) keeps distant cities in separate subtrees, so a search between them reads none.
+  -- The predicates are always true. They keep the planner from using these two indexes for the
+  -- distance sort, for which it estimates the same cost as bakers_by_distance.
+  create index bakers_by_rating on bakers using gist (floor(lat), rating_rank, location, id_prefix)
     include (user_id, radius_km, dietary_bits, search_name) where rating_rank >= 0;
-  create index bakers_by_price on bakers using gist (price_rank, location, id_prefix)
+  create index bakers_by_price on bakers using gist (floor(lat), price_rank, location, id_prefix)
     include (user_id, radius_km, dietary_bits, search_name) where price_rank >= 0;
   -- Lets the search exclude these accounts without reading each result's users row.
   create index unlisted_users on users (id) where not takes_new_business;
