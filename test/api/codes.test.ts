@@ -1,7 +1,9 @@
-import { MINUTE } from '@cake-market/contract';
+import { PassThrough } from 'node:stream';
+import { API_PREFIX, endpoints, HOUR, MINUTE } from '@cake-market/contract';
 import { expect, test } from 'vitest';
 import { httpClient } from '../../dev/httpClient';
 import { expectRefusal, marketForFile } from '../support/api';
+import { createConfirmedBaker, sampleUpiDestination } from '../support/earnings';
 import { mailedCode, mailsTo } from '../support/mail';
 import { newCustomer, newEmail, PASSWORD } from '../support/people';
 
@@ -59,6 +61,39 @@ test('the owner of an unconfirmed address takes the account from whoever registe
     await httpClient(market.url, token).changePassword({ password: 'her own password' }),
   ).toMatchObject({ hasPassword: true });
 });
+
+test('a password change whose body arrives after a takeover is refused', async () => {
+  const { id, email, token } = await newCustomer(market);
+  const session = market.services.db.selectFrom('sessions').selectAll().where('userId', '=', id);
+  const sessionBeforeRequest = await session.execute();
+  // After an hour, a session lookup updates the row, which shows that the lookup has run.
+  market.clock.advance(HOUR);
+  const { method, path } = endpoints.changePassword;
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  const body = new PassThrough();
+  body.write('{"password":');
+  const response = fetch(market.url + API_PREFIX + path, { method, headers, body, duplex: 'half' });
+  await expect.poll(() => session.execute()).not.toEqual(sessionBeforeRequest);
+
+  await visitor.loginWithCode({ email, code: await mailedCode(market, email) });
+  body.end('"the previous holder’s password"}');
+
+  expect((await response).status).toBe(401);
+});
+
+test.each(['loginWithCode', 'resetPassword'])(
+  '%s on an unconfirmed address removes the previous holder’s payout details',
+  async (endpointName) => {
+    const previousHolder = await createConfirmedBaker(market);
+    await previousHolder.savePayoutDestination(sampleUpiDestination);
+    const email = newEmail();
+    await previousHolder.changeEmail({ email, currentPassword: PASSWORD });
+    const code = await mailedCode(market, email);
+    const { token } = await visitor[endpointName]({ email, code, password: 'her own password' });
+    const owner = httpClient(market.url, token);
+    await expect.poll(() => owner.getEarnings()).toMatchObject({ destinationLabel: null });
+  },
+);
 
 test('a code sign-in to a confirmed address leaves password and sessions alone', async () => {
   const customer = await newCustomer(market);

@@ -11,22 +11,37 @@ export function selectUnerasedUser(userId: Expression<string>): RawBuilder<{ id:
   return sql`select id from users where id = ${userId} and erased_at is null for key share`;
 }
 
-const queryIsErased = prepared<{ userId: string }>()((db, bind) =>
-  db.selectNoFrom(sql<boolean>`not exists (${selectUnerasedUser(bind('userId'))})`.as('isErased')),
-);
-
-export async function assertNotErased(reader: Reader, userId: string): Promise<void> {
-  const [row] = await queryIsErased(reader, { userId });
-  if (row?.isErased) throw new Refusal('signed_out');
+interface Scope {
+  userId: string;
+  /** Omitted for work that continues after a sign-out, such as a job. */
+  sessionId?: string;
 }
 
-/** Returns services whose transactions commit before the user's erasure, or not at all. */
-export function scopeToUser(services: Services, userId: string): Services {
+const queryScope = prepared<Scope>()((db, bind) =>
+  db.selectNoFrom(
+    sql<boolean>`exists (${selectUnerasedUser(bind('userId'))}) and (
+      ${bind('sessionId')}::uuid is null
+      or exists (select from sessions where id = ${bind('sessionId')})
+    )`.as('isValid'),
+  ),
+);
+
+/** Throws `signed_out` if the user is erased or the session has ended. */
+export async function assertValidScope(reader: Reader, scope: Scope): Promise<void> {
+  const [row] = await queryScope(reader, scope);
+  if (!row?.isValid) throw new Refusal('signed_out');
+}
+
+/**
+ * Returns services whose transactions commit before the user's erasure, or not at all. Each checks
+ * the session again, because a request's body can arrive minutes after its session lookup.
+ */
+export function scopeToUser(services: Services, scope: Scope): Services {
   return {
     ...services,
     transact: (work) =>
       services.transact(async (tx) => {
-        await assertNotErased(tx, userId);
+        await assertValidScope(tx, scope);
         return work(tx);
       }),
   };

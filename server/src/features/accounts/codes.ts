@@ -11,7 +11,7 @@ import {
 } from '@cake-market/contract';
 import { spendTry, type Allowance } from '../../platform/allowance';
 import type { Served } from '../../platform/http/route';
-import { enqueue, type Job } from '../../platform/jobs';
+import { enqueue, type Job, type JobReference } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
 import { sign } from '../../platform/signing';
 import { hashPassword } from './passwords';
@@ -30,6 +30,9 @@ const t = defineWords('codeMail', {
   subject: '{{code}} is your Cake Market code',
   text: 'Your code is {{code}}. It works once, for {{minutes}} minutes.\n\nIf you didn’t ask for it, ignore this mail, and tell the code to nobody.',
 });
+
+/** Enqueued with `{ bakerId, takenOverAt }`. The earnings feature implements it. */
+export const BAKER_TAKEN_OVER_JOB: JobReference = { name: 'baker-taken-over', maxAttempts: 25 };
 
 interface Guess {
   email: string;
@@ -114,9 +117,12 @@ export async function confirmEmail(
 
 async function takeOver(
   tx: Tx,
-  userId: string,
+  { id: userId, role, emailConfirmedAt }: Account,
   passwordHash: string | null,
 ): Promise<Served<SignedIn>> {
+  if (role === 'baker' && !emailConfirmedAt) {
+    await enqueue(tx, BAKER_TAKEN_OVER_JOB, { bakerId: userId, takenOverAt: tx.clock.now() });
+  }
   await endAllSessions(tx, userId);
   return startSession(tx, await updateAccount(tx, userId, { passwordHash }));
 }
@@ -124,7 +130,7 @@ async function takeOver(
 /** Whoever registered an address that isn't theirs loses the account to its owner here. */
 export function loginWithCode(services: Services, guess: Guess): Promise<Served<SignedIn>> {
   return withCode(services, guess, (tx, account) =>
-    account.emailConfirmedAt ? startSession(tx, account) : takeOver(tx, account.id, null),
+    account.emailConfirmedAt ? startSession(tx, account) : takeOver(tx, account, null),
   );
 }
 
@@ -133,5 +139,5 @@ export async function resetPassword(
   guess: Guess & { password: string },
 ): Promise<Served<SignedIn>> {
   const passwordHash = await hashPassword(guess.password);
-  return withCode(services, guess, (tx, account) => takeOver(tx, account.id, passwordHash));
+  return withCode(services, guess, (tx, account) => takeOver(tx, account, passwordHash));
 }

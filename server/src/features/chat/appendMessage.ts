@@ -4,7 +4,7 @@ import { sql, type Selectable } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Messages, RequestStatus } from '../../platform/database/tables';
 import type { Reader, Writer } from '../../platform/services';
-import { assertNotErased, selectUnerasedUser } from '../../platform/userScope';
+import { assertValidScope, selectUnerasedUser } from '../../platform/userScope';
 import {
   buildNotificationUpsert,
   publishNotification,
@@ -129,7 +129,7 @@ export async function appendMessage(
     isExemptFromLimit,
   });
   if (!result) {
-    await assertNotErased(writer, senderId);
+    await assertValidScope(writer, { userId: senderId });
     const { lastMessageNumber } = await requireConversation(writer, senderId, conversationId);
     const max = MAX_MESSAGES_PER_CONVERSATION;
     throw lastMessageNumber >= max ? new Refusal('chat_full', { max }) : new Refusal('chat_closed');

@@ -61,7 +61,9 @@ async function generateImages(
     const imageIds = await Promise.all(
       images
         .slice(0, PREVIEWS_PER_GENERATION)
-        .map((bytes) => storeImage(scopeToUser(services, customerId), customerId, bytes)),
+        .map((bytes) =>
+          storeImage(scopeToUser(services, { userId: customerId }), customerId, bytes),
+        ),
     );
     return { state: 'done', imageIds };
   } catch (error) {

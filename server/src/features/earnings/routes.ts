@@ -5,6 +5,7 @@ import { destinationChangedJob, saveDestination } from './destinations';
 import { listEarningsEntries } from './entries';
 import { renderStatementCsv } from './statement';
 import { getEarnings } from './summary';
+import { bakerTakenOverJob } from './takeover';
 
 export const earnings: Feature = {
   routes: implement(earningsEndpoints, {
@@ -17,5 +18,5 @@ export const earnings: Feature = {
     savePayoutDestination: ({ services, viewer, input }) =>
       saveDestination(services, viewer.id, input),
   }),
-  jobs: [destinationChangedJob],
+  jobs: [destinationChangedJob, bakerTakenOverJob],
 };

@@ -66,8 +66,10 @@ export function serveRoutes(
       },
       async handler(request, reply) {
         const { viewer } = request;
+        const writeScope = viewer &&
+          method !== 'GET' && { userId: viewer.id, sessionId: viewer.sessionId };
         const result = await route.handle({
-          services: viewer && method !== 'GET' ? scopeToUser(services, viewer.id) : services,
+          services: writeScope ? scopeToUser(services, writeScope) : services,
           viewer,
           input: readInput(request),
           request,
