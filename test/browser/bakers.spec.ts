@@ -145,6 +145,20 @@ test('retrying an upload after a lost response adds each photo once', async ({
   expect((await baker.listPortfolio({ bakerId: baker.id })).items).toHaveLength(2);
 });
 
+test('a paused baker’s page opens a chat instead of the request form', async ({
+  openApp,
+  market,
+}) => {
+  const baker = await newBaker(market);
+  await baker.setBakeryPaused({ isPaused: true });
+  const page = await openApp({ as: await newCustomer(market) });
+  await page.goto(`/bakers/${baker.id}`);
+
+  await button(page, 'Ask a question').click();
+
+  await expect(field(page, 'Message')).toBeVisible();
+});
+
 test('the list works when map tiles fail to load', async ({ openApp, market }) => {
   await newBaker(market, { locality: bhopal });
   const page = await openApp({

@@ -96,7 +96,7 @@ test('@compare an eggless, nut-free gift for 20 is ordered from one of three bak
   await test.step('the comparison updates live', async () => {
     const expectedCells = [
       ['Sample Crumbs', 'Total', /₹1,800.*Lowest/],
-      ['Sample Crumbs', 'Peanuts in the kitchen', 'Handled'],
+      ['Sample Crumbs', 'Peanuts in the kitchen', 'Traces possible'],
       ['Sample Oven', 'Total', '₹2,100'],
       ['Sample Oven', 'When', formatWindow(getSaturdayWindow())],
       ['Sample Oven', 'Veg or non-veg', /^Veg$/],

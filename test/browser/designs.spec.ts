@@ -236,8 +236,8 @@ test('a paid design is not offered for a request to another baker', async ({ mar
     as: customer,
     path: `/bakers/${(await newBaker(market)).id}/share`,
   });
-  await expect(getRadio(page, 'Mango cake')).toBeChecked();
-  await expect(getRadio(page, 'Chocolate cake')).toBeHidden();
+  await expect(shown(page, 'Mango cake')).toBeVisible();
+  await expect(shown(page, 'Chocolate cake')).toBeHidden();
 });
 
 test('"Find a baker" copies an ordered design', async ({ market, openApp }) => {

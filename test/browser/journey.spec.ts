@@ -72,7 +72,7 @@ test('three new people complete an order on Hindi devices @hindi', async ({ open
   await completeOrder(pages, 'Lucknow');
 });
 
-test('a starter becomes a sent request in at most 12 taps', async ({ openApp, market }) => {
+test('a starter becomes a sent request in at most 10 taps', async ({ openApp, market }) => {
   await newBaker(market, { locality: mysuru });
   // The longest path: location is refused, and the date is in the next month.
   const page = await openApp({ as: await newCustomer(market) });
@@ -83,5 +83,5 @@ test('a starter becomes a sent request in at most 12 taps', async ({ openApp, ma
     await steps.requestQuote(page, 'Sample Bakes');
   });
 
-  expect(tapCount).toBeLessThanOrEqual(12);
+  expect(tapCount).toBeLessThanOrEqual(10);
 });

@@ -1,8 +1,9 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
+import { t as accountWords } from '../features/accounts/words';
 import { NotificationBell } from '../features/notifications/NotificationBell';
 import { NotificationListener } from '../features/notifications/NotificationListener';
 import { OfflineJobCache } from '../features/staff/OfflineJobCache';
@@ -11,7 +12,8 @@ import { useLanguage } from '../platform/language';
 import type { TabRoutes } from '../platform/routes';
 import { Icon } from '../ui/Icon';
 import { TabContext } from '../ui/Screen';
-import { radius, space, typography, useColors, useIsWide } from '../ui/theme';
+import { Text } from '../ui/Text';
+import { radius, space, themedStyles, typography, useColors, useIsWide } from '../ui/theme';
 import { LanguageBoundary } from './LanguageBoundary';
 import { getTabLabel, tabScreens } from './tabScreens';
 import { tabSets } from './tabSets';
@@ -31,7 +33,8 @@ export function Tabs(): ReactNode {
   const language = useLanguage();
   const colors = useColors();
   const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <TabContext value={tabContext}>
       <NotificationListener />
@@ -41,8 +44,13 @@ export function Tabs(): ReactNode {
         backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenLayout={({ children }) => <LanguageBoundary>{children}</LanguageBoundary>}
         tabBar={(props) => (
-          <View role="navigation" style={isWide && styles.sidebar}>
-            <BottomTabBar {...props} />
+          <View role="navigation" style={isWide && [styles.sidebar, { paddingTop: top }]}>
+            {isWide && (
+              <Text variant="title" color="accent" allowFontScaling={false} style={styles.wordmark}>
+                {accountWords('brand')}
+              </Text>
+            )}
+            <BottomTabBar {...props} insets={{ ...props.insets, top: 0 }} />
           </View>
         )}
         screenOptions={{
@@ -55,7 +63,7 @@ export function Tabs(): ReactNode {
           tabBarLabelStyle: isWide ? typography.strong : typography.caption,
           tabBarAllowFontScaling: false,
           tabBarStyle: isWide
-            ? { minWidth: SIDEBAR_WIDTH }
+            ? { minWidth: SIDEBAR_WIDTH, borderRightWidth: 0 }
             : { height: BAR_HEIGHT + bottom, paddingTop: space.xs },
         }}
       >
@@ -92,10 +100,19 @@ export function Tabs(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  sidebar: { flexDirection: 'row' },
+const useStyles = themedStyles((colors) => ({
+  sidebar: {
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  wordmark: {
+    paddingTop: space.lg + space.xs,
+    paddingBottom: space.xs,
+    paddingHorizontal: space.xl,
+  },
   // In a column, Yoga would limit the badge to the icon's width.
   icon: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', height: 28 },
   pill: { width: 56, borderRadius: radius.md },
   badge: { position: 'absolute', top: -4, left: '55%' },
-});
+}));

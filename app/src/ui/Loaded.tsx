@@ -25,18 +25,20 @@ export function Spinner(): ReactNode {
 
 interface LoadedProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  /** Replaces the spinner. */
+  placeholder?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, or else its loading, offline or error state. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({ query, placeholder, children }: LoadedProps<Data>): ReactNode {
   const online = useOnline();
   const { data, error } = query;
   // What the viewer may no longer see must not stay on screen from the cache.
   if (data !== undefined && !isRefusal(error, 'not_found')) return children(data);
   if (!online)
     return <EmptyState icon={WifiOff} title={t('notSaved.title')} body={t('notSaved.body')} />;
-  if (!error) return <Spinner />;
+  if (!error) return placeholder ?? <Spinner />;
   return (
     <EmptyState icon={CircleAlert} title={t('failed.title')} body={describeError(error)}>
       <Button kind="secondary" label={t('tryAgain')} onPress={query.refetch} />

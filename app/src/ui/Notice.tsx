@@ -36,7 +36,7 @@ export function Notice({
       <Icon glyph={icon ?? (isAlert ? CircleAlert : Info)} color={ink} />
       <Stack gap="xs" align="flex-start" grow>
         {title ? (
-          <Text variant="label" color={ink}>
+          <Text variant="label" color={tone === 'neutral' ? 'text' : ink}>
             {title}
           </Text>
         ) : null}

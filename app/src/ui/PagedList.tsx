@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../platform/queries';
+import { ListSkeleton } from './ListSkeleton';
 import { Loaded, Spinner } from './Loaded';
 import { space } from './theme';
 
@@ -47,7 +48,9 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponentStyle={header && styles.header}
       ListEmptyComponent={
         <View style={styles.cell}>
-          <Loaded query={query}>{() => empty}</Loaded>
+          <Loaded query={query} placeholder={<ListSkeleton />}>
+            {() => empty}
+          </Loaded>
         </View>
       }
       ListFooterComponent={query.isFetchingNextPage ? Spinner : null}

@@ -13,6 +13,7 @@ interface TextProps extends NativeTextProps {
 
 /** Headings scale less than body text, as in the type scales of iOS and Android. */
 const maxFontScales: Partial<Record<keyof typeof typography, number>> = {
+  hero: 1,
   display: 1.3,
   title: 1.5,
   heading: 1.7,

@@ -83,6 +83,7 @@ export const SERIF = 'Fraunces';
 export const SANS = Platform.select({ web: 'Roboto, system-ui, sans-serif' });
 
 export const typography = {
+  hero: { fontFamily: SERIF, fontSize: 52, lineHeight: 62 },
   display: { fontFamily: SERIF, fontSize: 30, lineHeight: 38 },
   title: { fontFamily: SERIF, fontSize: 22, lineHeight: 29 },
   heading: { fontFamily: SERIF, fontSize: 18, lineHeight: 25 },
@@ -96,6 +97,7 @@ export const typography = {
 /** `SERIF` has no Devanagari, and its line heights would clip the vowel signs. */
 export const devanagariTypography = {
   ...typography,
+  hero: { fontFamily: SANS, fontSize: 48, lineHeight: 72, fontWeight: '600' },
   display: { fontFamily: SANS, fontSize: 28, lineHeight: 42, fontWeight: '600' },
   title: { fontFamily: SANS, fontSize: 21, lineHeight: 32, fontWeight: '600' },
   heading: { fontFamily: SANS, fontSize: 18, lineHeight: 27, fontWeight: '600' },

@@ -1,6 +1,7 @@
+import { MAX_DESIGNS_PER_CUSTOMER } from '@cake-market/contract';
 import type { Page } from '@playwright/test';
-import { button } from '../support/fixtures';
-import { selectPlace } from '../support/steps';
+import { button, field, tab } from '../support/fixtures';
+import { goBack, selectPlace } from '../support/steps';
 import type { CatalogScreen } from './types';
 
 const plainBuilderSteps = ['size', 'shape', 'flavor', 'frosting', 'colors', 'theme', 'dietary'];
@@ -26,6 +27,29 @@ async function saveBakerSelection(page: Page) {
   await selectTwoBakers(page);
 }
 
+/** The save is intercepted, so the shared server stores no design. */
+async function createRejectedDraft(page: Page) {
+  const error = { code: 'design_limit_reached', params: { max: MAX_DESIGNS_PER_CUSTOMER } };
+  await page.route('**/api/v1/designs/*', (route) =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 409, json: { error } })
+      : route.fallback(),
+  );
+  await page.getByRole('radio', { name: 'Heart' }).click();
+  await button(page, 'Discard changes').waitFor();
+}
+
+async function openAccountWithUnsentMessage(page: Page) {
+  await field(page, 'Message').fill('Less sugar, please');
+  await goBack(page);
+  await tab(page, 'Account').click();
+}
+
+async function openMonthPicker(page: Page) {
+  await button(page, /^When: /).click();
+  await button(page.getByRole('dialog'), /^[A-Z][a-z]+ \d{4}/).click();
+}
+
 export const customerScreens: CatalogScreen[] = [
   { name: 'designs', path: '/designs', dialogs: { delete: /^Delete / } },
   ...plainBuilderSteps.map((step) => ({
@@ -36,6 +60,12 @@ export const customerScreens: CatalogScreen[] = [
     name: 'builder notes',
     path: '/designs/:draftId?step=notes',
     dialogs: { photo: 'Reference photo 1' },
+  },
+  {
+    name: 'builder with rejected draft',
+    path: '/designs/new?step=shape',
+    trigger: createRejectedDraft,
+    dialogs: { 'discard draft': 'Discard changes' },
   },
   { name: 'builder without previews', path: '/designs/:draftId?step=preview' },
   {
@@ -72,7 +102,7 @@ export const customerScreens: CatalogScreen[] = [
   {
     name: 'share design',
     path: '/bakers/:bakerId/share',
-    dialogs: { date: /^When: /, time: openTimeSheet },
+    dialogs: { date: /^When: /, month: openMonthPicker, time: openTimeSheet },
   },
 
   { name: 'chats', path: '/chats' },
@@ -111,7 +141,7 @@ export const customerScreens: CatalogScreen[] = [
   {
     name: 'complaints',
     path: '/orders/:deliveredOrderId/complaints',
-    dialogs: { photo: 'Photo 1', close: 'Close complaint' },
+    dialogs: { photo: 'Photo 1', details: 'Add details', close: 'Close complaint' },
   },
   { name: 'new complaint', path: '/orders/:pickedUpOrderId/complaints/new' },
   { name: 'report', path: '/report/:reportSubjectType/:bakerId', backPath: '/designs' },
@@ -121,6 +151,12 @@ export const customerScreens: CatalogScreen[] = [
     name: 'account',
     path: '/account',
     dialogs: { language: /^Language/, 'sign out': 'Sign out everywhere' },
+  },
+  {
+    name: 'account with unsent message',
+    path: '/chats/:requestChatId',
+    trigger: openAccountWithUnsentMessage,
+    dialogs: { 'sign out': 'Sign out' },
   },
   { name: 'name and phone', path: '/account/details' },
   { name: 'change e-mail', path: '/account/email' },

@@ -4,15 +4,17 @@ import { createUser, DEMO_PASSWORD, demoEmails } from '../../../dev/demo/account
 import { getSampleCake } from '../../../dev/demo/cakes';
 import { httpClient } from '../../../dev/httpClient';
 import { renderCakeJpeg } from '../../../dev/stand-ins/imageGenerator';
+import { buildQuoteTerms, openQuote, orderIn } from '../../support/journey';
 import type { Market } from '../../support/market';
 import { proposeChange } from '../../support/orderChanges';
-import type { Person } from '../../support/people';
+import { newBaker, type Person } from '../../support/people';
 import { saveSampleOutsideOrder } from '../../support/schedule';
 
 export const extraEmails = {
   withoutDetails: 'without-details@example.com',
   withoutBakery: 'without-bakery@example.com',
   newCustomer: 'new-customer@example.com',
+  returningCustomer: 'returning-customer@example.com',
   newRider: 'new-rider@example.com',
 };
 
@@ -87,6 +89,48 @@ async function extendChats(customer: Person, baker: Person) {
   };
 }
 
+/** Returns a chat whose open quote is for a design with an unpaid order from another baker. */
+async function createCompetingQuote(market: Market, customer: Person, bakers: Person[]) {
+  const [orderBaker, quoteBaker] = bakers;
+  const { design, conversationId: chatId } = await openQuote(market, {
+    customer,
+    baker: quoteBaker,
+  });
+  const designId = design.id;
+  const { id: conversationId } = await customer.openConversation({
+    bakerId: orderBaker.id,
+    designId,
+  });
+  const request = await customer.sendMessage({
+    conversationId,
+    id: randomUUID(),
+    type: 'design',
+    designId,
+  });
+  const terms = buildQuoteTerms(market, request.design);
+  const quote = await orderBaker.sendQuote({ conversationId, id: randomUUID(), ...terms });
+  await customer.acceptQuote({ id: quote.id });
+  return chatId;
+}
+
+/** One baker is paused and the other is in another city, so the demo search finds neither. */
+async function createReturningCustomer(market: Market) {
+  const locality = { name: 'Mysuru, Karnataka, India', lat: 12.3, lon: 76.65 };
+  const email = extraEmails.returningCustomer;
+  await createUser({ serverUrl: market.url }, 'customer', 'Sample Customer', email);
+  const customer = await logIn(market, email);
+  const pausedBaker = await newBaker(market);
+  const otherBaker = await newBaker(market, { locality });
+
+  const { order } = await orderIn(market, 'delivered', { customer, baker: pausedBaker });
+  const imageId = await uploadCakePhoto(customer, 1);
+  await customer.reviewOrder({ orderId: order.id, rating: 5, imageId });
+  const competingChatId = await createCompetingQuote(market, customer, [pausedBaker, otherBaker]);
+  await pausedBaker.setBakeryPaused({ isPaused: true });
+
+  return { pausedBakerId: pausedBaker.id, competingChatId };
+}
+
 /** Adds the states that the demo data lacks, and returns the values for the catalog's paths. */
 export async function createPathParams(market: Market): Promise<Record<string, string>> {
   const customer = await logIn(market, demoEmails.customer);
@@ -100,6 +144,7 @@ export async function createPathParams(market: Market): Promise<Record<string, s
   return {
     ...(await extendOrders(customer, baker)),
     ...(await extendChats(customer, baker)),
+    ...(await createReturningCustomer(market)),
     draftId: draft.id,
     bakerId: baker.id,
     shopSlug: (await baker.getShopLink()).slug,

@@ -39,6 +39,15 @@ const emptyCustomerScreens: CatalogScreen[] = [
   { name: 'orders', path: '/orders' },
 ];
 
+const returningCustomerScreens: CatalogScreen[] = [
+  {
+    name: 'paused baker',
+    path: '/bakers/:pausedBakerId',
+    dialogs: { 'review photo': /^Open the photo from / },
+  },
+  { name: 'competing quote', path: '/chats/:competingChatId', dialogs: { 'drop order': 'Accept' } },
+];
+
 export const catalog: Record<string, CatalogAudience> = {
   visitor: { screens: visitorScreens },
   customer: { email: demoEmails.customer, screens: customerScreens },
@@ -46,6 +55,7 @@ export const catalog: Record<string, CatalogAudience> = {
   rider: { email: demoEmails.delivery, screens: riderScreens },
   'new user': { email: extraEmails.withoutDetails, screens: [{ name: 'setup', path: '/setup' }] },
   'new customer': { email: extraEmails.newCustomer, screens: emptyCustomerScreens },
+  'returning customer': { email: extraEmails.returningCustomer, screens: returningCustomerScreens },
   'new baker': {
     email: extraEmails.withoutBakery,
     screens: [{ name: 'setup', path: '/setup/bakery' }],

@@ -143,8 +143,8 @@ export async function findBakers(page: Page, locality?: string) {
 
 /** Starts on the Bakers tab, and ends in the chat. A window from an earlier request is kept. */
 export async function requestQuote(page: Page, businessName: string) {
-  await getCard(page, businessName).click();
-  await getButton(page, 'Chat about a design').click();
+  const cardActions = page.getByRole('group', { name: businessName });
+  await button(cardActions, matchLabel(page, 'Get a quote')).click();
   await expect(getButton(page, 'Ask for a quote')).toBeVisible();
   if (await getEmptyWindowPicker(page).isVisible()) await selectWindow(page);
   await getButton(page, 'Ask for a quote').click();

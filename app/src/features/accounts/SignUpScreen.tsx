@@ -49,7 +49,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
       />
       <LegalConsent />
       <Button
-        kind="secondary"
+        kind="quiet"
         small
         label={t('welcome.signIn')}
         onPress={() => navigation.navigate('SignIn')}

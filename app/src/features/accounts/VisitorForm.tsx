@@ -6,7 +6,9 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { useIsWide } from '../../ui/theme';
 import type { Form } from '../../ui/useForm';
+import { IllustratedCard } from './IllustratedCard';
 import { t } from './words';
 
 /** Carries the address from screen to screen, and keeps it out of the browser's history. */
@@ -25,6 +27,7 @@ export function VisitorForm<Values extends FieldValues>({
   submitLabel,
   children,
 }: PropsWithChildren<VisitorFormProps<Values>>): ReactNode {
+  const isWide = useIsWide();
   const { problem } = form;
   const footer = (
     <>
@@ -38,6 +41,16 @@ export function VisitorForm<Values extends FieldValues>({
       <Button label={submitLabel} busy={form.formState.isSubmitting} onPress={form.submit} />
     </>
   );
+  if (isWide) {
+    return (
+      <Screen wide title={title}>
+        <IllustratedCard>
+          {children}
+          {footer}
+        </IllustratedCard>
+      </Screen>
+    );
+  }
   return (
     <Screen title={title} footer={footer}>
       <Stack gap="lg">{children}</Stack>

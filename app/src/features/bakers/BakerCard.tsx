@@ -1,7 +1,7 @@
-import type { Image, NearbyBaker } from '@cake-market/contract';
+import type { NearbyBaker } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
@@ -12,23 +12,7 @@ import { Touchable } from '../../ui/Touchable';
 import { DietaryTags } from '../designs/DietaryTags';
 import { RatingSummary } from '../reviews/Stars';
 import { formatFromPrice, formatLocality } from './format';
-
-function PhotoCollage({ photos }: { photos: Image[] }): ReactNode {
-  const [mainPhoto, ...otherPhotos] = photos;
-  if (!mainPhoto) return null;
-  return (
-    <View style={styles.collage}>
-      <Picture image={mainPhoto} description="" style={{ flex: Math.max(1, otherPhotos.length) }} />
-      {otherPhotos.length > 0 && (
-        <View style={styles.sideColumn}>
-          {otherPhotos.map((photo) => (
-            <Picture key={photo.id} image={photo} description="" style={styles.sidePhoto} />
-          ))}
-        </View>
-      )}
-    </View>
-  );
-}
+import { PhotoCollage } from './PhotoCollage';
 
 interface BakerCardProps {
   baker: Omit<NearbyBaker, 'distanceKm'> & { distanceKm?: number };
@@ -42,9 +26,18 @@ export function BakerCard({ baker, compact, footer }: BakerCardProps): ReactNode
   const navigation = useNavigation();
   const [mainPhoto] = baker.photos;
   return (
-    <Card flush>
-      <Touchable onPress={() => navigation.navigate('Baker', { bakerId: baker.id })}>
-        {!compact && <PhotoCollage photos={baker.photos} />}
+    <Card flush style={!compact && styles.stretched}>
+      <Touchable
+        onPress={() => navigation.navigate('Baker', { bakerId: baker.id })}
+        style={styles.stretched}
+      >
+        {!compact && (
+          <PhotoCollage>
+            {baker.photos.map((photo) => (
+              <Picture key={photo.id} image={photo} description="" style={styles.photo} />
+            ))}
+          </PhotoCollage>
+        )}
         <Row gap="md" align="flex-start" style={styles.details}>
           {!mainPhoto && <Avatar name={baker.businessName} />}
           {compact && mainPhoto && (
@@ -74,12 +67,9 @@ export function BakerCard({ baker, compact, footer }: BakerCardProps): ReactNode
   );
 }
 
-const PHOTO_GAP = 2;
-
 const styles = StyleSheet.create({
-  collage: { flexDirection: 'row', gap: PHOTO_GAP, width: '100%', aspectRatio: 1.7 },
-  sideColumn: { flex: 1, gap: PHOTO_GAP },
-  sidePhoto: { flex: 1 },
+  stretched: { flexGrow: 1 },
+  photo: { flex: 1 },
   thumbnail: { width: 64, height: 64, borderRadius: radius.md },
   details: { padding: space.lg },
 });

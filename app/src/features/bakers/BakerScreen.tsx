@@ -6,9 +6,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useOptionalUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
-import { Avatar } from '../../ui/Avatar';
 import { IconLabel } from '../../ui/IconLabel';
-import { Columns, Row, Stack } from '../../ui/layout';
+import { Columns, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -22,27 +21,33 @@ import { PausedBakerNotice } from '../schedule/PausedBakerNotice';
 import { BakerMenu } from '../support/UserMenus';
 import { deliverToAtom } from './deliverTo';
 import { formatLocality } from './format';
-import { PortfolioGallery } from './portfolio/PortfolioGallery';
+import { PortfolioCover, PortfolioGallery } from './portfolio/PortfolioGallery';
 import { PriceList } from './PriceList';
 import { useBaker } from './queries';
 import { StartOrderButton } from './StartOrderButton';
 import { t } from './words';
 
 function BakerOverview({ baker }: { baker: Baker }): ReactNode {
+  const isWide = useIsWide();
   const deliverTo = useAtomValue(deliverToAtom);
   const distanceKm = deliverTo ? getDistanceKm(deliverTo, baker.locality) : undefined;
   const isOutOfRange = distanceKm !== undefined && distanceKm > baker.radiusKm;
   return (
-    <Stack gap="lg">
-      <Row gap="lg">
-        <Avatar name={baker.businessName} size={64} />
-        <Stack gap="xs" grow>
-          <Text variant="title" role="heading" aria-level={2}>
-            {baker.businessName}
-          </Text>
-          <RatingSummary baker={baker} />
-        </Stack>
-      </Row>
+    <Stack>
+      <Stack gap="xs">
+        <Text variant={isWide ? 'display' : 'title'} role="heading" aria-level={2}>
+          {baker.businessName}
+        </Text>
+        <RatingSummary baker={baker} />
+      </Stack>
+      {!baker.takesNewBusiness && <Notice tone="warning" text={t('baker.closed')} />}
+      {baker.takesNewBusiness && baker.isPaused && <PausedBakerNotice />}
+      {deliverTo && isOutOfRange && (
+        <Notice
+          tone="warning"
+          text={t('baker.outOfRange', { place: formatShortPlaceName(deliverTo.name) })}
+        />
+      )}
       {baker.bio ? <Text>{baker.bio}</Text> : null}
       <DietaryTags cake={{ dietary: baker.dietarySupport, allergens: [] }} />
       <Stack gap="sm">
@@ -56,14 +61,6 @@ function BakerOverview({ baker }: { baker: Baker }): ReactNode {
           }
         />
       </Stack>
-      {!baker.takesNewBusiness && <Notice tone="warning" text={t('baker.closed')} />}
-      {baker.takesNewBusiness && baker.isPaused && <PausedBakerNotice />}
-      {deliverTo && isOutOfRange && (
-        <Notice
-          tone="warning"
-          text={t('baker.outOfRange', { place: formatShortPlaceName(deliverTo.name) })}
-        />
-      )}
     </Stack>
   );
 }
@@ -72,32 +69,33 @@ function BakerOverview({ baker }: { baker: Baker }): ReactNode {
 export function BakerProfile({ bakerId }: { bakerId: string }): ReactNode {
   const user = useOptionalUser();
   const query = useBaker(bakerId);
-  const isWide = useIsWide();
   const canOrder = (!user || user.role === 'customer') && query.data?.takesNewBusiness;
   return (
     <Screen
-      wide={isWide}
+      wide
       title={t(user?.id === bakerId ? 'baker.previewTitle' : 'baker.title')}
       actions={query.data && <BakerMenu baker={query.data} />}
-      footer={canOrder && <StartOrderButton bakerId={bakerId} />}
+      footer={canOrder && query.data && <StartOrderButton baker={query.data} />}
     >
       <Loaded query={query}>
         {(baker) => (
-          <Columns
-            start={
-              <>
-                <BakerOverview baker={baker} />
-                <PortfolioGallery bakerId={bakerId} />
-                <PriceList basePrices={baker.basePrices} />
-              </>
-            }
-            end={
-              <>
-                <AvailabilitySection baker={baker} />
-                <RecentReviews bakerId={bakerId} />
-              </>
-            }
-          />
+          <>
+            <Columns
+              gap="lg"
+              start={<PortfolioCover baker={baker} />}
+              end={<BakerOverview baker={baker} />}
+            />
+            <PriceList basePrices={baker.basePrices} />
+            <PortfolioGallery baker={baker} />
+            {baker.takesNewBusiness && !baker.isPaused ? (
+              <Columns
+                start={<AvailabilitySection baker={baker} />}
+                end={<RecentReviews bakerId={bakerId} />}
+              />
+            ) : (
+              <RecentReviews bakerId={bakerId} />
+            )}
+          </>
         )}
       </Loaded>
     </Screen>

@@ -3,8 +3,8 @@ import { defineWords } from '@cake-market/contract';
 export const t = defineWords('bakers', {
   save: 'Save',
 
-  'selection.add': 'Ask for a quote and compare',
-  'selection.addBaker': 'Ask for a quote and compare: {{name}}',
+  'selection.add': 'Add to compare',
+  'selection.addBaker': 'Add to compare: {{name}}',
   'selection.full': 'You can ask {{max}} bakers at once.',
   'selection.clear': 'Clear the chosen bakers',
   'selection.ask_one': 'Ask {{count}} baker',
@@ -17,6 +17,7 @@ export const t = defineWords('bakers', {
   'search.showMap': 'Map',
   'search.showList': 'List',
   'search.clearFilters': 'Clear filters',
+  'search.getQuote': 'Get a quote',
   'search.forDesign': 'Finding a baker for',
   'search.clearDesign': 'Browse without this design',
   'map.position': 'Baker {{position}} of {{total}}',
@@ -47,6 +48,7 @@ export const t = defineWords('bakers', {
   'baker.title': 'Baker',
   'baker.previewTitle': 'Your public profile',
   'baker.chat': 'Chat about a design',
+  'baker.askQuestion': 'Ask a question',
   'baker.startOrder': 'Start an order',
   'baker.closed': 'This baker isn’t taking new orders.',
   'baker.outOfRange': '{{place}} is outside this baker’s delivery area.',
@@ -104,6 +106,7 @@ export const t = defineWords('bakers', {
   'prices.none': 'No prices listed. Share a design to get a quote.',
 
   'portfolio.title': 'Portfolio',
+  'portfolio.more': 'More cakes',
   'portfolio.count': '{{photoCount}} of {{max}} photos',
   'portfolio.photo': 'Photo {{position}}',
   'portfolio.none': 'No photos yet.',

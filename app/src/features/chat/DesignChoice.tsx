@@ -3,6 +3,7 @@ import Cake from 'lucide-react-native/icons/cake';
 import { useState, type ReactNode } from 'react';
 import type { PagedQuery } from '../../platform/queries';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { isShareable, type DesignView } from '../designs/designView';
@@ -11,6 +12,7 @@ import { selectedDesignIdAtom } from '../designs/selection';
 import { StarterList } from '../designs/StarterList';
 import { useStartDesign } from '../designs/useStartDesign';
 import { DesignPicker } from './DesignPicker';
+import { RequestSummary } from './RequestSummary';
 import { t } from './words';
 
 interface DesignChoiceState {
@@ -55,6 +57,14 @@ function NoShareableDesigns({ bakerId }: { bakerId?: string }): ReactNode {
   );
 }
 
+function DesignSummary({ design }: { design: DesignView }): ReactNode {
+  return (
+    <Card>
+      <RequestSummary design={design} request={{}} />
+    </Card>
+  );
+}
+
 interface DesignChoiceProps {
   state: DesignChoiceState;
   /** The baker to whom the builder returns with a new design. */
@@ -66,6 +76,7 @@ export function DesignChoice({ state, bakerId }: DesignChoiceProps): ReactNode {
   if (!selectedDesign) {
     return <Loaded query={query}>{() => <NoShareableDesigns bakerId={bakerId} />}</Loaded>;
   }
+  if (designs.length === 1 && !query.hasNextPage) return <DesignSummary design={selectedDesign} />;
   return (
     <DesignPicker
       designs={designs}

@@ -5,7 +5,7 @@ import { CakePicture } from '../../ui/CakePicture';
 import { Choice } from '../../ui/Choice';
 import { Labelled } from '../../ui/Labelled';
 import { Text } from '../../ui/Text';
-import { radius, space } from '../../ui/theme';
+import { MAX_FIXED_FONT_SCALE, radius, space } from '../../ui/theme';
 import type { DesignView } from '../designs/designView';
 import { t } from './words';
 
@@ -33,6 +33,7 @@ export function DesignPicker({
         initialNumToRender={5}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
         contentContainerStyle={styles.list}
         renderItem={({ item: design }) => (
           <Choice
@@ -42,10 +43,16 @@ export function DesignPicker({
             style={styles.option}
           >
             <CakePicture design={design} size={124} />
-            <Text variant="label" center numberOfLines={1} style={styles.title}>
+            <Text
+              variant="label"
+              center
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              style={styles.title}
+            >
               {formatCakeTitle(design.cake)}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {formatCakeSize(design.cake)}
             </Text>
           </Choice>
@@ -56,7 +63,8 @@ export function DesignPicker({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
-  option: { width: 144, padding: space.sm, borderRadius: radius.lg },
+  scroller: { marginHorizontal: -space.lg },
+  list: { gap: space.sm, paddingHorizontal: space.lg },
+  option: { width: 144, justifyContent: 'flex-start', padding: space.sm, borderRadius: radius.lg },
   title: { marginTop: space.xs },
 });

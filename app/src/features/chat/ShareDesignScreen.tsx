@@ -40,8 +40,8 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
       )}
       {!sourceId && (
         <ActionButton
-          kind="quiet"
-          small
+          kind={baker?.isPaused ? 'primary' : 'quiet'}
+          small={!baker?.isPaused}
           needsConnection
           label={t('share.askQuestion')}
           action={async () => showChat(await openConversation(bakerId))}

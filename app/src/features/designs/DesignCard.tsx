@@ -10,13 +10,15 @@ import { confirm } from '../../ui/confirm';
 import { Row, Stack } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, useIsLargeText, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CompareQuotesButton } from '../quotes/comparison/CompareQuotesButton';
 import { isShareable, type DesignView } from './designView';
 import { deleteDesign } from './drafts';
 import { useSyncLabel } from './useSyncLabel';
 import { t } from './words';
+
+const PICTURE_SIZE = 120;
 
 const statusTones = { draft: 'neutral', shared: 'accent', ordered: 'success' } as const;
 
@@ -32,6 +34,8 @@ async function confirmDeletion({ id, status }: DesignView): Promise<void> {
 
 export function DesignCard({ design }: { design: DesignView }): ReactNode {
   const navigation = useNavigation();
+  const isWide = useIsWide();
+  const isStacked = useIsLargeText() || isWide;
   const syncLabel = useSyncLabel(design);
   const { id, cake, status, preview, draft } = design;
   const title = formatCakeTitle(cake);
@@ -44,11 +48,11 @@ export function DesignCard({ design }: { design: DesignView }): ReactNode {
   }
 
   return (
-    <Card flush>
+    <Card flush style={styles.card}>
       <View>
-        <Touchable onPress={openBuilder} style={styles.content}>
-          <CakePicture design={design} size={120} />
-          <Stack gap="sm" justify="space-between" grow>
+        <Touchable onPress={openBuilder} style={[styles.content, !isStacked && styles.row]}>
+          <CakePicture design={design} size={isWide ? undefined : PICTURE_SIZE} />
+          <Stack gap="sm" justify="space-between" grow={!isStacked}>
             <Stack gap="none">
               <Text variant="heading" numberOfLines={2}>
                 {title}
@@ -82,7 +86,9 @@ export function DesignCard({ design }: { design: DesignView }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', gap: space.md, padding: space.md },
+  card: { flexGrow: 1 },
+  content: { gap: space.md, padding: space.md },
+  row: { flexDirection: 'row' },
   tags: { marginRight: space.xxl },
   compareButton: { paddingHorizontal: space.md, paddingBottom: space.md },
   deleteButton: { position: 'absolute', right: space.xs, bottom: space.xs },

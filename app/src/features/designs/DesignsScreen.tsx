@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { PagedQuery } from '../../platform/queries';
 import { useIsOnScreen } from '../../platform/useIsOnScreen';
 import { Button } from '../../ui/Button';
@@ -7,12 +8,17 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Section, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
+import { useIsWide } from '../../ui/theme';
 import { DesignCard } from './DesignCard';
 import type { DesignView } from './designView';
 import { useDesigns } from './queries';
 import { StarterList } from './StarterList';
 import { useStartDesign } from './useStartDesign';
 import { t } from './words';
+
+/** The window width that each column of designs needs on a laptop, the sidebar included. */
+const WINDOW_WIDTH_PER_COLUMN = 320;
+const MAX_COLUMN_COUNT = 6;
 
 /** Ignores changes while the builder covers the list, so that an edit renders only one sketch. */
 function useVisibleDesigns(): PagedQuery<DesignView> {
@@ -25,14 +31,23 @@ function useVisibleDesigns(): PagedQuery<DesignView> {
 export function DesignsScreen(): ReactNode {
   const designs = useVisibleDesigns();
   const startDesign = useStartDesign();
+  const isWide = useIsWide();
+  const { width } = useWindowDimensions();
+  const wideColumnCount = Math.min(Math.floor(width / WINDOW_WIDTH_PER_COLUMN), MAX_COLUMN_COUNT);
+  const startButton = (
+    <Button small={isWide} icon={Plus} label={t('list.start')} onPress={() => startDesign()} />
+  );
   return (
     <Screen
       fixed
+      wide
       title={t('list.title')}
-      footer={<Button icon={Plus} label={t('list.start')} onPress={() => startDesign()} />}
+      actions={isWide && startButton}
+      footer={!isWide && startButton}
     >
       <PagedList
         query={designs}
+        columnCount={isWide ? wideColumnCount : 1}
         header={
           <Stack gap="lg">
             <StarterList />

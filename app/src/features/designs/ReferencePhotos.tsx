@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/Button';
+import { View } from 'react-native';
 import { EnlargeablePhoto } from '../../ui/EnlargeablePhoto';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
-import { radius } from '../../ui/theme';
+import { radius, space, themedStyles, TOUCH_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { getPhotoSource, type ReferencePhoto } from './localPhotos';
 import { t } from './words';
 
@@ -22,6 +23,7 @@ export function ReferencePhotos({
   onRemove,
   formatLabel = formatDefaultLabel,
 }: ReferencePhotosProps): ReactNode {
+  const styles = useStyles();
   const items = photos.map((photo) => ({ id: photo.id, image: getPhotoSource(photo) }));
   return (
     <Row wrap>
@@ -35,14 +37,15 @@ export function ReferencePhotos({
             style={onRemove ? styles.removable : styles.thumbnail}
           />
           {onRemove && (
-            <View style={styles.removeButton}>
-              <IconButton
-                icon={X}
-                kind="secondary"
-                label={t('photos.remove', { number: index + 1 })}
-                onPress={() => onRemove(id)}
-              />
-            </View>
+            <Touchable
+              aria-label={t('photos.remove', { number: index + 1 })}
+              onPress={() => onRemove(id)}
+              style={styles.removeButton}
+            >
+              <View style={styles.removeBadge}>
+                <Icon glyph={X} size={16} />
+              </View>
+            </Touchable>
           )}
         </View>
       ))}
@@ -50,8 +53,18 @@ export function ReferencePhotos({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   thumbnail: { width: 68, height: 68, borderRadius: radius.sm },
   removable: { width: 104, height: 104, borderRadius: radius.lg },
-  removeButton: { position: 'absolute', top: 0, right: 0 },
-});
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  removeBadge: { padding: space.xs, borderRadius: radius.round, backgroundColor: colors.surface },
+}));

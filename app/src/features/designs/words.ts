@@ -101,6 +101,10 @@ export const t = defineWords('designs', {
   'size.option': '{{name}}. {{servings}}',
 
   'flavor.suggestions': 'Popular flavours',
+  'frosting.whipped_cream': 'Light and less sweet',
+  'frosting.buttercream': 'Rich and creamy',
+  'frosting.ganache': 'Glossy chocolate',
+  'frosting.fondant': 'Smooth sugar paste',
 
   'colors.help': 'Choose up to {{max}}. The first is the main colour.',
   'colors.full': 'That’s {{max}} colours. Remove one to add another.',

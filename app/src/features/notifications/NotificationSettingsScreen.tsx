@@ -8,12 +8,14 @@ import { useUser } from '../../platform/currentUser';
 import { useAction } from '../../platform/mutations';
 import { useSite } from '../../platform/useSite';
 import { Button } from '../../ui/Button';
-import { ChoiceRow } from '../../ui/Choice';
+import { Card } from '../../ui/Card';
 import { Section } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { groupIcons } from './groupIcons';
 import { updateNotificationSettings, useNotificationSettings } from './queries';
 import { pushPermissionAtom, requestPushPermission } from './usePush';
 import { t } from './words';
@@ -53,15 +55,14 @@ function EnablePushButton({ isBlocked }: { isBlocked: boolean }): ReactNode {
 function GroupToggle({ group, isEnabled }: { group: NoticeGroup; isEnabled: boolean }): ReactNode {
   const isOnline = useOnline();
   const update = useAction((value: boolean) => updateNotificationSettings({ [group]: value }));
-  const isChecked = update.isPending ? update.variables : isEnabled;
   return (
-    <ChoiceRow
-      role="checkbox"
+    <SwitchRow
+      icon={groupIcons[group]}
       label={t(`group.${group}`)}
       detail={t(`group.${group}.detail`)}
-      selected={isChecked}
+      isOn={update.isPending ? update.variables : isEnabled}
       disabled={!isOnline}
-      onPress={() => update.mutate(!isChecked)}
+      onChange={update.mutate}
     />
   );
 }
@@ -75,9 +76,11 @@ export function NotificationSettingsScreen(): ReactNode {
       <Loaded query={query}>
         {(settings) => (
           <Section title={t('settings.groups')}>
-            {groups.map((group) => (
-              <GroupToggle key={group} group={group} isEnabled={settings[group]} />
-            ))}
+            <Card flush>
+              {groups.map((group) => (
+                <GroupToggle key={group} group={group} isEnabled={settings[group]} />
+              ))}
+            </Card>
             <Text variant="small" color="muted">
               {t('settings.note')}
             </Text>

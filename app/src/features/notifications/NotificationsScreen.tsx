@@ -1,17 +1,7 @@
-import {
-  describeNotice,
-  formatMoment,
-  notices,
-  type NoticeGroup,
-  type Notification,
-} from '@cake-market/contract';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import { describeNotice, formatMoment, notices, type Notification } from '@cake-market/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../platform/routes';
@@ -19,22 +9,16 @@ import { ActionIconButton } from '../../ui/ActionButton';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Icon, type Glyph } from '../../ui/Icon';
+import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius, themedStyles } from '../../ui/theme';
+import { groupIcons } from './groupIcons';
 import { markNotificationsRead, useNotifications, useUnreadNotifications } from './queries';
 import { useOpenNotification } from './useOpenNotification';
 import { t } from './words';
-
-const groupIcons: Record<NoticeGroup, Glyph> = {
-  orders: ShoppingBag,
-  quotes: IndianRupee,
-  messages: MessageCircle,
-  reminders: AlarmClock,
-};
 
 function NotificationRow({ notification }: { notification: Notification }): ReactNode {
   const styles = useStyles();

@@ -26,12 +26,11 @@ export const t = defineWords('notifications', {
   'permission.granted': 'Alerts are on for this phone',
   'permission.requestable': 'Alerts are off for this phone',
   'permission.blocked': 'Alerts are blocked in this phone’s settings',
-  'permission.unsupported': 'Alerts show here while Cake Market is open',
+  'permission.unsupported': 'Alerts appear only while Cake Market is open',
   'permission.request': 'Turn on alerts',
   'permission.openSettings': 'Open settings',
   'delivery.push': 'They reach you even when the app is closed.',
-  'delivery.email': 'You’ll see what’s new when you open the app, and we e-mail you what you miss.',
+  'delivery.email': 'We e-mail you what you miss.',
   'delivery.appOnly': 'You’ll see what’s new when you open the app.',
-  'delivery.none':
-    'You’ll see what’s new when you open the app. Confirm your e-mail address under Account to get what you miss by e-mail.',
+  'delivery.none': 'Confirm your e-mail in Account, and we’ll send you what you miss.',
 });

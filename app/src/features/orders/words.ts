@@ -69,7 +69,7 @@ export const t = defineWords('orders', {
   'next.ready': 'Next, it leaves {{baker}} for delivery.',
   'next.readyToCollect': 'Collect it from {{baker}}.',
   'next.picked_up': 'Please keep the phone close for the rider’s call.',
-  'next.delivered': 'We hope it makes the day.',
+  'next.delivered': 'We hope it makes your day.',
   'next.collected': 'We hope it makes the day.',
   'next.cancelled': 'Anything you paid comes back to you in full.',
   'next.refunded': 'Your payment comes back to you in full.',

@@ -4,6 +4,7 @@ import { useUser } from '../../platform/currentUser';
 import type { ScreenProps } from '../../platform/routes';
 import { FormScreen } from '../../ui/Form';
 import { FormLoader } from '../../ui/FormLoader';
+import { Columns } from '../../ui/layout';
 import { useForm } from '../../ui/useForm';
 import { useOrder } from '../orders/queries';
 import { AddressFields } from './AddressFields';
@@ -22,16 +23,19 @@ function AddressForm({ order, onSaved }: { order: Order; onSaved: () => void }):
     onSaved();
   });
   return (
-    <FormScreen form={form} title={t('address.title')} submitLabel={t('address.save')}>
-      <AddressFields form={form} />
-      <RecipientFields form={form} buyer={buyer} />
+    <FormScreen wide form={form} title={t('address.title')} submitLabel={t('address.save')}>
+      <Columns
+        gap="lg"
+        start={<AddressFields form={form} />}
+        end={<RecipientFields form={form} buyer={buyer} />}
+      />
     </FormScreen>
   );
 }
 
 export function AddressScreen({ navigation, route }: ScreenProps<'CheckoutAddress'>): ReactNode {
   return (
-    <FormLoader title={t('address.title')} query={useOrder(route.params.orderId)}>
+    <FormLoader wide title={t('address.title')} query={useOrder(route.params.orderId)}>
       {(order) => (
         <AddressForm order={order} onSaved={() => navigation.popTo('Checkout', route.params)} />
       )}

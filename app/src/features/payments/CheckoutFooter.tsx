@@ -6,7 +6,6 @@ import { api } from '../../platform/api';
 import { useAction } from '../../platform/mutations';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { PaymentCountdown } from './PaymentCountdown';
 import { openPaymentPage } from './paymentPage';
 import { usePaymentCheck } from './queries';
 import { t } from './words';
@@ -37,7 +36,6 @@ export function CheckoutFooter({ order, hasReturned, onReturn }: CheckoutFooterP
       {isUnconfirmed && (
         <Notice tone="warning" title={t('unconfirmed.title')} text={t('unconfirmed.body')} />
       )}
-      {order.paymentDeadline && <PaymentCountdown deadline={order.paymentDeadline} />}
       {needsAddress ? (
         <Button
           label={t('address.add')}

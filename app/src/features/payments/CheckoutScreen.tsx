@@ -3,7 +3,7 @@ import type { ScreenProps } from '../../platform/routes';
 import { useIsOnScreen } from '../../platform/useIsOnScreen';
 import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
-import { Section } from '../../ui/layout';
+import { Columns, Section } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { transitionOrder, useOrder } from '../orders/queries';
@@ -13,6 +13,7 @@ import { AmountTable } from './AmountTable';
 import { CheckoutDelivery } from './CheckoutDelivery';
 import { CheckoutFooter } from './CheckoutFooter';
 import { CheckoutSummary } from './CheckoutSummary';
+import { PaymentCountdown } from './PaymentCountdown';
 import { RefundTerms } from './RefundTerms';
 import { t } from './words';
 
@@ -26,6 +27,8 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
     // `popTo` replaces this screen if no Order screen is below it.
     if (isFinished && isOnScreen) navigation.popTo('Order', { orderId });
   }, [isFinished, isOnScreen, navigation, orderId]);
+
+  const deadline = orderQuery.data?.paymentDeadline;
   const footer = orderQuery.data && (
     <CheckoutFooter
       order={orderQuery.data}
@@ -34,33 +37,46 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>): 
     />
   );
   return (
-    <Screen title={t('checkout')} footer={footer}>
+    <Screen
+      wide
+      title={t('checkout')}
+      summary={deadline ? <PaymentCountdown deadline={deadline} /> : null}
+      footer={footer}
+    >
       <Loaded query={orderQuery}>
         {(order) => (
-          <>
-            <CheckoutSummary order={order} />
-            <QuoteTerms order={order} />
-            <CheckoutDelivery order={order} />
-            <Section title={t('bill')}>
-              <Card>
-                <AmountTable lines={getPriceLines(order)} />
-              </Card>
-            </Section>
-            <RefundTerms />
-            <ActionButton
-              needsConnection
-              kind="quiet"
-              label={t('cancel')}
-              confirmation={{
-                title: t('cancel.title'),
-                body: t('cancel.body'),
-                confirmLabel: t('cancel.confirm'),
-                cancelLabel: t('cancel.dismiss'),
-                danger: true,
-              }}
-              action={() => transitionOrder({ id: orderId, status: 'cancelled' })}
-            />
-          </>
+          <Columns
+            start={
+              <>
+                <CheckoutSummary order={order} />
+                <QuoteTerms order={order} />
+              </>
+            }
+            end={
+              <>
+                <CheckoutDelivery order={order} />
+                <Section title={t('bill')}>
+                  <Card>
+                    <AmountTable lines={getPriceLines(order)} />
+                  </Card>
+                </Section>
+                <RefundTerms />
+                <ActionButton
+                  needsConnection
+                  kind="quiet"
+                  label={t('cancel')}
+                  confirmation={{
+                    title: t('cancel.title'),
+                    body: t('cancel.body'),
+                    confirmLabel: t('cancel.confirm'),
+                    cancelLabel: t('cancel.dismiss'),
+                    danger: true,
+                  }}
+                  action={() => transitionOrder({ id: orderId, status: 'cancelled' })}
+                />
+              </>
+            }
+          />
         )}
       </Loaded>
     </Screen>

@@ -11,22 +11,24 @@ import { CakePicture } from '../../ui/CakePicture';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
+import { PictureRow } from '../../ui/PictureRow';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
 import { t as designWords } from '../designs/words';
 import { t } from './words';
 
-const PICTURE_SIZE = 112;
+const PICTURE_SIZE = { narrow: 112, wide: 220 };
 
 export function CheckoutSummary({ order }: { order: Order }): ReactNode {
   const { design, baker, deliveryAt } = order;
+  const pictureSize = PICTURE_SIZE[useIsWide() ? 'wide' : 'narrow'];
   return (
     <Card>
-      <Row gap="md">
-        <CakePicture design={design} size={PICTURE_SIZE} />
-        <Stack gap="xs" grow>
+      <PictureRow picture={<CakePicture design={design} size={pictureSize} />}>
+        <Stack gap="xs">
           {design && <Text variant="heading">{formatCakeTitle(design.cake)}</Text>}
           {design && <Text variant="small">{formatCakeSize(design.cake)}</Text>}
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" numberOfLines={2}>
             {t('fromBaker', { baker: displayName(baker.name) })}
           </Text>
           <Row gap="xs">
@@ -34,7 +36,7 @@ export function CheckoutSummary({ order }: { order: Order }): ReactNode {
             <Text variant="label">{formatWindow(deliveryAt)}</Text>
           </Row>
         </Stack>
-      </Row>
+      </PictureRow>
       {design?.cake.message ? (
         <Text variant="small">{t('cakeMessage', { message: design.cake.message })}</Text>
       ) : null}

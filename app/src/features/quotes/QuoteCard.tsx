@@ -19,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { space, themedStyles, type Tone } from '../../ui/theme';
 import { useBaker } from '../bakers/queries';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
+import { t as designWords } from '../designs/words';
 import { PaymentsOffNotice } from './PaymentsOffNotice';
 import { useQuote } from './queries';
 import { QuoteActions, type QuoteProps } from './QuoteActions';
@@ -75,7 +76,7 @@ function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
       <Row gap="md">
         <CakePicture design={design} size={52} />
         <Stack gap="none" grow>
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <Text variant="heading">{t('quote')}</Text>
             <Tag tone={statusTones[status]} label={t(`status.${status}`)} />
           </Row>
@@ -86,6 +87,11 @@ function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
           )}
         </Stack>
       </Row>
+      {design?.preview && (
+        <Text variant="caption" color="muted">
+          {designWords('preview.disclaimer')}
+        </Text>
+      )}
       <QuotedCake quote={quote} />
       <Stack gap="xs">
         <DetailRow

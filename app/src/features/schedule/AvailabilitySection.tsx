@@ -14,7 +14,6 @@ import { t } from './words';
 export function AvailabilitySection({ baker }: { baker: Baker }): ReactNode {
   const query = useAvailability(baker.id);
   const [requestedDay, setRequestedDay] = useRequestedDay();
-  if (baker.isPaused || !baker.takesNewBusiness) return null;
   return (
     <Section title={t('profile.title')}>
       <Loaded query={query}>

@@ -1,9 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
+import { Grid } from '../../ui/Grid';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { Grid } from '../bakers/portfolio/Grid';
 import { BoardCard } from '../orders/BoardCard';
 import { OrderStatusTag } from '../orders/OrderStatusTag';
 import { isMarketOrder, type DayEntry } from './dayEntries';
@@ -35,10 +35,10 @@ export function DayEntryList({ entries, columnCount }: DayEntryListProps): React
     );
   }
   return (
-    <Grid
-      items={entries}
-      columnCount={columnCount}
-      renderItem={(entry) => <EntryCard entry={entry} />}
-    />
+    <Grid columnCount={columnCount}>
+      {entries.map((entry) => (
+        <EntryCard key={entry.id} entry={entry} />
+      ))}
+    </Grid>
   );
 }

@@ -30,7 +30,7 @@ export default {
   vegMark: 'वेज या नॉन-वेज',
   restrictions: 'बेकर ने कन्फ़र्म किया',
   kitchen: 'किचन में {{ingredient}}',
-  'kitchen.handled': 'इस्तेमाल होता है',
+  'kitchen.handled': 'अंश हो सकते हैं',
   'kitchen.notHandled': 'इस्तेमाल नहीं होता',
   notAsked: 'पूछा नहीं गया',
   weight: 'वज़न',

@@ -22,12 +22,11 @@ export default {
   'permission.granted': 'इस फ़ोन पर अलर्ट चालू हैं',
   'permission.requestable': 'इस फ़ोन पर अलर्ट बंद हैं',
   'permission.blocked': 'इस फ़ोन की सेटिंग में अलर्ट ब्लॉक हैं',
-  'permission.unsupported': 'Cake Market खुला हो, तो अलर्ट यहाँ दिखते हैं',
+  'permission.unsupported': 'अलर्ट तभी दिखते हैं, जब Cake Market खुला हो',
   'permission.request': 'अलर्ट चालू करें',
   'permission.openSettings': 'सेटिंग खोलें',
   'delivery.push': 'ऐप बंद होने पर भी ये आप तक पहुँचेंगे।',
-  'delivery.email': 'ऐप खोलने पर नई खबरें दिखेंगी, और जो छूट जाएँ, उन्हें हम ईमेल कर देंगे।',
-  'delivery.none':
-    'ऐप खोलने पर नई खबरें दिखेंगी। छूटी हुई खबरें ईमेल पर पाने के लिए अकाउंट में अपना ईमेल कन्फ़र्म करें।',
+  'delivery.email': 'जो खबरें छूट जाएँ, उन्हें हम ईमेल कर देंगे।',
+  'delivery.none': 'अकाउंट में अपना ईमेल कन्फ़र्म करें, फिर छूटी हुई खबरें हम भेज देंगे।',
   'delivery.appOnly': 'ऐप खोलने पर नई खबरें दिखेंगी।',
 };

@@ -1,22 +1,35 @@
-import type { PortfolioItem } from '@cake-market/contract';
+import type { Baker, PortfolioItem } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import Cake from 'lucide-react-native/icons/cake';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useOptionalUser } from '../../../platform/currentUser';
 import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
 import { EnlargeablePhoto } from '../../../ui/EnlargeablePhoto';
-import { Section } from '../../../ui/layout';
-import { Loaded } from '../../../ui/Loaded';
+import { Grid } from '../../../ui/Grid';
+import { Icon } from '../../../ui/Icon';
+import { Section, Stack } from '../../../ui/layout';
+import { Loaded, Spinner } from '../../../ui/Loaded';
+import { Picture } from '../../../ui/Picture';
 import { Text } from '../../../ui/Text';
-import { radius } from '../../../ui/theme';
+import { radius, space, useIsWide } from '../../../ui/theme';
 import { NEW_DESIGN_ID } from '../../designs/routes';
+import { COLLAGE_PHOTO_COUNT, PhotoCollage } from '../PhotoCollage';
 import { usePortfolio } from '../queries';
 import { t } from '../words';
-import { Grid } from './Grid';
 
-function GalleryGrid({ bakerId, items }: { bakerId: string; items: PortfolioItem[] }): ReactNode {
+interface PortfolioPhotoProps {
+  baker: Baker;
+  items: PortfolioItem[];
+  item: PortfolioItem;
+  style: ViewStyle;
+}
+
+function PortfolioPhoto({ baker, items, item, style }: PortfolioPhotoProps): ReactNode {
   const isCustomer = useOptionalUser()?.role === 'customer';
+  const canRequest = isCustomer && baker.takesNewBusiness && !baker.isPaused;
+  const index = items.indexOf(item);
   const navigation = useNavigation();
 
   function renderMakeSimilarButton({ image }: PortfolioItem, closeViewer: () => void): ReactNode {
@@ -24,7 +37,7 @@ function GalleryGrid({ bakerId, items }: { bakerId: string; items: PortfolioItem
       closeViewer();
       navigation.navigate('Builder', {
         designId: NEW_DESIGN_ID,
-        bakerId,
+        bakerId: baker.id,
         portfolioImageId: image.id,
       });
     }
@@ -32,39 +45,85 @@ function GalleryGrid({ bakerId, items }: { bakerId: string; items: PortfolioItem
   }
 
   return (
-    <Grid
-      items={items}
-      columnCount={3}
-      renderItem={({ caption }, index) => (
-        <EnlargeablePhoto
-          photos={items}
-          index={index}
-          label={caption || t('portfolio.photo', { position: index + 1 })}
-          renderAction={isCustomer ? renderMakeSimilarButton : undefined}
-          style={styles.tile}
-        />
-      )}
-    />
+    <EnlargeablePhoto
+      photos={items}
+      index={index}
+      label={item.caption || t('portfolio.photo', { position: index + 1 })}
+      renderAction={canRequest ? renderMakeSimilarButton : undefined}
+      style={style}
+    >
+      <Picture
+        image={item.image}
+        description=""
+        full={index === 0}
+        style={StyleSheet.absoluteFill}
+      />
+    </EnlargeablePhoto>
   );
 }
 
-export function PortfolioGallery({ bakerId }: { bakerId: string }): ReactNode {
-  const query = usePortfolio(bakerId);
+/** The newest photos, at the top of a baker's page. */
+export function PortfolioCover({ baker }: { baker: Baker }): ReactNode {
+  const query = usePortfolio(baker.id);
   return (
-    <Section title={t('portfolio.title')}>
-      <Loaded query={query}>
+    <Card flush>
+      <Loaded
+        query={query}
+        placeholder={
+          <PhotoCollage>
+            <Spinner />
+          </PhotoCollage>
+        }
+      >
         {(items) =>
           items.length ? (
-            <GalleryGrid bakerId={bakerId} items={items} />
+            <PhotoCollage>
+              {items.slice(0, COLLAGE_PHOTO_COUNT).map((item) => (
+                <PortfolioPhoto
+                  key={item.id}
+                  baker={baker}
+                  items={items}
+                  item={item}
+                  style={styles.coverPhoto}
+                />
+              ))}
+            </PhotoCollage>
           ) : (
-            <Text color="muted">{t('portfolio.none')}</Text>
+            <Stack gap="sm" align="center" style={styles.noPhotos}>
+              <Icon glyph={Cake} size={36} color="outline" />
+              <Text color="muted">{t('portfolio.none')}</Text>
+            </Stack>
           )
         }
       </Loaded>
+    </Card>
+  );
+}
+
+/** The photos that `PortfolioCover` omits. */
+export function PortfolioGallery({ baker }: { baker: Baker }): ReactNode {
+  const isWide = useIsWide();
+  const items = usePortfolio(baker.id).data ?? [];
+  if (items.length <= COLLAGE_PHOTO_COUNT) return null;
+  return (
+    <Section title={t('portfolio.more')}>
+      <Grid columnCount={isWide ? 6 : 3}>
+        {items.slice(COLLAGE_PHOTO_COUNT).map((item) => (
+          <PortfolioPhoto
+            key={item.id}
+            baker={baker}
+            items={items}
+            item={item}
+            style={styles.tile}
+          />
+        ))}
+      </Grid>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
+  coverPhoto: { flex: 1 },
+  noPhotos: { padding: space.xl },
   tile: { width: '100%', aspectRatio: 1, borderRadius: radius.md },
 });

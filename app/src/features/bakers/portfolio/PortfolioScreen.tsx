@@ -3,12 +3,12 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../platform/currentUser';
 import { EmptyState } from '../../../ui/EmptyState';
+import { Grid } from '../../../ui/Grid';
 import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import { useIsWide } from '../../../ui/theme';
 import { usePortfolio } from '../queries';
 import { t } from '../words';
-import { Grid } from './Grid';
 import { PortfolioTile } from './PortfolioTile';
 import { UploadControls } from './UploadControls';
 
@@ -26,11 +26,11 @@ export function PortfolioScreen(): ReactNode {
       <Loaded query={query}>
         {(items) =>
           items.length ? (
-            <Grid
-              items={items}
-              columnCount={columnCount}
-              renderItem={(item, index) => <PortfolioTile item={item} index={index} />}
-            />
+            <Grid columnCount={columnCount}>
+              {items.map((item, index) => (
+                <PortfolioTile key={item.id} item={item} index={index} />
+              ))}
+            </Grid>
           ) : (
             <EmptyState
               icon={Images}

@@ -12,7 +12,7 @@ import type { MapMarker } from '../../places/mapTypes';
 import { PlaceMap } from '../../places/PlaceMap';
 import { BakerCard } from '../BakerCard';
 import { t } from '../words';
-import { BakerCheckbox } from './BakerSelection';
+import { BakerCardActions } from './BakerSelection';
 
 function toMarker({ id, businessName, locality }: NearbyBaker, isSelected: boolean): MapMarker {
   return {
@@ -28,16 +28,16 @@ function toMarker({ id, businessName, locality }: NearbyBaker, isSelected: boole
 interface BakerMapProps {
   deliverTo: Place;
   query: PagedQuery<NearbyBaker>;
+  /** Selects no baker until a marker is pressed, because the list already has every card. */
+  isBesideList?: boolean;
 }
 
-export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
+export function BakerMap({ deliverTo, query, isBesideList }: BakerMapProps): ReactNode {
   const [mapHeight, setMapHeight] = useState(0);
   const [selectedId, setSelectedId] = useState<string>();
   const bakers = query.data ?? [];
-  const selectedIndex = Math.max(
-    0,
-    bakers.findIndex((baker) => baker.id === selectedId),
-  );
+  const pressedIndex = bakers.findIndex((baker) => baker.id === selectedId);
+  const selectedIndex = isBesideList ? pressedIndex : Math.max(pressedIndex, 0);
   const selectedBaker = bakers[selectedIndex];
   const bakerMarkers = bakers.map((baker) => toMarker(baker, baker === selectedBaker));
   const destination: MapMarker = {
@@ -67,10 +67,14 @@ export function BakerMap({ deliverTo, query }: BakerMapProps): ReactNode {
         )}
       </Stack>
       {selectedBaker && (
-        <BakerCard compact baker={selectedBaker} footer={<BakerCheckbox baker={selectedBaker} />} />
+        <BakerCard
+          compact
+          baker={selectedBaker}
+          footer={<BakerCardActions baker={selectedBaker} />}
+        />
       )}
       {/* Bakers in one locality share a point, so their markers alone can't select each of them. */}
-      {bakers.length > 1 && (
+      {selectedBaker && bakers.length > 1 && (
         <Row justify="space-between">
           <IconButton
             icon={ChevronLeft}

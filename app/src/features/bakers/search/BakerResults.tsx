@@ -1,7 +1,7 @@
 import { formatShortPlaceName, type BakerSearch, type Place } from '@cake-market/contract';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
@@ -9,7 +9,11 @@ import { BakerCard } from '../BakerCard';
 import { useNearbyBakers } from '../queries';
 import { t } from '../words';
 import { BakerMap } from './BakerMap';
-import { BakerCheckbox } from './BakerSelection';
+import { BakerCardActions } from './BakerSelection';
+
+const SPLIT_COLUMN_WIDTH = 360;
+/** From this window width, the list beside the map has two columns. */
+const MIN_TWO_COLUMN_WIDTH = 1280;
 
 interface BakerResultsProps {
   deliverTo: Place;
@@ -29,6 +33,7 @@ export function BakerResults({
 }: BakerResultsProps): ReactNode {
   const search = { lat: deliverTo.lat, lon: deliverTo.lon, ...filters };
   const query = useNearbyBakers(search);
+  const columnCount = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
   // Without results the list renders instead, since it has the loading, error and empty states.
   if (layout === 'map' && query.data?.length)
     return <BakerMap deliverTo={deliverTo} query={query} />;
@@ -38,14 +43,17 @@ export function BakerResults({
   const place = formatShortPlaceName(deliverTo.name);
   return (
     <View style={styles.panes}>
-      <View style={layout === 'split' ? styles.sidePane : styles.fullPane}>
+      <View
+        style={layout === 'split' ? { width: columnCount * SPLIT_COLUMN_WIDTH } : styles.fullPane}
+      >
         <PagedList
           // Resets the scroll offset for each search.
           key={JSON.stringify(search)}
           query={query}
+          columnCount={columnCount}
           header={listHeader}
           renderItem={(baker) => (
-            <BakerCard baker={baker} footer={<BakerCheckbox baker={baker} />} />
+            <BakerCard baker={baker} footer={<BakerCardActions baker={baker} />} />
           )}
           empty={
             <EmptyState
@@ -64,7 +72,7 @@ export function BakerResults({
           }
         />
       </View>
-      {layout === 'split' && <BakerMap deliverTo={deliverTo} query={query} />}
+      {layout === 'split' && <BakerMap isBesideList deliverTo={deliverTo} query={query} />}
     </View>
   );
 }
@@ -72,5 +80,4 @@ export function BakerResults({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fullPane: { flex: 1 },
-  sidePane: { width: 420 },
 });

@@ -9,12 +9,12 @@ import { Button, IconButton } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { space, themedStyles, TOUCH_SIZE } from '../../../ui/theme';
+import { radius, space, themedStyles, TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { t } from '../words';
 import { useBakerSelection, type SelectedBaker } from './useBakerSelection';
 
-export function BakerCheckbox({ baker }: { baker: SelectedBaker }): ReactNode {
+function BakerCheckbox({ baker }: { baker: SelectedBaker }): ReactNode {
   const styles = useStyles();
   const [bakers, setBakers] = useBakerSelection();
   const { id, businessName } = baker;
@@ -32,13 +32,36 @@ export function BakerCheckbox({ baker }: { baker: SelectedBaker }): ReactNode {
       aria-checked={isSelected}
       aria-label={t('selection.addBaker', { name: businessName })}
       onPress={toggleBaker}
-      style={[styles.checkbox, isSelected && styles.selected]}
+      style={styles.checkbox}
     >
-      <Icon glyph={isSelected ? SquareCheck : Square} color="accent" />
-      <Text variant="label" color="accent">
+      <Icon glyph={isSelected ? SquareCheck : Square} color={isSelected ? 'accent' : 'muted'} />
+      <Text variant="label" color={isSelected ? 'accent' : 'text'}>
         {t('selection.add')}
       </Text>
     </Touchable>
+  );
+}
+
+/** The footer of a search result: asks this baker alone, or adds her to a request for several. */
+export function BakerCardActions({ baker }: { baker: SelectedBaker }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Row
+      wrap
+      role="group"
+      aria-label={baker.businessName}
+      justify="space-between"
+      style={styles.actions}
+    >
+      <BakerCheckbox baker={baker} />
+      <Button
+        small
+        kind="secondary"
+        label={t('search.getQuote')}
+        onPress={() => navigation.navigate('ShareDesign', { bakerId: baker.id })}
+      />
+    </Row>
   );
 }
 
@@ -65,9 +88,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.sm,
     minHeight: TOUCH_SIZE,
-    paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
   },
-  selected: { backgroundColor: colors.accentSoft },
+  actions: { padding: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -17,7 +17,6 @@ import { Button, IconButton } from '../../../ui/Button';
 import { CheckboxChips } from '../../../ui/ChipGroup';
 import { Row, Stack } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
-import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { space, useIsWide } from '../../../ui/theme';
 import type { DesignView } from '../../designs/designView';
@@ -28,7 +27,7 @@ import { t } from '../words';
 import { BakerResults } from './BakerResults';
 import { BakerSelectionFooter } from './BakerSelection';
 import { DeliverToButton } from './DeliverToButton';
-import { DeliverToForm } from './DeliverToForm';
+import { DeliverToPrompt } from './DeliverToPrompt';
 import { SelectedDesignBanner, useSelectedDesign } from './SelectedDesign';
 import { SortButton } from './SortButton';
 import { useBakerSelection } from './useBakerSelection';
@@ -80,7 +79,7 @@ function SearchScreen({ deliverTo, design }: { deliverTo: Place; design?: Design
   return (
     <Screen
       fixed
-      wide={isWide}
+      wide
       title={t('search.title')}
       actions={searchToggle}
       footer={selectedBakers.length > 0 && <BakerSelectionFooter />}
@@ -137,18 +136,7 @@ export function BakersScreen(): ReactNode {
     const key = design && `${design.id}:${design.cake.dietary.join()}`;
     return <SearchScreen key={key} deliverTo={deliverTo} design={design} />;
   }
-  return (
-    <Screen title={t('search.title')}>
-      {design && <SelectedDesignBanner design={design} />}
-      <Stack gap="xs">
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('deliverTo.title')}
-        </Text>
-        <Text color="muted">{t('deliverTo.body')}</Text>
-      </Stack>
-      <DeliverToForm locateOnMount onSelect={setDeliverTo} />
-    </Screen>
-  );
+  return <DeliverToPrompt design={design} onSelect={setDeliverTo} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,10 +7,10 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Choice } from '../../../ui/Choice';
+import { Grid } from '../../../ui/Grid';
 import { Icon, type Glyph } from '../../../ui/Icon';
-import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { space } from '../../../ui/theme';
+import { space, useIsLargeText, useIsWide } from '../../../ui/theme';
 import { t } from '../words';
 import { CakeTextField } from './CakeTextField';
 import type { StepProps } from './steps';
@@ -25,6 +25,8 @@ const shapeIcons: Record<Shape, Glyph> = {
 
 export function ShapeStep({ design, onCakeChange }: StepProps): ReactNode {
   const { cake } = design;
+  const isWide = useIsWide();
+  const columnCount = useIsLargeText() ? 2 : 3;
 
   function selectShape(shape: Shape): void {
     onCakeChange({ shape, customShape: shape === 'custom' ? cake.customShape : '' });
@@ -32,7 +34,7 @@ export function ShapeStep({ design, onCakeChange }: StepProps): ReactNode {
 
   return (
     <>
-      <Row wrap role="radiogroup" aria-label={t('field.shape')}>
+      <Grid role="radiogroup" aria-label={t('field.shape')} columnCount={columnCount}>
         {shapes.map((shape) => {
           const color = cake.shape === shape ? 'accent' : 'text';
           return (
@@ -41,16 +43,16 @@ export function ShapeStep({ design, onCakeChange }: StepProps): ReactNode {
               label={getShapeLabel(shape)}
               selected={cake.shape === shape}
               onPress={() => selectShape(shape)}
-              style={styles.option}
+              style={[styles.option, isWide && styles.wideOption]}
             >
-              <Icon glyph={shapeIcons[shape]} size={32} color={color} />
+              <Icon glyph={shapeIcons[shape]} size={isWide ? 56 : 32} color={color} />
               <Text variant="label" color={color}>
                 {getShapeLabel(shape)}
               </Text>
             </Choice>
           );
         })}
-      </Row>
+      </Grid>
       {cake.shape === 'custom' && (
         <CakeTextField field="customShape" design={design} onCakeChange={onCakeChange} />
       )}
@@ -59,5 +61,6 @@ export function ShapeStep({ design, onCakeChange }: StepProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { flexBasis: '30%', flexGrow: 1, gap: space.xs, paddingVertical: space.md },
+  option: { flexGrow: 1, gap: space.xs, paddingVertical: space.md },
+  wideOption: { gap: space.md, paddingVertical: space.xxl },
 });

@@ -88,7 +88,7 @@ export function CompareQuotesScreen({ route }: ScreenProps<'CompareQuotes'>): Re
   }
 
   return (
-    <Screen fixed title={t('title')} subtitle={formatSubtitle(query.data)}>
+    <Screen fixed wide title={t('title')} subtitle={formatSubtitle(query.data)}>
       <UnavailableBakerNotices designId={designId} />
       {unsentRequests.map((entry) => (
         <FailedRequestNotice key={entry.id} entry={entry} />

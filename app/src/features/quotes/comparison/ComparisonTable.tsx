@@ -8,7 +8,7 @@ import { Button } from '../../../ui/Button';
 import { CountBadge } from '../../../ui/CountBadge';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { radius, space, themedStyles } from '../../../ui/theme';
+import { MAX_FIXED_FONT_SCALE, radius, space, themedStyles, useIsWide } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { deliverToAtom } from '../../bakers/deliverTo';
 import { AcceptButton, ViewOrderButton } from '../QuoteActions';
@@ -18,6 +18,7 @@ import { t } from './words';
 
 /** Three columns fit a 320-point screen. Further ones scroll horizontally. */
 const MIN_COLUMN_WIDTH = 106;
+const LABEL_COLUMN_WIDTH = 200;
 
 function BakerHeader({
   request: { baker, conversation },
@@ -38,7 +39,13 @@ function BakerHeader({
           <CountBadge count={conversation.unreadCount} />
         </View>
       </View>
-      <Text center variant="label" color="accent" numberOfLines={2}>
+      <Text
+        center
+        variant="label"
+        color="accent"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
         {baker.businessName}
       </Text>
     </Touchable>
@@ -63,23 +70,29 @@ function RequestAction({ request }: { request: ComparedRequest }): ReactNode {
 /** One column per baker. The names and the actions stay in view while the rows scroll. */
 export function ComparisonTable({ requests }: { requests: ComparedRequest[] }): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWide();
   const rows = buildComparisonRows(requests, useAtomValue(deliverToAtom));
   const width = requests.length * MIN_COLUMN_WIDTH;
   return (
     <ScrollView horizontal bounces={false} contentContainerStyle={[styles.columns, { width }]}>
-      <Stack gap="none" grow>
-        <Row gap="xs" align="flex-start" style={styles.header}>
+      <Stack gap="none" grow style={isWide && styles.wideTable}>
+        <Row gap="xs" align="flex-start" style={[styles.header, isWide && styles.wideHeader]}>
           {requests.map((request) => (
             <BakerHeader key={request.baker.id} request={request} />
           ))}
         </Row>
         <ScrollView role="table" aria-label={t('title')} tabIndex={0} style={styles.body}>
           {rows.map(({ label, createCell }) => (
-            <View key={label} role="row">
-              <Text role="rowheader" variant="caption" color="muted" style={styles.rowLabel}>
+            <View key={label} role="row" style={isWide && styles.wideRow}>
+              <Text
+                role="rowheader"
+                variant={isWide ? 'small' : 'caption'}
+                color="muted"
+                style={isWide ? styles.wideRowLabel : styles.rowLabel}
+              >
                 {label}
               </Text>
-              <Row gap="xs" align="flex-start" style={styles.cells}>
+              <Row gap="xs" align="flex-start" grow={isWide} style={styles.cells}>
                 {requests.map((request) => (
                   <ComparisonCell
                     key={request.baker.id}
@@ -92,7 +105,7 @@ export function ComparisonTable({ requests }: { requests: ComparedRequest[] }): 
             </View>
           ))}
         </ScrollView>
-        <Row align="flex-start" style={styles.actions}>
+        <Row align="flex-start" style={[styles.actions, isWide && styles.wideActions]}>
           {requests.map((request) => (
             <Stack key={request.baker.id} grow role="group" aria-label={request.baker.businessName}>
               <RequestAction request={request} />
@@ -124,4 +137,22 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  wideTable: {
+    marginHorizontal: space.lg,
+    marginBottom: space.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  wideHeader: { paddingLeft: LABEL_COLUMN_WIDTH + space.sm, paddingTop: space.sm },
+  wideRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  wideRowLabel: { width: LABEL_COLUMN_WIDTH, paddingHorizontal: space.lg },
+  wideActions: { paddingLeft: LABEL_COLUMN_WIDTH + space.sm },
 }));
