@@ -8,11 +8,11 @@ import { radius, space, TOUCH_SIZE, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { t } from './words';
 
-const looks = {
-  primary: { ink: 'onAccent', ground: 'accent' },
-  secondary: { ink: 'accent', ground: 'accentSoft' },
-  danger: { ink: 'danger', ground: 'dangerSoft' },
-  quiet: { ink: 'accent', ground: undefined },
+const colorsByKind = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  secondary: { foreground: 'accent', background: 'accentSoft' },
+  danger: { foreground: 'danger', background: 'dangerSoft' },
+  quiet: { foreground: 'accent', background: undefined },
 } as const;
 
 const IsInButtonRowContext = createContext(false);
@@ -30,7 +30,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   /** A screen has one primary button: its next step. */
-  kind?: keyof typeof looks;
+  kind?: keyof typeof colorsByKind;
   icon?: Glyph;
   small?: boolean;
   /** In a row, takes the width that is left. */
@@ -53,33 +53,33 @@ export function Button({
   needsConnection,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const cutOff = !useOnline() && needsConnection;
+  const isDisabledOffline = !useOnline() && needsConnection;
   const isInButtonRow = use(IsInButtonRowContext);
-  const { ink, ground } = looks[kind];
+  const { foreground, background } = colorsByKind[kind];
   return (
     <Stack gap="xs" grow={grow} style={[styles.container, isInButtonRow && styles.rowItem]}>
       <Touchable
         onPress={() => void onPress()}
-        disabled={disabled || busy || cutOff}
+        disabled={disabled || busy || isDisabledOffline}
         aria-label={label}
         aria-busy={busy}
         style={[
           styles.button,
           small && styles.small,
-          ground && { backgroundColor: colors[ground] },
-          (disabled || cutOff) && styles.disabled,
+          background && { backgroundColor: colors[background] },
+          (disabled || isDisabledOffline) && styles.disabled,
         ]}
       >
         {busy ? (
-          <ActivityIndicator aria-hidden color={colors[ink]} />
+          <ActivityIndicator aria-hidden color={colors[foreground]} />
         ) : (
-          icon && <Icon glyph={icon} color={ink} size={small ? 18 : 20} />
+          icon && <Icon glyph={icon} color={foreground} size={small ? 18 : 20} />
         )}
-        <Text variant={small ? 'label' : 'strong'} color={ink} center>
+        <Text variant={small ? 'label' : 'strong'} color={foreground} center>
           {label}
         </Text>
       </Touchable>
-      {cutOff && (
+      {isDisabledOffline && (
         <Text variant="caption" color="muted" center>
           {t('needsConnection')}
         </Text>
@@ -105,7 +105,7 @@ export function IconButton({
   color = 'text',
 }: IconButtonProps): ReactNode {
   const colors = useColors();
-  const look = kind && looks[kind];
+  const kindColors = kind && colorsByKind[kind];
   return (
     <Touchable
       aria-label={label}
@@ -113,11 +113,11 @@ export function IconButton({
       disabled={disabled}
       style={[
         styles.round,
-        look?.ground && { backgroundColor: colors[look.ground] },
+        kindColors?.background && { backgroundColor: colors[kindColors.background] },
         disabled && styles.disabled,
       ]}
     >
-      <Icon glyph={icon} size={22} color={look?.ink ?? color} />
+      <Icon glyph={icon} size={22} color={kindColors?.foreground ?? color} />
     </Touchable>
   );
 }

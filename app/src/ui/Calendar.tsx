@@ -84,7 +84,7 @@ function DayCell({
   const tone = note && tones[note.tone];
   const isSelected = day === selectedDay;
   const date = formatDate(atBusinessHour(day, 0));
-  const color = isSelected ? 'onAccent' : (tone?.ink ?? 'text');
+  const color = isSelected ? 'onAccent' : (tone?.foreground ?? 'text');
   return (
     <Touchable
       role={dayRole}
@@ -99,7 +99,7 @@ function DayCell({
         collapsable={false}
         style={[
           styles.highlight,
-          tone && { backgroundColor: colors[tone.ground] },
+          tone && { backgroundColor: colors[tone.background] },
           day === today && styles.today,
           isSelected && styles.selected,
         ]}

@@ -10,12 +10,12 @@ import { useFinishedScreenGuard } from './useFinishedScreenGuard';
 import type { Form } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
-interface Of<Values extends FieldValues> {
+interface FormProps<Values extends FieldValues> {
   form: Form<Values>;
 }
 
 /** The keyboard and autofill for each kind of input. */
-const kinds = {
+const inputPropsByKind = {
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
   password: { secureTextEntry: true, autoComplete: 'current-password', autoCapitalize: 'none' },
   newPassword: { secureTextEntry: true, autoComplete: 'new-password', autoCapitalize: 'none' },
@@ -30,11 +30,12 @@ export function Field<Values extends FieldValues>({
   name,
   kind,
   ...props
-}: Of<Values> & TextFieldProps & { name: Path<Values>; kind?: keyof typeof kinds }): ReactNode {
+}: FormProps<Values> &
+  TextFieldProps & { name: Path<Values>; kind?: keyof typeof inputPropsByKind }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <TextField
-      {...(kind && kinds[kind])}
+      {...(kind && inputPropsByKind[kind])}
       {...props}
       ref={field.ref}
       value={field.value ?? ''}
@@ -48,7 +49,7 @@ export function Field<Values extends FieldValues>({
 export function SubmitButton<Values extends FieldValues>({
   form,
   ...button
-}: Of<Values> & Omit<ButtonProps, 'onPress'>): ReactNode {
+}: FormProps<Values> & Omit<ButtonProps, 'onPress'>): ReactNode {
   const { isSubmitting } = useFormState({ control: form.control });
   return (
     <>
@@ -58,19 +59,27 @@ export function SubmitButton<Values extends FieldValues>({
   );
 }
 
+/** A custom `footer` must render its own `SubmitButton`. */
+type FormFooterProps =
+  { submitLabel: string; footer?: never } | { submitLabel?: never; footer: ReactNode };
+
 /** A screen that is one form. Leaving it asks before dropping what was typed. */
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
+  footer,
   children,
   ...frame
-}: PropsWithChildren<Of<Values> & FrameProps & { submitLabel: string }>): ReactNode {
+}: PropsWithChildren<FormProps<Values> & FrameProps & FormFooterProps>): ReactNode {
   const { isSubmitting } = useFormState({ control: form.control });
   useLeaveGuard(form);
   useFinishedScreenGuard(isSubmitting);
 
   return (
-    <Screen footer={<SubmitButton form={form} label={submitLabel} />} {...frame}>
+    <Screen
+      {...frame}
+      footer={submitLabel ? <SubmitButton form={form} label={submitLabel} /> : footer}
+    >
       <Stack gap="lg">{children}</Stack>
     </Screen>
   );

@@ -19,10 +19,15 @@ export const Icon = memo(function Icon({
   color = 'text',
   filled,
 }: IconProps): ReactNode {
-  const ink = useColors()[color];
+  const foreground = useColors()[color];
   return (
     <View aria-hidden>
-      <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.8} />
+      <Drawing
+        size={size}
+        color={foreground}
+        fill={filled ? foreground : 'none'}
+        strokeWidth={1.8}
+      />
     </View>
   );
 });

@@ -23,7 +23,7 @@ export function Notice({
   children,
 }: PropsWithChildren<NoticeProps>): ReactNode {
   const colors = useColors();
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? text : undefined);
   return (
@@ -31,12 +31,12 @@ export function Notice({
       align="flex-start"
       gap="md"
       role={isAlert ? 'alert' : undefined}
-      style={{ backgroundColor: colors[ground], borderRadius: radius.md, padding: space.md }}
+      style={{ backgroundColor: colors[background], borderRadius: radius.md, padding: space.md }}
     >
-      <Icon glyph={icon ?? (isAlert ? CircleAlert : Info)} color={ink} />
+      <Icon glyph={icon ?? (isAlert ? CircleAlert : Info)} color={foreground} />
       <Stack gap="xs" align="flex-start" grow>
         {title ? (
-          <Text variant="label" color={tone === 'neutral' ? 'text' : ink}>
+          <Text variant="label" color={tone === 'neutral' ? 'text' : foreground}>
             {title}
           </Text>
         ) : null}

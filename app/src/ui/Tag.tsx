@@ -15,11 +15,11 @@ export function Tag({
   icon?: Glyph;
 }): ReactNode {
   const colors = useColors();
-  const { ink, ground } = tones[tone];
+  const { foreground, background } = tones[tone];
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: colors[ground] }]}>
-      {icon && <Icon glyph={icon} size={13} color={ink} />}
-      <Text variant="caption" color={ink}>
+    <Row gap="xs" style={[styles.tag, { backgroundColor: colors[background] }]}>
+      {icon && <Icon glyph={icon} size={13} color={foreground} />}
+      <Text variant="caption" color={foreground}>
         {label}
       </Text>
     </Row>

@@ -54,14 +54,14 @@ const dark: Colors = {
   scrim: '#000000b3',
 };
 
-/** A meaning, as the colours of text and of the ground behind it. */
+/** The colour names for each semantic state. */
 export const tones = {
-  neutral: { ink: 'muted', ground: 'sunken' },
-  accent: { ink: 'accent', ground: 'accentSoft' },
-  success: { ink: 'success', ground: 'successSoft' },
-  warning: { ink: 'warning', ground: 'warningSoft' },
-  danger: { ink: 'danger', ground: 'dangerSoft' },
-} as const satisfies Record<string, { ink: ColorName; ground: ColorName }>;
+  neutral: { foreground: 'muted', background: 'sunken' },
+  accent: { foreground: 'accent', background: 'accentSoft' },
+  success: { foreground: 'success', background: 'successSoft' },
+  warning: { foreground: 'warning', background: 'warningSoft' },
+  danger: { foreground: 'danger', background: 'dangerSoft' },
+} as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 export type Tone = keyof typeof tones;
 
 /** FSSAI prescribes green and brown, so the symbol keeps a white background in dark mode. */

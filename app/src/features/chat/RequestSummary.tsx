@@ -18,7 +18,7 @@ import { PictureRow } from '../../ui/PictureRow';
 import { Text } from '../../ui/Text';
 import { useBakery } from '../bakers/queries';
 import { DietaryTags } from '../designs/DietaryTags';
-import { t as designWords } from '../designs/words';
+import { PreviewDisclaimer } from '../designs/PreviewDisclaimer';
 import { formatDistance } from '../places/formatDistance';
 import { t } from './words';
 
@@ -54,11 +54,7 @@ export function RequestSummary({ design, request }: RequestSummaryProps): ReactN
           {formatCakeServings(design.cake)}
         </Text>
       </PictureRow>
-      {design.preview && (
-        <Text variant="caption" color="muted">
-          {designWords('preview.disclaimer')}
-        </Text>
-      )}
+      {design.preview && <PreviewDisclaimer />}
       <DietaryTags cake={design.cake} />
       {requestedDeliveryAt ? (
         <DetailRow label={t('request.when')} value={formatWindow(requestedDeliveryAt)} />

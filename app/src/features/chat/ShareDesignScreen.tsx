@@ -62,7 +62,6 @@ export function ShareDesignScreen({ route, navigation }: ScreenProps<'ShareDesig
       form={form}
       title={t('share.title')}
       subtitle={baker && t('share.subtitle', { name: baker.businessName })}
-      submitLabel={t('share.submit')}
       footer={footer}
     >
       <PaymentsOffNotice />

@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { ColorDot } from './ColorDot';
 import type { DesignView } from './designView';
 import { DietaryTags } from './DietaryTags';
+import { PreviewDisclaimer } from './PreviewDisclaimer';
 import { ReferencePhotos } from './ReferencePhotos';
 import { t } from './words';
 
@@ -46,11 +47,7 @@ export function CakeDetails({ design }: CakeDetailsProps): ReactNode {
   const { cake, preview, referencePhotos } = design;
   return (
     <Stack gap="sm">
-      {preview && (
-        <Text variant="caption" color="muted">
-          {t('preview.disclaimer')}
-        </Text>
-      )}
+      {preview && <PreviewDisclaimer />}
       <DietaryTags cake={cake} />
       <FieldRow label={t('field.size')} value={cake.size && formatCakeSize(cake)} />
       <FieldRow label={t('field.weight')} value={formatCakeServings(cake)} />

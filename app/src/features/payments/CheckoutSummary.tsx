@@ -14,7 +14,7 @@ import { Row, Stack } from '../../ui/layout';
 import { PictureRow } from '../../ui/PictureRow';
 import { Text } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
-import { t as designWords } from '../designs/words';
+import { PreviewDisclaimer } from '../designs/PreviewDisclaimer';
 import { t } from './words';
 
 const PICTURE_SIZE = { narrow: 112, wide: 220 };
@@ -40,11 +40,7 @@ export function CheckoutSummary({ order }: { order: Order }): ReactNode {
       {design?.cake.message ? (
         <Text variant="small">{t('cakeMessage', { message: design.cake.message })}</Text>
       ) : null}
-      {design?.preview && (
-        <Text variant="caption" color="muted">
-          {designWords('preview.disclaimer')}
-        </Text>
-      )}
+      {design?.preview && <PreviewDisclaimer />}
     </Card>
   );
 }

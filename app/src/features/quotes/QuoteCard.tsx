@@ -19,7 +19,7 @@ import { Text } from '../../ui/Text';
 import { space, themedStyles, type Tone } from '../../ui/theme';
 import { useBaker } from '../bakers/queries';
 import { DesignDetailsButton } from '../chat/DesignDetailsButton';
-import { t as designWords } from '../designs/words';
+import { PreviewDisclaimer } from '../designs/PreviewDisclaimer';
 import { PaymentsOffNotice } from './PaymentsOffNotice';
 import { useQuote } from './queries';
 import { QuoteActions, type QuoteProps } from './QuoteActions';
@@ -87,11 +87,7 @@ function QuoteDetails({ quote, conversation }: QuoteProps): ReactNode {
           )}
         </Stack>
       </Row>
-      {design?.preview && (
-        <Text variant="caption" color="muted">
-          {designWords('preview.disclaimer')}
-        </Text>
-      )}
+      {design?.preview && <PreviewDisclaimer />}
       <QuotedCake quote={quote} />
       <Stack gap="xs">
         <DetailRow

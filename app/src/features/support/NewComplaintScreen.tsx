@@ -18,13 +18,18 @@ export function NewComplaintScreen({ route, navigation }: ScreenProps<'NewCompla
     await createComplaint({ ...complaint, orderId, id, imageIds: attachments.imageIds });
     navigation.popTo('Complaints', { orderId });
   });
-  const submitLabel = t('complaint.submit');
+
   return (
     <FormScreen
       form={form}
       title={t('complaint.new')}
-      submitLabel={submitLabel}
-      footer={<SubmitButton form={form} label={submitLabel} disabled={attachments.isUploading} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('complaint.submit')}
+          disabled={attachments.isUploading}
+        />
+      }
     >
       <ChipField
         form={form}

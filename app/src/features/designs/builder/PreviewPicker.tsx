@@ -11,6 +11,7 @@ import { Text } from '../../../ui/Text';
 import { radius, space } from '../../../ui/theme';
 import { PreviewMenu } from '../../support/ContentMenus';
 import { getSelectedPreview } from '../designView';
+import { PreviewDisclaimer } from '../PreviewDisclaimer';
 import { selectPreview } from '../queries';
 import { t } from '../words';
 
@@ -38,9 +39,7 @@ export function PreviewPicker({ design }: { design: Design }): ReactNode {
           </Choice>
         ))}
       </Row>
-      <Text variant="caption" color="muted">
-        {t('preview.disclaimer')}
-      </Text>
+      <PreviewDisclaimer />
       <Row justify="flex-end">
         {selectedId && (
           <Button

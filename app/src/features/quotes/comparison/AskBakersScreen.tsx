@@ -68,7 +68,7 @@ function AskBakersForm({ bakers, onSent }: AskBakersFormProps): ReactNode {
   );
 
   return (
-    <FormScreen form={form} title={t('ask.title')} submitLabel={t('ask.submit')} footer={footer}>
+    <FormScreen form={form} title={t('ask.title')} footer={footer}>
       {names ? (
         <Notice icon={Lock} title={t('ask.recipients', { names })} text={t('ask.privacy')} />
       ) : null}

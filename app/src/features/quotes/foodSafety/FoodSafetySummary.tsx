@@ -17,10 +17,10 @@ function formatIngredients(answers: KitchenAnswer[]): string {
 
 function AnswerRow({ text, tone, icon }: { text: string; tone: Tone; icon: Glyph }): ReactNode {
   const styles = useStyles();
-  const backgroundColor = useColors()[tones[tone].ground];
+  const backgroundColor = useColors()[tones[tone].background];
   return (
     <Row align="flex-start" style={[styles.row, { backgroundColor }]}>
-      <Icon glyph={icon} size={18} color={tones[tone].ink} />
+      <Icon glyph={icon} size={18} color={tones[tone].foreground} />
       <Text variant="small" grow>
         {text}
       </Text>
