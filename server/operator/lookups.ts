@@ -1,5 +1,5 @@
 import { findAccount, type Account } from '../src/features/accounts/users';
-import { lockOrder, type OrderRow } from '../src/features/orders/lifecycle';
+import { lockOrder, type OrderRow } from '../src/features/orders/orderRows';
 import type { Reader, Tx } from '../src/platform/services';
 import { CommandError } from './context';
 

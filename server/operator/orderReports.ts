@@ -1,5 +1,5 @@
 import { formatMoment, formatRupees, formatWindow } from '@cake-market/contract';
-import type { OrderRow } from '../src/features/orders/lifecycle';
+import type { OrderRow } from '../src/features/orders/orderRows';
 import { participantColumns } from '../src/features/orders/visibility';
 import { recordAction } from './audit';
 import type { OperatorContext } from './context';

@@ -1,7 +1,7 @@
 import { languages, loadLanguage } from '@cake-market/contract';
 import type { FastifyInstance } from 'fastify';
 import { features } from './features';
-import { createViewerFinder } from './features/accounts/sessions';
+import { createViewerFinder } from './features/accounts/sessionLookup';
 import { forgetOldTries } from './platform/allowance';
 import { migrate } from './platform/database/migrate';
 import { createHttp } from './platform/http/createHttp';

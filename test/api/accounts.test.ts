@@ -1,7 +1,7 @@
 import { DAY } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { httpClient } from '../../dev/httpClient';
-import { createViewerFinder } from '../../server/src/features/accounts/sessions';
+import { createViewerFinder } from '../../server/src/features/accounts/sessionLookup';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { newCustomer, newEmail, PASSWORD } from '../support/people';
 

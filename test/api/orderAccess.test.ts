@@ -1,6 +1,7 @@
 import { MINUTE } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
-import { lockOrder, transitionOrder } from '../../server/src/features/orders/lifecycle';
+import { transitionOrder } from '../../server/src/features/orders/lifecycle';
+import { lockOrder } from '../../server/src/features/orders/orderRows';
 import { expectRefusal, marketForFile } from '../support/api';
 import { orderIn, payOrder, sampleAddress } from '../support/journey';
 import { createCollectionOrder, markRefunded } from '../support/orders';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, later, MINUTE } from '@cake-market/contract';
 import { afterEach, describe, expect, test } from 'vitest';
-import { updateOrder } from '../../server/src/features/orders/lifecycle';
+import { updateOrder } from '../../server/src/features/orders/orderRows';
 import { recordManualRefund } from '../../server/src/features/payments/refundSettlement';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { orderIn } from '../support/journey';

@@ -1,4 +1,5 @@
-import { lockOrder, markOrderRefunded } from '../../server/src/features/orders/lifecycle';
+import { markOrderRefunded } from '../../server/src/features/orders/lifecycle';
+import { lockOrder } from '../../server/src/features/orders/orderRows';
 import { openQuote, payOrder } from './journey';
 import type { Market } from './market';
 import type { Person } from './people';

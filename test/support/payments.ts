@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { waitUntil } from '../../dev/waitUntil';
-import { lockOrder } from '../../server/src/features/orders/lifecycle';
+import { lockOrder } from '../../server/src/features/orders/orderRows';
 import { orderIn } from './journey';
 import type { Market } from './market';
 import type { Person } from './people';

@@ -16,8 +16,8 @@ import { endAllSessions, startSession } from './sessions';
 import { findAccount, lockAccount, readAccount, updateAccount, type Account } from './users';
 
 /** The tight limit is per network address too, so that a stranger can't easily lock someone out. */
-const guessesFromOnePlace: Allowance = { name: 'password', tries: 10, per: 15 * MINUTE };
-const guessesFromAnywhere: Allowance = { name: 'password-anywhere', tries: 100, per: HOUR };
+const guessesPerClient: Allowance = { name: 'password', tries: 10, per: 15 * MINUTE };
+const guessesPerAccount: Allowance = { name: 'password-anywhere', tries: 100, per: HOUR };
 
 interface Credentials {
   email: string;
@@ -27,7 +27,7 @@ interface Credentials {
 export const hashPassword = (password: string): Promise<string> => hash(password);
 
 /** Takes as long without a hash as with one, so that timing doesn't show who has an account. */
-async function matches(
+async function verifyPassword(
   password: string,
   passwordHash: string | null | undefined,
 ): Promise<boolean> {
@@ -37,7 +37,7 @@ async function matches(
 }
 
 /** Hashing is too slow to do under a lock, so the lock then checks that nothing changed meanwhile. */
-async function lockUnchanged(tx: Tx, checked: Account): Promise<Account> {
+async function lockVerifiedAccount(tx: Tx, checked: Account): Promise<Account> {
   const account = await lockAccount(tx, checked.id);
   if (account.passwordHash !== checked.passwordHash) throw new Refusal('sign_in_wrong');
   return account;
@@ -68,15 +68,15 @@ export async function login(
   { email, password }: Credentials,
   networkAddress: string,
 ): Promise<Served<SignedIn>> {
-  const tries = [
-    await spendTry(services, guessesFromOnePlace, `${email} ${networkAddress}`),
-    await spendTry(services, guessesFromAnywhere, email),
+  const attemptRefunds = [
+    await spendTry(services, guessesPerClient, `${email} ${networkAddress}`),
+    await spendTry(services, guessesPerAccount, email),
   ];
   const account = await findAccount(services, email);
-  if (!(await matches(password, account?.passwordHash)) || !account)
-    throw new Refusal('sign_in_wrong');
-  await Promise.all(tries.map((giveBack) => giveBack()));
-  return services.transact(async (tx) => startSession(tx, await lockUnchanged(tx, account)));
+  const isCorrect = await verifyPassword(password, account?.passwordHash);
+  if (!account || !isCorrect) throw new Refusal('sign_in_wrong');
+  await Promise.all(attemptRefunds.map((refundAttempt) => refundAttempt()));
+  return services.transact(async (tx) => startSession(tx, await lockVerifiedAccount(tx, account)));
 }
 
 /** Runs a sensitive change, with the account locked, once the user has shown her password again. */
@@ -86,13 +86,13 @@ export async function withPassword<Result>(
   currentPassword: string,
   change: (tx: Tx, account: Account) => Promise<Result>,
 ): Promise<Result> {
-  const giveBack = await spendTry(services, guessesFromOnePlace, userId);
+  const refundAttempt = await spendTry(services, guessesPerClient, userId);
   const account = await readAccount(services, userId);
-  if (!(await matches(currentPassword, account.passwordHash))) {
+  if (!(await verifyPassword(currentPassword, account.passwordHash))) {
     throw Refusal.ofField('currentPassword', 'password_wrong');
   }
-  await giveBack();
-  return services.transact(async (tx) => change(tx, await lockUnchanged(tx, account)));
+  await refundAttempt();
+  return services.transact(async (tx) => change(tx, await lockVerifiedAccount(tx, account)));
 }
 
 export async function changePassword(
@@ -108,7 +108,7 @@ export async function changePassword(
   const account = await readAccount(services, viewer.id);
   if (account.passwordHash) return withPassword(services, viewer.id, currentPassword, change);
   return services.transact(async (tx) => {
-    await lockUnchanged(tx, account);
+    await lockVerifiedAccount(tx, account);
     return change(tx);
   });
 }

@@ -1,9 +1,8 @@
-import { notFound, Refusal, type User } from '@cake-market/contract';
+import { notFound, type User } from '@cake-market/contract';
 import type { NotNull, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { DB, Users } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader, Tx } from '../../platform/services';
-import { requireNoBlock } from './blocking';
 
 /** A user who hasn't been erased. */
 export type Account = Selectable<Users> & { email: string; hasBakery: boolean };
@@ -46,31 +45,12 @@ export async function updateAccount(
   return readAccount(tx, id);
 }
 
-/** Refuses a new chat, quote, order or link if either side is suspended, leaving or blocked. */
-export async function requireOpenForBusiness(
-  { db }: Tx,
-  actorId: string,
-  otherId: string,
-): Promise<void> {
-  const sides = await db
-    .selectFrom('users')
-    .select(['id', 'takesNewBusiness'])
-    .where('id', 'in', [actorId, otherId])
-    .orderBy('id')
-    .forShare()
-    .execute();
-  const closed = sides.filter((side) => !side.takesNewBusiness).map((side) => side.id);
-  if (closed.includes(actorId)) throw new Refusal('deletion_pending');
-  if (closed.length) throw new Refusal('no_new_business');
-  await requireNoBlock(db, actorId, otherId);
-}
-
-function nextSetupStep({ name, phone, role, hasBakery }: Account): User['needs'] {
+function getNextSetupStep({ name, phone, role, hasBakery }: Account): User['needs'] {
   if (!name || !phone) return 'details';
   return role === 'baker' && !hasBakery ? 'bakery' : null;
 }
 
-export function presentUser(account: Account): Served<User> {
+export function toUser(account: Account): Served<User> {
   const { id, role, email, name, phone, language, createdAt, deletionRequestedAt } = account;
   return {
     id,
@@ -83,6 +63,6 @@ export function presentUser(account: Account): Served<User> {
     deletionRequestedAt,
     emailConfirmed: account.emailConfirmedAt !== null,
     hasPassword: account.passwordHash !== null,
-    needs: nextSetupStep(account),
+    needs: getNextSetupStep(account),
   };
 }

@@ -6,7 +6,7 @@ import {
   type PageQuery,
   type PortfolioItem,
 } from '@cake-market/contract';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime, mapPage } from '../../platform/database/paging';
 import type { Reader, Tx } from '../../platform/services';
 import { releaseImages, requireOwnImage } from '../media/images';
 import { publicImage } from '../media/links';
@@ -20,18 +20,16 @@ export async function listPortfolio(
   reader: Reader,
   { bakerId, ...page }: PageQuery & { bakerId: string },
 ): Promise<Page<PortfolioItem>> {
-  const rows = await reader.db
+  const query = reader.db
     .selectFrom('portfolioItems')
     .select(['imageId', 'caption', 'createdAt'])
-    .where('bakerId', '=', bakerId)
-    .$call(pagedByTime(page, { time: 'createdAt', id: 'imageId', direction: 'desc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.createdAt, row.imageId],
-    (row) => toPortfolioItem(reader, row),
-  );
+    .where('bakerId', '=', bakerId);
+  const rowPage = await fetchPageByTime(query, page, {
+    timeColumn: 'createdAt',
+    idColumn: 'imageId',
+    direction: 'desc',
+  });
+  return mapPage(rowPage, (row) => toPortfolioItem(reader, row));
 }
 
 /** An omitted `caption` keeps the stored one, so a retried upload doesn't clear it. */

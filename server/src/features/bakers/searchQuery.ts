@@ -10,7 +10,7 @@ import {
   hideFromPlanner,
   prepared,
   type Prepared,
-  type SlotOf,
+  type BindArgument,
 } from '../../platform/database/prepared';
 import type { Reader } from '../../platform/services';
 import { isRequestable } from '../schedule/dayStatus';
@@ -32,7 +32,7 @@ interface SearchParameters extends NameSearch {
   rowLimit: number;
 }
 
-type Bind = SlotOf<SearchParameters>;
+type Bind = BindArgument<SearchParameters>;
 
 /** Each combination is a separate prepared statement with its own plan. */
 interface SearchVariant {
@@ -58,15 +58,15 @@ type SearchQuery = Prepared<SearchParameters, SearchRow>;
 
 const searchRadiusKm = sql.lit(SEARCH_RADIUS_KM);
 
-function selectOrigin(bind: SlotOf<Point>): RawBuilder<string> {
+function selectOrigin(bind: BindArgument<Point>): RawBuilder<string> {
   return sql`to_location(${bind('lat')}, ${bind('lon')})`;
 }
 
-function selectBounds(bind: SlotOf<Point>): RawBuilder<string> {
+function selectBounds(bind: BindArgument<Point>): RawBuilder<string> {
   return sql`cube_enlarge(${selectOrigin(bind)}, ${searchRadiusKm}, 3)`;
 }
 
-function selectNameMatches(bind: SlotOf<NameSearch>): RawBuilder<object> {
+function selectNameMatches(bind: BindArgument<NameSearch>): RawBuilder<object> {
   return sql`select * from list_name_matches(${selectBounds(bind)}, to_search_name(${bind('name')}))`;
 }
 

@@ -2,7 +2,7 @@ import { notFound } from '@cake-market/contract';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Conversations, DB } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
-import { requireOpenForBusiness } from '../accounts/users';
+import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { lockDesign } from '../designs/designs';
 import { assertBelowConversationLimit, isBelowMessageLimit } from './limits';
 
@@ -68,7 +68,7 @@ export async function openConversation(tx: Tx, key: ConversationKey): Promise<st
     .select('userId')
     .where('userId', '=', bakerId)
     .executeTakeFirstOrThrow(notFound);
-  await requireOpenForBusiness(tx, customerId, bakerId);
+  await assertNewBusinessAllowed(tx, customerId, bakerId);
   if (designId) await lockDesign(tx, customerId, designId);
   return findOrCreateConversation(tx, key);
 }

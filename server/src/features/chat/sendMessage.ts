@@ -9,7 +9,7 @@ import {
 import { violates } from '../../platform/database/sql';
 import type { Served } from '../../platform/http/route';
 import type { Services, Tx } from '../../platform/services';
-import { requireOpenForBusiness } from '../accounts/users';
+import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { createDesignCopy } from '../designs/copies';
 import { isPaidToOtherBaker } from '../designs/paidOrder';
 import { requireOwnImage } from '../media/images';
@@ -27,7 +27,7 @@ interface Envelope {
 async function appendDesignMessage(tx: Tx, message: NewDesignMessage & Envelope): Promise<void> {
   const { senderId, designId, requestedDeliveryAt, requestedLocality } = message;
   const source = await requireConversation(tx, senderId, message.conversationId);
-  await requireOpenForBusiness(tx, senderId, source.bakerId);
+  await assertNewBusinessAllowed(tx, senderId, source.bakerId);
   await assertRequestAllowed(tx, source.bakerId, requestedDeliveryAt);
   const designCopyId = await createDesignCopy(tx, senderId, designId);
   if (await isPaidToOtherBaker(tx, designId, source.bakerId)) {

@@ -1,7 +1,7 @@
 import { notFound, type Cake, type Design, type Page, type PageQuery } from '@cake-market/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime, mapPage } from '../../platform/database/paging';
 import type { DB, DesignImageKind, GenerationState } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
@@ -90,14 +90,11 @@ export async function listDesigns(
   customerId: string,
   page: PageQuery,
 ): Promise<Page<Served<Design>>> {
-  const rows = await selectDesigns(reader, customerId)
-    .where('hidden', '=', false)
-    .$call(pagedByTime(page, { time: 'updatedAt', id: 'id', direction: 'desc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.updatedAt, row.id],
-    (row) => toDesign(reader, row),
-  );
+  const query = selectDesigns(reader, customerId).where('hidden', '=', false);
+  const rowPage = await fetchPageByTime(query, page, {
+    timeColumn: 'updatedAt',
+    idColumn: 'id',
+    direction: 'desc',
+  });
+  return mapPage(rowPage, (row) => toDesign(reader, row));
 }

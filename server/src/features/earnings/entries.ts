@@ -4,7 +4,7 @@ import {
   type Page,
   type PageQuery,
 } from '@cake-market/contract';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime } from '../../platform/database/paging';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { selectAmountSum } from '../ledger/entries';
@@ -15,7 +15,7 @@ export async function listEarningsEntries(
   bakerId: string,
   page: PageQuery,
 ): Promise<Page<Served<EarningsEntry>>> {
-  const rows = await db
+  const query = db
     .selectFrom('ledgerEntries as entry')
     .leftJoin('orders', 'orders.id', 'entry.orderId')
     .leftJoin('payouts', 'payouts.id', 'entry.sourceId')
@@ -36,13 +36,10 @@ export async function listEarningsEntries(
     ])
     .where('entry.bakerId', '=', bakerId)
     .where('entry.kind', 'in', earningsEntryKinds)
-    .$narrowType<Pick<EarningsEntry, 'kind' | 'amountMinor'>>()
-    .$call(pagedByTime(page, { time: 'entry.createdAt', id: 'entry.sourceId', direction: 'desc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.createdAt, row.id],
-    (row) => row,
-  );
+    .$narrowType<Pick<EarningsEntry, 'kind' | 'amountMinor'>>();
+  return fetchPageByTime(query, page, {
+    timeColumn: 'entry.createdAt',
+    idColumn: 'entry.sourceId',
+    direction: 'desc',
+  });
 }

@@ -5,7 +5,7 @@ import {
   type UnreadNotifications,
 } from '@cake-market/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
@@ -45,16 +45,12 @@ export async function listNotifications(
   userId: string,
   page: PageQuery,
 ): Promise<Page<Served<Notification>>> {
-  const rows = await selectNotifications(reader)
-    .where('userId', '=', userId)
-    .$call(pagedByTime(page, { time: 'createdAt', id: 'id', direction: 'desc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.createdAt, row.id],
-    (row) => row,
-  );
+  const query = selectNotifications(reader).where('userId', '=', userId);
+  return fetchPageByTime(query, page, {
+    timeColumn: 'createdAt',
+    idColumn: 'id',
+    direction: 'desc',
+  });
 }
 
 const queryLatestUnread = prepared<{ userId: string }>()((db, bind) => {

@@ -1,7 +1,7 @@
 import type { NoticeKind } from '@cake-market/contract';
 import { sql, type Expression, type InsertQueryBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connect';
-import { prepared, type SlotOf } from '../../platform/database/prepared';
+import { prepared, type BindArgument } from '../../platform/database/prepared';
 import type { DB } from '../../platform/database/tables';
 import type { Tx, Writer } from '../../platform/services';
 import { selectUnerasedUser } from '../../platform/userScope';
@@ -25,7 +25,7 @@ export type NotificationValues = Notice & { createdAt: Date };
  */
 export function buildNotificationUpsert(
   db: Database,
-  bind: SlotOf<NotificationValues>,
+  bind: BindArgument<NotificationValues>,
   userIdQuery: Expression<unknown>,
 ): InsertQueryBuilder<DB, 'notifications', { isDispatchScheduled: boolean }> {
   const valueColumns = [

@@ -1,7 +1,7 @@
 import { getDistanceKm, Refusal, type Address, type Point } from '@cake-market/contract';
 import { sql } from 'kysely';
 import type { Reader, Tx } from '../../platform/services';
-import { updateOrder, type OrderRow } from './lifecycle';
+import { updateOrder, type OrderRow } from './orderRows';
 
 const QUOTED_LOCALITY_RADIUS_KM = 5;
 const MAX_RECENT_ADDRESSES = 10;

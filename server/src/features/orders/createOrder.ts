@@ -3,7 +3,8 @@ import type { Tx } from '../../platform/services';
 import { lockBaker } from '../bakers/profiles';
 import { assertDayAvailable } from '../schedule/assertions';
 import { insertHistoryEntry } from './history';
-import { publishOrderChange, transitionOrder } from './lifecycle';
+import { transitionOrder } from './lifecycle';
+import { publishOrderChange } from './orderRows';
 
 interface NewOrder {
   quoteId: string;

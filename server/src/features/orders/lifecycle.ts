@@ -1,78 +1,28 @@
 import {
   getAllowedTransitions,
-  notFound,
   Refusal,
   type Actor,
   type OrderStatus,
 } from '@cake-market/contract';
-import type { Selectable, Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Orders } from '../../platform/database/tables';
 import { enqueue } from '../../platform/jobs';
 import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
 import { expireOpenChange } from './changes/expireChange';
 import { insertHistoryEntry } from './history';
+import { updateOrder, type OrderRow } from './orderRows';
 import { hasAvailableRider } from './riderAvailability';
-import { participantColumns, type OrderViewer } from './visibility';
 
 /** Enqueued with `{ orderId }` on cancellation. The payments feature implements it. */
 export const ORDER_CANCELLED_JOB = 'order-cancelled';
 
-export type OrderRow = Selectable<Orders>;
-
-export interface TransitionRequest {
+interface TransitionRequest {
   status: OrderStatus;
   actor: Actor;
   actorId?: string;
   /** Stored for a cancellation only. Required when `actor` is the baker. */
   reason?: string;
-}
-
-export function lockOrder({ db }: Tx, orderId: string): Promise<OrderRow> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where('id', '=', orderId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
-}
-
-/** Throws `not_found` unless `viewer` is the order's customer, baker or assigned rider. */
-export async function lockOwnOrder(
-  tx: Tx,
-  viewer: OrderViewer,
-  orderId: string,
-): Promise<OrderRow> {
-  const order = await lockOrder(tx, orderId);
-  if (order[participantColumns[viewer.role]] !== viewer.id) throw notFound();
-  return order;
-}
-
-/** Invalidates the participants' queries that derive from `order`. */
-export function publishOrderChange(
-  tx: Tx,
-  order: Pick<OrderRow, 'customerId' | 'bakerId' | 'riderId'>,
-): void {
-  tx.hint([order.customerId], ['orders'], ['quotes'], ['designs']);
-  tx.hint([order.bakerId], ['orders'], ['quotes'], ['earnings']);
-  tx.hint([order.riderId], ['orders']);
-}
-
-/** Updates a locked order, publishes the change and returns the updated row. */
-export async function updateOrder(
-  tx: Tx,
-  order: OrderRow,
-  changes: Updateable<Orders>,
-): Promise<OrderRow> {
-  const updated = await tx.db
-    .updateTable('orders')
-    .set(changes)
-    .where('id', '=', order.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  publishOrderChange(tx, updated);
-  if (order.riderId !== updated.riderId) tx.hint([order.riderId], ['orders']);
-  return updated;
 }
 
 async function isTransitionAllowed(

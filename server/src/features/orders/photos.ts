@@ -1,7 +1,7 @@
 import { Refusal } from '@cake-market/contract';
 import type { Tx } from '../../platform/services';
 import { releaseImages, requireOwnImage } from '../media/images';
-import { updateOrder, type OrderRow } from './lifecycle';
+import { updateOrder, type OrderRow } from './orderRows';
 import { getOrder } from './queries';
 import type { OrderViewer } from './visibility';
 

@@ -6,8 +6,8 @@ import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
 import { selectDesignCopy, toDesignCopy, type DesignCopyRow } from '../designs/copies';
 import { getAllowedActions } from './actions';
+import type { OrderRow } from './orderRows';
 import { hasAvailableRider } from './riderAvailability';
-import type { OrderRow } from './lifecycle';
 import { getVisibility } from './visibility';
 
 const summaryColumns = [

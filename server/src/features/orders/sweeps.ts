@@ -14,7 +14,7 @@ import { enqueue } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
 import type { BatchResult } from '../../platform/sweeps';
 import { notifyUser } from '../notifications/notifyUser';
-import type { OrderRow } from './lifecycle';
+import type { OrderRow } from './orderRows';
 import { overdueMailJob } from './overdueMail';
 
 /** Business hour before which no reminder is sent, so that none arrives at midnight. */

@@ -3,7 +3,7 @@ import type { Selectable, Updateable } from 'kysely';
 import type { PaymentAttempts } from '../../platform/database/tables';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader, Services, Tx } from '../../platform/services';
-import { lockOwnOrder, type OrderRow } from '../orders/lifecycle';
+import { lockOwnOrder, type OrderRow } from '../orders/orderRows';
 import { getPaymentProvider } from './provider';
 
 export type AttemptRow = Selectable<PaymentAttempts>;

@@ -7,7 +7,8 @@ import {
 } from '@cake-market/contract';
 import { eachInTurn, type Job } from '../../platform/jobs';
 import type { Reader, Services, Tx } from '../../platform/services';
-import { lockOrder, ORDER_CANCELLED_JOB } from '../orders/lifecycle';
+import { ORDER_CANCELLED_JOB } from '../orders/lifecycle';
+import { lockOrder } from '../orders/orderRows';
 import { findAppliedCapture, refundOrder } from './refunds';
 import { verifyOrderAttempts } from './verification';
 

@@ -1,7 +1,8 @@
 import type { Reader, Tx } from '../../platform/services';
 import type { Capture } from '../../providers';
 import { postCapture } from '../ledger/postings';
-import { lockOrder, transitionOrder } from '../orders/lifecycle';
+import { transitionOrder } from '../orders/lifecycle';
+import { lockOrder } from '../orders/orderRows';
 import { closeCompetingRequests, lockCompetingRequests } from '../quotes/competingRequests';
 import type { AttemptRow } from './attempts';
 import { insertRefund } from './refunds';

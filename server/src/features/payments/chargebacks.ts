@@ -2,7 +2,7 @@ import { formatRupees, Refusal, sumAmounts } from '@cake-market/contract';
 import type { Reader, Tx } from '../../platform/services';
 import { postChargeback } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
-import type { OrderRow } from '../orders/lifecycle';
+import type { OrderRow } from '../orders/orderRows';
 import { reduceRefundableAmount, type CaptureRow } from './refunds';
 import { completeRefundIfChargedBack, listRefunds, lockRefund } from './refundSettlement';
 

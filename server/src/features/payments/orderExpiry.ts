@@ -1,7 +1,8 @@
 import { later, PAYMENT_TIMEOUT } from '@cake-market/contract';
 import { eachInTurn } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
-import { lockOrder, transitionOrder } from '../orders/lifecycle';
+import { transitionOrder } from '../orders/lifecycle';
+import { lockOrder } from '../orders/orderRows';
 
 async function cancelOrderIfUnpaid(tx: Tx, orderId: string): Promise<void> {
   const order = await lockOrder(tx, orderId);

@@ -4,7 +4,7 @@ import { enqueue, processConcurrently, type Job } from '../../platform/jobs';
 import type { Services, Tx } from '../../platform/services';
 import type { BatchResult } from '../../platform/sweeps';
 import type { RefundResult } from '../../providers';
-import { publishOrderChange } from '../orders/lifecycle';
+import { publishOrderChange } from '../orders/orderRows';
 import { getPaymentProvider, PROVIDER_BATCH_SIZE } from './provider';
 import { refundAlertJob } from './refundAlert';
 import {

@@ -6,7 +6,7 @@ import type { Reader, Tx } from '../../platform/services';
 import { getChargebackLoss } from '../ledger/entries';
 import { postRefundSettlement, type FundingAccount } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
-import { lockOrder, publishOrderChange, type OrderRow } from '../orders/lifecycle';
+import { lockOrder, publishOrderChange, type OrderRow } from '../orders/orderRows';
 
 export type RefundRow = Selectable<Refunds>;
 

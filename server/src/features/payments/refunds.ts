@@ -6,7 +6,8 @@ import type { Reader, Tx } from '../../platform/services';
 import { hasPostings } from '../ledger/entries';
 import { postRefund } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
-import { markOrderRefunded, publishOrderChange, type OrderRow } from '../orders/lifecycle';
+import { markOrderRefunded } from '../orders/lifecycle';
+import { publishOrderChange, type OrderRow } from '../orders/orderRows';
 import { processRefundJob } from './refundProcessing';
 import type { RefundRow } from './refundSettlement';
 

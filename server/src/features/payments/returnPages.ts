@@ -9,7 +9,7 @@ import {
 } from '@cake-market/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { getRequestLanguage } from '../../platform/http/language';
-import { browserOrigin } from '../../platform/http/viewer';
+import { getBrowserOrigin } from '../../platform/http/sessionCookie';
 import type { Settings } from '../../settings';
 
 const RETURN_PATH = `${API_PREFIX}/payments/return`;
@@ -22,7 +22,7 @@ const t = defineWords('paymentReturn', {
 
 /** A browser returns to the origin that holds its session cookie, a phone to a deep link page. */
 export function getReturnUrl(request: FastifyRequest, settings: Settings, orderId: string): string {
-  const origin = browserOrigin(request, settings);
+  const origin = getBrowserOrigin(request, settings);
   return origin
     ? `${origin}${RETURN_PATH}/browser/${orderId}`
     : `${settings.publicUrl}${RETURN_PATH}/app/${orderId}/${getRequestLanguage(request)}`;

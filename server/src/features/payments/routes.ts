@@ -1,7 +1,7 @@
 import { paymentEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
-import { lockOwnOrder } from '../orders/lifecycle';
+import { lockOwnOrder } from '../orders/orderRows';
 import { getOrder } from '../orders/queries';
 import { startPayment } from './attempts';
 import { orderCancelledJob, refundUndeliveredOrders } from './automaticRefunds';

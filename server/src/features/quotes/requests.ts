@@ -1,6 +1,6 @@
 import { Refusal } from '@cake-market/contract';
 import type { Tx } from '../../platform/services';
-import { requireOpenForBusiness } from '../accounts/users';
+import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { appendMessage } from '../chat/appendMessage';
 import { lockConversation, requireConversation } from '../chat/conversations';
 import { findPaidBakerId } from '../designs/paidOrder';
@@ -21,7 +21,7 @@ export async function requestFreshQuote(
   conversationId: string,
 ): Promise<void> {
   const { bakerId } = await requireConversation(tx, customerId, conversationId);
-  await requireOpenForBusiness(tx, customerId, bakerId);
+  await assertNewBusinessAllowed(tx, customerId, bakerId);
   const { requestStatus, designId } = await lockConversation(tx, customerId, conversationId);
   if (requestStatus === 'none') throw new Refusal('quote_needs_design');
   if (requestStatus === 'pending' || (await lockAcceptableQuote(tx, conversationId))) return;

@@ -7,7 +7,7 @@ import {
   type NewQuote,
 } from '@cake-market/contract';
 import type { Tx } from '../../platform/services';
-import { requireOpenForBusiness } from '../accounts/users';
+import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { lockBaker } from '../bakers/profiles';
 import { appendMessage } from '../chat/appendMessage';
 import { lockConversation, requireConversation, type ConversationRow } from '../chat/conversations';
@@ -93,7 +93,7 @@ export async function sendQuote(tx: Tx, bakerId: string, input: QuoteInput): Pro
   // A retry succeeds even if either party has stopped taking new business since.
   if (await isQuoteStored(tx, input)) return;
 
-  await requireOpenForBusiness(tx, bakerId, customerId);
+  await assertNewBusinessAllowed(tx, bakerId, customerId);
   const conversation = await lockConversation(tx, bakerId, conversationId);
   // A concurrent retry may have committed while this one waited for the lock.
   if (await isQuoteStored(tx, input)) return;

@@ -1,6 +1,6 @@
 import { Refusal } from '@cake-market/contract';
 import type { Tx } from '../../platform/services';
-import { requireOpenForBusiness } from '../accounts/users';
+import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { appendMessage } from '../chat/appendMessage';
 import { lockDesign } from '../designs/designs';
 import { createOrder } from '../orders/createOrder';
@@ -22,7 +22,7 @@ export async function acceptQuote(
   const previousOrder = await findQuoteOrder(tx, id);
   if (previousOrder) return previousOrder.id;
 
-  await requireOpenForBusiness(tx, customerId, bakerId);
+  await assertNewBusinessAllowed(tx, customerId, bakerId);
   if (!designId || !designCopyId) throw new Refusal('quote_needs_design');
   await lockDesign(tx, customerId, designId);
   const quote = await lockQuote(tx, customerId, id);

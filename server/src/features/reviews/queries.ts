@@ -1,6 +1,6 @@
 import { notFound, type Page, type PageQuery, type Review } from '@cake-market/contract';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime, mapPage } from '../../platform/database/paging';
 import type { DB, Reviews } from '../../platform/database/tables';
 import type { Served } from '../../platform/http/route';
 import type { Reader } from '../../platform/services';
@@ -40,17 +40,13 @@ export async function listReviews(
   reader: Reader,
   { bakerId, ...page }: PageQuery & { bakerId: string },
 ): Promise<Page<Served<Review>>> {
-  const rows = await selectReviews(reader)
-    .where('bakerId', '=', bakerId)
-    .where('isHidden', '=', false)
-    .$call(pagedByTime(page, { time: 'reviews.createdAt', id: 'reviews.id', direction: 'desc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.createdAt, row.id],
-    (row) => toReview(reader, row),
-  );
+  const query = selectReviews(reader).where('bakerId', '=', bakerId).where('isHidden', '=', false);
+  const rowPage = await fetchPageByTime(query, page, {
+    timeColumn: 'reviews.createdAt',
+    idColumn: 'reviews.id',
+    direction: 'desc',
+  });
+  return mapPage(rowPage, (row) => toReview(reader, row));
 }
 
 export async function getReview(

@@ -10,7 +10,7 @@ import { lockBaker } from '../bakers/profiles';
 import { addRating } from '../bakers/ratings';
 import { requireOwnImage } from '../media/images';
 import { notifyUser } from '../notifications/notifyUser';
-import { requireOwnOrder } from '../orders/requireOwnOrder';
+import { requireOwnOrder } from '../orders/orderRows';
 import { findOrderReview, getReview } from './queries';
 
 export async function reviewOrder(

@@ -1,7 +1,7 @@
 import { reviewEndpoints } from '@cake-market/contract';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
-import { requireOwnOrder } from '../orders/requireOwnOrder';
+import { requireOwnOrder } from '../orders/orderRows';
 import { findOrderReview, listReviews } from './queries';
 import { replyToReview, reviewOrder } from './reviews';
 

@@ -2,7 +2,8 @@ import { Refusal } from '@cake-market/contract';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
-import { lockOwnOrder, setOrderRider, type OrderRow } from '../orders/lifecycle';
+import { setOrderRider } from '../orders/lifecycle';
+import { lockOwnOrder, type OrderRow } from '../orders/orderRows';
 
 export interface LinkKey {
   bakerId: string;

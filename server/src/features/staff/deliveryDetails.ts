@@ -10,7 +10,7 @@ import type { Served } from '../../platform/http/route';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader, Services, Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
-import { lockOwnOrder, publishOrderChange } from '../orders/lifecycle';
+import { lockOwnOrder, publishOrderChange } from '../orders/orderRows';
 import { participantColumns } from '../orders/visibility';
 
 export async function getDeliveryDetails(

@@ -5,12 +5,12 @@ import {
   type PageQuery,
   type RiderLink,
 } from '@cake-market/contract';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime } from '../../platform/database/paging';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader, Tx } from '../../platform/services';
-import { requireOpenForBusiness } from '../accounts/users';
+import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { notifyUser } from '../notifications/notifyUser';
-import type { OrderRow } from '../orders/lifecycle';
+import type { OrderRow } from '../orders/orderRows';
 import { changeRider, lockOpenJobs, type LinkKey } from './assignments';
 
 const isPickedUp = (job: OrderRow): boolean => job.status === 'picked_up';
@@ -27,25 +27,22 @@ export async function listLinks(
   page: PageQuery,
 ): Promise<Page<RiderLink>> {
   const isBaker = viewer.role === 'baker';
-  const rows = await db
+  const query = db
     .selectFrom('riderLinks as links')
     .innerJoin('users', 'users.id', isBaker ? 'links.riderId' : 'links.bakerId')
     .innerJoin('parties', 'parties.id', 'users.id')
     .select(['users.id', 'parties.name', 'users.phone', 'links.away', 'links.createdAt'])
-    .where(isBaker ? 'links.bakerId' : 'links.riderId', '=', viewer.id)
-    .$call(pagedByTime(page, { time: 'links.createdAt', id: 'users.id', direction: 'asc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.createdAt, row.id],
-    (row) => row,
-  );
+    .where(isBaker ? 'links.bakerId' : 'links.riderId', '=', viewer.id);
+  return fetchPageByTime(query, page, {
+    timeColumn: 'links.createdAt',
+    idColumn: 'users.id',
+    direction: 'asc',
+  });
 }
 
 /** Idempotent: an existing link is left unchanged. */
 export async function createLink(tx: Tx, link: LinkKey): Promise<void> {
-  await requireOpenForBusiness(tx, link.riderId, link.bakerId);
+  await assertNewBusinessAllowed(tx, link.riderId, link.bakerId);
   const inserted = await tx.db
     .insertInto('riderLinks')
     .values({ ...link, createdAt: tx.clock.now() })

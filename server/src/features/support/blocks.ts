@@ -1,5 +1,5 @@
 import { notFound, type Page, type PageQuery, type Party } from '@cake-market/contract';
-import { pagedByTime, toPage } from '../../platform/database/paging';
+import { fetchPageByTime, mapPage } from '../../platform/database/paging';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Reader, Tx } from '../../platform/services';
 import { lockAccount } from '../accounts/users';
@@ -57,17 +57,15 @@ export async function listBlockedUsers(
   blockerId: string,
   page: PageQuery,
 ): Promise<Page<Party>> {
-  const rows = await db
+  const query = db
     .selectFrom('blocks')
     .innerJoin('parties', 'parties.id', 'blockedId')
     .select(['blockedId', 'name', 'createdAt'])
-    .where('blockerId', '=', blockerId)
-    .$call(pagedByTime(page, { time: 'createdAt', id: 'blockedId', direction: 'desc' }))
-    .execute();
-  return toPage(
-    rows,
-    page.limit,
-    (row) => [row.createdAt, row.blockedId],
-    (row) => ({ id: row.blockedId, name: row.name }),
-  );
+    .where('blockerId', '=', blockerId);
+  const rowPage = await fetchPageByTime(query, page, {
+    timeColumn: 'createdAt',
+    idColumn: 'blockedId',
+    direction: 'desc',
+  });
+  return mapPage(rowPage, (row) => ({ id: row.blockedId, name: row.name }));
 }

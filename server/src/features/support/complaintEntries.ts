@@ -2,7 +2,7 @@ import { notFound, type NewComplaintEntry } from '@cake-market/contract';
 import type { ComplaintAuthor } from '../../platform/database/tables';
 import type { Tx } from '../../platform/services';
 import { requireOwnImage } from '../media/images';
-import type { OrderRow } from '../orders/lifecycle';
+import type { OrderRow } from '../orders/orderRows';
 
 export interface EntryInput extends NewComplaintEntry {
   id: string;

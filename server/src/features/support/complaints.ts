@@ -5,7 +5,7 @@ import type { Complaints } from '../../platform/database/tables';
 import { enqueue } from '../../platform/jobs';
 import type { Tx } from '../../platform/services';
 import { notifyUser } from '../notifications/notifyUser';
-import { lockOrder, lockOwnOrder, publishOrderChange, type OrderRow } from '../orders/lifecycle';
+import { lockOrder, lockOwnOrder, publishOrderChange, type OrderRow } from '../orders/orderRows';
 import { getOtherPartyId, type OrderViewer } from '../orders/visibility';
 import { findAppliedCapture } from '../payments/refunds';
 import { insertEntry, listEntryIds, type EntryInput } from './complaintEntries';

@@ -2,7 +2,7 @@ import { DAY, supportEndpoints, supportLimits } from '@cake-market/contract';
 import { spendTry, type Allowance } from '../../platform/allowance';
 import type { Feature } from '../../platform/feature';
 import { implement } from '../../platform/http/route';
-import { requireOwnOrder } from '../orders/requireOwnOrder';
+import { requireOwnOrder } from '../orders/orderRows';
 import { blockUser, hasBlocked, listBlockedUsers, unblockUser } from './blocks';
 import { getComplaint, listComplaints } from './complaintQueries';
 import { addComplaintEntry, createComplaint, resolveComplaint } from './complaints';

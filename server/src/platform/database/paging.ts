@@ -12,13 +12,13 @@ function toCursor(position: Position): string {
 export function toPage<Row, Item>(
   rows: Row[],
   limit: number,
-  positionOf: (row: Row) => Position,
-  present: (row: Row) => Item,
+  getPosition: (row: Row) => Position,
+  toItem: (row: Row) => Item,
 ): Page<Item> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  const position = last && positionOf(last);
+  const position = last && getPosition(last);
   return {
-    items: rows.slice(0, limit).map(present),
+    items: rows.slice(0, limit).map(toItem),
     nextCursor: position ? toCursor(position) : null,
   };
 }
@@ -50,26 +50,47 @@ export function readRankedCursor(cursor: string): { rank: number; sortKey: numbe
 }
 
 interface TimeOrder {
-  time: string;
-  id: string;
+  timeColumn: string;
+  /** Breaks ties. */
+  idColumn: string;
   direction: 'asc' | 'desc';
 }
 
-/** Sorts by a time column, starts after the cursor and fetches the rows that `toPage` needs. */
-export function pagedByTime({ cursor, limit }: PageQuery, { time, id, direction }: TimeOrder) {
-  return <Tables, From extends keyof Tables, Row>(
-    query: SelectQueryBuilder<Tables, From, Row>,
-  ): SelectQueryBuilder<Tables, From, Row> => {
-    const sorted = query
-      .orderBy(sql.ref(time), direction)
-      .orderBy(sql.ref(id), direction)
-      .limit(limit + 1);
-    if (!cursor) return sorted;
-    const last = readCursor(cursor);
-    return sorted.where(
-      sql`(${sql.ref(time)}, ${sql.ref(id)})`,
+interface CursorColumns {
+  cursorTime: Date;
+  cursorId: string;
+}
+
+/** Sorts `query` by a time column, and returns the page that follows `cursor`. */
+export async function fetchPageByTime<Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  { cursor, limit }: PageQuery,
+  { timeColumn, idColumn, direction }: TimeOrder,
+): Promise<Page<Row>> {
+  const time = sql.ref(timeColumn);
+  const id = sql.ref(idColumn);
+  let pageQuery = query
+    .select([time.as('cursorTime'), id.as('cursorId')])
+    .$castTo<Row & CursorColumns>()
+    .orderBy(time, direction)
+    .orderBy(id, direction)
+    .limit(limit + 1);
+  if (cursor) {
+    const previous = readCursor(cursor);
+    pageQuery = pageQuery.where(
+      sql`(${time}, ${id})`,
       direction === 'asc' ? '>' : '<',
-      sql`(${new Date(last.sortKey)}, ${last.id})`,
+      sql`(${new Date(previous.sortKey)}, ${previous.id})`,
     );
-  };
+  }
+  return toPage(
+    await pageQuery.execute(),
+    limit,
+    (row) => [row.cursorTime, row.cursorId],
+    (row) => row,
+  );
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {
+  return { ...page, items: page.items.map(toItem) };
 }

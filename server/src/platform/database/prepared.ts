@@ -1,13 +1,17 @@
 import { createHash } from 'node:crypto';
+import { camelCase } from 'es-toolkit/string';
 import { sql, type Compilable, type RawBuilder } from 'kysely';
 import type { Reader } from '../services';
 import type { Database } from './connect';
 
-class Slot {
+/** Stands for the argument `name` in a compiled query, and is replaced on each execution. */
+class Placeholder {
   constructor(readonly name: string) {}
 }
 
-export type SlotOf<Args> = <Name extends keyof Args & string>(name: Name) => RawBuilder<Args[Name]>;
+export type BindArgument<Args> = <Name extends keyof Args & string>(
+  name: Name,
+) => RawBuilder<Args[Name]>;
 
 export type Prepared<Args, Row> = (reader: Reader, args: Args) => Promise<Row[]>;
 
@@ -22,24 +26,22 @@ function toStatement(query: Compilable): Statement {
   return { name: createHash('sha1').update(text).digest('hex'), text, parameters };
 }
 
-const camelCase = (column: string): string =>
-  column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
-
 /**
  * For the most frequent queries. The query is built once instead of per request, and
  * PostgreSQL plans it once per connection. Name its columns: a prepared `*` breaks on a new one.
+ * It takes two calls, so that TypeScript can infer `Row` while the caller specifies `Args`.
  */
 export function prepared<Args extends object>() {
   return <Row>(
-    build: (db: Database, slot: SlotOf<Args>) => Compilable<Row>,
+    build: (db: Database, bind: BindArgument<Args>) => Compilable<Row>,
   ): Prepared<Args, Row> => {
     let statement: Statement | undefined;
-    let keys: string[] | undefined;
+    let cachedColumns: string[] | undefined;
     return async ({ db, connection }, args) => {
-      statement ??= toStatement(build(db, (name) => sql`${new Slot(name)}`));
+      statement ??= toStatement(build(db, (name) => sql`${new Placeholder(name)}`));
       const { name, text, parameters } = statement;
       const values = parameters.map((value) =>
-        value instanceof Slot ? args[value.name as keyof Args] : value,
+        value instanceof Placeholder ? args[value.name as keyof Args] : value,
       );
       const { rows, fields } = await connection.query<unknown[]>({
         name,
@@ -47,7 +49,7 @@ export function prepared<Args extends object>() {
         values,
         rowMode: 'array',
       });
-      const columns = (keys ??= fields.map((field) => camelCase(field.name)));
+      const columns = (cachedColumns ??= fields.map((field) => camelCase(field.name)));
       return rows.map((cells) => {
         const row: Record<string, unknown> = {};
         for (const [index, column] of columns.entries()) row[column] = cells[index];

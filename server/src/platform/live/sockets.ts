@@ -1,7 +1,8 @@
 import { ClientEvent, LIVE_PATH, PING_INTERVAL } from '@cake-market/contract';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
-import { browserOrigin, SESSION_COOKIE, type FindViewer } from '../http/viewer';
+import { getBrowserOrigin, SESSION_COOKIE } from '../http/sessionCookie';
+import type { FindViewer } from '../http/viewer';
 import type { Services } from '../services';
 import { createConnectionRegistry, sendEvent } from './connections';
 import { limitEventRate } from './limits';
@@ -27,7 +28,7 @@ export async function serveLiveUpdates(
 
   http.get(LIVE_PATH, { websocket: true }, (socket, request) => {
     const cookieToken =
-      browserOrigin(request, services.settings) && request.cookies[SESSION_COOKIE];
+      getBrowserOrigin(request, services.settings) && request.cookies[SESSION_COOKIE];
     const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT);
     let expectedType: ClientEvent['type'] = 'hello';
     limitEventRate(socket);

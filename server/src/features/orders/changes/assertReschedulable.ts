@@ -1,7 +1,7 @@
 import { businessDay, Refusal } from '@cake-market/contract';
 import type { Tx } from '../../../platform/services';
 import { assertDayAvailable } from '../../schedule/assertions';
-import type { OrderRow } from '../lifecycle';
+import type { OrderRow } from '../orderRows';
 
 /** The caller holds the locks of the baker and of `order`. */
 export async function assertReschedulable(

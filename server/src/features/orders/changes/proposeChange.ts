@@ -12,7 +12,7 @@ import {
 } from '@cake-market/contract';
 import type { Tx } from '../../../platform/services';
 import { notifyUser } from '../../notifications/notifyUser';
-import { updateOrder, type OrderRow } from '../lifecycle';
+import { updateOrder, type OrderRow } from '../orderRows';
 import { getOtherPartyId, type OrderViewer } from '../visibility';
 import { assertReschedulable } from './assertReschedulable';
 

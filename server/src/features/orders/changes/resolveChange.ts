@@ -1,7 +1,7 @@
 import { notFound, Refusal, type ChangeResolution, type ChangeValues } from '@cake-market/contract';
 import type { Tx } from '../../../platform/services';
 import { notifyUser } from '../../notifications/notifyUser';
-import { updateOrder, type OrderRow } from '../lifecycle';
+import { updateOrder, type OrderRow } from '../orderRows';
 import { getOtherPartyId, type OrderViewer } from '../visibility';
 import { assertReschedulable } from './assertReschedulable';
 
