@@ -8,7 +8,7 @@ import { httpClient } from '../../dev/httpClient';
 import { marketForFile } from '../support/api';
 
 const market = await marketForFile({ seed: seedDemoData });
-// `npm run dev` sweeps every minute, which must not undo any of the states.
+// `npm run dev` runs the sweeps, which must not undo any of the states.
 await market.sweep();
 
 async function signInAs(role: Role) {
