@@ -10,7 +10,7 @@ const ingredients = [...allergens, 'sugar'] as const;
 export type Ingredient = (typeof ingredients)[number];
 
 /** `non_veg_eggless` is an eggless cake with another animal ingredient, such as gelatine. */
-const vegMarks = ['veg', 'non_veg_egg', 'non_veg_eggless'] as const;
+export const vegMarks = ['veg', 'non_veg_egg', 'non_veg_eggless'] as const;
 export type VegMark = (typeof vegMarks)[number];
 
 export const foodSafetyProblems = {

@@ -104,6 +104,8 @@ export function getRequestProblem(
   return getDayProblem(getDayStatus(availability, businessDay(deliveryAt)), deliveryAt);
 }
 
+const OptionalVegMark = FoodSafety.get('vegMark').or('null');
+
 export const OutsideOrderDetails = Cake.pick(
   'size',
   'flavor',
@@ -114,6 +116,7 @@ export const OutsideOrderDetails = Cake.pick(
 ).merge({
   customerName: text({ min: 1, max: scheduleLimits.customerName }),
   deliveryAt: WindowStart,
+  'vegMark?': OptionalVegMark,
 });
 
 export const NewOutsideOrder = OutsideOrderDetails.merge(NewQuote.pick('weightKg')).merge({
@@ -126,6 +129,7 @@ export const OutsideOrder = OutsideOrderDetails.merge({
   id: Id,
   deliveryAt: Instant,
   weightKg: 'number | null',
+  vegMark: OptionalVegMark,
   image: Image.or('null'),
 });
 export type OutsideOrder = typeof OutsideOrder.infer;
@@ -135,7 +139,7 @@ export const DayOrders = type({
   orders: OrderSummary.merge({
     weightKg: 'number | null',
     quoteDescription: 'string',
-    vegMark: FoodSafety.get('vegMark').or('null'),
+    vegMark: OptionalVegMark,
   }).array(),
   outsideOrders: OutsideOrder.array(),
 });

@@ -27,12 +27,14 @@ export default /* sql */ `
     message text not null,
     dietary text[] not null,
     allergens text[] not null,
+    veg_mark text,
     notes text not null,
     image_id uuid references images
   );
   comment on column outside_orders.size is 'Size';
   comment on column outside_orders.dietary is 'DietaryFlag[]';
   comment on column outside_orders.allergens is 'Allergen[]';
+  comment on column outside_orders.veg_mark is 'VegMark';
   create index on outside_orders (baker_id, delivery_at);
   create index on outside_orders (image_id) where image_id is not null;
 `;

@@ -196,6 +196,22 @@ describe('outside orders', () => {
     expect(await listDays(baker)).toEqual([{ day, status: 'full', orderCount: 2 }]);
   });
 
+  test('the day’s list has the veg mark', async () => {
+    const baker = await createBaker();
+    await saveSampleOutsideOrder(baker, { deliveryAt, vegMark: 'veg' });
+    const { outsideOrders } = await baker.listDayOrders({ day });
+    expect(outsideOrders).toMatchObject([{ vegMark: 'veg' }]);
+  });
+
+  test('an eggless cake cannot be marked as having egg', async () => {
+    const saving = saveSampleOutsideOrder(await createBaker(), {
+      deliveryAt,
+      dietary: ['eggless'],
+      vegMark: 'non_veg_egg',
+    });
+    await expectRefusal(saving, 'egg_not_allowed');
+  });
+
   test('an edit moves the count to the new day', async () => {
     const baker = await createBaker();
     const { id } = await saveSampleOutsideOrder(baker, { deliveryAt });

@@ -35,8 +35,10 @@ test('a bake sheet lists an outside order and a paid order by due time', async (
   await button(page, /^Due: /).click();
   await (await findDayCell(page, 'radio', order.deliveryAt)).click();
   await page.getByRole('radio', { name: '9–11 am' }).click();
+  await page.getByRole('radio', { name: 'Non-veg, has egg' }).click();
   await button(page, 'Save').click();
   await expect(shown(page, 'Over your limit: 2 of 1 booked')).toBeVisible();
+  await expect(button(page, /Neighbour/)).toContainText('Non-veg, has egg');
   await button(page, 'Print bake sheet').click();
 
   const sheet = page.frameLocator('#print-frame');
@@ -45,7 +47,10 @@ test('a bake sheet lists an outside order and a paid order by due time', async (
     'Rider: Sample Rider',
   ]);
   await expect(sheet.locator('.message')).toHaveText(cake.message);
-  await expect(sheet.locator('strong')).toHaveText('Veg · No peanuts · Eggless');
+  await expect(sheet.locator('strong')).toHaveText([
+    'Non-veg, has egg',
+    'Veg · No peanuts · Eggless',
+  ]);
 });
 
 test('a date filter hides a full baker and prefills the request', async ({ market, openApp }) => {

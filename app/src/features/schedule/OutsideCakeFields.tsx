@@ -6,6 +6,7 @@ import {
   getAllergenLabel,
   getDietaryLabel,
   sizes,
+  vegMarks,
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -16,6 +17,7 @@ import { RadioChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/Form';
 import { PhotoInput } from '../../ui/PhotoInput';
 import { t as designWords } from '../designs/words';
+import { t as foodSafetyWords } from '../quotes/foodSafety/words';
 import type { OutsideOrderForm } from './outsideOrderForm';
 import { t } from './words';
 
@@ -59,6 +61,7 @@ export function OutsideCakeTextFields({ form }: { form: OutsideOrderForm }): Rea
 /** The remaining optional fields: choices, the photo and the notes. */
 export function OutsideCakeOptionFields({ form }: { form: OutsideOrderForm }): ReactNode {
   const { field: sizeField } = useController({ control: form.control, name: 'size' });
+  const { field: vegMarkField } = useController({ control: form.control, name: 'vegMark' });
 
   return (
     <>
@@ -68,6 +71,13 @@ export function OutsideCakeOptionFields({ form }: { form: OutsideOrderForm }): R
         getLabel={(size) => formatCakeSize({ size, tiers: 1 })}
         value={sizes.find((size) => size === sizeField.value) ?? null}
         onChange={(size) => sizeField.onChange(size === sizeField.value ? null : size)}
+      />
+      <RadioChipGroup
+        label={t('outside.vegMark')}
+        options={vegMarks}
+        getLabel={(mark) => foodSafetyWords(`vegMark.${mark}`)}
+        value={vegMarkField.value ?? null}
+        onChange={(mark) => vegMarkField.onChange(mark === vegMarkField.value ? null : mark)}
       />
       <ChipField
         multiple

@@ -15,6 +15,7 @@ import { space } from '../../ui/theme';
 import { DietaryTags } from '../designs/DietaryTags';
 import { WindowHeading } from '../orders/WindowHeading';
 import { t as orderWords } from '../orders/words';
+import { VegMarkTag } from '../quotes/foodSafety/VegSymbol';
 import { formatSizeAndWeight } from './format';
 import { cacheOutsideOrder } from './queries';
 import { t } from './words';
@@ -39,6 +40,7 @@ export function OutsideOrderCard({ order }: { order: OutsideOrder }): ReactNode 
         <Tag icon={NotebookPen} label={t('outside.title')} />
         <Text variant="label">{formatSizeAndWeight(cake, order.weightKg)}</Text>
       </Row>
+      {order.vegMark && <VegMarkTag vegMark={order.vegMark} />}
       {message ? <Text variant="strong">{orderWords('card.message', { message })}</Text> : null}
       <DietaryTags cake={cake} />
       <IconLabel icon={UserRound} label={order.customerName} numberOfLines={1} />

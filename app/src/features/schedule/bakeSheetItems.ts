@@ -50,7 +50,6 @@ function toOutsideItem(order: OutsideOrder): BakeSheetItem {
     deliveryLabel: '',
     cake: { ...blankCake, ...order },
     quoteDescription: '',
-    vegMark: null,
     picture: order.image,
     referencePhotos: [],
   };

@@ -39,6 +39,7 @@ function getDefaultValues({ order, day }: OutsideOrderSource): FormValues {
     message: '',
     dietary: [],
     allergens: [],
+    vegMark: null,
     notes: '',
     image: null,
   };

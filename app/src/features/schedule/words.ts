@@ -66,6 +66,7 @@ export const t = defineWords('schedule', {
   'outside.customerName': 'Customer’s name',
   'outside.due': 'Due',
   'outside.weight': 'Weight in kg',
+  'outside.vegMark': 'Veg or non-veg',
   'outside.notes': 'Notes',
   'outside.notes.hint': 'Phone, address, price or advance paid.',
   'outside.photo': 'Photo of the cake',

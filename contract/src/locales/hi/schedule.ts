@@ -60,6 +60,7 @@ export default {
   'outside.customerName': 'ग्राहक का नाम',
   'outside.due': 'कब देना है',
   'outside.weight': 'वज़न, किलो में',
+  'outside.vegMark': 'वेज या नॉन-वेज',
   'outside.notes': 'नोट',
   'outside.notes.hint': 'फ़ोन नंबर, पता, कीमत या मिला हुआ एडवांस।',
   'outside.photo': 'केक की फ़ोटो',

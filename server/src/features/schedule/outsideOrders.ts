@@ -1,5 +1,6 @@
 import {
   businessDay,
+  listAllowedVegMarks,
   notFound,
   Refusal,
   scheduleLimits,
@@ -85,13 +86,28 @@ async function assertWithinLimits(
 export async function saveOutsideOrder(
   tx: Tx,
   bakerId: string,
-  { id, weightKg = null, imageId = null, ...details }: NewOutsideOrder & { id: string },
+  {
+    id,
+    weightKg = null,
+    vegMark = null,
+    imageId = null,
+    ...details
+  }: NewOutsideOrder & { id: string },
 ): Promise<Served<OutsideOrder>> {
+  if (vegMark && !listAllowedVegMarks(details).includes(vegMark)) {
+    throw new Refusal('egg_not_allowed');
+  }
   await requireBakery(tx, bakerId);
   await assertWithinLimits(tx, { id, bakerId, day: businessDay(details.deliveryAt) });
   if (imageId) await requireOwnImage(tx, bakerId, imageId);
   await releaseStoredImage(tx, bakerId, id);
-  const columns = { ...details, weightKg, imageId, deliveryAt: new Date(details.deliveryAt) };
+  const columns = {
+    ...details,
+    weightKg,
+    vegMark,
+    imageId,
+    deliveryAt: new Date(details.deliveryAt),
+  };
   const row = await tx.db
     .insertInto('outsideOrders')
     .values({ ...columns, id, bakerId })

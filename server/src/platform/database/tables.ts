@@ -386,6 +386,10 @@ export interface OutsideOrders {
    * Size
    */
   size: contract.Size | null | null;
+  /**
+   * VegMark
+   */
+  vegMark: contract.VegMark | null | null;
   weightKg: number | null;
 }
 

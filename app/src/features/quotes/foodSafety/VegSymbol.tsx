@@ -26,6 +26,15 @@ export function VegSymbol({ vegMark, size = 22 }: { vegMark: VegMark; size?: num
   );
 }
 
+export function VegMarkTag({ vegMark }: { vegMark: VegMark }): ReactNode {
+  return (
+    <Row gap="xs">
+      <VegSymbol vegMark={vegMark} size={18} />
+      <Text variant="label">{t(`vegMark.${vegMark}`)}</Text>
+    </Row>
+  );
+}
+
 export function VegMarkLabel({
   vegMark,
   grow,
