@@ -11,18 +11,18 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
-import { space, useColors } from './theme';
+import { radius, space, themedStyles } from './theme';
 import { t } from './words';
 
 export function ConnectionBanner(): ReactNode {
-  const { warningSoft } = useColors();
+  const styles = useStyles();
   const online = useOnline();
   const polling = useAtomValue(pollingAtom);
   const user = useAtomValue(userAtom);
   const onScreen = useIsOnScreen();
   if (!user || !onScreen || (online && !polling)) return null;
   return (
-    <Row role="status" style={{ backgroundColor: warningSoft, paddingLeft: space.lg }}>
+    <Row role="status" style={styles.banner}>
       <Icon glyph={online ? RefreshCw : WifiOff} size={18} color="warning" />
       <Text variant="small" color="warning" grow>
         {t(online ? 'polling' : 'offline')}
@@ -31,3 +31,14 @@ export function ConnectionBanner(): ReactNode {
     </Row>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  banner: {
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.warningSoft,
+  },
+}));

@@ -110,8 +110,8 @@ export function Screen({
         >
           <View style={column}>
             <Header {...header} />
+            <ConnectionBanner />
           </View>
-          <ConnectionBanner />
           {fixed ? (
             <View style={[column, styles.fill]}>{children}</View>
           ) : (

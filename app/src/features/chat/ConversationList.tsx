@@ -29,7 +29,11 @@ function EmptyList({ isFiltered }: { isFiltered: boolean }): ReactNode {
     );
   }
   if (role === 'baker') {
-    return <EmptyState icon={Inbox} title={t('baker.empty.title')} body={t('baker.empty.body')} />;
+    return (
+      <EmptyState icon={Inbox} title={t('baker.empty.title')} body={t('baker.empty.body')}>
+        <Button label={t('baker.empty.action')} onPress={() => navigation.navigate('ShopLink')} />
+      </EmptyState>
+    );
   }
   return (
     <EmptyState

@@ -8,6 +8,7 @@ export const t = defineWords('chat', {
   'baker.empty.title': 'No requests yet',
   'baker.empty.body':
     'Customers’ designs and questions arrive here. Photos and prices on your profile bring more of them.',
+  'baker.empty.action': 'Share your shop link',
   findBaker: 'Find a baker',
   search: 'Search by name',
   'search.clear': 'Clear the search',

@@ -6,7 +6,6 @@ import {
 } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -18,7 +17,6 @@ import { Card } from '../../ui/Card';
 import { IconLabel } from '../../ui/IconLabel';
 import { Stack } from '../../ui/layout';
 import { PictureRow } from '../../ui/PictureRow';
-import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -30,10 +28,9 @@ import { formatOrderTitle } from './formatOrderTitle';
 import { isAwaitingRider } from './isAwaitingRider';
 import { OrderStatusTag } from './OrderStatusTag';
 import { useUrgency } from './urgency';
+import { UrgencyTag } from './UrgencyTag';
 import { WindowHeading } from './WindowHeading';
 import { t } from './words';
-
-const urgencyTones = { late: 'danger', due_soon: 'warning' } as const;
 
 function DeliverySummary({ order }: { order: OrderSummary }): ReactNode {
   const { isCollection, localityName, rider, actions } = order;
@@ -67,9 +64,7 @@ export function BoardCard({ order, statusRow }: BoardCardProps): ReactNode {
       <Touchable style={styles.body} onPress={openOrder}>
         <OpenChangeTag order={order} />
         <PictureRow picture={<CakePicture design={design} size={80} />}>
-          {urgency && (
-            <Tag icon={Clock} tone={urgencyTones[urgency]} label={t(`urgency.${urgency}`)} />
-          )}
+          <UrgencyTag order={order} />
           {!statusRow && getDisplayStatus(order) !== order.status && (
             <OrderStatusTag order={order} />
           )}

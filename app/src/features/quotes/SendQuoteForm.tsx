@@ -8,7 +8,7 @@ import { useIsWide } from '../../ui/theme';
 import { PlaceField } from '../places/PlaceField';
 import { BakerWindowPicker } from '../schedule/BakerWindowPicker';
 import { FoodSafetyFields } from './foodSafety/FoodSafetyFields';
-import { PriceFields } from './PriceFields';
+import { HandoverField, PriceFields } from './PriceFields';
 import { useQuoteForm, type QuoteContext } from './quoteForm';
 import { QuoteRequest } from './QuoteRequest';
 import { QuoteTotals } from './QuoteTotals';
@@ -50,6 +50,7 @@ export function SendQuoteForm(props: QuoteContext): ReactNode {
         onChange={foodSafety.field.onChange}
         showsErrors={foodSafety.formState.isSubmitted}
       />
+      <HandoverField form={form} />
       <BakerWindowPicker
         bookingKind="quote"
         label={t(isCollection ? 'collection' : 'delivery')}

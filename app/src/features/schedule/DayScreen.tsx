@@ -53,6 +53,7 @@ function DayView({
   const { data: schedule } = useSchedule();
   const query = useDayOrders(day);
   const entries = query.data ? mergeByDueTime(query.data) : [];
+  const hasCalendarPane = isWide && schedule !== undefined;
   const isUpcoming = day >= getFirstWindowDay(0);
 
   const entryList = (
@@ -81,14 +82,14 @@ function DayView({
   return (
     <Screen
       wide
-      fixed={isWide}
+      fixed={hasCalendarPane}
       title={formatCalendarDay(day)}
       subtitle={schedule && formatDayLoad(getDayLoad(schedule, day))}
       footer={
         query.data && entries.length > 0 && <BakeSheetButton day={day} dayOrders={query.data} />
       }
     >
-      {isWide ? (
+      {hasCalendarPane ? (
         <SidePaneLayout pane={calendarPane}>
           <ScrollView key={day} contentContainerStyle={styles.entries}>
             {entryList}

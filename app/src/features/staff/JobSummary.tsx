@@ -6,6 +6,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { OrderStatusTag } from '../orders/OrderStatusTag';
+import { UrgencyTag } from '../orders/UrgencyTag';
 import { FailureNotice } from './DeliveryFailureNotice';
 import { formatHandlingNotes } from './formatHandlingNotes';
 import type { Job } from './queries';
@@ -23,10 +24,15 @@ export function JobSummary({
       <CakePicture design={order.design} size={84} />
       <Stack gap="xs" grow>
         <Text variant="title">{formatWindowHours(order.deliveryAt)}</Text>
-        <Text variant="strong">{formatDay(order.deliveryAt)}</Text>
         <Row wrap>
+          <Text variant="strong">{formatDay(order.deliveryAt)}</Text>
+          <Text variant="small" color="muted">
+            {t('job.number', { number: order.number })}
+          </Text>
+        </Row>
+        <Row wrap gap="xs">
           <OrderStatusTag order={order} />
-          <Text variant="small">{t('job.number', { number: order.number })}</Text>
+          <UrgencyTag order={order} />
         </Row>
       </Stack>
       {trailing}

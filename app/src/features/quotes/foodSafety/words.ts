@@ -21,5 +21,5 @@ export const t = defineWords('foodSafety', {
   'form.yes': 'Yes',
   'form.no': 'No',
   'form.vegMark': 'Is this cake veg or non-veg?',
-  'form.vegMarkWithDietary': 'Confirm the customer’s dietary needs, as veg or non-veg',
+  'form.vegMarkWithDietary': 'Choose one to confirm the dietary needs',
 });
