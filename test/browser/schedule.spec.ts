@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { formatDate, formatDay, formatWindow } from '@cake-market/contract';
 import { orderIn, sampleCake, windowIn } from '../support/journey';
 import { newBaker, newCustomer, newRider } from '../support/people';
+import { samplePhoto } from '../support/pictures';
 import { saveSampleOutsideOrder } from '../support/schedule';
 import { button, expect, field, locatedAt, shown, tab, test } from './support/fixtures';
 
@@ -75,4 +76,23 @@ test('a date filter hides a full baker and prefills the request', async ({ marke
   await shown(page, 'Sample Free Bakes').click();
   await button(page, 'Chat about a design').click();
   await expect(shown(page, formatWindow(deliveryAt))).toBeVisible();
+});
+
+test('saving an outside order waits for its photo to upload', async ({ market, openApp }) => {
+  const baker = await newBaker(market);
+  const { id } = await saveSampleOutsideOrder(baker, { deliveryAt: windowIn(market, 5) });
+  const page = await openApp({ as: baker, path: `/outside-orders/${id}` });
+  const file = { name: 'cake.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+  const pendingUploads = [];
+  await page.route('**/api/v1/images', (route) => pendingUploads.push(route));
+  const fileChooser = page.waitForEvent('filechooser');
+  await button(page, 'Add a photo').click();
+  await (await fileChooser).setFiles(file);
+  await expect(button(page, 'Remove photo')).toBeVisible();
+
+  await button(page, 'Save').click();
+  await expect.poll(() => pendingUploads.length).toBe(1);
+  await pendingUploads[0].continue();
+
+  await expect.poll(async () => (await baker.getOutsideOrder({ id })).image).not.toBeNull();
 });

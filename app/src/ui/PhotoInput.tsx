@@ -3,12 +3,12 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { pickPhotos, useCanPickPhotos, type Photo } from '../platform/photos';
-import { Button, type ButtonProps } from './Button';
+import { Button } from './Button';
 import { Row } from './layout';
 import { Picture } from './Picture';
 import { radius } from './theme';
 
-interface PhotoInputProps extends Pick<ButtonProps, 'busy' | 'needsConnection'> {
+interface PhotoInputProps {
   value: Image | Photo | null;
   labels: { photo: string; add: string; remove: string };
   onPick: (photo: Photo) => void;
@@ -16,13 +16,7 @@ interface PhotoInputProps extends Pick<ButtonProps, 'busy' | 'needsConnection'> 
 }
 
 /** An input for one optional photo from the library. */
-export function PhotoInput({
-  value,
-  labels,
-  onPick,
-  onRemove,
-  ...buttonProps
-}: PhotoInputProps): ReactNode {
+export function PhotoInput({ value, labels, onPick, onRemove }: PhotoInputProps): ReactNode {
   const canPickPhotos = useCanPickPhotos();
 
   async function pickPhoto(): Promise<void> {
@@ -39,16 +33,7 @@ export function PhotoInput({
     );
   }
   if (!canPickPhotos) return null;
-  return (
-    <Button
-      {...buttonProps}
-      small
-      kind="secondary"
-      icon={ImagePlus}
-      label={labels.add}
-      onPress={pickPhoto}
-    />
-  );
+  return <Button small kind="secondary" icon={ImagePlus} label={labels.add} onPress={pickPhoto} />;
 }
 
 const styles = StyleSheet.create({ photo: { width: 96, height: 96, borderRadius: radius.md } });

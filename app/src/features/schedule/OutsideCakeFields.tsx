@@ -10,31 +10,26 @@ import {
 } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useAction } from '../../platform/mutations';
-import { uploadPhoto, type Photo } from '../../platform/photos';
 import { ChipField } from '../../ui/ChipField';
 import { RadioChipGroup } from '../../ui/ChipGroup';
 import { Field } from '../../ui/Form';
 import { PhotoInput } from '../../ui/PhotoInput';
 import { t as designWords } from '../designs/words';
-import { t as foodSafetyWords } from '../quotes/foodSafety/words';
+import { getVegMarkLabel } from '../quotes/foodSafety/labels';
 import type { OutsideOrderForm } from './outsideOrderForm';
 import { t } from './words';
 
 function PhotoField({ form }: { form: OutsideOrderForm }): ReactNode {
   const { field } = useController({ control: form.control, name: 'image' });
-  const uploadAction = useAction(async (photo: Photo) => field.onChange(await uploadPhoto(photo)));
   return (
     <PhotoInput
-      needsConnection
-      busy={uploadAction.isPending}
       value={field.value}
       labels={{
         photo: t('outside.photo'),
         add: t('outside.addPhoto'),
         remove: t('outside.removePhoto'),
       }}
-      onPick={uploadAction.mutate}
+      onPick={field.onChange}
       onRemove={() => field.onChange(null)}
     />
   );
@@ -75,7 +70,7 @@ export function OutsideCakeOptionFields({ form }: { form: OutsideOrderForm }): R
       <RadioChipGroup
         label={t('outside.vegMark')}
         options={vegMarks}
-        getLabel={(mark) => foodSafetyWords(`vegMark.${mark}`)}
+        getLabel={getVegMarkLabel}
         value={vegMarkField.value ?? null}
         onChange={(mark) => vegMarkField.onChange(mark === vegMarkField.value ? null : mark)}
       />

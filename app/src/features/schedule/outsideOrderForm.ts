@@ -5,15 +5,20 @@ import {
   WeightInput,
   type OutsideOrder,
 } from '@cake-market/contract';
+import { type } from 'arktype';
 import { useState } from 'react';
 import { newId } from '../../platform/ids';
+import { uploadPhoto, type Photo } from '../../platform/photos';
 import { toast } from '../../platform/toast';
 import { useForm, type Form } from '../../ui/useForm';
 import { saveOutsideOrder } from './queries';
 import { getWindowOnDay } from './requestedDay';
 import { t } from './words';
 
-const FormSchema = OutsideOrderDetails.merge({ weightKg: WeightInput, image: Image.or('null') });
+const FormSchema = OutsideOrderDetails.merge({
+  weightKg: WeightInput,
+  image: Image.or(type('string').as<Photo>()).or('null'),
+});
 
 type FormValues = typeof FormSchema.inferIn;
 export type OutsideOrderForm = Form<FormValues>;
@@ -51,7 +56,8 @@ export function useOutsideOrderForm(
 ): OutsideOrderForm {
   const [id] = useState(() => source.order?.id ?? newId());
   return useForm(FormSchema, getDefaultValues(source), async ({ image, ...fields }) => {
-    await saveOutsideOrder({ ...fields, id, imageId: image?.id ?? null });
+    const uploadedImage = typeof image === 'string' ? await uploadPhoto(image) : image;
+    await saveOutsideOrder({ ...fields, id, imageId: uploadedImage?.id ?? null });
     toast.success(t('outside.saved', { day: formatDay(fields.deliveryAt) }));
     onSaved();
   });

@@ -5,6 +5,7 @@ import {
   type DietaryFlag,
   type Ingredient,
   type Restriction,
+  type VegMark,
 } from '@cake-market/contract';
 import { t as designWords } from '../../designs/words';
 import { t } from './words';
@@ -21,4 +22,8 @@ export function getRestrictionLabel(restriction: Restriction): string {
 
 export function getIngredientLabel(ingredient: Ingredient): string {
   return ingredient === 'sugar' ? t('sugar') : getAllergenLabel(ingredient);
+}
+
+export function getVegMarkLabel(vegMark: VegMark): string {
+  return t(`vegMark.${vegMark}`);
 }
