@@ -6,9 +6,9 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_SIZE } from './theme';
+import { TitleWithDetail } from './TitleWithDetail';
 import { Touchable } from './Touchable';
 
 interface ChoiceProps {
@@ -84,14 +84,7 @@ export function ChoiceRow({
   return (
     <Choice {...props} accessibilityHint={detail} style={styles.row}>
       {icon && <Icon glyph={icon} size={26} color={props.selected ? 'accent' : 'muted'} />}
-      <Stack gap="none" grow>
-        <Text variant="strong">{props.label}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <TitleWithDetail title={props.label} titleVariant="strong" detail={detail} grow />
       <ChoiceIndicator role={props.role} selected={props.selected} />
     </Choice>
   );

@@ -2,9 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { Stack } from './layout';
-import { Text } from './Text';
 import { space } from './theme';
+import { TitleWithDetail } from './TitleWithDetail';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -20,14 +19,7 @@ export function ListRow({ title, detail, icon, trailing, onPress }: ListRowProps
   const content = (
     <>
       {icon && <Icon glyph={icon} color="muted" size={22} />}
-      <Stack gap="none" grow>
-        <Text>{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <TitleWithDetail title={title} detail={detail} grow />
       {trailing}
     </>
   );

@@ -5,7 +5,6 @@ import {
   formatDay,
   formatWindow,
   formatWindowHours,
-  HOUR,
   later,
 } from '@cake-market/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -14,6 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from './Button';
 import { Calendar, type CalendarProps } from './Calendar';
 import { Choice } from './Choice';
+import { getFirstWindowDay } from './getFirstWindowDay';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import { Row } from './layout';
@@ -48,12 +48,6 @@ interface WindowSelection extends Pick<CalendarProps, 'getDayNote'> {
   onChange: (windowStart: string) => void;
   /** Milliseconds from now before which no window can start. */
   minLeadTime: number;
-}
-
-/** The first day with a window that starts at least `minLeadTime` milliseconds from now. */
-export function getFirstWindowDay(minLeadTime: number): string {
-  // Windows start on the hour, so a day has none left after 11 pm.
-  return businessDay(later(new Date(), minLeadTime + HOUR - 1));
 }
 
 function WindowSheet({

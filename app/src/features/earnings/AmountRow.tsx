@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useIsLargeText, type ColorName } from '../../ui/theme';
+import { TitleWithDetail } from '../../ui/TitleWithDetail';
 
 interface AmountRowProps {
   label: string;
@@ -17,14 +18,7 @@ export function AmountRow({ label, detail, amountMinor, amountColor }: AmountRow
   const Container = isLargeText ? Stack : Row;
   return (
     <Container gap="xs" align="flex-start">
-      <Stack gap="none" grow={!isLargeText}>
-        <Text>{label}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      <TitleWithDetail title={label} detail={detail} grow={!isLargeText} />
       <Text variant="strong" color={amountColor}>
         {formatRupees(amountMinor)}
       </Text>

@@ -14,7 +14,7 @@ import {
 } from '@cake-market/contract';
 import escapeHtml from 'escape-html';
 import { renderTextElement, type PrintDocument } from '../../platform/printDocument';
-import { t as foodSafetyWords } from '../quotes/foodSafety/words';
+import { getVegMarkLabel } from '../quotes/foodSafety/labels';
 import { getCustomerLines, type AmountLine } from './amountLines';
 import { t } from './words';
 
@@ -24,7 +24,7 @@ export interface Receipt {
 }
 
 function formatItem(cake: Cake, { foodSafety }: Quote): string {
-  const vegLabels = foodSafety ? [foodSafetyWords(`vegMark.${foodSafety.vegMark}`)] : [];
+  const vegLabels = foodSafety ? [getVegMarkLabel(foodSafety.vegMark)] : [];
   return [
     formatCakeTitle(cake),
     formatCakeSize(cake),

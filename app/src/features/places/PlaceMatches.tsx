@@ -7,25 +7,20 @@ import { useOnline } from '../../platform/connection';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
+import { TitleWithDetail } from '../../ui/TitleWithDetail';
 import { Touchable } from '../../ui/Touchable';
 import { usePlaceSearch } from './usePlaceSearch';
 import { t } from './words';
 
 function MatchRow({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
-  const [locality, ...regions] = place.name.split(', ');
+  const [locality = '', ...regions] = place.name.split(', ');
   return (
     <Touchable aria-label={place.name} onPress={onPress} style={styles.row}>
       <Icon glyph={MapPin} color="muted" />
-      <Stack gap="none" grow>
-        <Text variant="strong">{locality}</Text>
-        <Text variant="small" color="muted">
-          {regions.join(', ')}
-        </Text>
-      </Stack>
+      <TitleWithDetail title={locality} titleVariant="strong" detail={regions.join(', ')} grow />
     </Touchable>
   );
 }

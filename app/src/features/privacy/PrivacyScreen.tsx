@@ -14,9 +14,10 @@ import { setUser } from '../../platform/session';
 import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
 import type { Confirmation } from '../../ui/confirm';
-import { Section, Stack } from '../../ui/layout';
+import { Section } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { TitleWithDetail } from '../../ui/TitleWithDetail';
 import { PendingDeletionNotice } from './PendingDeletionNotice';
 import { t } from './words';
 
@@ -63,12 +64,12 @@ export function PrivacyScreen(): ReactNode {
         <PendingDeletionNotice />
         <Card>
           {deletionTopics.map((topic) => (
-            <Stack key={topic} gap="none">
-              <Text variant="strong">{t(`${topic}.title`)}</Text>
-              <Text variant="small" color="muted">
-                {t(`${topic}.body`, durations)}
-              </Text>
-            </Stack>
+            <TitleWithDetail
+              key={topic}
+              title={t(`${topic}.title`)}
+              titleVariant="strong"
+              detail={t(`${topic}.body`, durations)}
+            />
           ))}
         </Card>
         {!deletionRequestedAt && (

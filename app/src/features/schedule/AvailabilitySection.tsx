@@ -1,9 +1,9 @@
 import { DAY, getDayStatus, type Baker } from '@cake-market/contract';
 import type { ReactNode } from 'react';
+import { getFirstWindowDay } from '../../ui/getFirstWindowDay';
 import { Section } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Text } from '../../ui/Text';
-import { getFirstWindowDay } from '../../ui/WindowPicker';
 import { getAvailabilityNote } from './availabilityNote';
 import { CalendarCard } from './CalendarCard';
 import { useAvailability } from './queries';

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { Calendar } from '../../ui/Calendar';
 import { Chip } from '../../ui/Choice';
+import { getFirstWindowDay } from '../../ui/getFirstWindowDay';
 import { Sheet } from '../../ui/Sheet';
-import { getFirstWindowDay } from '../../ui/WindowPicker';
 import { formatCalendarDay } from './format';
 import { t } from './words';
 

@@ -4,8 +4,8 @@ import {
   formatWindowHours,
   getColorLabel,
   getDecorationLabel,
-  getDietaryLabel,
   getFrostingLabel,
+  listRestrictions,
   translatePreset,
   type Cake,
   type DayOrders,
@@ -16,7 +16,7 @@ import escapeHtml from 'escape-html';
 import { renderTextElement, type PrintDocument } from '../../platform/printDocument';
 import { serverUrl } from '../../platform/server';
 import { t as designWords } from '../designs/words';
-import { t as foodSafetyWords } from '../quotes/foodSafety/words';
+import { getRestrictionLabel, getVegMarkLabel } from '../quotes/foodSafety/labels';
 import { toBakeSheetItem, type BakeSheetItem } from './bakeSheetItems';
 import { mergeByDueTime } from './dayEntries';
 import { formatCalendarDay, formatSizeAndWeight, joinParts } from './format';
@@ -55,10 +55,11 @@ function renderPicture({ picture, cake }: BakeSheetItem): string {
   return picture ? renderImage(picture) : '';
 }
 
-function formatRestrictions({ cake: { dietary, allergens }, vegMark }: BakeSheetItem): string {
-  const vegLabel = vegMark && foodSafetyWords(`vegMark.${vegMark}`);
-  const allergenLabels = allergens.map((allergen) => designWords(`avoid.${allergen}`));
-  return joinParts([vegLabel, ...allergenLabels, ...dietary.map(getDietaryLabel)]);
+function formatRestrictions({ cake, vegMark }: BakeSheetItem): string {
+  return joinParts([
+    vegMark && getVegMarkLabel(vegMark),
+    ...listRestrictions(cake).map(getRestrictionLabel),
+  ]);
 }
 
 function formatAppearance(cake: Cake): string {

@@ -2,7 +2,7 @@ import { atBusinessHour, businessHour, MIN_QUOTE_LEAD_TIME } from '@cake-market/
 import { atom, useAtom } from 'jotai';
 import { accountAtom } from '../../platform/accountStorage';
 import { userAtom } from '../../platform/currentUser';
-import { getFirstWindowDay } from '../../ui/WindowPicker';
+import { getFirstWindowDay } from '../../ui/getFirstWindowDay';
 
 const DEFAULT_WINDOW_HOUR = 16;
 

@@ -16,8 +16,7 @@ import type { Glyph } from '../../../ui/Icon';
 import type { ColorName, Tone } from '../../../ui/theme';
 import { formatDistance } from '../../places/formatDistance';
 import { t as reviewWords } from '../../reviews/words';
-import { getRestrictionLabel } from '../foodSafety/labels';
-import { t as foodSafetyWords } from '../foodSafety/words';
+import { getRestrictionLabel, getVegMarkLabel } from '../foodSafety/labels';
 import { t as quoteWords } from '../words';
 import { t } from './words';
 
@@ -82,7 +81,7 @@ export function createTimeCell({ deliveryAt }: Quote, { conversation }: Compared
 
 export function createVegMarkCell({ foodSafety }: Quote): Cell | null {
   if (!foodSafety) return null;
-  return { text: foodSafetyWords(`vegMark.${foodSafety.vegMark}`), vegMark: foodSafety.vegMark };
+  return { text: getVegMarkLabel(foodSafety.vegMark), vegMark: foodSafety.vegMark };
 }
 
 export function createRestrictionsCell({ foodSafety }: Quote): Cell {

@@ -24,7 +24,7 @@ import { space } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { toggleValue } from '../../../ui/toggleValue';
 import { mergeKitchenAnswers } from './kitchenAnswers';
-import { getIngredientLabel, getRestrictionLabel } from './labels';
+import { getIngredientLabel, getRestrictionLabel, getVegMarkLabel } from './labels';
 import { VegMarkLabel } from './VegSymbol';
 import { t } from './words';
 
@@ -105,7 +105,7 @@ function VegMarkChoices({ cake, value, onChange }: AnswerProps): ReactNode {
   return listAllowedVegMarks(cake).map((vegMark) => (
     <Choice
       key={vegMark}
-      label={[t(`vegMark.${vegMark}`), confirmation].filter(Boolean).join('. ')}
+      label={[getVegMarkLabel(vegMark), confirmation].filter(Boolean).join('. ')}
       selected={value.vegMark === vegMark}
       onPress={() => selectVegMark(vegMark)}
       style={styles.vegMark}

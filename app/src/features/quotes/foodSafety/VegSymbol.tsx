@@ -5,6 +5,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { vegSymbolColors } from '../../../ui/theme';
+import { getVegMarkLabel } from './labels';
 import { t } from './words';
 
 /** FSSAI's symbol: a green circle for veg, a brown triangle for non-veg. Always pair it with text. */
@@ -30,7 +31,7 @@ export function VegMarkTag({ vegMark }: { vegMark: VegMark }): ReactNode {
   return (
     <Row gap="xs">
       <VegSymbol vegMark={vegMark} size={18} />
-      <Text variant="label">{t(`vegMark.${vegMark}`)}</Text>
+      <Text variant="label">{getVegMarkLabel(vegMark)}</Text>
     </Row>
   );
 }
@@ -44,7 +45,7 @@ export function VegMarkLabel({
     <Row gap="md" grow={grow}>
       <VegSymbol vegMark={vegMark} />
       <Stack gap="none" grow>
-        <Text variant="strong">{t(`vegMark.${vegMark}`)}</Text>
+        <Text variant="strong">{getVegMarkLabel(vegMark)}</Text>
         <Text variant="caption" color="muted">
           {t(`vegMark.${vegMark}.detail`)}
         </Text>
