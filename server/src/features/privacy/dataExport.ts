@@ -22,13 +22,21 @@ async function listImageUrls(
   }));
 }
 
+/** A JSON property with one row on each line. */
+function formatTable(tableName: string, rows: unknown[]): string {
+  const lines = rows.map((row) => `\n  ${JSON.stringify(row)}`);
+  return `"${tableName}": [${lines.join(',')}]`;
+}
+
+/** Formats one table at a time, because a busy baker's whole document would block other requests. */
 export async function exportUserData(services: Services, userId: string): Promise<string> {
   await spendTry(services, exportRateLimit, userId);
-  const document: Record<string, unknown> = { exportedAt: services.clock.now() };
+  const properties = [`"exportedAt": ${JSON.stringify(services.clock.now())}`];
   for (const [tableName, policy] of Object.entries(tablePolicies)) {
     if (policy === 'no_personal_data' || !policy.buildExport) continue;
-    document[tableName] = await policy.buildExport(services.db, userId).execute();
+    const rows = await policy.buildExport(services.db, userId).execute();
+    properties.push(formatTable(tableName, rows));
   }
-  document.images = await listImageUrls(services, userId);
-  return JSON.stringify(document, null, 2);
+  properties.push(formatTable('images', await listImageUrls(services, userId)));
+  return `{\n${properties.join(',\n')}\n}\n`;
 }
