@@ -1,7 +1,7 @@
 import { formatRupees } from '@cake-market/contract';
 import escapeHtml from 'escape-html';
 import type { FastifyPluginAsync } from 'fastify';
-import { acceptBytes } from '../../server/src/platform/http/serveRoutes';
+import { acceptBytes } from '../../server/src/platform/http/rawBodies';
 import { sendPage } from './page';
 import { PAY_PAGE_PATH, type PaymentStandIn, type StoredPayment } from './payments';
 

@@ -16,7 +16,7 @@ export default /* sql */ `
     revision uuid not null,
     design_id uuid not null references designs on delete cascade,
     sequence_number bigint generated always as identity,
-  primary key (revision, design_id)
+    primary key (revision, design_id)
   );
   create index on design_revisions (design_id, sequence_number);
 

@@ -12,7 +12,7 @@ import notifications from './011-notifications';
 import staff from './012-staff';
 import earnings from './013-earnings';
 import support from './014-support';
-import shopLinks from './020-shop-links';
+import shopLinks from './015-shop-links';
 
 /** Run in order of name. A column's comment names its type in the contract. */
 export const migrations: Record<string, string> = {
@@ -30,5 +30,5 @@ export const migrations: Record<string, string> = {
   '012-staff': staff,
   '013-earnings': earnings,
   '014-support': support,
-  '020-shop-links': shopLinks,
+  '015-shop-links': shopLinks,
 };

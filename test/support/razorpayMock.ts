@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { fastify } from 'fastify';
 import { sendPage } from '../../dev/stand-ins/page';
 import { PAY_FORM_HTML } from '../../dev/stand-ins/paymentPages';
-import { acceptBytes } from '../../server/src/platform/http/serveRoutes';
+import { acceptBytes } from '../../server/src/platform/http/rawBodies';
 import {
   authenticateRequest,
   createRazorpayId,

@@ -1,6 +1,6 @@
 import { fastify } from 'fastify';
 import type { S3Options } from '../../server/adapters/s3';
-import { acceptBytes } from '../../server/src/platform/http/serveRoutes';
+import { acceptBytes } from '../../server/src/platform/http/rawBodies';
 
 const BUCKET_NAME = 'media';
 const credentials = { accessKeyId: 'sample-key', secretAccessKey: 'sample-secret' };

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@cake-market/contract';
 import { fastify } from 'fastify';
 import { PAYMENT_WEBHOOK_PATH } from '../../../server/src/features/payments/webhook';
-import { acceptBytes } from '../../../server/src/platform/http/serveRoutes';
+import { acceptBytes } from '../../../server/src/platform/http/rawBodies';
 import type { Environment } from '../environment';
 import { createRandom } from '../random';
 

@@ -1,6 +1,6 @@
 import { API_PREFIX, Refusal } from '@cake-market/contract';
 import type { FastifyInstance } from 'fastify';
-import { acceptBytes } from '../../platform/http/serveRoutes';
+import { acceptBytes } from '../../platform/http/rawBodies';
 import { enqueue, type Job } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import type { WebhookEvent } from '../../providers';

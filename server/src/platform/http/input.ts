@@ -4,8 +4,8 @@ import { toJsonSchema, type JsonSchema } from './jsonSchema';
 
 type Fields = Record<string, unknown>;
 
-/** A query string holds only text. What can't be converted is left for validation to name. */
-function fromQuery(value: unknown, schema: JsonSchema | undefined): unknown {
+/** Converts query text to the type in `schema`. An invalid `value` is left for validation to reject. */
+function coerceQueryValue(value: unknown, schema: JsonSchema | undefined): unknown {
   switch (schema?.type) {
     case 'number':
     case 'integer':
@@ -19,28 +19,35 @@ function fromQuery(value: unknown, schema: JsonSchema | undefined): unknown {
   }
 }
 
-function fieldReader({ method, input, upload }: Endpoint): (request: FastifyRequest) => object {
+function createFieldReader({
+  method,
+  input,
+  upload,
+}: Endpoint): (request: FastifyRequest) => object {
   if (upload) return ({ body }) => ({ bytes: body ?? Buffer.alloc(0) });
   if (!input) return () => ({});
   const schema = input.onDeepUndeclaredKey('delete');
   const { properties } = toJsonSchema(input);
-  const queryFields = (query: Fields): Fields =>
+  const coerceQuery = (query: Fields): Fields =>
     Object.fromEntries(
-      Object.entries(query).map(([name, value]) => [name, fromQuery(value, properties?.[name])]),
+      Object.entries(query).map(([name, value]) => [
+        name,
+        coerceQueryValue(value, properties?.[name]),
+      ]),
     );
 
   return ({ query, body = {} }) => {
     if (typeof body !== 'object' || !body || Array.isArray(body))
       throw new Refusal('unreadable_request');
-    const parsed = parse(schema, method === 'GET' ? queryFields(query as Fields) : body);
+    const parsed = parse(schema, method === 'GET' ? coerceQuery(query as Fields) : body);
     if (parsed instanceof Refusal) throw parsed;
     return parsed;
   };
 }
 
-/** Makes the function that turns a request into its handler's checked input. */
-export function inputReader(endpoint: Endpoint): (request: FastifyRequest) => object {
-  const readFields = fieldReader(endpoint);
+/** Returns a function that validates a request's path ids and fields, and merges them. */
+export function createInputReader(endpoint: Endpoint): (request: FastifyRequest) => object {
+  const readFields = createFieldReader(endpoint);
   return (request) => {
     const ids: Record<string, string> = {};
     for (const [name, value] of Object.entries(request.params as Record<string, string>)) {

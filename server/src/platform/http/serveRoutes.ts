@@ -2,11 +2,12 @@ import { API_PREFIX } from '@cake-market/contract';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Services } from '../services';
 import { scopeToUser } from '../userScope';
-import { inputReader } from './input';
+import { createInputReader } from './input';
 import { toJsonSchema } from './jsonSchema';
 import { createLookupLimiter } from './rateLimits';
+import { acceptBytes } from './rawBodies';
 import type { Route } from './route';
-import { admit, type FindViewer, type Viewer } from './viewer';
+import { authorizeRequest, type FindViewer, type Viewer } from './viewer';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,7 +15,7 @@ declare module 'fastify' {
   }
 }
 
-function describe({ name, endpoint }: Route): FastifySchema {
+function toRouteSchema({ name, endpoint }: Route): FastifySchema {
   const { summary, method, access, input, output, upload } = endpoint;
   return {
     operationId: name,
@@ -32,14 +33,6 @@ function describe({ name, endpoint }: Route): FastifySchema {
   };
 }
 
-/** Has every body in this scope arrive as bytes, whatever it claims to be. */
-export function acceptBytes(scope: FastifyInstance): void {
-  scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
-}
-
 export function serveRoutes(
   http: FastifyInstance,
   routes: Route[],
@@ -48,21 +41,21 @@ export function serveRoutes(
 ): void {
   const limitLookups = createLookupLimiter(http, services.settings);
 
-  function serve(scope: FastifyInstance, route: Route): void {
+  function serveRoute(scope: FastifyInstance, route: Route): void {
     const { method, path, access, output, upload } = route.endpoint;
-    const readInput = inputReader(route.endpoint);
+    const readInput = createInputReader(route.endpoint);
     scope.route({
       method,
       url: API_PREFIX + path,
       bodyLimit: upload?.maxBytes,
-      schema: describe(route),
+      schema: toRouteSchema(route),
       // The contract's own schemas validate. Fastify's only describe and serialise.
       validatorCompiler: () => () => true,
       // Before the body is read, so that a stranger can't make the server take an upload.
       async onRequest(request, reply) {
         if (access === 'public') return;
         await limitLookups(request, reply);
-        request.viewer = await admit(request, access, services, findViewer);
+        request.viewer = await authorizeRequest(request, access, services, findViewer);
       },
       async handler(request, reply) {
         const { viewer } = request;
@@ -82,9 +75,9 @@ export function serveRoutes(
   }
 
   http.decorateRequest('viewer');
-  for (const route of routes.filter(({ endpoint }) => !endpoint.upload)) serve(http, route);
+  for (const route of routes.filter(({ endpoint }) => !endpoint.upload)) serveRoute(http, route);
   void http.register(async (scope) => {
     acceptBytes(scope);
-    for (const route of routes.filter(({ endpoint }) => endpoint.upload)) serve(scope, route);
+    for (const route of routes.filter(({ endpoint }) => endpoint.upload)) serveRoute(scope, route);
   });
 }

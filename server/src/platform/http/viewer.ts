@@ -23,7 +23,7 @@ export function getToken(request: FastifyRequest, settings: Settings): string | 
   return cookie;
 }
 
-export async function admit(
+export async function authorizeRequest(
   request: FastifyRequest,
   roles: readonly Role[],
   services: Services,

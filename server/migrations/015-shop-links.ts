@@ -6,6 +6,6 @@ export default /* sql */ `
     is_shared boolean not null default false
   );
 
--- The slugs of erased bakers. Hashed, because a slug spells a business name.
-create table retired_shop_slugs (slug_hash bytea primary key);
+  -- The slugs of erased bakers. Hashed, because a slug spells a business name.
+  create table retired_shop_slugs (slug_hash bytea primary key);
 `;
