@@ -20,8 +20,13 @@ export const bakerScreens: CatalogScreen[] = [
       'saved replies': 'Saved replies',
     },
   },
-  { name: 'chat with quote', path: '/chats/:quotedChatId', dialogs: { withdraw: 'Withdraw' } },
-  { name: 'send quote', path: '/chats/:quotedChatId/quote' },
+  {
+    name: 'chat with quote',
+    path: '/chats/:quotedChatId',
+    dialogs: { withdraw: 'Withdraw', menu: 'Report or block' },
+  },
+  { name: 'send quote', path: '/chats/:requestChatId/quote', dialogs: { date: /^Delivery: / } },
+  { name: 'send quote with errors', path: '/chats/:quotedChatId/quote', trigger: 'Send quote' },
   {
     name: 'saved replies',
     path: '/saved-replies',
@@ -38,7 +43,7 @@ export const bakerScreens: CatalogScreen[] = [
     dialogs: { 'handling notes': /^Handling notes/, cancel: 'Cancel order' },
   },
   { name: 'order with open change', path: '/orders/:bakingOrderId' },
-  { name: 'order ready', path: '/orders/:readyOrderId' },
+  { name: 'order ready', path: '/orders/:readyOrderId', dialogs: { photo: /^Enlarge: / } },
   { name: 'order delivered', path: '/orders/:deliveredOrderId' },
   { name: 'order cancelled', path: '/orders/:cancelledOrderId' },
   {
@@ -56,7 +61,12 @@ export const bakerScreens: CatalogScreen[] = [
     dialogs: { discard: leaveWithUnsavedCapacity },
   },
   { name: 'closed dates', path: '/closed-dates', backPath: '/calendar' },
-  { name: 'new outside order', path: '/outside-orders/new', backPath: '/calendar' },
+  {
+    name: 'new outside order',
+    path: '/outside-orders/new',
+    backPath: '/calendar',
+    dialogs: { date: /^Due: / },
+  },
   {
     name: 'outside order',
     path: '/outside-orders/:outsideOrderId',
@@ -73,7 +83,11 @@ export const bakerScreens: CatalogScreen[] = [
     dialogs: { caption: /^Photo 1/, delete: 'Delete photo 1' },
   },
   { name: 'shop link', path: '/profile/shop-link' },
-  { name: 'reviews', path: '/bakers/:bakerId/reviews', dialogs: { reply: 'Reply' } },
+  {
+    name: 'reviews',
+    path: '/bakers/:bakerId/reviews',
+    dialogs: { reply: 'Reply', menu: /^Options for / },
+  },
 
   { name: 'account', path: '/account' },
   {

@@ -29,7 +29,11 @@ const riderScreens: CatalogScreen[] = [
   { name: 'job picked up', path: '/jobs/:pickedUpOrderId', dialogs: { failure: 'Can’t deliver' } },
   { name: 'job delivered', path: '/jobs/:deliveredOrderId' },
   { name: 'history', path: '/history' },
-  { name: 'bakers', path: '/account/bakers', dialogs: { join: 'Join another baker' } },
+  {
+    name: 'bakers',
+    path: '/account/bakers',
+    dialogs: { join: 'Join another baker', unlink: /^Unlink/ },
+  },
 ];
 
 const emptyCustomerScreens: CatalogScreen[] = [
