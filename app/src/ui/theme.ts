@@ -73,7 +73,7 @@ export type Space = keyof typeof space;
 export const radius = { sm: 8, md: 14, lg: 22, round: 999 };
 export const TOUCH_SIZE = 44;
 export const HEADER_HEIGHT = 64;
-export const pageWidth = { narrow: 680, wide: 1160, wideTab: 1720 };
+export const pageWidth = { narrow: 680, wide: 1160, wideTab: 1400 };
 const WIDE_FROM = 960;
 
 /** The font scale limit for text in a box that can't grow, such as a header or a calendar cell. */

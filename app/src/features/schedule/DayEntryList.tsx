@@ -6,6 +6,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { BoardCard } from '../orders/BoardCard';
 import { OrderStatusTag } from '../orders/OrderStatusTag';
+import { VegMarkTag } from '../quotes/foodSafety/VegSymbol';
 import { isMarketOrder, type DayEntry } from './dayEntries';
 import { formatSizeAndWeight } from './format';
 import { OutsideOrderCard } from './OutsideOrderCard';
@@ -18,6 +19,7 @@ function EntryCard({ entry }: { entry: DayEntry }): ReactNode {
     <Row wrap>
       <OrderStatusTag order={entry} />
       {design && <Text variant="label">{formatSizeAndWeight(design.cake, weightKg)}</Text>}
+      {entry.vegMark && <VegMarkTag vegMark={entry.vegMark} />}
     </Row>
   );
   return <BoardCard order={entry} statusRow={statusRow} />;

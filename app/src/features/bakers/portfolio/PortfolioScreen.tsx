@@ -6,7 +6,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Grid } from '../../../ui/Grid';
 import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
-import { useIsWide } from '../../../ui/theme';
+import { useIsLargeText, useIsWide } from '../../../ui/theme';
 import { usePortfolio } from '../queries';
 import { t } from '../words';
 import { PortfolioTile } from './PortfolioTile';
@@ -14,7 +14,8 @@ import { UploadControls } from './UploadControls';
 
 export function PortfolioScreen(): ReactNode {
   const query = usePortfolio(useUser().id);
-  const columnCount = useIsWide() ? 4 : 2;
+  const phoneColumnCount = useIsLargeText() ? 1 : 2;
+  const columnCount = useIsWide() ? 4 : phoneColumnCount;
   const photoCount = query.data?.length ?? 0;
   return (
     <Screen
