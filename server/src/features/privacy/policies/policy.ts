@@ -2,7 +2,7 @@ import type { Database } from '../../../platform/database/connect';
 import type { DB } from '../../../platform/database/tables';
 
 interface Statement {
-  execute(): Promise<unknown>;
+  execute(): Promise<unknown[]>;
 }
 
 export interface PersonalDataPolicy {
