@@ -4,16 +4,12 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { httpClient } from '../../dev/httpClient';
 import { expectRefusal, marketForFile } from '../support/api';
 import { caseMarketOptions, endpointCases } from '../support/endpointCases';
-import {
-  createFixture,
-  PRIVATE_PHONE,
-  PRIVATE_TEXT,
-  uploadSmallPhoto,
-} from '../support/endpointCases/fixture';
+import { createFixture, PRIVATE_PHONE, PRIVATE_TEXT } from '../support/endpointCases/fixture';
 import { getField, listIdPaths, replaceField } from '../support/endpointCases/schemaFields';
 import { sampleAddress } from '../support/journey';
 import { runOperator } from '../support/operator';
 import { newBaker, newCustomer, newPerson, PASSWORD, type Person } from '../support/people';
+import { uploadSmallPhoto } from '../support/pictures';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 

@@ -3,15 +3,12 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, listErrorCodes, marketForFile } from '../support/api';
 import { sharedDesign } from '../support/journey';
 import { bandra, newBaker, newCustomer, newPerson, type Person } from '../support/people';
-import { blankPicture } from '../support/pictures';
+import { uploadSmallPhoto } from '../support/pictures';
 
 const market = await marketForFile();
-const photoBytes = await blankPicture(8, 8).jpeg().toBuffer();
-
-const uploadImage = async (owner: Person) => (await owner.uploadImage({ bytes: photoBytes })).id;
 
 const addPortfolioItem = async (baker: Person, caption?: string) =>
-  baker.savePortfolioItem({ imageId: await uploadImage(baker), caption });
+  baker.savePortfolioItem({ imageId: await uploadSmallPhoto(baker), caption });
 
 const listPortfolio = async (baker: Person) =>
   (await market.visitor.listPortfolio({ bakerId: baker.id, limit: 100 })).items;
@@ -122,7 +119,7 @@ describe('portfolio', () => {
 
   test('parallel requests fill exactly 30 items', async () => {
     const baker = await newBaker(market);
-    const imageIds = await Promise.all(Array.from({ length: 34 }, () => uploadImage(baker)));
+    const imageIds = await Promise.all(Array.from({ length: 34 }, () => uploadSmallPhoto(baker)));
     const errorCodes = await listErrorCodes(
       imageIds.map((imageId) => baker.savePortfolioItem({ imageId })),
     );
@@ -140,7 +137,7 @@ describe('portfolio', () => {
   });
 
   test('another user’s image cannot be added', async () => {
-    const imageId = await uploadImage(await newCustomer(market));
+    const imageId = await uploadSmallPhoto(await newCustomer(market));
     const baker = await newBaker(market);
     await expectRefusal(baker.savePortfolioItem({ imageId }), 'not_found');
   });

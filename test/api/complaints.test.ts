@@ -5,9 +5,9 @@ import { expectRefusal, listenAs, marketForFile } from '../support/api';
 import { createPayableOrder, payBaker, SAMPLE_EARNINGS_MINOR } from '../support/earnings';
 import { orderIn } from '../support/journey';
 import { mailsTo } from '../support/mail';
-import { uploadPhoto } from '../support/markedData/marks';
 import { runOperator } from '../support/operator';
 import { newBaker, newCustomer } from '../support/people';
+import { uploadSmallPhoto } from '../support/pictures';
 
 const operatorEmail = 'operator@example.com';
 const market = await marketForFile({ settings: { operatorEmail } });
@@ -45,7 +45,7 @@ async function createOrderWithComplaint(overrides = {}) {
 describe('opening a complaint', () => {
   test('the baker reads its text and photo', async () => {
     const context = await orderIn(market, 'delivered');
-    const imageId = await uploadPhoto(context.customer);
+    const imageId = await uploadSmallPhoto(context.customer);
     const { number } = await createComplaint(context, { imageIds: [imageId] });
     expect((await context.baker.listComplaints({ orderId: context.order.id })).items).toMatchObject(
       [
@@ -92,7 +92,7 @@ describe('opening a complaint', () => {
   test('refuses another user’s photo', async () => {
     const context = await orderIn(market, 'confirmed');
     await expectRefusal(
-      createComplaint(context, { imageIds: [await uploadPhoto(context.baker)] }),
+      createComplaint(context, { imageIds: [await uploadSmallPhoto(context.baker)] }),
       'not_found',
     );
   });
@@ -270,7 +270,9 @@ describe('erasure', () => {
 
   test('of the customer deletes the baker’s complaint photos too', async () => {
     const { baker, complaint } = await requestErasureDuringComplaint();
-    const { entries } = await addEntry(baker, complaint, { imageIds: [await uploadPhoto(baker)] });
+    const { entries } = await addEntry(baker, complaint, {
+      imageIds: [await uploadSmallPhoto(baker)],
+    });
     await settleComplaint(complaint);
     await market.sweep();
     expect((await fetch(market.url + entries[1].photos[0].url)).status).toBe(404);

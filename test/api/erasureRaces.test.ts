@@ -4,10 +4,10 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { mailCode } from '../../server/src/features/accounts/codes';
 import { eraseDueAccounts } from '../../server/src/features/privacy/erasure';
 import { expectRefusal, marketForFile } from '../support/api';
-import { smallPhoto, uploadSmallPhoto } from '../support/endpointCases/fixture';
 import { orderIn, sampleCake, sharedDesign } from '../support/journey';
 import { lockRow, lockTable, waitUntilBlocked } from '../support/locks';
 import { newBaker, newCustomer, type Person } from '../support/people';
+import { smallPhoto, uploadSmallPhoto } from '../support/pictures';
 
 const market = await marketForFile();
 

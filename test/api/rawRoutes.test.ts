@@ -7,8 +7,8 @@ import { API_PREFIX, DAY, endpoints, HOUR } from '@cake-market/contract';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createOperatorImageUrl } from '../../server/src/features/support/operatorImages';
 import { marketForFile } from '../support/api';
-import { smallPhoto, uploadSmallPhoto } from '../support/endpointCases/fixture';
 import { newCustomer } from '../support/people';
+import { smallPhoto, uploadSmallPhoto } from '../support/pictures';
 
 const parentDirectory = await mkdtemp(join(tmpdir(), 'cake-market-routes-'));
 afterAll(() => rm(parentDirectory, { recursive: true }));

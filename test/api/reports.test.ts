@@ -4,9 +4,9 @@ import { describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
 import { openQuote, orderIn, sharedDesign } from '../support/journey';
 import { mailsTo } from '../support/mail';
-import { uploadPhoto } from '../support/markedData/marks';
 import { runOperator } from '../support/operator';
 import { newBaker, newCustomer } from '../support/people';
+import { uploadSmallPhoto } from '../support/pictures';
 import { runGeneration } from '../support/previews';
 
 const operatorEmail = 'operator@example.com';
@@ -44,7 +44,7 @@ async function createBakerMessage() {
 async function createReview(rating = 1, given = {}) {
   const context = await orderIn(market, 'delivered', given);
   const { customer, baker, order } = context;
-  const imageId = await uploadPhoto(customer);
+  const imageId = await uploadSmallPhoto(customer);
   const { id } = await customer.reviewOrder({
     orderId: order.id,
     rating,
@@ -239,7 +239,7 @@ describe('hiding a preview', () => {
 describe('hiding a profile', () => {
   test('removes only the chosen parts of a bakery', async () => {
     const { customer, baker } = await sharedDesign(market);
-    await baker.savePortfolioItem({ imageId: await uploadPhoto(baker) });
+    await baker.savePortfolioItem({ imageId: await uploadSmallPhoto(baker) });
     await reportAndHide(customer, 'profile', baker.id, '--only', 'bio', 'portfolio');
     expect(await baker.getBakery()).toMatchObject({ businessName: 'Sample Bakes', bio: '' });
     expect((await customer.listPortfolio({ bakerId: baker.id })).items).toEqual([]);

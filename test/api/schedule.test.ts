@@ -3,9 +3,9 @@ import { atBusinessHour, businessDay, describeProblem, formatDay } from '@cake-m
 import { describe, expect, test } from 'vitest';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { buildQuoteTerms, openQuote, orderIn, sharedDesign, windowIn } from '../support/journey';
-import { uploadPhoto } from '../support/markedData/marks';
 import { markRefunded } from '../support/orders';
 import { bandra, newBaker, newCustomer, newPerson } from '../support/people';
+import { uploadSmallPhoto } from '../support/pictures';
 import { saveSampleOutsideOrder } from '../support/schedule';
 
 const market = await marketForFile();
@@ -221,7 +221,7 @@ describe('outside orders', () => {
 
   test('deletion removes the order and its photo', async () => {
     const baker = await createBaker();
-    const imageId = await uploadPhoto(baker);
+    const imageId = await uploadSmallPhoto(baker);
     const { id, image } = await saveSampleOutsideOrder(baker, { deliveryAt, imageId });
     await baker.deleteOutsideOrder({ id });
     await market.sweep();
@@ -240,7 +240,7 @@ describe('outside orders', () => {
   });
 
   test('another user’s image is refused', async () => {
-    const fields = { deliveryAt, imageId: await uploadPhoto(customer) };
+    const fields = { deliveryAt, imageId: await uploadSmallPhoto(customer) };
     await expectRefusal(saveSampleOutsideOrder(await createBaker(), fields), 'not_found');
   });
 

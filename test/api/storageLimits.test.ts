@@ -6,9 +6,9 @@ import {
 } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { expectRefusal, marketForFile } from '../support/api';
-import { smallPhoto, uploadSmallPhoto } from '../support/endpointCases/fixture';
 import { buildQuoteTerms, openQuote, sampleCake, sharedDesign } from '../support/journey';
 import { newBaker, newCustomer, type Person } from '../support/people';
+import { smallPhoto, uploadSmallPhoto } from '../support/pictures';
 
 const market = await marketForFile();
 const { db } = market.services;

@@ -10,3 +10,11 @@ export const samplePhoto = () => blankPicture().jpeg().toBuffer();
 export async function uploadSamplePhoto(owner: Client) {
   return owner.uploadImage({ bytes: await samplePhoto() });
 }
+
+/** Much quicker for the server to resize than `samplePhoto`. */
+export const smallPhoto = await blankPicture(8, 8).png().toBuffer();
+
+/** Returns the image's id. */
+export async function uploadSmallPhoto(owner: Client) {
+  return (await owner.uploadImage({ bytes: smallPhoto })).id;
+}

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mailedCode } from '../mail';
 import type { Market } from '../market';
 import { newCustomer, newEmail, PASSWORD } from '../people';
-import { smallPhoto, type EndpointCases } from './fixture';
+import { smallPhoto } from '../pictures';
+import type { EndpointCases } from './fixture';
 
 async function requestCodeForNewCustomer(market: Market) {
   const customer = await newCustomer(market);

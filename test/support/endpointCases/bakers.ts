@@ -1,6 +1,7 @@
 import { createConfirmedBaker, sampleUpiDestination } from '../earnings';
 import { bandra, newBaker, PASSWORD, type Person } from '../people';
-import { uploadSmallPhoto, type EndpointCase, type EndpointCases } from './fixture';
+import { uploadSmallPhoto } from '../pictures';
+import type { EndpointCase, EndpointCases } from './fixture';
 
 async function createPortfolioItem(baker: Person) {
   return (await baker.savePortfolioItem({ imageId: await uploadSmallPhoto(baker) })).id;

@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { NewMessage } from '@cake-market/contract';
 import { bandra, type Person } from '../people';
-import {
-  PRIVATE_TEXT,
-  uploadSmallPhoto,
-  type EndpointCase,
-  type EndpointCases,
-  type Fixture,
-} from './fixture';
+import { uploadSmallPhoto } from '../pictures';
+import { PRIVATE_TEXT, type EndpointCase, type EndpointCases, type Fixture } from './fixture';
 
 const inboxCase: EndpointCase = {
   async build({ baker, createChat }) {

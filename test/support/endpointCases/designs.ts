@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { sampleCake } from '../journey';
 import type { Market } from '../market';
 import { newCustomer } from '../people';
+import { uploadSmallPhoto } from '../pictures';
 import { runGeneration } from '../previews';
-import { uploadSmallPhoto, type EndpointCase, type EndpointCases } from './fixture';
+import type { EndpointCase, EndpointCases } from './fixture';
 
 const ownDesignCase: EndpointCase = {
   build: async ({ customer, createDesign }) => [customer, { id: await createDesign() }],

@@ -2,17 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Client, OrderStatus, ProblemCode } from '@cake-market/contract';
 import { openQuote, orderIn, sampleCake, sharedDesign } from '../journey';
 import type { Market } from '../market';
-import { newBaker, newCustomer, newRider, type Person } from '../people';
-import { blankPicture } from '../pictures';
+import { newBaker, newCustomer, newRider } from '../people';
 
 /** Fills the free-text fields that only the fixture's own users may read. */
 export const PRIVATE_TEXT = 'privatemark';
 export const PRIVATE_PHONE = '+919811100011';
-
-export const smallPhoto = await blankPicture(8, 8).png().toBuffer();
-
-export const uploadSmallPhoto = async (person: Person) =>
-  (await person.uploadImage({ bytes: smallPhoto })).id;
 
 /** A customer, her baker and the baker's riders, with factories for the data that they share. */
 export async function createFixture(market: Market) {

@@ -1,10 +1,11 @@
 import { endpoints, type Endpoint } from '@cake-market/contract';
 import type { MarketOptions } from '../market';
+import { smallPhoto } from '../pictures';
 import { accountCases } from './accounts';
 import { bakerCases } from './bakers';
 import { chatCases } from './chat';
 import { designCases } from './designs';
-import { smallPhoto, type EndpointCases } from './fixture';
+import type { EndpointCases } from './fixture';
 import { orderCases } from './orders';
 import { quoteCases } from './quotes';
 import { scheduleCases } from './schedule';

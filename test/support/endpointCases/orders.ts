@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { splitAddress } from '@cake-market/contract';
 import { sampleAddress } from '../journey';
 import { proposeChange } from '../orderChanges';
-import { PRIVATE_TEXT, uploadSmallPhoto, type EndpointCase, type EndpointCases } from './fixture';
+import { uploadSmallPhoto } from '../pictures';
+import { PRIVATE_TEXT, type EndpointCase, type EndpointCases } from './fixture';
 
 const unpaidOrderCase: EndpointCase = {
   build: async ({ customer, createOrder }) => [

@@ -2,8 +2,9 @@ import { atBusinessHour, businessDay } from '@cake-market/contract';
 import { windowIn } from '../journey';
 import type { Market } from '../market';
 import { newBaker } from '../people';
+import { uploadSmallPhoto } from '../pictures';
 import { saveSampleOutsideOrder } from '../schedule';
-import { PRIVATE_TEXT, uploadSmallPhoto, type EndpointCases, type Fixture } from './fixture';
+import { PRIVATE_TEXT, type EndpointCases, type Fixture } from './fixture';
 
 const getSampleDay = (market: Market) => businessDay(windowIn(market, 20));
 

@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sharedDesign } from '../journey';
 import { newBaker, type Person } from '../people';
+import { uploadSmallPhoto } from '../pictures';
 import { createPreview } from './designs';
-import {
-  PRIVATE_TEXT,
-  uploadSmallPhoto,
-  type EndpointCase,
-  type EndpointCases,
-  type Fixture,
-} from './fixture';
+import { PRIVATE_TEXT, type EndpointCase, type EndpointCases, type Fixture } from './fixture';
 
 async function createReview({ customer, createOrder }: Fixture) {
   const orderId = await createOrder('delivered');

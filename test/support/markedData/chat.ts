@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sampleCake } from '../journey';
 import { bandra, type Person } from '../people';
+import { uploadSmallPhoto } from '../pictures';
 import { runGeneration } from '../previews';
-import { marks, uploadPhoto } from './marks';
+import { marks } from './marks';
 
 export const markedLocality = { ...bandra, name: marks.customer.text, lat: marks.customer.lat };
 
@@ -19,7 +20,7 @@ async function createMarkedDesign(customer: Person, baker: Person) {
     message: text,
     notes: text,
     allergens: ['sesame'],
-    referencePhotoIds: [await uploadPhoto(customer), portfolio.items[0].image.id],
+    referencePhotoIds: [await uploadSmallPhoto(customer), portfolio.items[0].image.id],
   });
   await runGeneration(customer, id);
   return id;
@@ -33,7 +34,7 @@ export async function createMarkedChat(customer: Person, baker: Person) {
 
   for (const [role, sender] of Object.entries({ customer, baker })) {
     await sendMessage(sender, { type: 'text', body: marks[role].text });
-    await sendMessage(sender, { type: 'image', imageId: await uploadPhoto(sender) });
+    await sendMessage(sender, { type: 'image', imageId: await uploadSmallPhoto(sender) });
   }
   const { design } = await sendMessage(customer, {
     type: 'design',

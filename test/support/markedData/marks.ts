@@ -1,5 +1,4 @@
 import type { Person } from '../people';
-import { samplePhoto } from '../pictures';
 
 /** Values that identify one role's personal data anywhere in the database. */
 export const marks = {
@@ -15,8 +14,4 @@ export interface MarkedOrder {
   rider: Person;
   conversationId: string;
   orderId: string;
-}
-
-export async function uploadPhoto(person: Person) {
-  return (await person.uploadImage({ bytes: await samplePhoto() })).id;
 }

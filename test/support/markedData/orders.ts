@@ -1,6 +1,7 @@
 import { payOrder } from '../journey';
+import { uploadSmallPhoto } from '../pictures';
 import { markedLocality } from './chat';
-import { marks, uploadPhoto, type MarkedOrder } from './marks';
+import { marks, type MarkedOrder } from './marks';
 
 const sharedMark = `${marks.baker.text} for ${marks.customer.text}`;
 
@@ -23,15 +24,15 @@ export async function confirmMarkedOrder({ customer, baker, rider, orderId }: Ma
 export async function deliverMarkedOrder({ customer, baker, rider, orderId: id }: MarkedOrder) {
   await baker.moveOrder({ id, status: 'baking' });
   await baker.moveOrder({ id, status: 'ready' });
-  await baker.setOrderPhoto({ id, imageId: await uploadPhoto(baker) });
+  await baker.setOrderPhoto({ id, imageId: await uploadSmallPhoto(baker) });
   await rider.moveOrder({ id, status: 'picked_up' });
   await rider.moveOrder({ id, status: 'delivered' });
-  await rider.setOrderPhoto({ id, imageId: await uploadPhoto(rider) });
+  await rider.setOrderPhoto({ id, imageId: await uploadSmallPhoto(rider) });
   const review = await customer.reviewOrder({
     orderId: id,
     rating: 4,
     text: marks.customer.text,
-    imageId: await uploadPhoto(customer),
+    imageId: await uploadSmallPhoto(customer),
   });
   await baker.replyToReview({ id: review.id, reply: sharedMark });
 }

@@ -3,7 +3,8 @@ import { sampleUpiDestination } from '../earnings';
 import { mailedCode } from '../mail';
 import type { Market } from '../market';
 import { bandra, newBaker, newCustomer, newEmail, newRider, PASSWORD } from '../people';
-import { marks, uploadPhoto } from './marks';
+import { uploadSmallPhoto } from '../pictures';
+import { marks } from './marks';
 
 export async function createMarkedPeople(market: Market) {
   const { text, lat } = marks.baker;
@@ -33,6 +34,6 @@ export async function createMarkedPeople(market: Market) {
     holderName: text,
     upiId: `${text}@okbank`,
   });
-  await baker.savePortfolioItem({ imageId: await uploadPhoto(baker), caption: text });
+  await baker.savePortfolioItem({ imageId: await uploadSmallPhoto(baker), caption: text });
   return people;
 }

@@ -1,8 +1,9 @@
 import { businessDay } from '@cake-market/contract';
 import { windowIn } from '../journey';
 import type { Market } from '../market';
+import { uploadSmallPhoto } from '../pictures';
 import { saveSampleOutsideOrder } from '../schedule';
-import { marks, uploadPhoto, type MarkedOrder } from './marks';
+import { marks, type MarkedOrder } from './marks';
 
 export async function addMarkedScheduleData(market: Market, { baker }: MarkedOrder) {
   const { text } = marks.baker;
@@ -14,6 +15,6 @@ export async function addMarkedScheduleData(market: Market, { baker }: MarkedOrd
     flavor: text,
     message: text,
     notes: text,
-    imageId: await uploadPhoto(baker),
+    imageId: await uploadSmallPhoto(baker),
   });
 }

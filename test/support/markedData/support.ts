@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Market } from '../market';
 import { runOperator } from '../operator';
-import { marks, uploadPhoto, type MarkedOrder } from './marks';
+import { uploadSmallPhoto } from '../pictures';
+import { marks, type MarkedOrder } from './marks';
 
 const bothMarks = `${marks.customer.text} and ${marks.baker.text}`;
 
@@ -9,7 +10,7 @@ async function addMarkedComplaint(market: Market, { customer, baker, orderId }: 
   const createEntry = async (author) => ({
     id: randomUUID(),
     body: bothMarks,
-    imageIds: [await uploadPhoto(author)],
+    imageIds: [await uploadSmallPhoto(author)],
   });
   const { id, number } = await customer.createComplaint({
     orderId,
