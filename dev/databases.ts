@@ -80,7 +80,7 @@ export async function seedEmptyDatabase(
   );
 }
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
 }

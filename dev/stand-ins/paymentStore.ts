@@ -1,7 +1,7 @@
 import { appendFileSync, mkdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-export interface RecordStore<Item> {
+interface RecordStore<Item> {
   getRecord(ref: string): Item | undefined;
   listRecords(): Item[];
   saveRecord(record: Item): Item;

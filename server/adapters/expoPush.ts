@@ -5,7 +5,7 @@ import type { PushMessage, PushOutcome, PushSender } from '../src/providers';
 const MAX_MESSAGES_PER_REQUEST = 100;
 const MAX_RECEIPTS_PER_REQUEST = 1000;
 
-export interface ExpoPushOptions {
+interface ExpoPushOptions {
   /** Required only if the Expo project has push security enabled. */
   accessToken?: string;
   baseUrl?: string;

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import type { ImageGenerator } from '../src/providers';
 
 /** An optional field is sent only when set, because servers reject fields they don't support. */
-export interface OpenAiImageOptions {
+interface OpenAiImageOptions {
   /** Includes the version, for example `https://api.openai.com/v1`. */
   baseUrl: string;
   apiKey?: string;

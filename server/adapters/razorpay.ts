@@ -6,7 +6,7 @@ import { createRazorpayClient, type RazorpayClientOptions } from './razorpayClie
 import { cancelLink, createLink, findLink, verifyLink } from './razorpayLinks';
 import { createRefund, verifyRefund } from './razorpayRefunds';
 
-export interface RazorpayOptions extends RazorpayClientOptions {
+interface RazorpayOptions extends RazorpayClientOptions {
   webhookSecret: string;
 }
 

@@ -12,7 +12,7 @@ import { serveLiveUpdates } from './platform/live/sockets';
 import { createServices, type Installation, type Services } from './platform/services';
 import { runSweeps, startSweeps } from './platform/sweeps';
 
-export interface Server {
+interface Server {
   /** Not yet listening, so that the entry point can add to it. */
   http: FastifyInstance;
   services: Services;

@@ -4,6 +4,7 @@ import type { Conversations, DB } from '../../platform/database/tables';
 import type { Reader, Tx } from '../../platform/services';
 import { assertNewBusinessAllowed } from '../accounts/newBusiness';
 import { lockDesign } from '../designs/designs';
+import { requireBakery } from '../schedule/settings';
 import { assertBelowConversationLimit, isBelowMessageLimit } from './limits';
 
 export type ConversationRow = Selectable<Conversations>;
@@ -63,11 +64,7 @@ async function findOrCreateConversation(tx: Tx, key: ConversationKey): Promise<s
 /** Returns the conversation's id. It is absent from both lists until its first message. */
 export async function openConversation(tx: Tx, key: ConversationKey): Promise<string> {
   const { customerId, bakerId, designId } = key;
-  await tx.db
-    .selectFrom('bakers')
-    .select('userId')
-    .where('userId', '=', bakerId)
-    .executeTakeFirstOrThrow(notFound);
+  await requireBakery(tx, bakerId);
   await assertNewBusinessAllowed(tx, customerId, bakerId);
   if (designId) await lockDesign(tx, customerId, designId);
   return findOrCreateConversation(tx, key);

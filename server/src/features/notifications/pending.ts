@@ -13,7 +13,7 @@ import { isMuted, selectStoredSettings } from './settings';
 type IdQuery = SelectQueryBuilder<DB, 'notifications', { id: string }>;
 
 /** A notification rendered for delivery outside the app. */
-export interface Alert extends PushData {
+interface Alert extends PushData {
   userId: string;
   language: Language;
   text: string;

@@ -2,7 +2,7 @@ import type { Actor, Order, OrderStatus } from '@cake-market/contract';
 import type { Served } from '../../platform/http/route';
 import type { Reader, Tx } from '../../platform/services';
 
-export type OrderHistory = Served<Order['history']>;
+type OrderHistory = Served<Order['history']>;
 
 interface HistoryEntry {
   status: OrderStatus;

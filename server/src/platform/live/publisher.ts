@@ -7,7 +7,7 @@ export const HINT_CHANNEL = 'hints';
 
 export type Delivery = readonly [userId: string, hints: Hint[]];
 
-export interface Publisher {
+interface Publisher {
   publish(deliveries: Delivery[]): void;
   drained(): Promise<void>;
 }
