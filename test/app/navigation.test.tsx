@@ -162,3 +162,14 @@ test('opening a sheet dismisses the keyboard', async () => {
   await expectText('Discard your changes?');
   expect(dismissKeyboard).toHaveBeenCalled();
 });
+
+test('a confirmation above a sheet shares its native modal', async () => {
+  await openApp({ as: await newBaker(market), path: '/outside-orders/new' });
+  await fill('Customer’s name', 'Sample Customer');
+  await press(/Choose a date and time/);
+
+  openLink('/account');
+
+  await expectText('Discard your changes?');
+  await waitForModalCount(1);
+});

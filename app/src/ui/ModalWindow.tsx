@@ -1,4 +1,5 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { atom, useAtom } from 'jotai';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from './Toasts';
@@ -11,12 +12,13 @@ export interface ModalWindowProps {
   children: ReactNode;
 }
 
-const SetOverlayContext = createContext<((overlay: ModalWindowProps | null) => void) | null>(null);
+/** The props of each mounted `ModalWindow` by id, oldest first. */
+const openModalsAtom = atom(new Map<string, ModalWindowProps>());
 
-function NativeModal({ onClose, children }: ModalWindowProps): ReactNode {
-  const [overlay, setOverlay] = useState<ModalWindowProps | null>(null);
-  // The keyboard of an input on the screen below would otherwise take the modal's space.
-  useEffect(() => Keyboard.dismiss(), []);
+function NativeModal({ layers }: { layers: Map<string, ModalWindowProps> }): ReactNode {
+  const topLayer = [...layers.values()].at(-1);
+  // The keyboard of an input in a lower layer would otherwise take the top layer's space.
+  useEffect(() => Keyboard.dismiss(), [layers.size]);
 
   return (
     <Modal
@@ -24,14 +26,20 @@ function NativeModal({ onClose, children }: ModalWindowProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={overlay?.onClose ?? onClose}
+      onRequestClose={topLayer?.onClose}
     >
       {/* An Android modal is a separate window, above the app's gesture root and toasts. */}
       <GestureHandlerRootView>
-        <View aria-hidden={overlay !== null} collapsable={false} style={styles.content}>
-          <SetOverlayContext value={setOverlay}>{children}</SetOverlayContext>
-        </View>
-        {overlay && <View style={StyleSheet.absoluteFill}>{overlay.children}</View>}
+        {[...layers].map(([id, layer]) => (
+          <View
+            key={id}
+            aria-hidden={layer !== topLayer}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          >
+            {layer.children}
+          </View>
+        ))}
         {Platform.OS === 'android' && <Toasts />}
       </GestureHandlerRootView>
     </Modal>
@@ -39,18 +47,24 @@ function NativeModal({ onClose, children }: ModalWindowProps): ReactNode {
 }
 
 /**
- * Inside another modal, it renders as that modal's overlay. When two nested native modals unmount
- * together, iOS dismisses only the inner one, and the outer one then blocks every touch.
+ * The oldest instance renders all of them as layers of one native modal. iOS does not present a
+ * second sibling modal, and of two nested ones that unmount together it dismisses only the inner.
  */
 export function ModalWindow(props: ModalWindowProps): ReactNode {
-  const setOverlay = use(SetOverlayContext);
+  const id = useId();
+  const [openModals, setOpenModals] = useAtom(openModalsAtom);
 
   useEffect(() => {
-    setOverlay?.(props);
-    return (): void => setOverlay?.(null);
-  }, [setOverlay, props]);
+    setOpenModals((modals) => new Map(modals).set(id, props));
+  }, [id, props, setOpenModals]);
 
-  return setOverlay ? null : <NativeModal {...props} />;
+  useEffect(() => {
+    return (): void =>
+      setOpenModals((modals) => new Map([...modals].filter(([key]) => key !== id)));
+  }, [id, setOpenModals]);
+
+  const [oldestId] = openModals.keys();
+  if (oldestId !== id) return null;
+  // The atom is one render behind `props`, which would move the cursor of a controlled input.
+  return <NativeModal layers={new Map(openModals).set(id, props)} />;
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

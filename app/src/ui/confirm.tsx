@@ -27,7 +27,7 @@ export function cancelConfirmation(): void {
   store.set(pendingConfirmationAtom, null);
 }
 
-/** Resolves to true if the user confirms. iOS shows one sheet at a time, so close any other first. */
+/** Resolves to true if the user confirms. */
 export function confirm(confirmation: Confirmation): Promise<boolean> {
   cancelConfirmation();
   return new Promise((resolve) => store.set(pendingConfirmationAtom, { ...confirmation, resolve }));
