@@ -15,7 +15,9 @@ export function Spinner(): ReactNode {
   const { accent } = useColors();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      // React Native does not map `aria-label` for this component.
+      accessibilityLabel={t('loading')}
+      accessible
       color={accent}
       size="large"
       style={{ flexGrow: 1, padding: space.xl }}
