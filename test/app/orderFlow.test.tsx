@@ -68,6 +68,23 @@ describe('a customer', () => {
     await expectText('Baker 2 of 2');
   });
 
+  test('asks two bakers at once', async () => {
+    const locality = getIsolatedLocality(23);
+    await newBaker(market, { businessName: 'Sample First', locality });
+    await newBaker(market, { businessName: 'Sample Second', locality });
+    setDeviceLocation({ permission: 'granted', point: locality });
+    await openApp({ as: await newCustomer(market) });
+    await press('Birthday');
+    await press('Find a baker');
+
+    await press(/Sample First/, 'checkbox');
+    await press(/Sample Second/, 'checkbox');
+    await press('Ask 2 bakers');
+    await press('Send request');
+
+    await expectText('Waiting for 2 bakers to answer');
+  });
+
   test('chats with a baker live', async () => {
     const { customer, baker, conversationId } = await sharedDesign(market);
     await openApp({ as: customer });

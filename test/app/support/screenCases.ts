@@ -26,7 +26,8 @@ export async function createScreenCases(market: Market): Promise<ScreenCase[]> {
   const screenCases: ScreenCase[] = [];
   for (const [audienceName, { email, screens }] of Object.entries(catalog)) {
     const session = email && (await market.visitor.login({ email, password: DEMO_PASSWORD }));
-    for (const { name, path, trigger, dialogs } of screens) {
+    for (const { name, path, trigger, dialogs, isBrowserOnly } of screens) {
+      if (isBrowserOnly) continue;
       // Triggers do not run here, so such an entry would repeat another one.
       if (trigger && !dialogs && screens.some((other) => other.path === path && !other.trigger))
         continue;

@@ -13,6 +13,8 @@ export interface CatalogScreen {
   setUp?: (page: Page) => Promise<void>;
   /** Leads from `path` to a state that has no URL. */
   trigger?: Trigger;
+  /** Excludes the entry from Jest, which cannot run the `trigger` that its dialogs need. */
+  isBrowserOnly?: boolean;
   /** The screen's sheets, confirmations and photo viewers, by name. */
   dialogs?: Record<string, Trigger>;
 }
