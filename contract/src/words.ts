@@ -19,7 +19,8 @@ const noticeWords = defineWords('notices', englishOf(notices));
 const peopleWords = defineWords('people', { deleted: 'Deleted user' });
 
 export function describeProblem({ code, params }: Problem, language?: Language): string {
-  return problemWords(code, params, language);
+  // A newer server can send a code that this build does not know.
+  return problemWords(code in problems ? code : 'server_fault', params, language);
 }
 
 export function displayName(name: string | null, language?: Language): string {

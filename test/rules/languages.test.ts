@@ -47,6 +47,10 @@ describe.each(namespaces)('contract/src/locales/hi/%s.ts', (namespace, english) 
   });
 });
 
+test('an unknown problem code is described as a server fault', () => {
+  expect(describeProblem({ code: 'added_later' })).toBe(describeProblem({ code: 'server_fault' }));
+});
+
 test('a date parameter is formatted in the language of its message', async () => {
   await loadLanguage('hi');
   const problem = getDayProblem('closed', atBusinessHour('2027-01-09', 0))!;

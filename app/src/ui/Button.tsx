@@ -1,11 +1,12 @@
-import { createContext, use, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type View, type ViewProps } from 'react-native';
 import { useOnline } from '../platform/connection';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { radius, space, TOUCH_SIZE, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useFocusAfterBusy } from './useFocusAfterBusy';
 import { t } from './words';
 
 const colorsByKind = {
@@ -56,9 +57,12 @@ export function Button({
   const isDisabledOffline = !useOnline() && needsConnection;
   const isInButtonRow = use(IsInButtonRowContext);
   const { foreground, background } = colorsByKind[kind];
+  const ref = useRef<View>(null);
+  useFocusAfterBusy(ref, Boolean(busy));
   return (
     <Stack gap="xs" grow={grow} style={[styles.container, isInButtonRow && styles.rowItem]}>
       <Touchable
+        ref={ref}
         onPress={() => void onPress()}
         disabled={disabled || busy || isDisabledOffline}
         aria-label={label}

@@ -49,8 +49,8 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactNode {
         <OrderOverview order={order} />
       </Stack>
       <Stack grow={isWide}>
-        <Row>
-          <Text variant="small" color="muted" numberOfLines={1} grow>
+        <Row wrap justify="space-between">
+          <Text variant="small" color="muted" numberOfLines={1}>
             {t('card.reference', { number: order.number, name: displayName(order.baker.name) })}
           </Text>
           {order.totalMinor !== null && (

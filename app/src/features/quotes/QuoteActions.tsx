@@ -1,7 +1,8 @@
 import { isRefusal, type Conversation, type Order, type Quote } from '@cake-market/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
+import { useAction } from '../../platform/mutations';
 import { ActionButton } from '../../ui/ActionButton';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
@@ -11,36 +12,55 @@ import { ReasonButton } from './ReasonButton';
 import { RequestFreshQuoteButton } from './RequestFreshQuoteButton';
 import { t } from './words';
 
-/** Resolves to undefined if the design has an unpaid order and the customer keeps it. */
-async function acceptWithConfirmation(id: string): Promise<Order | undefined> {
+interface Acceptance {
+  id: string;
+  dropUnpaidOrder: boolean;
+}
+
+/** Resolves to null if the design has an unpaid order and `dropUnpaidOrder` is false. */
+async function tryAcceptQuote({ id, dropUnpaidOrder }: Acceptance): Promise<Order | null> {
   try {
-    return await acceptQuote({ id });
+    return await acceptQuote({ id, dropUnpaidOrder });
   } catch (error) {
-    if (!isRefusal(error, 'design_has_unpaid_order')) throw error;
-    const isConfirmed = await confirm({
-      title: t('dropOrder.title'),
-      body: t('dropOrder.body'),
-      confirmLabel: t('dropOrder.confirm'),
-    });
-    return isConfirmed ? acceptQuote({ id, dropUnpaidOrder: true }) : undefined;
+    if (!dropUnpaidOrder && isRefusal(error, 'design_has_unpaid_order')) return null;
+    throw error;
   }
+}
+
+function confirmDropOrder(): Promise<boolean> {
+  return confirm({
+    title: t('dropOrder.title'),
+    body: t('dropOrder.body'),
+    confirmLabel: t('dropOrder.confirm'),
+  });
 }
 
 export function AcceptButton({ quoteId, grow }: { quoteId: string; grow?: boolean }): ReactNode {
   const navigation = useNavigation();
-
-  async function acceptAndOpenCheckout(): Promise<void> {
-    const order = await acceptWithConfirmation(quoteId);
+  const { mutate, reset, isPending, data, variables } = useAction(async (input: Acceptance) => {
+    const order = await tryAcceptQuote(input);
     if (order) navigation.navigate('Checkout', { orderId: order.id });
-  }
+    return order;
+  });
+
+  // Asks once the button is idle, so that the dialog can return the focus to it.
+  const refusedQuoteId = data === null ? variables.id : undefined;
+  useEffect(() => {
+    if (!refusedQuoteId) return;
+    reset();
+    void confirmDropOrder().then(
+      (isConfirmed) => isConfirmed && mutate({ id: refusedQuoteId, dropUnpaidOrder: true }),
+    );
+  }, [refusedQuoteId, mutate, reset]);
 
   return (
-    <ActionButton
+    <Button
       small
       needsConnection
       grow={grow}
       label={t('accept')}
-      action={acceptAndOpenCheckout}
+      busy={isPending}
+      onPress={() => mutate({ id: quoteId, dropUnpaidOrder: false })}
     />
   );
 }

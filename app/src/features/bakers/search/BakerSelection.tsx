@@ -9,7 +9,7 @@ import { Button, IconButton } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { radius, space, themedStyles, TOUCH_SIZE } from '../../../ui/theme';
+import { radius, space, themedStyles, TOUCH_SIZE, useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { t } from '../words';
 import { useBakerSelection, type SelectedBaker } from './useBakerSelection';
@@ -68,13 +68,17 @@ export function BakerCardActions({ baker }: { baker: SelectedBaker }): ReactNode
 export function BakerSelectionFooter(): ReactNode {
   const navigation = useNavigation();
   const [bakers, setBakers] = useBakerSelection();
+  const isLargeText = useIsLargeText();
   return (
     <Row>
       <IconButton icon={X} label={t('selection.clear')} onPress={() => setBakers([])} />
-      <Text variant="caption" color="muted" numberOfLines={3} grow>
-        {bakers.map(({ businessName }) => businessName).join(', ')}
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color="muted" numberOfLines={3} grow>
+          {bakers.map(({ businessName }) => businessName).join(', ')}
+        </Text>
+      )}
       <Button
+        grow={isLargeText}
         label={t('selection.ask', { count: bakers.length })}
         onPress={() => navigation.navigate('AskBakers')}
       />

@@ -15,7 +15,7 @@ import { CountBadge } from '../../../ui/CountBadge';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { space } from '../../../ui/theme';
+import { space, useIsLargeText } from '../../../ui/theme';
 import { toggleValue } from '../../../ui/toggleValue';
 import { ColorDot } from '../ColorDot';
 import { t } from '../words';
@@ -72,6 +72,7 @@ function HexColorField({
 export function ColorsStep({ design, onCakeChange }: StepProps): ReactNode {
   const { colors } = design.cake;
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isFull = colors.length >= cakeLimits.colors;
   return (
     <>
@@ -91,7 +92,11 @@ export function ColorsStep({ design, onCakeChange }: StepProps): ReactNode {
                 selected={isSelected}
                 disabled={isFull && !isSelected}
                 onPress={() => onCakeChange({ colors: toggleValue(colors, hex) })}
-                style={[styles.swatch, { minWidth: MIN_SWATCH_WIDTH * fontScale }]}
+                style={[
+                  styles.swatch,
+                  isLargeText && styles.largeSwatch,
+                  { minWidth: MIN_SWATCH_WIDTH * fontScale },
+                ]}
               >
                 <ColorDot hex={hex} size={30} />
                 <Text variant="caption" center>
@@ -115,5 +120,6 @@ export function ColorsStep({ design, onCakeChange }: StepProps): ReactNode {
 
 const styles = StyleSheet.create({
   swatch: { width: '19%', gap: space.xs, paddingVertical: space.sm },
+  largeSwatch: { width: '49%' },
   position: { position: 'absolute', top: 2, right: 2 },
 });

@@ -11,10 +11,10 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Choice } from '../../../ui/Choice';
+import { Grid } from '../../../ui/Grid';
 import { Labelled } from '../../../ui/Labelled';
-import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { space } from '../../../ui/theme';
+import { space, useIsLargeText } from '../../../ui/theme';
 import { t } from '../words';
 import { GuestCountField } from './GuestCountField';
 import type { StepProps } from './steps';
@@ -32,9 +32,10 @@ function StackChoices({
   design: { cake },
   onCakeChange,
 }: StackChoicesProps): ReactNode {
+  const columnCount = useIsLargeText() ? 2 : stacks.length;
   return (
     <Labelled label={label}>
-      <Row role="radiogroup" aria-label={label} align="stretch">
+      <Grid role="radiogroup" aria-label={label} columnCount={columnCount}>
         {stacks.map((stack) => {
           const name = getName(stack);
           const dimensions = { ...stack, shape: cake.shape };
@@ -59,7 +60,7 @@ function StackChoices({
             </Choice>
           );
         })}
-      </Row>
+      </Grid>
     </Labelled>
   );
 }
@@ -87,4 +88,4 @@ export function SizeStep(props: StepProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ option: { flex: 1, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ option: { flexGrow: 1, paddingVertical: space.sm } });

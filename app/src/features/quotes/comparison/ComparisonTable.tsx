@@ -8,7 +8,14 @@ import { Button } from '../../../ui/Button';
 import { CountBadge } from '../../../ui/CountBadge';
 import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { MAX_FIXED_FONT_SCALE, radius, space, themedStyles, useIsWide } from '../../../ui/theme';
+import {
+  MAX_FIXED_FONT_SCALE,
+  radius,
+  space,
+  themedStyles,
+  useIsLargeText,
+  useIsWide,
+} from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { deliverToAtom } from '../../bakers/deliverTo';
 import { AcceptButton, ViewOrderButton } from '../QuoteActions';
@@ -18,6 +25,7 @@ import { t } from './words';
 
 /** Three columns fit a 320-point screen. Further ones scroll horizontally. */
 const MIN_COLUMN_WIDTH = 106;
+const MIN_LARGE_TEXT_COLUMN_WIDTH = 150;
 const LABEL_COLUMN_WIDTH = 200;
 
 function BakerHeader({
@@ -72,7 +80,8 @@ export function ComparisonTable({ requests }: { requests: ComparedRequest[] }): 
   const styles = useStyles();
   const isWide = useIsWide();
   const rows = buildComparisonRows(requests, useAtomValue(deliverToAtom));
-  const width = requests.length * MIN_COLUMN_WIDTH;
+  const columnWidth = useIsLargeText() ? MIN_LARGE_TEXT_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
+  const width = requests.length * columnWidth;
   return (
     <ScrollView horizontal bounces={false} contentContainerStyle={[styles.columns, { width }]}>
       <Stack gap="none" grow style={isWide && styles.wideTable}>
