@@ -18,8 +18,8 @@ function EntryCard({ entry }: { entry: DayEntry }): ReactNode {
   const statusRow = (
     <Row wrap>
       <OrderStatusTag order={entry} />
-      {design && <Text variant="label">{formatSizeAndWeight(design.cake, weightKg)}</Text>}
       {entry.vegMark && <VegMarkTag vegMark={entry.vegMark} />}
+      {design && <Text variant="label">{formatSizeAndWeight(design.cake, weightKg)}</Text>}
     </Row>
   );
   return <BoardCard order={entry} statusRow={statusRow} />;

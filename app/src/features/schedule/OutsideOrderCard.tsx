@@ -38,9 +38,9 @@ export function OutsideOrderCard({ order }: { order: OutsideOrder }): ReactNode 
       </PictureRow>
       <Row wrap>
         <Tag icon={NotebookPen} label={t('outside.title')} />
+        {order.vegMark && <VegMarkTag vegMark={order.vegMark} />}
         <Text variant="label">{formatSizeAndWeight(cake, order.weightKg)}</Text>
       </Row>
-      {order.vegMark && <VegMarkTag vegMark={order.vegMark} />}
       {message ? <Text variant="strong">{orderWords('card.message', { message })}</Text> : null}
       <DietaryTags cake={cake} />
       <IconLabel icon={UserRound} label={order.customerName} numberOfLines={1} />
