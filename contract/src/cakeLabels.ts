@@ -42,6 +42,7 @@ const t = defineWords('cake', {
   size_one: '{{size}} in',
   size_other: '{{size}} in, {{count}} tiers',
   'size.unset': 'No size yet',
+  weight: '{{weight}} kg',
   servings: 'About {{weight}} kg, serves {{servings}}',
   'description.title': '{{title}}, {{size}}.',
   'description.frosting': 'Frosting: {{frosting}}.',
@@ -69,6 +70,11 @@ export function formatCakeShape({ shape, customShape }: Cake): string | null {
 /** Example: "8 in, 2 tiers". */
 export function formatCakeSize({ size, tiers }: Pick<Cake, 'size' | 'tiers'>): string {
   return size ? t('size', { size, count: tiers }) : t('size.unset');
+}
+
+/** Example: "1.5 kg". */
+export function formatWeight(weightKg: number): string {
+  return t('weight', { weight: weightKg });
 }
 
 /** Example: "About 1.5 kg, serves 15". Empty when `size` is null. */

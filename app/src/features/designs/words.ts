@@ -94,7 +94,6 @@ export const t = defineWords('designs', {
     'One cake won’t serve that many. Pick the largest and tell the baker in the notes.',
   'size.guests.suggestion': 'For {{guestCount}} we suggest {{size}}.',
   'size.width': 'Width of the bottom tier',
-  'size.weight': '{{weight}} kg',
   'size.servings': 'Serves {{servings}}',
   'size.tiers_one': '1 tier',
   'size.tiers_other': '{{count}} tiers',

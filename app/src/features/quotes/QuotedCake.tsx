@@ -1,4 +1,4 @@
-import type { Quote } from '@cake-market/contract';
+import { formatWeight, type Quote } from '@cake-market/contract';
 import type { ReactNode } from 'react';
 import { DetailRow } from '../../ui/DetailRow';
 import { Text } from '../../ui/Text';
@@ -15,9 +15,7 @@ export function QuotedCake({ quote }: { quote: Quote }): ReactNode {
         </Text>
       ) : null}
       {foodSafety && <FoodSafetySummary foodSafety={foodSafety} />}
-      {weightKg !== null && (
-        <DetailRow label={t('weight')} value={t('weightKg', { weight: weightKg })} />
-      )}
+      {weightKg !== null && <DetailRow label={t('weight')} value={formatWeight(weightKg)} />}
     </>
   );
 }

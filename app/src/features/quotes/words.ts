@@ -9,7 +9,6 @@ export const t = defineWords('quotes', {
   'status.withdrawn': 'Withdrawn',
   'status.closed': 'Closed',
   weight: 'Weight',
-  weightKg: '{{weight}} kg',
   delivery: 'Delivery',
   collection: 'Collection',
   'collection.note': 'For collection, with no delivery',

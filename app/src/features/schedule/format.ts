@@ -3,9 +3,9 @@ import {
   formatCakeServings,
   formatCakeSize,
   formatDay,
+  formatWeight,
   type Cake,
 } from '@cake-market/contract';
-import { t } from './words';
 
 export function formatCalendarDay(day: string): string {
   return formatDay(atBusinessHour(day, 0));
@@ -17,6 +17,6 @@ export function joinParts(parts: (string | null)[]): string {
 
 /** Falls back to the estimated weight when `weightKg` is null. */
 export function formatSizeAndWeight(cake: Cake, weightKg: number | null): string {
-  const weight = weightKg ? t('weight', { weight: weightKg }) : formatCakeServings(cake);
+  const weight = weightKg ? formatWeight(weightKg) : formatCakeServings(cake);
   return joinParts([cake.size && formatCakeSize(cake), weight]);
 }

@@ -47,7 +47,6 @@ export const t = defineWords('schedule', {
   'day.close': 'Close this date',
   'day.open': 'Open this date',
   'day.print': 'Print bake sheet',
-  weight: '{{weight}} kg',
 
   'sheet.title': 'Bake sheet for {{day}}',
   'sheet.summary_one': '1 cake · Printed {{printedAt}}',

@@ -36,6 +36,7 @@ export default {
   size_one: '{{size}} इंच',
   size_other: '{{size}} इंच, {{count}} टियर',
   'size.unset': 'साइज़ तय नहीं',
+  weight: '{{weight}} किलो',
   servings: 'करीब {{weight}} किलो, {{servings}} लोग',
   'description.title': '{{title}}, {{size}}।',
   'description.frosting': 'फ़्रॉस्टिंग: {{frosting}}।',

@@ -85,7 +85,6 @@ export default {
   'size.guests.tooMany': 'इतने लोगों के लिए एक केक कम पड़ेगा। सबसे बड़ा चुनें और नोट में बेकर को बता दें।',
   'size.guests.suggestion': '{{guestCount}} मेहमानों के लिए हमारा सुझाव: {{size}}।',
   'size.width': 'सबसे नीचे के टियर की चौड़ाई',
-  'size.weight': '{{weight}} किलो',
   'size.servings': '{{servings}} लोग',
   'size.tiers_one': '{{count}} टियर',
   'size.tiers_other': '{{count}} टियर',

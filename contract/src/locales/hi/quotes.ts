@@ -7,7 +7,6 @@ export default {
   'status.withdrawn': 'वापस लिया',
   'status.closed': 'बंद',
   weight: 'वज़न',
-  weightKg: '{{weight}} किलो',
   delivery: 'डिलीवरी',
   collection: 'पिकअप',
   'collection.note': 'खुद लेना होगा, डिलीवरी नहीं होगी',

@@ -43,7 +43,6 @@ export default {
   'day.close': 'यह तारीख बंद करें',
   'day.open': 'यह तारीख खोलें',
   'day.print': 'बेकिंग शीट प्रिंट करें',
-  weight: '{{weight}} किलो',
   'sheet.title': '{{day}} की बेकिंग शीट',
   'sheet.summary_one': '{{count}} केक · प्रिंट: {{printedAt}}',
   'sheet.summary_other': '{{count}} केक · प्रिंट: {{printedAt}}',

@@ -3,6 +3,7 @@ import {
   estimateWeightKg,
   formatCakeServings,
   formatCakeSize,
+  formatWeight,
   getMaxTiers,
   listStacks,
   sizes,
@@ -52,7 +53,7 @@ function StackChoices({
                 {name}
               </Text>
               <Text variant="caption" center>
-                {t('size.weight', { weight: estimateWeightKg(dimensions) })}
+                {formatWeight(estimateWeightKg(dimensions))}
               </Text>
               <Text variant="caption" color="muted" center>
                 {t('size.servings', { servings: estimateServings(dimensions) })}

@@ -1,6 +1,5 @@
-import type { ComparedRequest, Place, Quote } from '@cake-market/contract';
+import { formatWeight, type ComparedRequest, type Place, type Quote } from '@cake-market/contract';
 import { getIngredientLabel } from '../foodSafety/labels';
-import { t as quoteWords } from '../words';
 import {
   createDeadlineCell,
   createDistanceCell,
@@ -82,7 +81,7 @@ export function buildComparisonRows(
     createQuoteRow(t('vegMark'), createVegMarkCell),
     ...createRestrictionRows(quotes),
     createQuoteRow(t('weight'), ({ weightKg }) =>
-      weightKg === null ? null : { text: quoteWords('weightKg', { weight: weightKg }) },
+      weightKg === null ? null : { text: formatWeight(weightKg) },
     ),
     { label: t('rating'), createCell: createRatingCell },
     { label: t('distance'), createCell: (request) => createDistanceCell(request, deliverTo) },
