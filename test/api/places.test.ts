@@ -1,7 +1,8 @@
 import { getDistanceKm } from '@cake-market/contract';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { expectFieldRefusal, marketForFile } from '../support/api';
 import { bandra, newCustomer } from '../support/people';
+import { holdoutSpellings, tuningSpellings } from './placesHindiReference';
 import { holdoutLocalities, tuningLocalities } from './placesReference';
 
 const market = await marketForFile();
@@ -112,5 +113,80 @@ describe.each([
   test('at most 2% of first matches are more than 10 km off', async () => {
     const wrongCount = (await measureErrors(localities)).filter((km) => km > 10).length;
     expect(wrongCount / localities.length).toBeLessThanOrEqual(0.02);
+  });
+});
+
+describe('in an Indian script', () => {
+  test.each([
+    ['बांद्रा वेस्ट', 'Bandra West'],
+    ['बांद्रा पश्चिम', 'Bandra West'],
+    ['बांद्रा वे', 'Bandra West'],
+    ['bandra वेस्ट, Mumbai', 'Bandra West'],
+    ['लाजपत नगर दिल्ली', 'Lajpat Nagar, Delhi'],
+    ['कोरमंगला', 'Koramangala'],
+    ['कोरमंगला बैंगलोर', 'Koramangala'],
+    ['कोरमं', 'Koramangala'],
+    ['मॉडल टा', 'Model Town'],
+    ['कोथरूड पु', 'Kothrud'],
+    ['फ्लैट 2, नमूना सोसाइटी, पौड रोड, कोथरूड, पुणे, महाराष्ट्र', 'Kothrud'],
+    ['सेक्टर 62 नोएडा', 'Sector 62, Noida'],
+    ['नोएडा सेक्टर ६२', 'Sector 62, Noida'],
+    ['सेक्टर 62, नोएडा, उत्तर प्रदेश, भारत', 'Sector 62, Noida'],
+    ['डीएलएफ़ फ़ेज़ 3', 'DLF Phase 3'],
+    ['पहा\u095cगंज', 'Paharganj'],
+    ['पहा\u0921\u093cगंज', 'Paharganj'],
+    ['ऋषिकेश', 'Rishikesh'],
+    ['গড়িয়াহাট', 'Gariahat'],
+    ['નવરંગપુરા', 'Navrangpura'],
+    ['ಕೋರಮಂಗಲ', 'Koramangala'],
+    ['కూకట్\u200cపల్లి', 'Kukatpally'],
+  ])('%j has the same first match as %j', async (query, latinQuery) => {
+    const [expectedName] = await searchNames(latinQuery);
+    expect(expectedName).toBeDefined();
+    expect((await searchNames(query))[0]).toBe(expectedName);
+  });
+
+  test.each([
+    'कोथरूड, मुंबई',
+    'कोलाबा, कोलकाता',
+    'सेक्टर 999 नोएडा',
+    'नमूना लेआउट, तुमकुर रोड, बेंगलुरु',
+    'रोहिणी, बैंगलोर',
+    'नमूना हिल्स',
+    'मेरा घर',
+    '\u094d',
+  ])('returns no match for %j', async (query) => {
+    expect(await searchNames(query)).toEqual([]);
+  });
+});
+
+/** Returns the km between both first matches, or null if the Hindi has none, for each Latin match. */
+async function measureHindiErrors(spellings) {
+  const errorsKm = [];
+  for (const { latinQuery, hindiQuery } of spellings) {
+    const [expected] = (await customer.searchPlaces({ q: latinQuery })).items;
+    const [actual] = (await customer.searchPlaces({ q: hindiQuery })).items;
+    if (expected) errorsKm.push(actual ? getDistanceKm(actual, expected) : null);
+  }
+  return errorsKm;
+}
+
+describe.each([
+  ['tuning', tuningSpellings],
+  ['holdout', holdoutSpellings],
+])('on the Hindi %s list', (_listName, spellings) => {
+  let errorsKm;
+  beforeAll(async () => {
+    errorsKm = await measureHindiErrors(spellings);
+  });
+
+  test('at least 90% of first matches are within 5 km of the Latin match', () => {
+    const accurateCount = errorsKm.filter((km) => km !== null && km <= 5).length;
+    expect(accurateCount / errorsKm.length).toBeGreaterThanOrEqual(0.9);
+  });
+
+  test('at most 2% of first matches are more than 5 km from the Latin match', () => {
+    const wrongCount = errorsKm.filter((km) => km !== null && km > 5).length;
+    expect(wrongCount / errorsKm.length).toBeLessThanOrEqual(0.02);
   });
 });

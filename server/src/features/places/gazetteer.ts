@@ -1,4 +1,5 @@
 import { getDistanceKm, type Place, type Point } from '@cake-market/contract';
+import { memoize } from 'es-toolkit/function';
 
 /** At this population, a city's centre is too imprecise to stand for an address in it. */
 export const LARGE_CITY_POPULATION = 1_000_000;
@@ -73,6 +74,22 @@ function findLowerBound(sortedKeys: string[], target: string): number {
     else high = middle;
   }
   return low;
+}
+
+const listRegionKeys = memoize((regions: Region[]): string[] => {
+  const keys = regions.flatMap(({ cityKey, districtKey, stateKey }) => [
+    cityKey,
+    districtKey,
+    stateKey,
+  ]);
+  return [...new Set(keys)].sort();
+});
+
+/** Whether the key of any entry, city, district or state starts with `prefix`. */
+export function isKeyPrefix({ columns, regions }: Gazetteer, prefix: string): boolean {
+  return [columns.key, listRegionKeys(regions)].some((keys) =>
+    keys[findLowerBound(keys, prefix)]?.startsWith(prefix),
+  );
 }
 
 export function findByKey(gazetteer: Gazetteer, key: string): Entry[] {

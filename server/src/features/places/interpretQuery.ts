@@ -8,13 +8,14 @@ import {
   type Gazetteer,
   type Region,
 } from './gazetteer';
-import { tokenizeText, toSearchKey } from './searchKey';
-
-/** The token between two parts of an address. */
-export const SEPARATOR = ',';
+import { isIndic } from './phonemes';
+import { SEPARATOR, tokenizeText, toSearchKey } from './searchKey';
+import { listAreaKeys } from './spellings';
 
 /** An address names its locality near the end, so earlier tokens are ignored. */
 const MAX_QUERY_TOKEN_COUNT = 40;
+/** Lower, because a token in an Indian script has many spellings to look up. */
+const MAX_INDIC_QUERY_TOKEN_COUNT = 16;
 const MAX_SUFFIX_TOKEN_COUNT = 8;
 const MIN_CITY_POPULATION = 20_000;
 const MIN_INCOMPLETE_CITY_WEIGHT = 5;
@@ -97,15 +98,17 @@ function trimSeparators(tokens: string[]): string[] {
 export function tokenizeQuery(query: string): string[] {
   const parts = query.split(/[,;]/).map(tokenizeText);
   const tokens = parts.filter((part) => part.length > 0).flatMap((part) => [...part, SEPARATOR]);
-  return trimSeparators(tokens.slice(-MAX_QUERY_TOKEN_COUNT));
+  const maxTokenCount = isIndic(query) ? MAX_INDIC_QUERY_TOKEN_COUNT : MAX_QUERY_TOKEN_COUNT;
+  return trimSeparators(tokens.slice(-maxTokenCount));
 }
 
 /** Reads `queryTokens` as "city name", as in "Noida Sector 62". */
 export function interpretCityFirst(gazetteer: Gazetteer, queryTokens: string[]): Interpretation[] {
-  const key = toSearchKey(queryTokens.slice(0, 1));
-  const city = findByKey(gazetteer, key).some(isLargeCity) && parseCity(gazetteer, key, false);
   const tokens = trimSeparators(queryTokens.slice(1));
-  return city && tokens.length > 0 ? [{ ...city, tokens }] : [];
+  return listAreaKeys(gazetteer, queryTokens.slice(0, 1)).flatMap((key) => {
+    const city = findByKey(gazetteer, key).some(isLargeCity) && parseCity(gazetteer, key, false);
+    return city && tokens.length > 0 ? [{ ...city, tokens }] : [];
+  });
 }
 
 /**
@@ -122,14 +125,15 @@ export function interpretNameFirst(
     const results: Interpretation[] = [];
     for (let count = 1; count < tokens.length && count <= MAX_SUFFIX_TOKEN_COUNT; count++) {
       if (tokens.at(-count) === SEPARATOR) break;
-      const key = toSearchKey(tokens.slice(-count));
-      const suffix = parseSuffix(gazetteer, key, allowPrefix && tokens === queryTokens);
-      if (!suffix) continue;
-      results.push({
-        tokens: trimSeparators(tokens.slice(0, -count)),
-        areaFilters: [...source.areaFilters, ...suffix.areaFilters],
-        cityKey: suffix.cityKey,
-      });
+      for (const key of listAreaKeys(gazetteer, tokens.slice(-count))) {
+        const suffix = parseSuffix(gazetteer, key, allowPrefix && tokens === queryTokens);
+        if (!suffix) continue;
+        results.push({
+          tokens: trimSeparators(tokens.slice(0, -count)),
+          areaFilters: [...source.areaFilters, ...suffix.areaFilters],
+          cityKey: suffix.cityKey,
+        });
+      }
     }
     return results;
   }

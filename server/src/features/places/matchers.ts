@@ -6,8 +6,11 @@ import {
   type Entry,
   type Gazetteer,
 } from './gazetteer';
-import { SEPARATOR, type Interpretation } from './interpretQuery';
-import { toSearchKey } from './searchKey';
+import type { Interpretation } from './interpretQuery';
+import { completeLastWord, translateWord } from './loanWords';
+import { isIndic } from './phonemes';
+import { SEPARATOR, toSearchKey } from './searchKey';
+import { listSpellings, type Spelling } from './spellings';
 
 export interface Match {
   entry: Entry;
@@ -20,7 +23,10 @@ const WHOLE_WORD_BONUS = 1.5;
 const SAME_CITY_BONUS = 1;
 const EXACT_SPELLING_BONUS = 0.7;
 const PENALTY_PER_MISSING_CHARACTER = 0.03;
+const PENALTY_PER_SPELLING_COST = 1;
 const MIN_VILLAGE_PREFIX_LENGTH = 4;
+/** A short prefix with an irregular spelling starts too many unrelated names. */
+const MIN_IRREGULAR_PREFIX_LENGTH = 7;
 const MIN_CONSONANT_COUNT = 4;
 const MAX_NAME_TOKEN_COUNT = 4;
 const MIN_UNPUNCTUATED_ADDRESS_TOKEN_COUNT = 4;
@@ -35,23 +41,45 @@ function filterByArea(entries: Entry[], { areaFilters }: Interpretation): Entry[
   return entries.filter((entry) => areaFilters.every((isInArea) => isInArea(entry)));
 }
 
-/** Matches names that equal or start with the tokens. */
-export function matchName(gazetteer: Gazetteer, interpretation: Interpretation): Match[] {
-  const { tokens, cityKey } = interpretation;
-  const key = toSearchKey(tokens.filter((token) => token !== SEPARATOR));
+/** There are so many villages that an irregular spelling would match one by chance. */
+function filterBySpellingCost(entries: Entry[], cost: number): Entry[] {
+  return cost === 0 ? entries : entries.filter((entry) => entry.weight >= MIN_URBAN_WEIGHT);
+}
+
+function matchSpelling(
+  gazetteer: Gazetteer,
+  interpretation: Interpretation,
+  { tokens, key, cost }: Spelling,
+): Match[] {
+  const { cityKey } = interpretation;
   const minWeight = key.length < MIN_VILLAGE_PREFIX_LENGTH ? MIN_URBAN_WEIGHT : 0;
-  const entries = [...findByKey(gazetteer, key), ...findByPrefix(gazetteer, key, minWeight)];
+  const allowPrefix = cost === 0 || key.length >= MIN_IRREGULAR_PREFIX_LENGTH;
+  const entries = [
+    ...findByKey(gazetteer, key),
+    ...(allowPrefix ? findByPrefix(gazetteer, key, minWeight) : []),
+  ];
   const cityNames = cityKey ? findByKey(gazetteer, cityKey).map(({ name }) => name) : [];
   const text = tokens.join(' ');
-  return filterByArea(entries, interpretation).map((entry) => {
+  const isRecordedIndicName = isIndic(key);
+  return filterByArea(filterBySpellingCost(entries, cost), interpretation).map((entry) => {
     const name = entry.name.toLowerCase();
     let score = entry.weight - (entry.key.length - key.length) * PENALTY_PER_MISSING_CHARACTER;
     if (entry.key === key) score += EXACT_KEY_BONUS;
     if (name.startsWith(`${text} `)) score += WHOLE_WORD_BONUS;
-    if (name.startsWith(text)) score += EXACT_SPELLING_BONUS;
+    if (name.startsWith(text) || isRecordedIndicName) score += EXACT_SPELLING_BONUS;
     if (cityNames.includes(entry.region.city)) score += SAME_CITY_BONUS;
-    return { entry, score };
+    return { entry, score: score - cost * PENALTY_PER_SPELLING_COST };
   });
+}
+
+/** Matches names that equal or start with the tokens. */
+export function matchName(gazetteer: Gazetteer, interpretation: Interpretation): Match[] {
+  let matches: Match[] = [];
+  for (const tokens of [interpretation.tokens, ...completeLastWord(interpretation.tokens)]) {
+    for (const spelling of listSpellings(gazetteer, tokens))
+      matches = matches.concat(matchSpelling(gazetteer, interpretation, spelling));
+  }
+  return matches;
 }
 
 function removeVowels(key: string): string {
@@ -77,21 +105,26 @@ export function matchSpellingVariant(
 export function matchAddressPart(gazetteer: Gazetteer, interpretation: Interpretation): Match[] {
   const { tokens, cityKey } = interpretation;
   const allowUndelimited = cityKey && tokens.length >= MIN_UNPUNCTUATED_ADDRESS_TOKEN_COUNT;
+  const words = tokens.map(translateWord);
   const matches: Match[] = [];
   for (let end = 1; end <= tokens.length; end++) {
-    const nextToken = tokens[end] ?? SEPARATOR;
+    const nextToken = words[end] ?? SEPARATOR;
     if (ROAD_WORD.test(nextToken)) continue;
     for (let start = Math.max(0, end - MAX_NAME_TOKEN_COUNT); start < end; start++) {
       const nameTokens = tokens.slice(start, end);
+      if (nameTokens.includes(SEPARATOR)) continue;
       const isDelimited =
-        BOUNDARY_TOKEN.test(tokens[start - 1] ?? SEPARATOR) && BOUNDARY_TOKEN.test(nextToken);
+        BOUNDARY_TOKEN.test(words[start - 1] ?? SEPARATOR) && BOUNDARY_TOKEN.test(nextToken);
       if (!isDelimited && !allowUndelimited) continue;
-      if (nameTokens.length === 1 && BOUNDARY_TOKEN.test(nameTokens.join(''))) continue;
+      if (nameTokens.length === 1 && BOUNDARY_TOKEN.test(words[start] as string)) continue;
 
       const bonus = (isDelimited ? EXACT_KEY_BONUS : 0) + nameTokens.length + end / tokens.length;
-      const entries = filterByArea(findByKey(gazetteer, toSearchKey(nameTokens)), interpretation);
-      for (const entry of entries) {
-        if (!isLargeCity(entry)) matches.push({ entry, score: entry.weight + bonus });
+      for (const { key, cost } of listSpellings(gazetteer, nameTokens)) {
+        const entries = filterBySpellingCost(findByKey(gazetteer, key), cost);
+        for (const entry of filterByArea(entries, interpretation)) {
+          const score = entry.weight + bonus - cost * PENALTY_PER_SPELLING_COST;
+          if (!isLargeCity(entry)) matches.push({ entry, score });
+        }
       }
     }
   }

@@ -1,6 +1,9 @@
 // The gazetteer file stores search keys, so rebuild it after changing this module.
 import { toLatinDigits } from '@cake-market/contract';
 
+/** The token between two parts of an address. */
+export const SEPARATOR = ',';
+
 const ABBREVIATIONS = new Map(
   Object.entries({
     cantt: 'cantonment',
