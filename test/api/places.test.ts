@@ -136,6 +136,8 @@ describe('in an Indian script', () => {
     ['पहा\u095cगंज', 'Paharganj'],
     ['पहा\u0921\u093cगंज', 'Paharganj'],
     ['ऋषिकेश', 'Rishikesh'],
+    ['बीड', 'Beed'],
+    ['मंडी', 'Mandi, Himachal Pradesh'],
     ['গড়িয়াহাট', 'Gariahat'],
     ['નવરંગપુરા', 'Navrangpura'],
     ['ಕೋರಮಂಗಲ', 'Koramangala'],

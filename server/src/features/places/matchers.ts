@@ -20,6 +20,8 @@ export interface Match {
 
 const EXACT_KEY_BONUS = 2;
 const WHOLE_WORD_BONUS = 1.5;
+/** A town's recorded name in an Indian script is more certain than any transliteration. */
+const RECORDED_NAME_BONUS = 1.3;
 const SAME_CITY_BONUS = 1;
 const EXACT_SPELLING_BONUS = 0.7;
 const PENALTY_PER_MISSING_CHARACTER = 0.03;
@@ -65,6 +67,7 @@ function matchSpelling(
     const name = entry.name.toLowerCase();
     let score = entry.weight - (entry.key.length - key.length) * PENALTY_PER_MISSING_CHARACTER;
     if (entry.key === key) score += EXACT_KEY_BONUS;
+    if (entry.key === key && isRecordedIndicName) score += RECORDED_NAME_BONUS;
     if (name.startsWith(`${text} `)) score += WHOLE_WORD_BONUS;
     if (name.startsWith(text) || isRecordedIndicName) score += EXACT_SPELLING_BONUS;
     if (cityNames.includes(entry.region.city)) score += SAME_CITY_BONUS;

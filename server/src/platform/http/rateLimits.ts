@@ -24,6 +24,7 @@ const requestsPerHour: Partial<Record<string, number>> = {
   // The most expensive reads.
   getEarningsStatement: 60,
   getShopLink: 1000,
+  searchPlaces: 4000,
 } satisfies Partial<Record<keyof typeof endpoints, number>>;
 
 /** Reduces an IPv6 address to its /64 prefix, because one subscriber controls that whole range. */
