@@ -101,6 +101,9 @@ export const devanagariTypography = {
   display: { fontFamily: SANS, fontSize: 28, lineHeight: 42, fontWeight: '600' },
   title: { fontFamily: SANS, fontSize: 21, lineHeight: 32, fontWeight: '600' },
   heading: { fontFamily: SANS, fontSize: 18, lineHeight: 27, fontWeight: '600' },
+  // A Devanagari font without a medium weight renders 500 as regular.
+  strong: { ...typography.strong, fontWeight: '600' },
+  label: { ...typography.label, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';

@@ -103,7 +103,7 @@ export const t = defineWords('bakers', {
   'prices.size': '{{size}} inch',
   'prices.saved': 'Base prices saved',
   'prices.note': 'Starting prices for one tier. Your quote depends on the design.',
-  'prices.none': 'No prices listed. Share a design to get a quote.',
+  'prices.none': 'No prices listed. Each design gets its own quote.',
 
   'portfolio.title': 'Portfolio',
   'portfolio.more': 'More cakes',

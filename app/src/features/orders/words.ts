@@ -108,7 +108,7 @@ export const t = defineWords('orders', {
   'section.collection': 'Collection',
   'address.landmark': 'Landmark: {{landmark}}',
   'address.surprise': 'It’s a surprise: the rider calls the buyer',
-  'address.rider': 'Your rider is {{name}}.',
+  'address.rider': 'Your rider: {{name}}',
   'address.atCheckout': 'You’ll give the address at checkout.',
   'address.afterPayment': 'You’ll see the full address once the order is paid.',
   'collection.customer': 'You’ll see the baker’s address here once baking starts.',

@@ -66,7 +66,7 @@ function PortfolioPhoto({ baker, items, item, style }: PortfolioPhotoProps): Rea
 export function PortfolioCover({ baker }: { baker: Baker }): ReactNode {
   const query = usePortfolio(baker.id);
   return (
-    <Card flush>
+    <Card flush style={query.data?.length === 0 && styles.emptyCover}>
       <Loaded
         query={query}
         placeholder={
@@ -124,6 +124,7 @@ export function PortfolioGallery({ baker }: { baker: Baker }): ReactNode {
 
 const styles = StyleSheet.create({
   coverPhoto: { flex: 1 },
+  emptyCover: { flexGrow: 1, justifyContent: 'center' },
   noPhotos: { padding: space.xl },
   tile: { width: '100%', aspectRatio: 1, borderRadius: radius.md },
 });

@@ -8,7 +8,7 @@ import { BuilderPicture } from './BuilderPicture';
 /** Below this height, as on a small phone with the keyboard open, the controls get all the space. */
 const MIN_HEIGHT_WITH_PICTURE = 300;
 const NARROW_PICTURE_HEIGHT_RATIO = 0.34;
-const WIDE_PICTURE_WIDTH_RATIO = 0.44;
+const WIDE_PICTURE_WIDTH_RATIO = 0.42;
 
 interface BuilderLayoutProps {
   cake: Cake;
