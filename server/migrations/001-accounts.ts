@@ -6,7 +6,7 @@ export default /* sql */ `
   create table users (
     id uuid primary key default gen_random_uuid(),
     role role not null,
-    email text unique,
+    email text,
     email_confirmed_at timestamptz,
     password_hash text,
     name text,
@@ -21,6 +21,9 @@ export default /* sql */ `
     ) stored,
     check ((email is null) = (erased_at is not null))
   );
+  -- Partial, so that PostgreSQL doesn't count email as a key. An update of a key waits for the
+  -- key-share lock that each of the user's writes holds, and can deadlock with them.
+  create unique index on users (email) where email is not null;
   create index on users (deletion_requested_at)
     where deletion_requested_at is not null and erased_at is null;
 

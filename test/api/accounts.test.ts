@@ -2,6 +2,7 @@ import { DAY } from '@cake-market/contract';
 import { describe, expect, test } from 'vitest';
 import { httpClient } from '../../dev/httpClient';
 import { createViewerFinder } from '../../server/src/features/accounts/sessionLookup';
+import { scopeToUser } from '../../server/src/platform/userScope';
 import { expectFieldRefusal, expectRefusal, marketForFile } from '../support/api';
 import { newCustomer, newEmail, PASSWORD } from '../support/people';
 
@@ -157,5 +158,15 @@ describe('sessions', () => {
     expect(
       await rename({ origin: market.url, 'x-account-id': 'the account of an older tab' }),
     ).toBe(401);
+  });
+});
+
+test('an e-mail change does not wait for the user’s other writes, which would deadlock', async () => {
+  const customer = await newCustomer(market);
+  const email = newEmail();
+  await scopeToUser(market.services, { userId: customer.id }).transact(async () => {
+    const request = customer.changeEmail({ email, currentPassword: PASSWORD });
+    await expect.poll(() => customer.getMe()).toMatchObject({ email });
+    await request;
   });
 });
