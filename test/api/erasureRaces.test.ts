@@ -153,6 +153,19 @@ describe('during a user’s erasure, another user cannot', () => {
     expect(await request).toMatchObject({ design: { referencePhotos: [] } });
   });
 
+  test.each([
+    ['customer', 'baker'],
+    ['baker', 'customer'],
+  ])('send the %s a message', async (recipientRole, senderRole) => {
+    const people = { customer: await newCustomer(market), baker: await newBaker(market) };
+    const conversation = await people.customer.openConversation({ bakerId: people.baker.id });
+    const message = { conversationId: conversation.id, id: randomUUID(), type: 'text', body: 'Hi' };
+    const request = sendDuringErasure(people[recipientRole], () =>
+      people[senderRole].sendMessage(message),
+    );
+    await expectRefusal(request, 'chat_closed');
+  });
+
   test('leave her a notification', async () => {
     const { customer, baker, order } = await orderIn(market, 'cancelled');
     const complaint = { id: randomUUID(), orderId: order.id, category: 'other', body: 'Sample' };

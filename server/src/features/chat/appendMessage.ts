@@ -45,7 +45,7 @@ export const contentColumns = [
 type InsertParameters = MessageValues & NotificationValues & { isExemptFromLimit: boolean };
 
 /**
- * One statement that locks the sender and the conversation, takes the next number, inserts the
+ * One statement that locks both users and the conversation, takes the next number, inserts the
  * message and upserts the recipient's notification. It returns no row if `id` exists, the sender is
  * erased or not a participant, the conversation is full or the recipient is unreachable.
  * `isDispatchScheduled` is null if the upsert was a no-op.
@@ -53,9 +53,15 @@ type InsertParameters = MessageValues & NotificationValues & { isExemptFromLimit
 const insertMessage = prepared<InsertParameters>()((db, bind) => {
   const isFromCustomer = sql<boolean>`customer_id = ${bind('senderId')}`;
   const recipientId = sql<string>`case when ${isFromCustomer} then baker_id else customer_id end`;
+  // Waits for her erasure before locking the conversation, which the erasure also updates.
+  const reachableRecipient = db
+    .selectFrom('users')
+    .where('users.id', '=', recipientId)
+    .where('erasedAt', 'is', null)
+    .where('suspendedAt', 'is', null)
+    .forKeyShare();
   const advanceConversation = db
     .updateTable('conversations')
-    .from('users as recipient')
     .set({
       lastMessageNumber: sql`last_message_number + 1`,
       lastMessageAt: bind('sentAt'),
@@ -67,11 +73,9 @@ const insertMessage = prepared<InsertParameters>()((db, bind) => {
     .where((eb) => eb.or([isBelowMessageLimit, bind('isExemptFromLimit')]))
     .where(sql<boolean>`${bind('senderId')} in (customer_id, baker_id)`)
     .where(sql<boolean>`not exists (select from messages where id = ${bind('id')})`)
-    .where('recipient.id', '=', recipientId)
-    .where('recipient.erasedAt', 'is', null)
-    .where('recipient.suspendedAt', 'is', null)
+    .where((eb) => eb.exists(reachableRecipient))
     .where((eb) => eb.not(isClosedByBlock))
-    .returning(['lastMessageNumber', 'recipient.id as recipientId']);
+    .returning(['lastMessageNumber', recipientId.as('recipientId')]);
   const content = sql.join(contentColumns.map((column) => bind(column)));
   const insertRow = db
     .insertInto('messages')
