@@ -5,10 +5,11 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { tablePolicies } from '../../server/src/features/privacy/policies';
 import { expectRefusal, marketForFile } from '../support/api';
 import { createPayableOrder, payBaker } from '../support/earnings';
-import { orderIn } from '../support/journey';
+import { orderIn, sampleCake, sharedDesign } from '../support/journey';
 import { createMarkedData } from '../support/markedData';
 import { marks, type MarkedOrder } from '../support/markedData/marks';
 import { newBaker, newCustomer, PASSWORD, type Person } from '../support/people';
+import { uploadSmallPhoto } from '../support/pictures';
 
 const market = await marketForFile();
 
@@ -168,6 +169,28 @@ test('the FSSAI number of an erased baker leaves her orders', async () => {
   await eraseAccount(baker);
   expect(await listTablesContaining(fssaiNumber)).toEqual([]);
 });
+
+test.each(['design', 'design copy'])(
+  'a deleted portfolio photo is removed with the erased %s that last used it',
+  async (usage) => {
+    const [customer, baker] = [await newCustomer(market), await newBaker(market)];
+    const imageId = await uploadSmallPhoto(baker);
+    await baker.savePortfolioItem({ imageId });
+    const cake = { ...sampleCake, referencePhotoIds: [imageId] };
+    if (usage === 'design') {
+      await customer.saveDesign({ id: randomUUID(), ...cake });
+    } else {
+      const { design } = await sharedDesign(market, { customer, baker, cake });
+      await customer.saveDesign({ id: design.id, referencePhotoIds: [] });
+    }
+    await baker.deletePortfolioItem({ imageId });
+    await market.sweep();
+
+    await eraseAccount(customer);
+
+    expect(await listFilesOfImages([imageId])).toEqual([]);
+  },
+);
 
 test('a delivered order of an erased baker asks for no review', async () => {
   const { customer, baker, order } = await orderIn(market, 'delivered');

@@ -6,6 +6,7 @@ import { releaseImages } from '../media/images';
 import { unlinkUser } from '../staff/links';
 import { isErasureBlocked } from './blockers';
 import { tablePolicies } from './policies';
+import { listReferencedImageIds } from './policies/designs';
 import { listComplaintImageIds } from './policies/support';
 
 /** Includes photos that other users took for the user's orders. */
@@ -42,6 +43,7 @@ async function publishErasure(tx: Tx, userId: string): Promise<void> {
 async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   await releaseImages(tx, await listImageIds(tx, userId));
   await releaseImages(tx, await listComplaintImageIds(tx.db, userId));
+  await releaseImages(tx, await listReferencedImageIds(tx.db, userId));
   await clearAwaitsBaker(tx, { customerId: userId });
   await unlinkUser(tx, userId);
   for (const policy of Object.values(tablePolicies)) {

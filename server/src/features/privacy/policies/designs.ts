@@ -48,3 +48,20 @@ export const designPolicies = {
   },
   previewGenerations: 'no_personal_data',
 } satisfies TablePolicies;
+
+/** Erasure must release these, because a design can be the last use of a baker's deleted photo. */
+export async function listReferencedImageIds(db: Database, userId: string): Promise<string[]> {
+  const designIds = db.selectFrom('designs').select('id').where('customerId', '=', userId);
+  const copyPhotos = db
+    .selectFrom('designCopyPhotos')
+    .innerJoin('designCopies', 'designCopies.id', 'designCopyId')
+    .select('imageId')
+    .where('designId', 'in', designIds);
+  const rows = await db
+    .selectFrom('designImages')
+    .select('imageId')
+    .where('designId', 'in', designIds)
+    .union(copyPhotos)
+    .execute();
+  return rows.map(({ imageId }) => imageId);
+}
