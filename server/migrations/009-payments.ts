@@ -39,6 +39,9 @@ export default /* sql */ `
     capture_id uuid not null references payment_captures,
     order_id uuid not null references orders,
     amount_minor integer not null check (amount_minor > 0),
+    -- The part that a chargeback returned to the customer before the refund was paid.
+    charged_back_minor integer not null default 0 check (charged_back_minor between 0 and amount_minor),
+    due_minor integer not null generated always as (amount_minor - charged_back_minor) stored,
     reason refund_reason not null,
     -- Idempotency key of the attempt in flight. Null before it and after a definite failure.
     attempt_id uuid,

@@ -10,14 +10,14 @@ async function printPendingRefunds({ services, output }: OperatorContext): Promi
   const refunds = await services.db
     .selectFrom('refunds')
     .innerJoin('orders', 'orders.id', 'refunds.orderId')
-    .select(['refunds.id', 'orders.number as order', 'failureCount', 'amountMinor', 'nextCheckAt'])
+    .select(['refunds.id', 'orders.number as order', 'failureCount', 'dueMinor', 'nextCheckAt'])
     .where('completedAt', 'is', null)
     .orderBy('refunds.createdAt')
     .execute();
   output.table(
-    refunds.map(({ amountMinor, nextCheckAt, ...refund }) => ({
+    refunds.map(({ dueMinor, nextCheckAt, ...refund }) => ({
       ...refund,
-      amount: formatRupees(amountMinor),
+      amount: formatRupees(dueMinor),
       nextAttempt: formatMoment(nextCheckAt),
     })),
   );

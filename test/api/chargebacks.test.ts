@@ -96,6 +96,47 @@ describe('a chargeback that covers an unpaid refund', () => {
   });
 });
 
+describe('a chargeback that covers part of a failed ₹400 refund', () => {
+  /** The first ₹1,200 of the chargebacks is the part of the payment that was not refunded. */
+  async function chargeBackAndRetry(...amounts: string[]) {
+    const fixture = await startRefund(market, 'failed');
+    for (const rupees of amounts) await recordChargeback(fixture, rupees);
+    standIn.setRefundOutcome('completed');
+    await runSweepsAfter(market, DAY);
+    return fixture;
+  }
+
+  test.each([
+    ['the remainder', ['1300'], 300_00],
+    ['the remainder after two chargebacks', ['1300', '50'], 250_00],
+    ['at least the provider’s minimum', ['1599.50'], 1_00],
+  ])('leaves the provider %s to pay', async (_title, amounts, expectedMinor) => {
+    const fixture = await chargeBackAndRetry(...amounts);
+    expect(await listProviderRefunds(market, fixture)).toMatchObject([
+      { state: 'failed' },
+      { state: 'completed', amountMinor: expectedMinor },
+    ]);
+  });
+
+  test('costs the marketplace only the gateway fee', async () => {
+    expect(await getLedgerBalances(market, await chargeBackAndRetry('1300'))).toEqual({
+      gateway: 32_00,
+      gateway_fees: -32_00,
+    });
+  });
+
+  test('is deducted once from the amount that the operator sees after another failure', async () => {
+    const fixture = await startRefund(market, 'failed');
+    await recordChargeback(fixture, '1300');
+    await runSweepsAfter(market, DAY);
+    const [refunds] = (await runOperator(market, 'refunds', 'list')).tables;
+    expect(refunds.find(({ id }) => id === fixture.refundId)).toMatchObject({
+      failureCount: 2,
+      amount: '₹300',
+    });
+  });
+});
+
 describe('a chargeback on an order that was paid twice', () => {
   /** The refund of the second payment fails. */
   async function payTwice() {

@@ -20,8 +20,8 @@ interface Reversal extends Source {
   refundableMinor: number;
 }
 
-/** Who paid a refund: the provider, the operator by transfer, or the customer's bank. */
-export type FundingAccount = 'gateway' | 'bank' | 'chargeback_losses';
+/** Who paid a refund: the provider, or the operator by transfer. */
+export type FundingAccount = 'gateway' | 'bank';
 
 function getPostingIds(
   order: LedgerOrder,
@@ -84,16 +84,21 @@ export async function postRefund(tx: Tx, order: LedgerOrder, refund: Reversal): 
   await postCommissionReversal(tx, order, refund);
 }
 
+/** `chargedBackMinor` reached the customer through her bank, so it is no longer a loss. */
 export function postRefundSettlement(
   tx: Tx,
-  refund: Source & { orderId: string },
+  refund: Source & { orderId: string; chargedBackMinor: number; dueMinor: number },
   fundingAccount: FundingAccount,
 ): Promise<void> {
   return insertPosting(tx, {
     kind: 'refund_settlement',
     sourceId: refund.id,
     orderId: refund.orderId,
-    amounts: { refunds_payable: -refund.amountMinor, [fundingAccount]: refund.amountMinor },
+    amounts: {
+      refunds_payable: -refund.amountMinor,
+      chargeback_losses: refund.chargedBackMinor,
+      [fundingAccount]: refund.dueMinor,
+    },
   });
 }
 

@@ -4,7 +4,7 @@ import { postChargeback } from '../ledger/postings';
 import { notifyUser } from '../notifications/notifyUser';
 import type { OrderRow } from '../orders/orderRows';
 import { reduceRefundableAmount, type CaptureRow } from './refunds';
-import { completeRefundIfChargedBack, listRefunds, lockRefund } from './refundSettlement';
+import { deductChargebacks, listRefunds, lockRefund } from './refundSettlement';
 
 export interface NewChargeback {
   /** The provider's id for the dispute, used as the idempotency key. */
@@ -51,11 +51,11 @@ async function assertChargeable(
 }
 
 /** Skips a refund with an unresolved attempt, which the provider may still pay. */
-async function completeChargedBackRefunds(tx: Tx, orderId: string): Promise<void> {
+async function reduceUnpaidRefunds(tx: Tx, orderId: string): Promise<void> {
   for (const { id } of await listRefunds(tx, orderId)) {
     const locked = await lockRefund(tx, id);
     const { completedAt, attemptId } = locked.refund;
-    if (!completedAt && !attemptId) await completeRefundIfChargedBack(tx, locked);
+    if (!completedAt && !attemptId) await deductChargebacks(tx, locked);
   }
 }
 
@@ -82,7 +82,7 @@ export async function recordChargeback(
     .returning('id')
     .executeTakeFirstOrThrow();
   const bakerShareMinor = await postChargeback(tx, order, { id, amountMinor, refundableMinor });
-  await completeChargedBackRefunds(tx, order.id);
+  await reduceUnpaidRefunds(tx, order.id);
   if (bakerShareMinor === 0) return;
 
   await reduceRefundableAmount(tx, order, capture, bakerShareMinor);

@@ -20,13 +20,13 @@ export const refundAlertJob = defineOperatorMailJob<RefundAlert>(
   'refund-alert',
   async ({ db, log }, { refundId, cause }) => {
     log.error({ refundId, cause }, 'Refund failed repeatedly');
-    const { orderNumber, amountMinor, failureCount, nextCheckAt } = await db
+    const { orderNumber, dueMinor, failureCount, nextCheckAt } = await db
       .selectFrom('refunds')
       .innerJoin('orders', 'orders.id', 'refunds.orderId')
-      .select(['orders.number as orderNumber', 'amountMinor', 'failureCount', 'nextCheckAt'])
+      .select(['orders.number as orderNumber', 'dueMinor', 'failureCount', 'nextCheckAt'])
       .where('refunds.id', '=', refundId)
       .executeTakeFirstOrThrow();
-    const amount = formatRupees(amountMinor);
+    const amount = formatRupees(dueMinor);
     const nextAttempt = formatMoment(nextCheckAt);
     return {
       subject: t('subject', { orderNumber }),

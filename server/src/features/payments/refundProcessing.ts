@@ -9,7 +9,7 @@ import { getPaymentProvider, PROVIDER_BATCH_SIZE } from './provider';
 import { refundAlertJob } from './refundAlert';
 import {
   completeRefund,
-  completeRefundIfChargedBack,
+  deductChargebacks,
   lockRefund,
   updateRefund,
   type LockedRefund,
@@ -65,7 +65,7 @@ async function recordFailure(tx: Tx, locked: LockedRefund): Promise<void> {
     unresolvedCallCount: 0,
     nextCheckAt: later(tx.clock.now(), Math.min(delay, MAX_RETRY_DELAY)),
   });
-  if (await completeRefundIfChargedBack(tx, locked)) return;
+  if (await deductChargebacks(tx, locked)) return;
   if (failureCount >= ALERT_FAILURE_COUNT) {
     await enqueue(tx, refundAlertJob, { refundId: refund.id, cause: 'failed' });
   }
@@ -106,11 +106,10 @@ async function processRefund(services: Services, refund: LeasedRefund): Promise<
     .select('providerRef as captureRef')
     .where('id', '=', refund.captureId)
     .executeTakeFirstOrThrow();
-  const { attemptId, amountMinor } = refund;
   const result = await getPaymentProvider(services).createRefund({
-    attemptId,
+    attemptId: refund.attemptId,
     captureRef,
-    amountMinor,
+    amountMinor: refund.dueMinor,
   });
   await services.transact((tx) => recordAttemptResult(tx, refund, result));
 }

@@ -1,4 +1,5 @@
-import { notFound, Refusal } from '@cake-market/contract';
+import { MIN_REFUND_MINOR, notFound, Refusal } from '@cake-market/contract';
+import { sumBy } from 'es-toolkit/math';
 import type { Selectable, Updateable } from 'kysely';
 import { violates } from '../../platform/database/sql';
 import type { Refunds } from '../../platform/database/tables';
@@ -33,12 +34,17 @@ export async function lockRefund(tx: Tx, refundId: string): Promise<LockedRefund
   return { order, refund };
 }
 
-export async function updateRefund(
+export function updateRefund(
   { db }: Tx,
   refundId: string,
   changes: Updateable<Refunds>,
-): Promise<void> {
-  await db.updateTable('refunds').set(changes).where('id', '=', refundId).execute();
+): Promise<RefundRow> {
+  return db
+    .updateTable('refunds')
+    .set(changes)
+    .where('id', '=', refundId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export async function completeRefund(
@@ -56,15 +62,32 @@ export async function completeRefund(
   publishOrderChange(tx, order);
 }
 
+/** The order's chargeback loss, less the deductions that are posted when their refunds complete. */
+async function getDeductibleLoss(reader: Reader, orderId: string): Promise<number> {
+  const lossMinor = await getChargebackLoss(reader, orderId);
+  const refunds = await listRefunds(reader, orderId);
+  const unpaidRefunds = refunds.filter((refund) => !refund.completedAt);
+  return lossMinor - sumBy(unpaidRefunds, (refund) => refund.chargedBackMinor);
+}
+
 /**
- * Completes an unpaid refund whose amount a chargeback has already returned to the customer, so
- * that she is not paid twice. Returns true if it did.
+ * Deducts what chargebacks have returned to the customer from an unpaid refund with no attempt in
+ * flight, so that she is not paid twice. Returns true if that completed the refund.
  */
-export async function completeRefundIfChargedBack(tx: Tx, locked: LockedRefund): Promise<boolean> {
-  const lossMinor = await getChargebackLoss(tx, locked.order.id);
-  if (lossMinor < locked.refund.amountMinor) return false;
-  await completeRefund(tx, locked, 'chargeback_losses');
-  return true;
+export async function deductChargebacks(tx: Tx, { order, refund }: LockedRefund): Promise<boolean> {
+  const lossMinor = await getDeductibleLoss(tx, order.id);
+  if (lossMinor >= refund.dueMinor) {
+    const updated = await updateRefund(tx, refund.id, { chargedBackMinor: refund.amountMinor });
+    await completeRefund(tx, { order, refund: updated }, 'gateway');
+    return true;
+  }
+  // The provider rejects a refund below MIN_REFUND_MINOR.
+  const deductionMinor = Math.min(lossMinor, refund.dueMinor - MIN_REFUND_MINOR);
+  if (deductionMinor > 0) {
+    const chargedBackMinor = refund.chargedBackMinor + deductionMinor;
+    await updateRefund(tx, refund.id, { chargedBackMinor });
+  }
+  return false;
 }
 
 /**

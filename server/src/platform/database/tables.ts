@@ -512,8 +512,10 @@ export interface Refunds {
   attemptId: string | null;
   bankReference: string | null;
   captureId: string;
+  chargedBackMinor: Generated<number>;
   completedAt: Date | null;
   createdAt: Date;
+  dueMinor: Generated<number>;
   failureCount: Generated<number>;
   id: Generated<string>;
   nextCheckAt: Date;
