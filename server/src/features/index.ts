@@ -18,7 +18,10 @@ import { site } from './site/routes';
 import { staff } from './staff/routes';
 import { support } from './support/routes';
 
-/** Sweeps run in this order. Media is last, to delete the images that the others release. */
+/**
+ * `server.sweep` runs the sweeps in this order, so media deletes the images that the others
+ * release. In production each sweep has its own timer, and none may rely on the order.
+ */
 export const features: Feature[] = [
   site,
   accounts,
