@@ -10,7 +10,7 @@ import { t } from './words';
 function Bar({ fraction, isFullWidth }: { fraction: number; isFullWidth?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.track, isFullWidth && styles.fullWidth]}>
+    <View style={[styles.track, isFullWidth ? styles.fullWidth : styles.remainingWidth]}>
       <View style={[styles.bar, { flex: Math.max(fraction, 0) }]} />
     </View>
   );
@@ -45,8 +45,9 @@ export function MonthlyChart({ months }: Pick<Earnings, 'months'>): ReactNode {
 const useStyles = themedStyles((colors) => ({
   month: { minWidth: 40 },
   fullWidth: { width: '100%' },
+  // With `flexGrow` alone, Yoga would measure the longest bar as wide as the whole row.
+  remainingWidth: { flex: 1 },
   track: {
-    flexGrow: 1,
     flexDirection: 'row',
     borderRadius: radius.round,
     backgroundColor: colors.sunken,
