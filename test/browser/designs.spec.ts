@@ -155,6 +155,12 @@ test('a starter reaches the Bakers tab in two taps', async ({ openApp, market })
   await expect(shown(page, 'Red velvet heart cake').last()).toBeVisible();
 });
 
+test('a link to a late step scrolls its tab into view', async ({ openBuilder }) => {
+  const { page } = await openBuilder('notes');
+
+  await expect(tab(page, 'Extras')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('autosave keeps a trailing space in the field', async ({ openBuilder }) => {
   const { customer, id, page } = await openBuilder('theme');
   await field(page, 'Theme').fill('Jungle ');

@@ -42,13 +42,13 @@ export function useNearbyBakers(search: BakerSearch): PagedQuery<NearbyBaker> {
   );
 }
 
-/** One page holds a full portfolio. */
 const getPortfolioKey = (bakerId: string): QueryKey => ['bakers', bakerId, 'portfolio'];
 
 export function getCachedPortfolio(bakerId: string): PortfolioItem[] {
   return queryClient.getQueryData(getPortfolioKey(bakerId)) ?? [];
 }
 
+/** One page holds a full portfolio. */
 export function usePortfolio(bakerId: string): UseQueryResult<PortfolioItem[]> {
   return useLiveQuery({
     queryKey: getPortfolioKey(bakerId),

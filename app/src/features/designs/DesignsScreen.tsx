@@ -1,8 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { PagedQuery } from '../../platform/queries';
-import { useIsOnScreen } from '../../platform/useIsOnScreen';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section, Stack } from '../../ui/layout';
@@ -10,7 +8,6 @@ import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useIsWide } from '../../ui/theme';
 import { DesignCard } from './DesignCard';
-import type { DesignView } from './designView';
 import { useDesigns } from './queries';
 import { StarterList } from './StarterList';
 import { useStartDesign } from './useStartDesign';
@@ -20,16 +17,8 @@ import { t } from './words';
 const WINDOW_WIDTH_PER_COLUMN = 320;
 const MAX_COLUMN_COUNT = 6;
 
-/** Ignores changes while the builder covers the list, so that an edit renders only one sketch. */
-function useVisibleDesigns(): PagedQuery<DesignView> {
-  const query = useDesigns();
-  const [data, setData] = useState(query.data);
-  if (useIsOnScreen() && data !== query.data) setData(query.data);
-  return { ...query, data } as PagedQuery<DesignView>;
-}
-
 export function DesignsScreen(): ReactNode {
-  const designs = useVisibleDesigns();
+  const designs = useDesigns();
   const startDesign = useStartDesign();
   const isWide = useIsWide();
   const { width } = useWindowDimensions();

@@ -11,7 +11,7 @@ import { t } from './words';
 
 const PICTURE_SIZE = 132;
 
-/** Memoized, because its parent re-renders on every edit in the builder. */
+/** Memoized, so that a change to the list of designs does not redraw these sketches. */
 export const StarterList = memo(function StarterList({ bakerId }: { bakerId?: string }): ReactNode {
   const startDesign = useStartDesign(bakerId);
   const isWide = useIsWide();
