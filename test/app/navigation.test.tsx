@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { http, passthrough } from 'msw';
-import { Keyboard, Modal } from 'react-native';
+import { http, HttpResponse, passthrough } from 'msw';
+import { Keyboard, Modal, TextInput } from 'react-native';
+import { describeProblem } from '@cake-market/contract';
+import { PagedList } from '../../app/src/ui/PagedList';
 import { orderIn, sharedDesign } from '../support/journey';
 import { newBaker, newCustomer } from '../support/people';
 import {
@@ -11,28 +13,34 @@ import {
   network,
   openApp,
   openLink,
+  openTab,
   press,
   waitForModalCount,
 } from './support/app';
-import { getLocationPromptCount } from './support/maps';
+import { getLocationPromptCount, setDeviceLocation } from './support/maps';
 
 const expectTitle = (name: string | RegExp) => screen.findByRole('heading', { name });
 
-/** Holds every POST request until the returned function is called. */
-function holdPostRequests() {
+const createServerError = () =>
+  HttpResponse.json({ error: { code: 'server_fault' } }, { status: 500 });
+const SERVER_ERROR_TEXT = describeProblem({ code: 'server_fault' });
+
+/** Holds every POST and PUT request until the returned function is called. */
+function holdWriteRequests(createResponse: () => Response = passthrough) {
   let releaseRequests: () => void;
   const released = new Promise<void>((resolve) => (releaseRequests = resolve));
-  network.use(http.post(`${market.url}/*`, () => released.then(passthrough)));
+  const resolver = () => released.then(createResponse);
+  network.use(http.post(`${market.url}/*`, resolver), http.put(`${market.url}/*`, resolver));
   return releaseRequests;
 }
 
 /** Returns the function that lets the report's request through. */
-async function submitHeldReport() {
+async function submitHeldReport(createResponse?: () => Response) {
   const baker = await newBaker(market);
   await openApp({ as: await newCustomer(market), path: '/about' });
   openLink(`/report/profile/${baker.id}`);
   fireEvent.press((await screen.findAllByRole('radio'))[0]);
-  const releaseRequest = holdPostRequests();
+  const releaseRequest = holdWriteRequests(createResponse);
   await press('Send report');
   return releaseRequest;
 }
@@ -133,6 +141,85 @@ describe('a slow form submission', () => {
     await expectText(/look into report/);
     await expectTitle('Notifications');
   });
+
+  test('opens its next screen below the one that a link opened meanwhile', async () => {
+    const { customer, order } = await orderIn(market, 'delivered');
+    await openApp({ as: customer, path: `/orders/${order.id}/complaints/new` });
+    fireEvent.press((await screen.findAllByRole('radio'))[0]);
+    fireEvent.changeText(screen.UNSAFE_getByType(TextInput), 'The cake had melted');
+    const releaseRequest = holdWriteRequests();
+    await press('Send complaint');
+    openLink('/notifications');
+
+    releaseRequest();
+
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(TextInput).length).toBe(0));
+    await expectTitle('Notifications');
+    await press('Back');
+    await expectText('The cake had melted');
+  });
+
+  test('shows its error after Back', async () => {
+    const releaseRequest = await submitHeldReport(createServerError);
+    await press('Back');
+
+    releaseRequest();
+
+    await expectText(SERVER_ERROR_TEXT);
+  });
+
+  test('shows its error after its sheet is closed', async () => {
+    const { rider, order } = await orderIn(market, 'picked_up');
+    await openApp({ as: rider, path: `/jobs/${order.id}` });
+    await press('Can’t deliver');
+    await press('Nobody answers', 'radio');
+    const releaseRequest = holdWriteRequests(createServerError);
+    await press('Tell baker and customer');
+    await press('Close');
+
+    releaseRequest();
+
+    await expectText(SERVER_ERROR_TEXT);
+  });
+});
+
+test('a double tap runs a button’s action once', async () => {
+  await openApp({ as: await newBaker(market), path: '/account/riders' });
+  const button = await screen.findByRole('button', { name: 'Get a code' });
+  const handleRequest = jest.fn(passthrough);
+  network.use(http.post(`${market.url}/*code*`, handleRequest));
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByRole('button', { name: 'Replace this code', disabled: false });
+  expect(handleRequest.mock.calls.length).toBe(1);
+});
+
+test('returning to the Bakers tab does not repeat a refused location prompt', async () => {
+  setDeviceLocation({ permission: 'denied' });
+  await openApp({ as: await newCustomer(market), path: '/bakers' });
+  await expectText(/^Location is off/);
+
+  await openTab('Orders');
+  await openTab('Bakers');
+
+  await expectText(/^Location is off/);
+  expect(getLocationPromptCount()).toBe(1);
+});
+
+test('a builder edit and its autosave do not re-render the covered Design tab', async () => {
+  await openApp({ as: await newCustomer(market) });
+  await press('Birthday');
+  await press('Flavour', 'tab');
+  await expectText('Saved');
+  const getListProps = () => screen.UNSAFE_getByType(PagedList).props;
+  const initialProps = getListProps();
+
+  await press('Mango', 'radio');
+  await expectText('Saved');
+
+  expect(getListProps() === initialProps).toBe(true);
 });
 
 describe('a photo opened from a sheet', () => {

@@ -9,8 +9,8 @@ import type {
 type StackState = StackNavigationState<ParamListBase>;
 type NavigateAction = Extract<CommonActions.Action, { type: 'NAVIGATE' }>;
 
-/** Without a `target`, these remove the top screen, whichever screen dispatched them. */
-const REMOVAL_ACTION_TYPES = ['GO_BACK', 'POP_TO', 'REPLACE'];
+/** By default these remove the top screen, whichever screen dispatched them. */
+const REMOVAL_ACTION_TYPES = ['GO_BACK', 'POP', 'POP_TO', 'REPLACE'];
 
 /** True for a link to the top screen's route with another id, such as from one order to another. */
 function isLinkToSibling({ routes, index }: StackState, action: NavigationAction): boolean {
@@ -25,6 +25,13 @@ function isLinkToSibling({ routes, index }: StackState, action: NavigationAction
   );
 }
 
+function replaceRoutes<State extends StackState>(
+  state: State,
+  routes: StackState['routes'],
+): State {
+  return { ...state, routes, index: routes.length - 1 };
+}
+
 export function overrideStackRouter<State extends StackState, Action extends NavigationAction>(
   router: Router<State, Action>,
 ): Partial<Router<State, Action>> {
@@ -32,8 +39,13 @@ export function overrideStackRouter<State extends StackState, Action extends Nav
     getStateForAction(state, action, options) {
       // A form closes itself after its request, when it may be covered or already closed.
       if (action.source && REMOVAL_ACTION_TYPES.includes(action.type)) {
-        if (!state.routes.some(({ key }) => key === action.source)) return state;
-        return router.getStateForAction(state, { ...action, target: state.key }, options);
+        const sourceIndex = state.routes.findIndex(({ key }) => key === action.source);
+        if (sourceIndex === -1) return state;
+
+        const coveringRoutes = state.routes.slice(sourceIndex + 1);
+        const uncoveredState = replaceRoutes(state, state.routes.slice(0, sourceIndex + 1));
+        const nextState = router.getStateForAction(uncoveredState, action, options) as State | null;
+        return nextState && replaceRoutes(nextState, [...nextState.routes, ...coveringRoutes]);
       }
 
       // NAVIGATE would reuse the screen, so its open sheet and drafts would apply to the new id.

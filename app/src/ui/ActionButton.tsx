@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useOnline } from '../platform/connection';
 import { useAction } from '../platform/mutations';
 import { Button, IconButton, type ButtonProps, type IconButtonProps } from './Button';
@@ -21,9 +21,18 @@ function useButtonAction({ action, confirmation }: ActionProps): ButtonAction {
   const { mutate, isPending } = useAction((pressedAction: ActionProps['action']) =>
     pressedAction(),
   );
+  // `isPending` updates on a timer, so it would let a double tap through.
+  const isRunning = useRef(false);
 
   async function handlePress(): Promise<void> {
-    if (!confirmation || (await confirm(confirmation))) mutate(action);
+    if (isRunning.current) return;
+    if (confirmation && !(await confirm(confirmation))) return;
+    isRunning.current = true;
+    mutate(action, {
+      onSettled() {
+        isRunning.current = false;
+      },
+    });
   }
 
   return { isPending, handlePress };

@@ -19,10 +19,13 @@ export function useSheetForm<Values extends FieldValues, Parsed>(
   onSubmit: (values: Parsed) => Promise<unknown>,
 ): SheetForm<Values> {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useForm(schema, defaultValues, async (values) => {
+
+  async function submitAndClose(values: Parsed): Promise<void> {
     await onSubmit(values);
     setIsSheetOpen(false);
-  });
+  }
+
+  const form = useForm(schema, defaultValues, submitAndClose, { isVisible: isSheetOpen });
   return {
     ...form,
     isSheetOpen,

@@ -1,5 +1,5 @@
 import { describeProblem, parse, Refusal, type Problem, type Schema } from '@cake-market/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   set,
@@ -11,7 +11,8 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import { toProblem } from '../platform/api';
+import { describeError, toProblem } from '../platform/api';
+import { toast } from '../platform/toast';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values, unknown, unknown> {
   submit: () => void;
@@ -34,11 +35,15 @@ function createResolver<Values extends FieldValues>(
   };
 }
 
-/** A form that `schema` validates. The server's field errors also appear beside their fields. */
+/**
+ * A form that `schema` validates. The server's field errors also appear beside their fields.
+ * An error that arrives after unmounting, or while `isVisible` is false, is shown as a toast.
+ */
 export function useForm<Values extends FieldValues, Parsed>(
   schema: Schema<Values, Parsed>,
   defaultValues: NoInfer<DefaultValues<Values>>,
   onSubmit: (values: Parsed) => unknown,
+  { isVisible = true }: { isVisible?: boolean } = {},
 ): Form<Values> {
   const form = useHookForm<Values, unknown, unknown>({
     defaultValues,
@@ -47,7 +52,19 @@ export function useForm<Values extends FieldValues, Parsed>(
   const [problem, setProblem] = useState<Problem>();
   const isSubmitting = useRef(false);
 
+  const isVisibleRef = useRef(isVisible);
+  useEffect(() => {
+    isVisibleRef.current = isVisible;
+    return (): void => {
+      isVisibleRef.current = false;
+    };
+  }, [isVisible]);
+
   function showError(error: unknown): void {
+    if (!isVisibleRef.current) {
+      toast.error(describeError(error));
+      return;
+    }
     const fieldProblems = error instanceof Refusal ? Object.entries(error.fields ?? {}) : [];
     const ownFieldProblems = fieldProblems.filter(
       ([name]) => get(form.getValues(), name) !== undefined,

@@ -37,9 +37,10 @@ interface DeliverToFormProps {
 }
 
 export function DeliverToForm({ locateOnMount = false, onSelect }: DeliverToFormProps): ReactNode {
-  const [isLocating, setIsLocating] = useState(locateOnMount);
+  const [isLocating, setIsLocating] = useState(false);
   // A link mounts this tab below its screen, where a permission prompt would have no context.
   const isOnScreen = useIsOnScreen();
+  if (locateOnMount && isOnScreen && !isLocating) setIsLocating(true);
   return (
     <Stack gap="lg">
       <PlaceField
@@ -47,7 +48,7 @@ export function DeliverToForm({ locateOnMount = false, onSelect }: DeliverToForm
         value={null}
         onChange={(place) => place && onSelect(place)}
       />
-      {isLocating && isOnScreen ? (
+      {isLocating ? (
         <LocationRequest onSelect={onSelect} />
       ) : (
         <LocateButton onPress={() => setIsLocating(true)} />

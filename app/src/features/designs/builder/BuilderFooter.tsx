@@ -28,7 +28,7 @@ export function BuilderFooter({
     }
     // A single action would overwrite the previous tab's history entry, and Back would leave the site.
     navigation.dispatch(StackActions.popTo('Home'));
-    setTimeout(() => navigation.navigate('Home', { screen: 'Bakers' }));
+    setTimeout(() => navigation.navigate('Home', { screen: 'Bakers' }, { pop: true }));
   }
 
   function finishDesign(): void {
