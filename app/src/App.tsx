@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
 import { loadDeferredScreens } from './navigation/screenRegistry';
 import { store, userAtom } from './platform/currentUser';
@@ -17,7 +16,6 @@ import { closeAccount, followOtherTabs, resumeSession } from './platform/session
 import { ConfirmHost } from './ui/confirm';
 import { Crashed } from './ui/Crashed';
 import { loadFonts } from './ui/fonts';
-import { useColors } from './ui/theme';
 import { ThemeProvider } from './ui/ThemeProvider';
 import { Toasts } from './ui/Toasts';
 
@@ -52,27 +50,23 @@ function useStartUp(): boolean {
 }
 
 export function App(): ReactNode {
-  const { background } = useColors();
   if (!useStartUp()) return null;
   return (
-    // The background prevents a white flash between the splash screen and the first screen.
-    <SafeAreaProvider style={{ backgroundColor: background }}>
+    <ThemeProvider>
       <DeviceProviders>
         <QueryClientProvider client={queryClient}>
-          <ThemeProvider>
-            <StatusBar style="auto" />
-            <ErrorBoundary
-              FallbackComponent={Crashed}
-              onReset={() => void queryClient.resetQueries()}
-            >
-              <Navigation />
-            </ErrorBoundary>
-            <LanguageSync />
-            <ConfirmHost />
-            <Toasts />
-          </ThemeProvider>
+          <StatusBar style="auto" />
+          <ErrorBoundary
+            FallbackComponent={Crashed}
+            onReset={() => void queryClient.resetQueries()}
+          >
+            <Navigation />
+          </ErrorBoundary>
+          <LanguageSync />
+          <ConfirmHost />
+          <Toasts />
         </QueryClientProvider>
       </DeviceProviders>
-    </SafeAreaProvider>
+    </ThemeProvider>
   );
 }

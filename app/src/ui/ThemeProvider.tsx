@@ -1,12 +1,22 @@
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useMemo, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles every component.
 import { DefaultTheme, PaperProvider } from 'react-native-paper';
-import { useColors, useIsDark } from './theme';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { getColors, IsDarkContext } from './theme';
 
-/** Dresses Paper's components in our colours. */
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const isDarkAppearance = (): boolean => Appearance.getColorScheme() === 'dark';
+
+/** Provides the device's color scheme to the app's components and to Paper's. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const colors = useColors();
-  const isDark = useIsDark();
+  // Not `useColorScheme`, which in a browser misses a change that happens just before a render.
+  const isDark = useSyncExternalStore(subscribeToAppearance, isDarkAppearance);
+  const colors = getColors(isDark);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -29,5 +39,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     }),
     [isDark, colors],
   );
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return (
+    <IsDarkContext value={isDark}>
+      {/* The background prevents a white flash between the splash screen and the first screen. */}
+      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+        <PaperProvider theme={theme}>{children}</PaperProvider>
+      </SafeAreaProvider>
+    </IsDarkContext>
+  );
 }

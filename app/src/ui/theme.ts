@@ -1,10 +1,5 @@
-import {
-  Platform,
-  StyleSheet,
-  useColorScheme,
-  useWindowDimensions,
-  type TextStyle,
-} from 'react-native';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const light = {
   background: '#fbf4ea',
@@ -106,8 +101,12 @@ export const devanagariTypography = {
   label: { ...typography.label, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
-export const useColors = (): Colors => (useIsDark() ? dark : light);
+export const getColors = (isDark: boolean): Colors => (isDark ? dark : light);
+
+export const IsDarkContext = createContext(false);
+
+export const useIsDark = (): boolean => use(IsDarkContext);
+export const useColors = (): Colors => getColors(useIsDark());
 
 /** True on a laptop or a tablet held sideways. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
