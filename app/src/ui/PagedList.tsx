@@ -40,6 +40,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      // FlashList would keep the row heights of the previous column count.
+      key={columnCount}
       data={query.data}
       keyExtractor={(item) => item.id}
       numColumns={columnCount}

@@ -12,8 +12,9 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
-import { Columns, Row, Stack } from '../../ui/layout';
+import { Columns, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { PictureRow } from '../../ui/PictureRow';
 import { Screen } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
@@ -30,13 +31,12 @@ export function AccountScreen(): ReactNode {
   const { name, phone, email, role, hasPassword } = useUser();
   const overview = (
     <>
-      <Row gap="lg">
-        <Avatar name={name} size={64} />
-        <Stack gap="xs" grow>
+      <PictureRow picture={<Avatar name={name} size={64} />}>
+        <Stack gap="xs">
           <Text variant="title">{name}</Text>
           <Tag label={t(`role.${role}`)} />
         </Stack>
-      </Row>
+      </PictureRow>
       <PendingDeletionNotice />
       <ConfirmEmailInvite />
       {role === 'baker' && (

@@ -38,8 +38,9 @@ function EntryButtons(): ReactNode {
 }
 
 function NarrowContent(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const illustrationSize = clampIllustrationSize(width - 2 * space.lg, height - RESERVED_HEIGHT);
+  const { width, height, fontScale } = useWindowDimensions();
+  const availableHeight = height - RESERVED_HEIGHT * fontScale;
+  const illustrationSize = clampIllustrationSize(width - 2 * space.lg, availableHeight);
   return (
     <>
       <Stack gap="xl" align="center" justify="center" style={styles.hero}>
