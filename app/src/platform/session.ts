@@ -1,11 +1,11 @@
 import { isRefusal, type SignedIn, type User } from '@cake-market/contract';
 import { QueryObserver } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { closeAccountStorage, openAccountStorage, wipeAccountStorage } from './accountStorage';
 import { trackActiveTab } from './activeTab';
 import { api, sessionEndedAtom } from './api';
 import { store, userAtom } from './currentUser';
 import { saveCurrentPathAsDestination } from './destination';
+import { clearImageCache } from './imageCache';
 import { startLiveUpdates } from './live';
 import { startOutbox } from './outbox';
 import { queryClient } from './queries';
@@ -104,11 +104,7 @@ export async function signOut(user: User, { everywhere }: { everywhere: boolean 
     });
     sessionChannel.post('signed_out');
     await forgetSession();
-    await Promise.all([
-      wipeAccountStorage(user.id),
-      Image.clearDiskCache(),
-      Image.clearMemoryCache(),
-    ]);
+    await Promise.all([wipeAccountStorage(user.id), clearImageCache()]);
   } finally {
     signingOut = false;
     store.set(sessionEndedAtom, false);

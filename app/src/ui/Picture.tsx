@@ -1,13 +1,12 @@
 import type { Image } from '@cake-market/contract';
 import { Image as ExpoImage, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import type { Photo } from '../platform/photos';
 import { serverUrl } from '../platform/server';
 import { useColors } from './theme';
 
-interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
-  /** From the server, or picked and not yet sent. */
-  image: Image | Photo;
+export interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+  /** From the server, or a data URI, such as a photo that is picked and not yet sent. */
+  image: Image | `data:${string}`;
   /** Empty when the text beside it says it all. */
   description: string;
   full?: boolean;

@@ -1,7 +1,6 @@
 import type { ShopLink } from '@cake-market/contract';
 import { toByteArray } from 'base64-js';
 import { setStringAsync } from 'expo-clipboard';
-import { Image } from 'expo-image';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -14,6 +13,7 @@ import { toast } from '../../platform/toast';
 import { Button, ButtonRow } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Loaded } from '../../ui/Loaded';
+import { Picture } from '../../ui/Picture';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
@@ -77,10 +77,9 @@ export function ShopLinkScreen(): ReactNode {
               <Text variant="title" center>
                 {businessName}
               </Text>
-              <Image
-                source={{ uri: `data:image/png;base64,${qrPngBase64}` }}
-                accessible
-                accessibilityLabel={t('link.qrCode')}
+              <Picture
+                image={`data:image/png;base64,${qrPngBase64}`}
+                description={t('link.qrCode')}
                 style={styles.qrCode}
               />
               <Text variant="strong" center selectable>
