@@ -60,5 +60,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/app/support/startServer.cjs',
   globalTeardown: '<rootDir>/test/app/support/stopServer.cjs',
   testTimeout: 120_000,
+  // The app's refetch timeout and cache throttle can outlive the last test by 2 seconds.
+  openHandlesTimeout: 5000,
   maxWorkers: 2,
 };
