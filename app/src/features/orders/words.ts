@@ -70,7 +70,7 @@ export const t = defineWords('orders', {
   'next.readyToCollect': 'Collect it from {{baker}}.',
   'next.picked_up': 'Please keep the phone close for the rider’s call.',
   'next.delivered': 'We hope it makes your day.',
-  'next.collected': 'We hope it makes the day.',
+  'next.collected': 'We hope it makes your day.',
   'next.cancelled': 'Anything you paid comes back to you in full.',
   'next.refunded': 'Your payment comes back to you in full.',
   'late.title': 'This order is running late',
