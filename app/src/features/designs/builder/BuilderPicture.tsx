@@ -7,6 +7,7 @@ import { EnlargeablePhoto } from '../../../ui/EnlargeablePhoto';
 import { Tag } from '../../../ui/Tag';
 import { radius, space } from '../../../ui/theme';
 import { t } from '../words';
+import { textFields } from './steps';
 
 interface BuilderPictureProps {
   cake: Cake;
@@ -15,9 +16,11 @@ interface BuilderPictureProps {
 }
 
 export function BuilderPicture({ cake, preview, size }: BuilderPictureProps): ReactNode {
-  // Rendering the sketch must not delay the response to a tap or keystroke.
+  // A keystroke must not wait for the sketch. A tap redraws it at once, which saves a frame.
   const deferredCake = useDeferredValue(cake);
-  const picture = <CakePicture design={{ cake: deferredCake, preview }} size={size} />;
+  const isTyping = textFields.some((field) => cake[field] !== deferredCake[field]);
+  const drawnCake = isTyping ? deferredCake : cake;
+  const picture = <CakePicture design={{ cake: drawnCake, preview }} size={size} />;
   if (!preview) return picture;
   return (
     <EnlargeablePhoto

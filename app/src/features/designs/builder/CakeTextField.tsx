@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '../../../ui/TextField';
 import { getFieldProblems } from '../designView';
 import { t } from '../words';
-import type { StepProps } from './steps';
+import type { StepProps, textFields } from './steps';
 
 interface CakeTextFieldProps
   extends
     Pick<StepProps, 'design' | 'onCakeChange'>,
     Pick<TextFieldProps, 'optional' | 'multiline' | 'autoCorrect'> {
-  field: 'customShape' | 'flavor' | 'theme' | 'message' | 'notes';
+  field: (typeof textFields)[number];
 }
 
 export function CakeTextField({

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { space, themedStyles, TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -22,10 +22,11 @@ export const StepTabs = memo(function StepTabs({
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Partial<Record<StepName, number>>>({});
   const currentOffset = offsets[currentStep] ?? 0;
+  const { width } = useWindowDimensions();
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(currentOffset - SCROLL_MARGIN, 0) });
-  }, [currentOffset]);
+  }, [currentOffset, width]);
 
   return (
     <View style={styles.frame}>

@@ -15,6 +15,8 @@ export const stepNames = [
 ] as const;
 export type StepName = (typeof stepNames)[number];
 
+export const textFields = ['customShape', 'flavor', 'theme', 'message', 'notes'] as const;
+
 export interface StepProps {
   design: DesignView;
   onCakeChange: (changes: Partial<Cake>) => void;
