@@ -151,6 +151,7 @@ test('opening a chat clears the unread badge and shows the sender a read mark', 
   const { chat, page } = await openCustomerChat(market, openApp);
   const bakerPage = await openApp({ as: chat.baker });
   await expect(tab(bakerPage, 'Inbox')).toContainText('1');
+  await expect(tab(bakerPage, 'Inbox')).toHaveAccessibleName('Inbox, 1 unread');
   await button(bakerPage, /Sample Customer/).click();
   await expect(field(page, 'Read')).toBeVisible();
   await button(bakerPage, 'Back').click();

@@ -4,12 +4,14 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { t as accountWords } from '../features/accounts/words';
+import { useUnreadCount } from '../features/chat/queries';
 import { NotificationBell } from '../features/notifications/NotificationBell';
 import { NotificationListener } from '../features/notifications/NotificationListener';
 import { OfflineJobCache } from '../features/staff/OfflineJobCache';
 import { useUser } from '../platform/currentUser';
 import { useLanguage } from '../platform/language';
 import type { TabRoutes } from '../platform/routes';
+import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { TabContext } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -30,6 +32,7 @@ const tabContext = { headerButtons: <NotificationBell /> };
 
 export function Tabs(): ReactNode {
   const { role } = useUser();
+  const unreadCount = useUnreadCount();
   const language = useLanguage();
   const colors = useColors();
   const isWide = useIsWide();
@@ -68,8 +71,9 @@ export function Tabs(): ReactNode {
         }}
       >
         {tabSets[role].map(({ name }) => {
-          const { component, icon, Badge } = tabScreens[name];
+          const { component, icon, showsUnreadCount } = tabScreens[name];
           const label = getTabLabel(name, {}, language);
+          const count = showsUnreadCount ? unreadCount : undefined;
           const tabBarIcon = ({ focused }: { focused: boolean }): ReactNode => (
             <View
               style={[
@@ -79,7 +83,9 @@ export function Tabs(): ReactNode {
               ]}
             >
               <Icon glyph={icon} size={22} color={focused ? 'accent' : 'muted'} />
-              <View style={styles.badge}>{Badge && <Badge />}</View>
+              <View style={styles.badge}>
+                <CountBadge count={count} />
+              </View>
             </View>
           );
           return (
@@ -89,7 +95,9 @@ export function Tabs(): ReactNode {
               component={component}
               options={{
                 title: label,
-                tabBarAccessibilityLabel: label,
+                tabBarAccessibilityLabel: count
+                  ? getTabLabel('withUnread', { label, count })
+                  : label,
                 tabBarIcon,
               }}
             />

@@ -12,7 +12,7 @@ import type { ComponentType } from 'react';
 import { AccountScreen } from '../features/accounts/AccountScreen';
 import { ProfileScreen } from '../features/bakers/bakery/ProfileScreen';
 import { BakersScreen } from '../features/bakers/search/BakersScreen';
-import { InboxScreen, UnreadBadge } from '../features/chat/InboxScreen';
+import { InboxScreen } from '../features/chat/InboxScreen';
 import { DesignsScreen } from '../features/designs/DesignsScreen';
 import { BoardScreen } from '../features/orders/BoardScreen';
 import { OrdersScreen } from '../features/orders/OrdersScreen';
@@ -23,16 +23,15 @@ import type { Glyph } from '../ui/Icon';
 interface TabScreen {
   component: ComponentType;
   icon: Glyph;
-  /** Drawn over `icon`. */
-  Badge?: ComponentType;
+  showsUnreadCount?: boolean;
 }
 
 export const tabScreens: Record<TabName, TabScreen> = {
   Design: { component: DesignsScreen, icon: Cake },
   Bakers: { component: BakersScreen, icon: Store },
-  Chats: { component: InboxScreen, icon: MessageCircle, Badge: UnreadBadge },
+  Chats: { component: InboxScreen, icon: MessageCircle, showsUnreadCount: true },
   Orders: { component: OrdersScreen, icon: ShoppingBag },
-  Inbox: { component: InboxScreen, icon: Inbox, Badge: UnreadBadge },
+  Inbox: { component: InboxScreen, icon: Inbox, showsUnreadCount: true },
   Board: { component: BoardScreen, icon: ClipboardList },
   Profile: { component: ProfileScreen, icon: Store },
   Jobs: { component: JobsScreen, icon: Bike },
@@ -40,7 +39,7 @@ export const tabScreens: Record<TabName, TabScreen> = {
   Account: { component: AccountScreen, icon: CircleUser },
 };
 
-export const getTabLabel = defineWords<TabName>('tabs', {
+export const getTabLabel = defineWords<TabName | 'withUnread'>('tabs', {
   Design: 'Design',
   Bakers: 'Bakers',
   Chats: 'Chats',
@@ -51,4 +50,5 @@ export const getTabLabel = defineWords<TabName>('tabs', {
   Jobs: 'Jobs',
   History: 'History',
   Account: 'Account',
+  withUnread: '{{label}}, {{count}} unread',
 });

@@ -57,7 +57,7 @@ export async function expectText(text: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  await userEvent.press(await screen.findByLabelText(name));
+  await userEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, \\d+ unread)?$`)));
 }
 
 /** Jest has no layout pass, and some views render their content only after `onLayout`. */

@@ -29,7 +29,9 @@ type Scope = Pick<Page, 'getByRole' | 'getByText' | 'getByLabel'>;
 
 export const button = (scope: Scope, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+/** A comma and an unread count may follow `name`. */
+export const tab = (page: Page, name: string) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) });
 // Screens under the top one stay in the page, hidden.
 export const field = (scope: Scope, label: string) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });

@@ -48,7 +48,7 @@ export const getButton = (page: Page, englishTemplate: string, params = {}) =>
   page.getByRole('button', { name: matchLabel(page, englishTemplate, params) });
 
 export const getTab = (page: Page, englishTemplate: string) =>
-  page.getByRole('tab', { name: matchLabel(page, englishTemplate) });
+  page.getByRole('tab', { name: matchLabelPrefix(page, englishTemplate) });
 
 export const getField = (page: Page, englishTemplate: string, params = {}) =>
   page.getByLabel(matchLabel(page, englishTemplate, params)).filter({ visible: true });

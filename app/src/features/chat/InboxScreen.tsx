@@ -7,12 +7,11 @@ import {
 import type { ReactNode } from 'react';
 import { useUser } from '../../platform/currentUser';
 import type { TabRoutes } from '../../platform/routes';
-import { CountBadge } from '../../ui/CountBadge';
 import { Screen } from '../../ui/Screen';
 import { useIsWide } from '../../ui/theme';
 import { ChatSplitView } from './ChatSplitView';
 import { ConversationList } from './ConversationList';
-import { useConversations, useUnreadCount } from './queries';
+import { useConversations } from './queries';
 import { t } from './words';
 
 function WideInbox(): ReactNode {
@@ -41,8 +40,4 @@ export function InboxScreen(): ReactNode {
       )}
     </Screen>
   );
-}
-
-export function UnreadBadge(): ReactNode {
-  return <CountBadge count={useUnreadCount()} />;
 }

@@ -2,6 +2,7 @@ import type { Conversation, Page } from '@cake-market/contract';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../platform/api';
+import { useUser } from '../../platform/currentUser';
 import { queryClient, useLiveQuery, usePagedQuery, type PagedQuery } from '../../platform/queries';
 import {
   evictErasedMessages,
@@ -80,6 +81,7 @@ export function useUnreadCount(): number | undefined {
   const { data } = useLiveQuery({
     queryKey: ['conversations', 'unreadCount'],
     queryFn: () => api.countUnreadMessages(),
+    enabled: useUser().role !== 'delivery',
   });
   return data?.count;
 }

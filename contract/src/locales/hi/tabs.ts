@@ -9,4 +9,5 @@ export default {
   Jobs: 'डिलीवरी',
   History: 'हिस्ट्री',
   Account: 'अकाउंट',
+  withUnread: '{{label}}, {{count}} पढ़ना बाकी',
 };
