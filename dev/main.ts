@@ -54,11 +54,12 @@ const server = await createServer({
 });
 await server.http.register(standIns.pages);
 await forwardToExpo(server.http, expoPort);
-await server.http.listen({ host, port });
-server.startSweeps();
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+// Expo starts first, because the server cannot serve a page without it.
 await startExpo(expoPort, publicUrl.origin);
+await server.http.listen({ host, port });
+server.startSweeps();
 
 const phoneUrl = `exp://${publicUrl.hostname}:${expoPort}`;
 console.log(`
